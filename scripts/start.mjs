@@ -1,0 +1,3 @@
+import './build.mjs';
+
+await import(new URL('../dist/server/main.mjs', import.meta.url));
