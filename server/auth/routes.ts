@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { emailSchema, plainCode } from '@/domain/input/text';
+import { Refusal } from '../errors';
+import type { Services } from '../services';
+
+const codeBody = z.object({ email: emailSchema });
+const verifyBody = codeBody.extend({ code: z.string().transform(plainCode) });
+const refreshBody = z.object({ refreshToken: z.string() });
+
+export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void {
+  app.post('/auth/code', async (request, reply) => {
+    await signIn.sendCode(codeBody.parse(request.body).email);
+    return reply.status(204).send();
+  });
+
+  app.post('/auth/verify', async (request) => {
+    const { email, code } = verifyBody.parse(request.body);
+    if (!(await signIn.acceptCode(email, code)))
+      throw new Refusal('wrong_code', 'The code is wrong or has expired.');
+    const newId = randomUUID();
+    const user = await db
+      .insertInto('users')
+      .values({ id: newId, email, created_at: new Date().toISOString() })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    return { ...(await signIn.issueTokens(user.id)), isNewUser: user.id === newId };
+  });
+
+  app.post('/auth/refresh', async (request) => {
+    const tokens = await signIn.refresh(refreshBody.parse(request.body).refreshToken);
+    if (!tokens) throw new Refusal('refresh_refused', 'This sign-in has ended. Sign in again.');
+    return tokens;
+  });
+
+  app.post('/auth/sign-out', async (request, reply) => {
+    await signIn.signOut(refreshBody.parse(request.body).refreshToken);
+    return reply.status(204).send();
+  });
+}
+
+export async function authenticate(request: FastifyRequest, { signIn }: Services): Promise<void> {
+  const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  const userId = token && (await signIn.userOf(token));
+  if (!userId)
+    throw new Refusal('unauthorized', 'Send a valid access token as "Authorization: Bearer <token>".');
+  request.userId = userId;
+}

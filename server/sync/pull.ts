@@ -1,0 +1,50 @@
+import type { Payload } from '@/domain/entities';
+import type { Change, ChangePage } from '@/domain/protocol';
+import type { Database, EntryRow } from '../db/tables';
+import { Refusal } from '../errors';
+import { requireFamily } from '../family/queries';
+
+const PAGE_SIZE = 2000;
+
+export function changeOf(row: EntryRow): Change {
+  const payload =
+    row.payload === null ? null : { ...(JSON.parse(row.payload) as Payload), authorId: row.author_id };
+  return { entity: row.entity, id: row.id, updatedAt: row.updated_at, deleted: payload === null, payload };
+}
+
+/** A cursor is `<epoch>.<family id>.<counter>`. Restoring a backup starts a new epoch. */
+export async function readPage(db: Database, userId: string, since: string): Promise<ChangePage> {
+  const family = await requireFamily(db, userId);
+  const epoch = await db
+    .selectFrom('facts')
+    .select('value')
+    .where('name', '=', 'epoch')
+    .executeTakeFirstOrThrow();
+  const prefix = `${epoch.value}.${family.id}.`;
+  const seen = since === '' ? 0 : Number(since.slice(prefix.length));
+  if (
+    since !== '' &&
+    !(since === prefix + seen && Number.isInteger(seen) && seen >= 0 && seen <= family.counter)
+  ) {
+    throw new Refusal('cursor_invalid', 'This cursor is no longer valid. Sync again from the start.');
+  }
+
+  const rows = await db
+    .selectFrom('entries')
+    .selectAll()
+    .where('family_id', '=', family.id)
+    .where('counter', '>', seen)
+    .where('counter', '<=', family.counter)
+    .where((row) => row.or([row('private_to', 'is', null), row('private_to', '=', userId)]))
+    .orderBy('counter')
+    .limit(PAGE_SIZE + 1)
+    .execute();
+  const next = rows[PAGE_SIZE];
+  const reached = next ? next.counter - 1 : family.counter;
+  return {
+    changes: rows.slice(0, PAGE_SIZE).map(changeOf),
+    cursor: prefix + reached,
+    more: next !== undefined,
+    familyChanged: family.profile_counter > seen && family.profile_counter <= reached,
+  };
+}

@@ -1,0 +1,123 @@
+import { definitionOf } from '@/domain/entities';
+import type { PushedChange, PushResult } from '@/domain/protocol';
+import type { Database, EntryRow } from '../db/tables';
+import { noFamily, requireFamily } from '../family/queries';
+import { changeOf } from './pull';
+import { validateChange } from './validate';
+
+interface Sender {
+  userId: string;
+  familyId: string;
+}
+
+type Known = Map<string, EntryRow>;
+
+const keyOf = ({ entity, id }: Pick<EntryRow, 'entity' | 'id'>): string => `${entity}/${id}`;
+
+/** The stored rows that these changes replace or point to. */
+async function loadKnown(trx: Database, changes: PushedChange[]): Promise<Known> {
+  const ids = new Set(changes.flatMap(({ id, payload }) => (payload?.babyId ? [id, payload.babyId] : [id])));
+  if (ids.size === 0) return new Map();
+  const rows = await trx
+    .selectFrom('entries')
+    .selectAll()
+    .where('id', 'in', [...ids])
+    .execute();
+  return new Map(rows.map((row) => [keyOf(row), row]));
+}
+
+function belongsToSender(change: PushedChange, known: Known, { userId, familyId }: Sender): boolean {
+  const stored = known.get(keyOf(change));
+  if (stored && (stored.family_id !== familyId || (stored.private_to ?? userId) !== userId)) return false;
+  const { payload } = change;
+  if (!payload) return true;
+  return (
+    (payload.familyId ?? familyId) === familyId &&
+    (!payload.babyId || known.get(keyOf({ entity: 'baby', id: payload.babyId }))?.family_id === familyId) &&
+    (definitionOf(change.entity).privateTo?.(payload) ?? userId) === userId
+  );
+}
+
+function supersedes(change: PushedChange, stored: EntryRow): boolean {
+  const sawStored = change.baseUpdatedAt === undefined || (change.baseUpdatedAt ?? '') >= stored.updated_at;
+  return sawStored && change.updatedAt > stored.updated_at;
+}
+
+async function writeRows(trx: Database, rows: EntryRow[]): Promise<void> {
+  await trx
+    .insertInto('entries')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['id', 'entity'])
+        .doUpdateSet((row) => ({
+          counter: row.ref('excluded.counter'),
+          updated_at: row.ref('excluded.updated_at'),
+          payload: row.ref('excluded.payload'),
+        }))
+        // Two families may race for one new id.
+        .whereRef('entries.family_id', '=', 'excluded.family_id'),
+    )
+    .execute();
+}
+
+/** Applies changes in order, in one transaction. One bad change never fails the others. */
+export async function applyChanges(
+  db: Database,
+  userId: string,
+  sent: unknown[],
+): Promise<{ familyId: string; results: PushResult[] }> {
+  const now = Date.now();
+  const checked = sent.map((change) => validateChange(change, now));
+  const { id: familyId } = await requireFamily(db, userId);
+
+  return db.transaction().execute(async (trx) => {
+    // Raising the counter first locks the family's row, so counters become visible in order.
+    const family = await trx
+      .updateTable('families')
+      .set((row) => ({ counter: row('counter', '+', checked.length) }))
+      .where('id', '=', familyId)
+      .returning('counter')
+      .executeTakeFirst();
+    if (!family) throw noFamily();
+
+    const known = await loadKnown(
+      trx,
+      checked.filter((change) => 'entity' in change),
+    );
+    const written: Known = new Map();
+
+    const results = checked.map((change, index): PushResult => {
+      if ('status' in change) return change;
+      const { entity, id, updatedAt, payload } = change;
+      if (!belongsToSender(change, known, { userId, familyId })) {
+        return {
+          id,
+          status: 403,
+          error: { code: 'not_your_family', message: "This entry is not your family's." },
+        };
+      }
+      const stored = known.get(keyOf(change));
+      const json = change.deleted ? null : JSON.stringify({ ...payload, authorId: undefined });
+      if (stored?.updated_at === updatedAt && stored.payload === json) return { id, status: 200 };
+      if (stored && !supersedes(change, stored)) return { id, status: 409, current: changeOf(stored) };
+
+      const row: EntryRow = {
+        entity,
+        id,
+        family_id: familyId,
+        counter: family.counter - checked.length + index + 1,
+        updated_at: updatedAt,
+        payload: json,
+        author_id: stored ? stored.author_id : userId,
+        private_to: stored?.private_to ?? (definitionOf(entity).privateTo ? userId : null),
+      };
+      known.set(keyOf(row), row);
+      written.set(keyOf(row), row);
+      return { id, status: 200 };
+    });
+
+    if (written.size > 0) await writeRows(trx, [...written.values()]);
+    return { familyId, results };
+  });
+}
