@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { Account, Change, ChangePage, PushedChange, PushResult, Tokens } from '@/domain/protocol';
+import { CALL_TIMEOUT_MS, tokensAnswer, type Api } from './client';
+
+// Answers are checked for their outline, because a hotel's Wi-Fi answers 200 to anything.
+const accountAnswer = z.object({
+  user: z.looseObject({ id: z.string(), email: z.string() }),
+  family: z.looseObject({ id: z.string() }).nullable(),
+});
+const pageAnswer = z.object({
+  changes: z.custom<Change[]>(Array.isArray),
+  cursor: z.string(),
+  more: z.boolean(),
+  familyChanged: z.boolean(),
+});
+const pushAnswer = z.object({ results: z.custom<PushResult[]>(Array.isArray) });
+
+export async function requestCode(api: Api, email: string): Promise<void> {
+  await api({
+    method: 'POST',
+    url: '/auth/code',
+    data: { email },
+    validateStatus: (status) => status === 204,
+  });
+}
+
+export async function verifyCode(api: Api, email: string, code: string): Promise<Tokens> {
+  return tokensAnswer.parse(await api({ method: 'POST', url: '/auth/verify', data: { email, code } }));
+}
+
+export async function endSignIn(api: Api, refreshToken: string): Promise<void> {
+  await api({ method: 'POST', url: '/auth/sign-out', data: { refreshToken } });
+}
+
+export async function fetchAccount(api: Api): Promise<Account> {
+  const answer = await api<Account>({ url: '/account' });
+  accountAnswer.parse(answer);
+  return answer;
+}
+
+export async function createFamily(api: Api): Promise<void> {
+  await api({ method: 'POST', url: '/family', data: {} });
+}
+
+export async function joinFamily(api: Api, inviteCode: string): Promise<void> {
+  await api({ method: 'POST', url: '/family/join', data: { inviteCode } });
+}
+
+export async function pullChanges(
+  api: Api,
+  since: string,
+  wait: number,
+  signal?: AbortSignal,
+): Promise<ChangePage> {
+  const timeout = CALL_TIMEOUT_MS + wait * 1000;
+  return pageAnswer.parse(await api({ url: '/sync', params: { since, wait }, timeout, signal }));
+}
+
+export async function pushChanges(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
+  return pushAnswer.parse(await api({ method: 'POST', url: '/sync', data: { changes } })).results;
+}

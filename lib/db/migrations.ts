@@ -1,0 +1,51 @@
+import { inTransaction, type Connection } from './store';
+
+/** Migration N is at index N − 1. A released one is never edited. */
+const MIGRATIONS = [
+  `CREATE TABLE entries (
+     entity TEXT NOT NULL,
+     id TEXT NOT NULL,
+     updated_at TEXT NOT NULL,
+     deleted INTEGER NOT NULL,
+     baby_id TEXT,
+     kind TEXT,
+     sort_key TEXT,
+     payload TEXT,
+     PRIMARY KEY (entity, id)
+   );
+   CREATE INDEX entries_in_order ON entries (entity, baby_id, sort_key, id) WHERE deleted = 0;
+   CREATE INDEX entries_by_kind ON entries (entity, baby_id, kind, sort_key, id) WHERE deleted = 0;
+
+   CREATE TABLE outbox (
+     position INTEGER PRIMARY KEY,
+     entity TEXT NOT NULL,
+     id TEXT NOT NULL,
+     base TEXT,
+     touched TEXT NOT NULL,
+     UNIQUE (entity, id)
+   );
+
+   CREATE TABLE notices (
+     position INTEGER PRIMARY KEY,
+     at TEXT NOT NULL,
+     reason TEXT NOT NULL,
+     message TEXT,
+     change TEXT NOT NULL
+   );
+
+   CREATE TABLE facts (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(connection: Connection): Promise<void> {
+  const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  const applied = row?.user_version ?? 0;
+  if (applied > MIGRATIONS.length) throw new NewerDatabaseError(`The database is at format ${applied}.`);
+  for (const [index, statements] of MIGRATIONS.entries()) {
+    if (index < applied) continue;
+    await inTransaction(connection, () =>
+      connection.execAsync(`${statements}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}

@@ -1,0 +1,72 @@
+import { useCallback, useRef, useState } from 'react';
+import { readFacts, writeFact } from './db/facts';
+import type { Transaction } from './db/store';
+import { currentSession, type Session } from './session/state';
+
+const PREFIX = 'family.draft.';
+
+// Held in memory too, so that a form has its draft at its first render.
+let drafts: Record<string, unknown> = {};
+
+export async function loadDrafts({ store }: Session): Promise<void> {
+  drafts = await store.read((db) => readFacts(db, PREFIX));
+  store.subscribe((topics) => {
+    if (topics.has('familyCleared')) drafts = {};
+  });
+}
+
+function persist(key: string): void {
+  // The text is still on screen if this fails, and Save reports the same trouble.
+  currentSession()
+    .store.write((tx) => writeFact(tx, PREFIX + key, drafts[key]))
+    .catch(() => undefined);
+}
+
+export interface Draft<Values> {
+  values: Values;
+  /** The form opened with what was typed on an earlier visit. */
+  restored: boolean;
+  update(changes: Partial<Values>): void;
+  /** Forgets the draft and starts again from `values`. */
+  reset(values: Values): void;
+  /** Runs the write that saves the form, and forgets the draft in the same transaction. */
+  commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result>;
+}
+
+/** A form's values, which survive leaving the form and losing the app. They must be plain JSON. */
+export function useDraft<Values extends object>(key: string, initial: () => Values): Draft<Values> {
+  const [restored, setRestored] = useState(() => key in drafts);
+  const [values, setValues] = useState<Values>(() => ({
+    ...initial(),
+    ...(drafts[key] as Values | undefined),
+  }));
+  const latest = useRef(values);
+
+  const update = useCallback(
+    (changes: Partial<Values>) => {
+      drafts[key] = latest.current = { ...latest.current, ...changes };
+      setValues(latest.current);
+      persist(key);
+    },
+    [key],
+  );
+
+  function reset(fresh: Values): void {
+    latest.current = fresh;
+    setValues(fresh);
+    setRestored(false);
+    delete drafts[key];
+    persist(key);
+  }
+
+  async function commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result> {
+    const result = await currentSession().store.write(async (tx) => {
+      if (key in drafts) await writeFact(tx, PREFIX + key, undefined);
+      return save(tx);
+    });
+    delete drafts[key];
+    return result;
+  }
+
+  return { values, restored, update, reset, commit };
+}

@@ -1,0 +1,24 @@
+import type { BabyDetails } from '@/domain/baby-form';
+import { createFamily, joinFamily } from './api/calls';
+import { errorCodeOf } from './api/client';
+import { createEntry } from './db/edits';
+import { newId } from './device/ids';
+import type { Session } from './session/state';
+
+/** The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them. */
+export async function startFamily({ api, exchange }: Session, baby: BabyDetails): Promise<void> {
+  await createFamily(api);
+  await exchange.refreshAccount(async (tx, { family }) => {
+    if (family) await createEntry(tx, 'baby', newId(), { ...baby, familyId: family.id });
+  });
+}
+
+export async function enterFamily({ api, exchange }: Session, inviteCode: string): Promise<void> {
+  try {
+    await joinFamily(api, inviteCode);
+  } catch (error) {
+    // An earlier try got through, and only its answer was lost.
+    if (errorCodeOf(error) !== 'already_in_family') throw error;
+  }
+  await exchange.refreshAccount();
+}

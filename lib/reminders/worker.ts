@@ -1,0 +1,3 @@
+import type { SessionWorker } from '../session/workers';
+
+export const reminderWorker: SessionWorker = { start: async () => {} };

@@ -1,0 +1,57 @@
+import { definitionOf } from '@/domain/entities';
+import type { Change } from '@/domain/protocol';
+import { putVersions } from '../db/entries';
+import type { Transaction } from '../db/store';
+import { merge, type Merged } from './merge';
+import { addNotice } from './notices';
+import { countWaiting, dequeue, enqueue, readLocal, type EntryKey } from './outbox';
+
+const keyOf = ({ entity, id }: EntryKey): string => `${entity}/${id}`;
+
+/** Takes in versions that the server holds: pulled ones, accepted pushes and the winners of conflicts. */
+export async function receiveVersions(tx: Transaction, remotes: Change[]): Promise<void> {
+  const locals = (await countWaiting(tx)) > 0 ? await readLocal(tx, remotes) : [];
+  const localByKey = new Map(locals.map((local) => [keyOf(local.version), local]));
+  const uncontested: Change[] = [];
+  const merges: Merged[] = [];
+
+  for (const remote of remotes) {
+    const local = localByKey.get(keyOf(remote));
+    if (!local?.queued) {
+      uncontested.push(remote);
+      continue;
+    }
+    const merged = merge(local.version, local.queued, remote);
+    if (merged.lost && !definitionOf(remote.entity).losesQuietly) await addNotice(tx, 'lost', local.version);
+    merges.push(merged);
+  }
+
+  await putVersions(tx, uncontested, 'unlessOlder');
+  await putVersions(
+    tx,
+    merges.map(({ version }) => version),
+    'always',
+  );
+  await dequeue(
+    tx,
+    merges.flatMap(({ version, queued }) => (queued ? [] : [version])),
+  );
+  await enqueue(
+    tx,
+    merges.flatMap(({ version: { entity, id }, queued }) => (queued ? [{ entity, id, ...queued }] : [])),
+  );
+}
+
+/** Puts an entry back as the server has it, and keeps the refused version for the user to read. */
+export async function receiveRefusal(tx: Transaction, refused: Change, message: string): Promise<void> {
+  const { entity, id } = refused;
+  const [local] = await readLocal(tx, [refused]);
+  // An edit made since may have mended it, and gets its own try.
+  if (!local?.queued || local.version.updatedAt !== refused.updatedAt) return;
+  const { base } = local.queued;
+  if (base) await putVersions(tx, [{ ...base, entity, id }], 'always');
+  else await tx.run('DELETE FROM entries WHERE entity = ? AND id = ?', entity, id);
+  await dequeue(tx, [refused]);
+  await addNotice(tx, 'refused', refused, message);
+  tx.announce(entity);
+}

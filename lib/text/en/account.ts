@@ -1,0 +1,33 @@
+export const account = {
+  signIn: {
+    tagline: 'The first years, kept together',
+    intro: 'Sign in or start with your e-mail. There is no password to remember.',
+    email: 'E-mail',
+    code: 'Code',
+    codeHint: 'Type the 6-digit code for {{email}}.',
+    send: 'Send code',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way.',
+    submit: 'Sign in',
+  },
+  setup: {
+    title: 'Family setup',
+    how: 'How are you starting?',
+    create: 'New family',
+    join: 'I have a code',
+    createAction: 'Create family',
+    joinAction: 'Join family',
+    inviteCode: 'Invite code',
+    inviteHint: 'Someone in the family finds it under More, then Settings.',
+  },
+  baby: {
+    name: "Baby's name",
+    sex: 'Sex',
+    girl: 'Girl',
+    boy: 'Boy',
+    birthDate: 'Birth date',
+    add: 'Add your baby',
+  },
+  restoring: "Fetching your family's entries…",
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,53 @@
+export const common = {
+  appName: 'Baby Growth Log',
+  tabs: { home: 'Home', timeline: 'Timeline', milestones: 'Milestones', more: 'More' },
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  save: 'Save',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  date: 'Date',
+  time: 'Time',
+  note: 'Note',
+  datePattern: 'YYYY-MM-DD',
+  openCalendar: 'Open the calendar',
+  switchHalfDay: '{{half}}, switch between AM and PM',
+  counter: '{{used, number}} / {{max, number}}',
+  saveFailed:
+    'That could not be saved, and nothing was changed. Free some storage on this phone and try again.',
+  draftRestored: 'Your unsaved draft is back.',
+  discardDraft: 'Start over',
+  switchBaby: '{{name}}, switch baby',
+  chooseBaby: 'Whose day is it?',
+  ageAndDay: '{{age}} · Day {{day, number}}',
+  age: {
+    years: '{{n}}y',
+    months: '{{n}}m',
+    days: '{{n}}d',
+    pregnancy: 'pregnancy week {{week}}',
+    earlier: '{{span}} before birth',
+  },
+  missing: {
+    title: 'Nothing here',
+    body: 'It may have been deleted, or not have reached this phone yet.',
+    action: 'Go to Home',
+  },
+  sync: {
+    synced: 'Synced',
+    offline: 'Offline',
+    pending: 'pending sync',
+  },
+  startup: {
+    newerDatabase:
+      'This data was saved by a newer version of the app, and has not been touched. Update the app to open it.',
+    storageFailed:
+      'Your data could not be opened. If the app is open in another tab, close that one. Otherwise free some storage. Then open the app again.',
+  },
+} as const;

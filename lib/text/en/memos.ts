@@ -1,0 +1,1 @@
+export const memos = {} as const;

@@ -1,0 +1,10 @@
+export const more = {
+  growth: { title: 'Growth', detail: "Height, weight and head on WHO's curves" },
+  diary: { title: 'Diary', detail: 'Moods, words and photos' },
+  memos: { title: 'Memos', detail: 'Things to remember' },
+  ledger: { title: 'Ledger', detail: 'What came in and went out' },
+  diapers: { title: 'Diaper use', detail: 'Counts for stocking up' },
+  reminders: { title: 'Reminders', detail: 'Feeds and coming days' },
+  doctor: { title: 'For the doctor', detail: 'A PDF summary or a spreadsheet' },
+  settings: { title: 'Settings', detail: 'Babies, family, units and account' },
+} as const;

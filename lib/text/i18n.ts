@@ -1,0 +1,23 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React shows strings as text; documents escape what they embed.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside components. */
+export const t = i18n.t;
