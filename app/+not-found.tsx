@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Missing } from '@/components/EmptyState';
+import { Page } from '@/components/Page';
+
+export default function NotFound(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('common.appName')}>
+      <Missing />
+    </Page>
+  );
+}

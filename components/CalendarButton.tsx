@@ -1,0 +1,63 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { localDateOf, localInstantOf, type CalendarDate } from '@/domain/calendar';
+import { today } from '@/lib/clock';
+import { useLook } from '@/lib/theme/look';
+import { Button, IconButton } from './Button';
+import { Sheet } from './Sheet';
+
+export interface CalendarButtonProps {
+  value?: CalendarDate;
+  latest?: CalendarDate;
+  label?: string;
+  onPick(date: CalendarDate): void;
+}
+
+/** Opens the platform's own calendar. */
+export function CalendarButton({ value, latest, label, onPick }: CalendarButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, dark } = useLook();
+  const [shown, setShown] = useState<Date | null>(null);
+  const title = label ?? t('common.openCalendar');
+  const maximumDate = latest ? localInstantOf(latest, 23, 59) : undefined;
+
+  function open(): void {
+    Keyboard.dismiss();
+    const noon = localInstantOf(value ?? today(), 12);
+    if (Platform.OS !== 'android') return setShown(noon);
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: noon,
+      maximumDate,
+      onValueChange: (_, day) => onPick(localDateOf(day)),
+    });
+  }
+
+  return (
+    <>
+      <IconButton icon="calendar-outline" label={title} onPress={open} />
+      {shown && (
+        <Sheet title={t('common.date')} onClose={() => setShown(null)}>
+          <DateTimePicker
+            mode="date"
+            display="inline"
+            value={shown}
+            maximumDate={maximumDate}
+            accentColor={colors.accent}
+            themeVariant={dark ? 'dark' : 'light'}
+            onValueChange={(_, day) => setShown(day)}
+          />
+          <Button
+            label={t('common.done')}
+            onPress={() => {
+              onPick(localDateOf(shown));
+              setShown(null);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { SPACE } from '@/lib/theme/tokens';
+import { PAGE_PADDING, PageFrame, type PageProps } from './Page';
+
+interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
+  /** Undefined until the first page is read. */
+  items: Item[] | undefined;
+  renderItem(item: Item, index: number): ReactElement;
+  loadMore?(): void;
+  /** Scrolls with the list, above it. */
+  top?: ReactElement;
+  empty: ReactElement;
+}
+
+/** A screen around a list that draws only the rows near the viewport. */
+export function ListPage<Item extends { id: string }>({
+  items,
+  renderItem,
+  loadMore,
+  top,
+  empty,
+  ...frame
+}: ListPageProps<Item>): ReactElement {
+  return (
+    <PageFrame {...frame}>
+      <FlatList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={top}
+        ListEmptyComponent={items && empty}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1.5}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...PAGE_PADDING, gap: SPACE.snug }}
+      />
+    </PageFrame>
+  );
+}

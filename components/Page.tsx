@@ -1,0 +1,107 @@
+import { useIsFocused, type Href } from 'expo-router';
+import { useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, type View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/lib/navigation';
+import { SPACE } from '@/lib/theme/tokens';
+import { IconButton } from './Button';
+import { RevealContext } from './FieldFrame';
+import { Column, Row } from './Stacks';
+import { Text } from './Text';
+
+export interface PageProps {
+  /** Text, or a heading of the screen's own. */
+  title: string | ReactElement;
+  /** Shows a back arrow, which leads here when there is nothing to go back to. */
+  backTo?: Href;
+  /** The tab bar below keeps clear of the home bar, so the page need not. */
+  inTabs?: boolean;
+  /** Controls across from the title. */
+  actions?: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export const PAGE_PADDING = {
+  paddingHorizontal: SPACE.cozy,
+  paddingTop: SPACE.tight,
+  paddingBottom: SPACE.roomy,
+};
+
+/** The frame of every screen, for content that scrolls by itself. */
+export function PageFrame({ title, backTo, inTabs, actions, footer, children }: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  return (
+    <Column
+      flex={1}
+      role="main"
+      aria-hidden={!focused}
+      backgroundColor="ground"
+      paddingTop={insets.top}
+      paddingBottom={inTabs ? 0 : insets.bottom}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <Column flex={1} width="100%" maxWidth="column" alignSelf="center">
+          <Row
+            minHeight="target"
+            marginVertical="tight"
+            paddingLeft={backTo ? 'hair' : 'cozy'}
+            paddingRight="tight"
+          >
+            {backTo && (
+              <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(backTo)} />
+            )}
+            <Column flex={1}>
+              {typeof title === 'string' ? (
+                <Text role="heading" aria-level={1} size={backTo ? 'lead' : 'page'} bold>
+                  {title}
+                </Text>
+              ) : (
+                title
+              )}
+            </Column>
+            {actions}
+          </Row>
+          <Column flex={1}>{children}</Column>
+          {footer && (
+            <Column paddingHorizontal="cozy" paddingVertical="snug" gap="tight">
+              {footer}
+            </Column>
+          )}
+        </Column>
+      </KeyboardAvoidingView>
+    </Column>
+  );
+}
+
+/** A screen whose content scrolls. Long lists use `ListPage`. */
+export function Page({ children, ...frame }: PageProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const revealing = useRef(false);
+
+  // Several fields may be refused at once; the first one to ask is the topmost.
+  const reveal = useCallback((field: View) => {
+    if (revealing.current || !content.current) return;
+    revealing.current = true;
+    queueMicrotask(() => (revealing.current = false));
+    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.wide }));
+  }, []);
+
+  return (
+    <PageFrame {...frame}>
+      <ScrollView
+        ref={scroller}
+        innerViewRef={content as RefObject<View>}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ ...PAGE_PADDING, gap: SPACE.cozy }}
+      >
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </ScrollView>
+    </PageFrame>
+  );
+}

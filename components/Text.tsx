@@ -1,0 +1,43 @@
+import { Text as TamaguiText, type GetProps } from '@tamagui/core';
+import type { ReactElement } from 'react';
+import { useLook } from '@/lib/theme/look';
+import type { ColorName } from '@/lib/theme/palettes';
+import type { TypeSize } from '@/lib/theme/tokens';
+
+export interface TextProps extends Omit<GetProps<typeof TamaguiText>, 'color' | 'size'> {
+  size?: TypeSize;
+  bold?: boolean;
+  color?: ColorName;
+}
+
+export function Text({ size = 'body', bold, color = 'ink', ...props }: TextProps): ReactElement {
+  const { largeText, mostSystemScale } = useLook();
+  return (
+    <TamaguiText
+      fontFamily={`${bold ? 'bold' : 'regular'}${largeText ? 'Large' : ''}`}
+      fontSize={size}
+      lineHeight={size}
+      color={color}
+      flexShrink={1}
+      textAlign="left"
+      maxFontSizeMultiplier={mostSystemScale}
+      {...props}
+    />
+  );
+}
+
+/** The small uppercase label over a card or a group of rows. */
+export function Overline(props: TextProps): ReactElement {
+  return (
+    <Text
+      role="heading"
+      aria-level={2}
+      size="small"
+      bold
+      color="quiet"
+      textTransform="uppercase"
+      letterSpacing={0.8}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function BookButton(): null {
+  return null;
+}

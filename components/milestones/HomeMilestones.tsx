@@ -1,0 +1,3 @@
+export function HomeMilestones(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnitChoices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextReminder(): null {
+  return null;
+}

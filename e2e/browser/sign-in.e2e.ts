@@ -1,0 +1,71 @@
+import { blockApi, button, expect, field, signIn, test, text } from '../support/browser';
+import { coCaregiver, newEmail, signedInUser } from '../support/caller';
+
+test('a new parent signs in, creates a family and finds it again with the server unreachable', async ({
+  openPhone,
+  server,
+}) => {
+  const page = await openPhone({ time: '2024-03-06T10:00:00Z' });
+  const email = newEmail();
+  await expect(page).toHaveURL('/sign-in');
+  await signIn(page, ` ${email.toUpperCase()} `);
+  await expect(page).toHaveURL('/setup');
+
+  await field(page, 'Birth date').fill('2023-02-29');
+  await button(page, 'Create family').click();
+  await expect(text(page, 'February 2023 has 28 days.')).toBeVisible();
+  await expect(field(page, 'Birth date')).toHaveValue('2023-02-29');
+
+  await field(page, "Baby's name").fill('Mia');
+  await page.getByRole('radio', { name: 'Girl' }).click();
+  await field(page, 'Birth date').clear();
+  await field(page, 'Birth date').pressSequentially('20240101');
+  await expect(field(page, 'Birth date')).toHaveValue('2024-01-01');
+  await button(page, 'Create family').click();
+  await expect(text(page, '2m 5d · Day 66')).toBeVisible();
+
+  const user = await signedInUser(server.url, email);
+  await expect.poll(() => user.entries('baby')).toMatchObject([{ name: 'Mia', birthDate: '2024-01-01' }]);
+  await blockApi(page);
+  await page.reload();
+  await expect(text(page, '2m 5d · Day 66')).toBeVisible();
+});
+
+test('an unreachable server and a wrong code are explained, and what was typed stays', async ({
+  openPhone,
+}) => {
+  const page = await openPhone();
+  const email = newEmail();
+  await field(page, 'E-mail').fill(email);
+  const reconnect = await blockApi(page);
+  await button(page, 'Send code').click();
+  await expect(text(page, "Can't reach server, try again")).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(email);
+
+  await reconnect();
+  await button(page, 'Send code').click();
+  await field(page, 'Code').fill('123456');
+  await button(page, 'Sign in').click();
+  await expect(text(page, 'That code is wrong or has expired')).toBeVisible();
+  await expect(field(page, 'Code')).toHaveValue('123456');
+});
+
+async function join(page, inviteCode) {
+  await signIn(page, newEmail());
+  await page.getByRole('radio', { name: 'I have a code' }).click();
+  await field(page, 'Invite code').fill(inviteCode);
+  await button(page, 'Join family').click();
+}
+
+test('an invite code, however it is typed, leads to the same baby', async ({ openPhone, owner }) => {
+  const page = await openPhone();
+  await join(page, ` ${owner.family.inviteCode.toLowerCase()} `);
+  await expect(page.getByRole('heading', { name: 'Mia' })).toBeVisible();
+});
+
+test('a seventh co-caregiver is told that the family is full', async ({ openPhone, owner, server }) => {
+  for (let joined = 0; joined < 6; joined++) await coCaregiver(server.url, owner.family);
+  const page = await openPhone();
+  await join(page, owner.family.inviteCode);
+  await expect(text(page, 'Family is full')).toBeVisible();
+});
