@@ -10,8 +10,19 @@ export interface Connection {
   closeAsync(): Promise<void>;
 }
 
-/** What a write changed. `queued` means that the user made a change; `outbox`, that the queue moved at all. */
-export type Topic = EntityName | 'queued' | 'outbox' | 'notices' | 'account' | 'cursor' | 'familyCleared';
+/** What a write changed. */
+export type Topic =
+  | EntityName
+  | 'account'
+  | 'cursor'
+  | 'notices'
+  /** The queue moved at all. */
+  | 'outbox'
+  /** There is something new to send. */
+  | 'queued'
+  | 'familyCleared'
+  /** The server went back to a backup, and may lack what it had accepted. */
+  | 'serverRestored';
 
 export interface Reader {
   all<Row>(statement: string, ...values: SqlValue[]): Promise<Row[]>;

@@ -84,5 +84,5 @@ export async function enqueueEverything(tx: Transaction): Promise<void> {
   );
   // The server refuses an entry whose baby it lacks, so babies go first.
   await tx.run("UPDATE outbox SET position = -position WHERE entity = 'baby' AND position > 0");
-  tx.announce('outbox', 'queued');
+  tx.announce('outbox', 'queued', 'serverRestored');
 }

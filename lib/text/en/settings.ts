@@ -1,1 +1,5 @@
-export const settings = {} as const;
+export const settings = {
+  largeText: 'Large text',
+  largeTextHint: 'Bigger words and stronger contrast',
+  membership: 'Membership',
+} as const;
