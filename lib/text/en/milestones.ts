@@ -1,1 +1,30 @@
-export const milestones = {} as const;
+export const milestones = {
+  chapters: {
+    earlier: 'Before it all began',
+    pregnancy: 'Pregnancy',
+    newborn: 'Newborn',
+    years_one: '{{count}} year old',
+    years_other: '{{count}} years old',
+  },
+  distance: {
+    today: 'today',
+    tomorrow: 'tomorrow',
+    yesterday: 'yesterday',
+    ahead: 'in {{days, number}} days',
+    ago: '{{days, number}} days ago',
+  },
+  days: {
+    months_one: '{{count}} month old',
+    months_other: '{{count}} months old',
+    dayNumber: 'Day {{day, number}}',
+    birthday_ordinal_one: '{{count}}st birthday',
+    birthday_ordinal_two: '{{count}}nd birthday',
+    birthday_ordinal_few: '{{count}}rd birthday',
+    birthday_ordinal_other: '{{count}}th birthday',
+    anniversary_ordinal_one: '{{count}}st anniversary',
+    anniversary_ordinal_two: '{{count}}nd anniversary',
+    anniversary_ordinal_few: '{{count}}rd anniversary',
+    anniversary_ordinal_other: '{{count}}th anniversary',
+    anniversaryOf: '{{title}}, {{anniversary}}',
+  },
+} as const;

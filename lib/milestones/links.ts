@@ -1,0 +1,4 @@
+/** The address of one computed day, for the app's own links and for notifications. */
+export function dayHref(babyId: string, key: string): string {
+  return `/milestones/day?baby=${babyId}&day=${encodeURIComponent(key)}`;
+}

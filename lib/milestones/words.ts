@@ -1,0 +1,50 @@
+import { dayNumberOn } from '@/domain/age';
+import { daysBetween, type CalendarDate } from '@/domain/calendar';
+import type { Chapter } from '@/domain/milestones/chapters';
+import type { ComputedDay, Dated } from '@/domain/milestones/days';
+import { formatAge } from '../text/format';
+import { t } from '../text/i18n';
+
+export function chapterHeading(chapter: Chapter): string {
+  if (chapter.stage !== 'born') return t(`milestones.chapters.${chapter.stage}`);
+  const { years, months } = chapter;
+  if (years === 0)
+    return months ? t('milestones.days.months', { count: months }) : t('milestones.chapters.newborn');
+  return months
+    ? t('milestones.days.months', { count: years * 12 + months })
+    : t('milestones.chapters.years', { count: years });
+}
+
+/** "24 days ago", "yesterday", "today", "tomorrow" or "in 27 days". */
+export function formatDistance(date: CalendarDate, today: CalendarDate): string {
+  const days = daysBetween(today, date);
+  if (days === 0) return t('milestones.distance.today');
+  if (days === 1) return t('milestones.distance.tomorrow');
+  if (days === -1) return t('milestones.distance.yesterday');
+  return t(days > 0 ? 'milestones.distance.ahead' : 'milestones.distance.ago', { days: Math.abs(days) });
+}
+
+/** "2m 5d · Day 66", or before birth the age alone. */
+export function formatAgeAndDay(birthDate: CalendarDate, date: CalendarDate): string {
+  const age = formatAge(birthDate, date);
+  return date < birthDate ? age : t('common.ageAndDay', { age, day: dayNumberOn(birthDate, date) });
+}
+
+export function anniversaryName(years: number): string {
+  return t('milestones.days.anniversary', { count: years, ordinal: true });
+}
+
+/** "3 months old", "Day 100", "1st birthday" or "First smile, 1st anniversary". */
+export function dayTitle(day: ComputedDay<Dated & { title: string }>): string {
+  const { count } = day;
+  if (day.kind === 'anniversary') {
+    return t('milestones.days.anniversaryOf', {
+      title: day.milestone.title,
+      anniversary: anniversaryName(count),
+    });
+  }
+  if (day.kind === 'birthday') return t('milestones.days.birthday', { count, ordinal: true });
+  return day.kind === 'months'
+    ? t('milestones.days.months', { count })
+    : t('milestones.days.dayNumber', { day: count });
+}
