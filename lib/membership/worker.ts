@@ -1,3 +1,30 @@
+import { onForeground, onNetworkReturn } from '../device/wakeups';
+import type { Session } from '../session/state';
 import type { SessionWorker } from '../session/workers';
+import { confirmStatus, serverBilling } from './billing';
+import { cachedStatus, cacheStatus, loadStatus } from './status';
 
-export const membershipWorker: SessionWorker = { start: async () => {} };
+async function openCache({ store }: Session): Promise<void> {
+  await loadStatus(store.userId);
+  // Nothing is cached only right after signing in, which has just fetched the account.
+  if (!cachedStatus()) await confirmStatus(store);
+}
+
+function keepStatusFresh(session: Session): () => void {
+  const { store } = session;
+  const check = (): void => void serverBilling(session).getStatus();
+  openCache(session).then(check, check);
+  const stops = [
+    store.subscribe((topics) => {
+      if (topics.has('account')) confirmStatus(store).catch(console.error);
+    }),
+    onForeground(check),
+    onNetworkReturn(check),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export const membershipWorker: SessionWorker = {
+  start: keepStatusFresh,
+  erase: (userId) => cacheStatus(userId, null),
+};

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '@/lib/actions';
+import { errorCodeOf } from '@/lib/api/client';
+import { callProblem } from '@/lib/api/problems';
+import { serverBilling, type Plan } from '@/lib/membership/billing';
+import { useProblems } from '@/lib/problems';
+import { useSession } from '@/lib/session/state';
+import { showToast } from '@/lib/toasts';
+import { Button } from '../Button';
+import { ProblemText } from '../FieldFrame';
+import { Column } from '../Stacks';
+import { Text } from '../Text';
+
+type Request = Plan | 'restore';
+
+/** For the family's owner only. */
+export function BillingPanel({ isMember }: { isMember: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const billing = serverBilling(useSession());
+  const { problems, show, clear } = useProblems<'billing'>();
+  const [asked, setAsked] = useState<Request>();
+
+  const [send, busy] = useAction(async (request: Request) => {
+    setAsked(request);
+    clear({ billing });
+    try {
+      const status = await (request === 'restore' ? billing.restore() : billing.purchase(request));
+      if (!status.isMember) return show({ billing: { code: 'membership.problems.nothingToRestore' } });
+      showToast({ message: t(request === 'restore' ? 'membership.restored' : 'membership.bought') });
+    } catch (error) {
+      const off = errorCodeOf(error) === 'purchases_off';
+      show({ billing: off ? { code: 'membership.problems.purchasesOff' } : callProblem(error) });
+    }
+  });
+
+  const sending = (request: Request): { busy: boolean; onPress(): void } => ({
+    busy: busy && asked === request,
+    onPress: () => send(request),
+  });
+  const verb = isMember ? 'extend' : 'buy';
+
+  return (
+    <Column gap="snug">
+      {problems.billing && <ProblemText problem={problems.billing} />}
+      <Button
+        kind={isMember ? 'outlined' : 'main'}
+        label={t(`membership.${verb}.yearly`)}
+        {...sending('yearly')}
+      />
+      <Button kind="outlined" label={t(`membership.${verb}.monthly`)} {...sending('monthly')} />
+      <Text size="small" color="quiet" textAlign="center">
+        {t('membership.noCharge')}
+      </Text>
+      <Button kind="plain" label={t('membership.restore')} {...sending('restore')} />
+    </Column>
+  );
+}

@@ -1,0 +1,45 @@
+import { DAY_MS } from '../calendar';
+import type { Account } from '../protocol';
+
+export const OFFLINE_DAYS = 7;
+
+/** What the server last said. */
+export interface MembershipStatus {
+  /** The user's own membership. */
+  isMember: boolean;
+  memberUntil: string | null;
+  /** The family's owner is someone else, and a member. */
+  throughOwner: boolean;
+  /** When the server said so, by this phone's clock. */
+  checkedAt: number;
+}
+
+/** `unconfirmed` is a membership that the server has not vouched for within `OFFLINE_DAYS`. */
+export type Standing = 'member' | 'throughOwner' | 'unconfirmed' | 'lapsed' | 'free';
+
+export function statusOf({ user, family }: Account, now: number): MembershipStatus {
+  return {
+    isMember: user.isMember,
+    memberUntil: user.memberUntil,
+    throughOwner: family !== null && family.premium && family.ownerId !== user.id,
+    checkedAt: now,
+  };
+}
+
+function isStillMember({ isMember, memberUntil, checkedAt }: MembershipStatus, now: number): boolean {
+  const end = memberUntil === null ? Infinity : Date.parse(memberUntil);
+  // An end that had passed when the server called the user a member shows that this phone's clock is ahead.
+  return isMember && (now < end || end <= checkedAt);
+}
+
+export function standingOf(status: MembershipStatus | null, now: number): Standing {
+  if (!status) return 'free';
+  const member = isStillMember(status, now);
+  if (!member && !status.throughOwner) return status.memberUntil === null ? 'free' : 'lapsed';
+  if (Math.abs(now - status.checkedAt) > OFFLINE_DAYS * DAY_MS) return 'unconfirmed';
+  return member ? 'member' : 'throughOwner';
+}
+
+export function isPremium(standing: Standing): boolean {
+  return standing === 'member' || standing === 'throughOwner';
+}
