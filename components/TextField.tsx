@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { characterCount } from '@/domain/input/text';
+import { SELECT_ON_FOCUS } from '@/lib/device/selection';
 import { useLook } from '@/lib/theme/look';
 import { FACES, SIZE, SPACE, TYPE } from '@/lib/theme/tokens';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -37,9 +38,11 @@ export function TextField({
   countUpTo,
   unit,
   accessory,
-  ...input
+  selectTextOnFocus,
+  ...given
 }: TextFieldProps): ReactElement {
   const { colors, dark, textScale, mostSystemScale } = useLook();
+  const input = { ...(selectTextOnFocus && SELECT_ON_FOCUS), ...given };
   const [focused, setFocused] = useState(false);
   const counter = countUpTo === undefined ? aside : <Counter text={input.value} max={countUpTo} />;
   const edge = problem ? 'alert' : focused ? 'accent' : 'outline';
