@@ -14,6 +14,6 @@ if (!findChromium()) {
 
 installIfMissing();
 buildIfStale();
-for (const check of ['eslint . --max-warnings 0', 'tsc --noEmit', 'vitest run', 'playwright test']) {
+for (const check of ['eslint . --max-warnings 0', 'tsc --noEmit', 'vitest run', 'jest', 'playwright test']) {
   run('npx', check.split(' '));
 }

@@ -1,0 +1,7 @@
+import { View } from 'react-native';
+
+export const DateTimePickerAndroid = { open: jest.fn() };
+
+export default function DateTimePicker(props) {
+  return <View testID="calendar" {...props} />;
+}

@@ -1,0 +1,1 @@
+export const addNetworkStateListener = jest.fn(() => ({ remove() {} }));
