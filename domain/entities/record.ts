@@ -91,3 +91,5 @@ export const record = defineEntity({
   happenedAt: (payload) =>
     payload.endTime && payload.endTime > payload.time ? payload.endTime : payload.time,
 });
+
+export type Side = (typeof SIDES)[number];
