@@ -58,7 +58,6 @@ const builds = {
       'components',
       'domain',
       'lib',
-      'public',
       'index.ts',
       'app.json',
       'app.config.ts',
