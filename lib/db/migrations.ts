@@ -15,6 +15,8 @@ const MIGRATIONS = [
    );
    CREATE INDEX entries_in_order ON entries (entity, baby_id, sort_key, id) WHERE deleted = 0;
    CREATE INDEX entries_by_kind ON entries (entity, baby_id, kind, sort_key, id) WHERE deleted = 0;
+   CREATE INDEX milestones_by_day_of_year ON entries (baby_id, substr(sort_key, 6), sort_key, id)
+     WHERE entity = 'milestone' AND deleted = 0;
 
    CREATE TABLE outbox (
      position INTEGER PRIMARY KEY,

@@ -52,7 +52,7 @@ async function startSession(store: Store, { userId, ...tokens }: Credentials): P
   ];
   await publishAccount(store);
   for (const worker of sessionWorkers) {
-    const stop = await worker.start(session);
+    const stop = await worker.start?.(session);
     if (stop) stops.push(stop);
   }
   useSessionState.setState({ phase: 'signedIn' });

@@ -1,4 +1,5 @@
 import { crashWorker } from '../crash/worker';
+import { eraseSharedFiles } from '../device/share';
 import { loadDrafts } from '../drafts';
 import { membershipWorker } from '../membership/worker';
 import { photoWorker } from '../photos/worker';
@@ -11,7 +12,7 @@ import type { Session } from './state';
 /** Work that lasts as long as an account is signed in. */
 export interface SessionWorker {
   /** Awaited before the first screen shows. May return the function that stops the work. */
-  start(session: Session): Promise<void> | (() => void);
+  start?(session: Session): Promise<void | (() => void)> | (() => void);
   /** Removes what it keeps outside the database, when the family's data leaves the phone. */
   erase?(userId: string): Promise<void>;
 }
@@ -21,6 +22,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: loadDrafts },
   { start: keepQueriesFresh },
   { start: keepSyncing },
+  { erase: eraseSharedFiles },
   crashWorker,
   membershipWorker,
   photoWorker,
