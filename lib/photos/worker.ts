@@ -1,3 +1,32 @@
+import { openPhotoFolder } from '../device/photo-files';
+import { onForeground, onNetworkReturn } from '../device/wakeups';
+import type { Session } from '../session/state';
 import type { SessionWorker } from '../session/workers';
+import { PhotoService } from './service';
 
-export const photoWorker: SessionWorker = { start: async () => {} };
+const services = new WeakMap<Session, PhotoService>();
+
+export function photosOf(session: Session): PhotoService {
+  const service = services.get(session) ?? new PhotoService(session, openPhotoFolder(session.store.userId));
+  services.set(session, service);
+  return service;
+}
+
+export const photoWorker: SessionWorker = {
+  start(session) {
+    const photos = photosOf(session);
+    photos.start();
+    const stops = [
+      onForeground(() => photos.wake()),
+      onNetworkReturn(() => photos.wake()),
+      session.sync.status.subscribe((status, previous) => {
+        if (previous.failing && !status.failing) photos.wake();
+      }),
+    ];
+    return () => {
+      stops.forEach((stop) => stop());
+      photos.stop();
+    };
+  },
+  erase: (userId) => openPhotoFolder(userId).erase(),
+};

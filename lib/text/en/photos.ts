@@ -1,1 +1,25 @@
-export const photos = {} as const;
+export const photos = {
+  photo: 'Photo',
+  photos: 'Photos',
+  numbered: 'Photo {{number}}',
+  camera: { text: 'Camera', label: 'Take a photo with the camera' },
+  library: { text: 'Library', label: 'Choose from the photo library' },
+  remove: 'Remove photo',
+  removeNumbered: 'Remove photo {{number}}',
+  preparing: 'Preparing…',
+  notHere: 'Photo on its way',
+  pending: 'Photo waiting to upload',
+  failed: 'Photo not uploaded yet',
+  retry: 'Retry upload',
+  retrying: 'Trying the upload again',
+  openSettings: 'Open settings',
+  problems: {
+    cameraDenied: 'The app may not use the camera. Allow it in settings, or choose from the library.',
+    cameraFailed: 'The camera gave no photo. Try again, or choose from the library.',
+    libraryFailed: 'That could not be opened as a photo. Try again, or choose another.',
+    unreadable: 'That could not be read as a photo. Choose another, such as a JPEG.',
+    noSpace: 'The photo could not be stored. Free some storage on this phone and try again.',
+    leftOut_one: '{{count}} photo did not fit and was left out.',
+    leftOut_other: '{{count}} photos did not fit and were left out.',
+  },
+} as const;

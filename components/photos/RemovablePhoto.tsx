@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Icon } from '../Icon';
+import { Column } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { StoredPhoto } from './StoredPhoto';
+
+interface RemovablePhotoProps extends ComponentProps<typeof StoredPhoto> {
+  removeLabel: string;
+  onRemove(): void;
+}
+
+/** A photo in a form, with a cross in its corner. */
+export function RemovablePhoto({ removeLabel, onRemove, ...photo }: RemovablePhotoProps): ReactElement {
+  return (
+    <Column>
+      <StoredPhoto borderRadius="field" {...photo} />
+      <Tappable
+        label={removeLabel}
+        onPress={onRemove}
+        position="absolute"
+        top={0}
+        right={0}
+        minHeight="compact"
+        padding="tight"
+      >
+        <Column padding="tight" borderRadius="pill" backgroundColor="card">
+          <Icon name="close" color="ink" />
+        </Column>
+      </Tappable>
+    </Column>
+  );
+}

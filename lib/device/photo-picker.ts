@@ -1,0 +1,23 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+  type ImagePickerOptions,
+} from 'expo-image-picker';
+
+export type PhotoSource = 'camera' | 'library';
+export type ChosenImage = ImagePickerAsset;
+
+// Full quality, so that the picture is compressed only once, when it is resized.
+const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: true };
+
+/** Gives no images when the user cancels. The system's library picker needs no permission. */
+export async function chooseImages(source: PhotoSource, most: number): Promise<ChosenImage[] | 'denied'> {
+  if (source === 'camera') {
+    if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+    return (await launchCameraAsync(OPTIONS)).assets ?? [];
+  }
+  const several = { allowsMultipleSelection: true, selectionLimit: most, orderedSelection: true };
+  return (await launchImageLibraryAsync({ ...OPTIONS, ...(most > 1 && several) })).assets ?? [];
+}

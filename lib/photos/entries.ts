@@ -1,0 +1,35 @@
+import type { PayloadOf } from '@/domain/entities';
+import type { Dimensions } from '@/domain/photos';
+import { createEntry, editEntry } from '../db/edits';
+import { findEntry } from '../db/entries';
+import { readFact, writeFact } from '../db/facts';
+import type { Transaction } from '../db/store';
+import { readAccount } from '../sync/account';
+
+/** The size of each photo that was picked on this phone and has no entry yet. */
+export const PICKED = 'family.photos.picked.';
+
+export async function addPhotoEntry(tx: Transaction, id: string, size: Dimensions): Promise<void> {
+  const family = (await readAccount(tx))?.family;
+  if (!family) return;
+  await createEntry(tx, 'photo', id, { ...size, familyId: family.id, objectKey: '', uploadState: 'pending' });
+  await writeFact(tx, PICKED + id, undefined);
+}
+
+/** Call it in the transaction that saves an entry, with all its photos. Those that were just picked start to upload. */
+export async function attachPhotos(tx: Transaction, ids: (string | null)[]): Promise<void> {
+  for (const id of ids) {
+    const picked = id && (await readFact<Dimensions>(tx, PICKED + id));
+    if (picked) await addPhotoEntry(tx, id, picked);
+  }
+}
+
+/** Leaves a photo that was deleted meanwhile as it is. */
+export async function notePhotoState(
+  tx: Transaction,
+  id: string,
+  changes: Partial<PayloadOf<'photo'>>,
+): Promise<void> {
+  const photo = await findEntry(tx, 'photo', id);
+  if (photo) await editEntry(tx, 'photo', photo, changes);
+}

@@ -1,0 +1,47 @@
+import type { Reader } from '../db/store';
+import { idOfKey, keyOf, type PhotoFolder } from './folder';
+
+const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+/** The photos that live milestones and diary entries show. */
+export async function idsInEntries(db: Reader): Promise<Set<string>> {
+  const rows = await db.all<{ id: string }>(
+    `WITH live AS (
+       SELECT entity, payload FROM entries
+       WHERE entity IN ('milestone', 'diary') AND deleted = 0
+         AND baby_id NOT IN (SELECT id FROM entries WHERE entity = 'baby' AND deleted = 1)
+     )
+     SELECT payload ->> 'photoId' AS id FROM live WHERE payload ->> 'photoId' IS NOT NULL
+     UNION ALL SELECT listed.value FROM live, json_each(payload, '$.photoIds') AS listed`,
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** Every id in a draft or in an edit that sync set aside, whatever its form calls the field. */
+export async function idsInUnsavedWork(db: Reader): Promise<Set<string>> {
+  const rows = await db.all<{ value: string }>(
+    "SELECT value FROM facts WHERE name GLOB 'family.draft.*' UNION ALL SELECT change FROM notices",
+  );
+  return new Set(rows.flatMap(({ value }) => value.match(UUID) ?? []));
+}
+
+/** The photos of which this phone has the full size. */
+export async function idsHeld(folder: PhotoFolder): Promise<string[]> {
+  return (await folder.keys()).filter((key) => key === keyOf(idOfKey(key), 'full')).map(idOfKey);
+}
+
+export async function idsUploaded(db: Reader): Promise<Set<string>> {
+  const rows = await db.all<{ id: string }>(
+    "SELECT id FROM entries WHERE entity = 'photo' AND baby_id IS NULL AND kind = 'uploaded' AND deleted = 0",
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** How many photos in use, a draft's included, are on this phone alone. */
+export async function countUnsent(db: Reader, folder: PhotoFolder): Promise<number> {
+  const uploaded = await idsUploaded(db);
+  const unsent = (await idsHeld(folder)).filter((id) => !uploaded.has(id));
+  if (unsent.length === 0) return 0;
+  const [saved, unsaved] = [await idsInEntries(db), await idsInUnsavedWork(db)];
+  return unsent.filter((id) => saved.has(id) || unsaved.has(id)).length;
+}
