@@ -13,6 +13,9 @@ export const LEDGER_CATEGORIES = [
   'other',
 ] as const;
 
+export type LedgerKind = (typeof LEDGER_KINDS)[number];
+export type LedgerCategory = (typeof LEDGER_CATEGORIES)[number];
+
 export const LEDGER_AMOUNT = { min: 0.01, max: 999_999.99 } as const;
 export const LEDGER_NOTE = { min: 0, max: 200 } as const;
 

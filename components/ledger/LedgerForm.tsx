@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Entry } from '@/domain/entities';
+import { LEDGER_CATEGORIES, LEDGER_KINDS, LEDGER_NOTE } from '@/domain/entities/ledger';
+import { parseLedger, type TypedLedger } from '@/domain/ledger/form';
+import { monthOf } from '@/domain/ledger/month';
+import { useAction } from '@/lib/actions';
+import { useToday } from '@/lib/clock';
+import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
+import { newId } from '@/lib/device/ids';
+import { useDraft } from '@/lib/drafts';
+import { passLedgerGate } from '@/lib/ledger/limit';
+import { goBack } from '@/lib/navigation';
+import { useProblems } from '@/lib/problems';
+import { confirmDestroying } from '@/lib/questions';
+import { useFamily, useSession } from '@/lib/session/state';
+import { showToast } from '@/lib/toasts';
+import { Button, IconButton } from '../Button';
+import { ChipGroup } from '../Chips';
+import { DateField } from '../DateField';
+import { DraftNotice } from '../DraftNotice';
+import { Page } from '../Page';
+import { TextField } from '../TextField';
+
+interface LedgerFormProps {
+  initial: TypedLedger;
+  /** The entry as it was opened. Without it the form adds one. */
+  entry?: Entry<'ledger'>;
+}
+
+export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const familyId = useFamily().id;
+  const today = useToday();
+  const [id] = useState(() => entry?.id ?? newId());
+  const draft = useDraft(`ledger.${entry?.id ?? 'new'}`, () => initial);
+  const { problems, show, clear } = useProblems<keyof TypedLedger>();
+  const typed = draft.values;
+
+  function change(changes: Partial<TypedLedger>): void {
+    draft.update(changes);
+    clear(changes);
+  }
+
+  const [save] = useAction(async () => {
+    const { values, problems: found } = parseLedger(typed, today, entry?.date);
+    if (found) return show(found);
+    const month = monthOf(values.date);
+    const joinsMonth = !entry || monthOf(entry.date) !== month;
+    if (joinsMonth && !(await passLedgerGate(store, month))) return;
+    await draft.commit((tx) =>
+      entry ? editEntry(tx, 'ledger', entry, values) : createEntry(tx, 'ledger', id, { ...values, familyId }),
+    );
+    showToast({ message: t('ledger.form.saved') });
+    router.dismissTo({ pathname: '/ledger', params: { month } });
+  });
+
+  const [remove] = useAction(async (opened: Entry<'ledger'>) => {
+    if (!(await confirmDestroying(t('ledger.form.confirmDelete')))) return;
+    await draft.commit((tx) => deleteEntry(tx, 'ledger', id));
+    const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'ledger', opened));
+    showToast({ message: t('ledger.form.deleted'), action: { label: t('common.undo'), run: undo } });
+    goBack('/ledger');
+  });
+
+  return (
+    <Page
+      title={t(entry ? 'ledger.form.editTitle' : 'ledger.form.newTitle')}
+      backTo="/ledger"
+      actions={
+        entry && (
+          <IconButton
+            icon="trash-outline"
+            color="alert"
+            label={t('ledger.form.delete')}
+            onPress={() => remove(entry)}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
+      {draft.restored && (
+        <DraftNotice
+          onDiscard={() => {
+            draft.reset(initial);
+            clear(initial);
+          }}
+        />
+      )}
+      <ChipGroup
+        label={t('ledger.form.kind')}
+        options={LEDGER_KINDS.map((value) => ({ value, label: t(`ledger.totals.${value}`) }))}
+        value={typed.kind}
+        onChange={(kind) => change({ kind })}
+      />
+      <TextField
+        label={t('ledger.form.amount')}
+        inputMode="decimal"
+        autoFocus={!entry}
+        value={typed.amount}
+        problem={problems.amount}
+        onChangeText={(amount) => change({ amount })}
+      />
+      <ChipGroup
+        label={t('ledger.form.category')}
+        options={LEDGER_CATEGORIES.map((value) => ({ value, label: t(`ledger.category.${value}`) }))}
+        value={typed.category}
+        problem={problems.category}
+        onChange={(category) => change({ category })}
+      />
+      <DateField
+        latest={today}
+        value={typed.date}
+        problem={problems.date}
+        onChangeText={(date) => change({ date })}
+      />
+      <TextField
+        label={t('common.note')}
+        multiline
+        countUpTo={LEDGER_NOTE.max}
+        value={typed.note}
+        problem={problems.note}
+        onChangeText={(note) => change({ note })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Entry } from '@/domain/entities';
+import { centsOf } from '@/domain/ledger/amount';
+import { formatMoney } from '@/lib/ledger/money';
+import { formatDate } from '@/lib/text/format';
+import { CARD_SURFACE, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
+  const { t } = useTranslation();
+  const cents = centsOf(entry.amount);
+  const income = entry.kind === 'income';
+  const category = t(`ledger.category.${entry.category}`);
+  const detail = [formatDate(entry.date, 'short'), entry.note].filter(Boolean).join(' · ');
+  const kind = t(`ledger.totals.${entry.kind}`);
+  return (
+    <Tappable
+      {...CARD_SURFACE}
+      label={t('ledger.entry', { category, kind, amount: formatMoney(cents), detail })}
+      onPress={() => router.push({ pathname: '/ledger/edit', params: { id: entry.id } })}
+      paddingHorizontal="cozy"
+      paddingVertical="snug"
+      borderRadius="field"
+    >
+      <Row justifyContent="space-between" flexWrap="wrap" columnGap="snug">
+        <Text bold>{category}</Text>
+        <Text bold color={income ? 'accent' : 'ink'}>
+          {formatMoney(income ? cents : -cents, 'always')}
+        </Text>
+      </Row>
+      <Text size="small" color="quiet" numberOfLines={2}>
+        {detail}
+      </Text>
+    </Tappable>
+  );
+}
