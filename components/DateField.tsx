@@ -26,18 +26,21 @@ interface DateFieldProps extends Pick<TextFieldProps, 'value' | 'onChangeText' |
   latest?: CalendarDate;
   /** Words for a valid date, shown under the field. */
   describe?(date: CalendarDate): string;
+  /** For a field that takes more than dates, such as an age. */
+  read?(typed: string): CalendarDate | undefined;
 }
 
 export function DateField({
   label,
   latest,
   describe,
+  read = (typed) => parseDate(typed).value,
   value,
   onChangeText,
   problem,
 }: DateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value: date } = parseDate(value);
+  const date = read(value);
   return (
     <TextField
       label={label ?? t('common.date')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { FlatList } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
 import { PAGE_PADDING, PageFrame, type PageProps } from './Page';
@@ -11,6 +11,7 @@ interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
   /** Scrolls with the list, above it. */
   top?: ReactElement;
   empty: ReactElement;
+  listRef?: Ref<FlatList<Item>>;
 }
 
 /** A screen around a list that draws only the rows near the viewport. */
@@ -20,11 +21,13 @@ export function ListPage<Item extends { id: string }>({
   loadMore,
   top,
   empty,
+  listRef,
   ...frame
 }: ListPageProps<Item>): ReactElement {
   return (
     <PageFrame {...frame}>
       <FlatList
+        ref={listRef}
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderItem(item, index)}

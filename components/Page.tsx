@@ -1,10 +1,19 @@
 import { useIsFocused, type Href } from 'expo-router';
-import { useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, type View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { SPACE } from '@/lib/theme/tokens';
+import { useToastClearance } from '@/lib/toasts';
 import { IconButton } from './Button';
 import { RevealContext } from './FieldFrame';
 import { Column, Row } from './Stacks';
@@ -35,6 +44,12 @@ export function PageFrame({ title, backTo, inTabs, actions, footer, children }: 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const clearance = footer ? footerHeight : 0;
+  useEffect(() => {
+    if (focused) useToastClearance.setState({ footer: clearance, inTabs: Boolean(inTabs) });
+  }, [focused, clearance, inTabs]);
+
   return (
     <Column
       flex={1}
@@ -68,9 +83,11 @@ export function PageFrame({ title, backTo, inTabs, actions, footer, children }: 
           </Row>
           <Column flex={1}>{children}</Column>
           {footer && (
-            <Column paddingHorizontal="cozy" paddingVertical="snug" gap="tight">
-              {footer}
-            </Column>
+            <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              <Column paddingHorizontal="cozy" paddingVertical="snug" gap="tight">
+                {footer}
+              </Column>
+            </View>
           )}
         </Column>
       </KeyboardAvoidingView>

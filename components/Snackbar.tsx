@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { attempt } from '@/lib/actions';
 import { SIZE, SPACE } from '@/lib/theme/tokens';
-import { hideToast, useToast } from '@/lib/toasts';
+import { hideToast, useToast, useToastClearance } from '@/lib/toasts';
 import { Icon } from './Icon';
 import { Column, Row } from './Stacks';
 import { Tappable } from './Tappable';
@@ -12,9 +12,10 @@ import { Text } from './Text';
 const READING_MS = 3500;
 const DECIDING_MS = 8000;
 
-/** Shows the latest toast above the tab bar or a form's Save button. Only its action takes touches. */
+/** Shows the latest toast above the tab bar, the footer and the keyboard. Only its action takes touches. */
 export function Snackbar(): ReactElement {
   const { toast } = useToast();
+  const { footer, inTabs } = useToastClearance();
   const insets = useSafeAreaInsets();
   const action = toast?.action;
 
@@ -26,52 +27,55 @@ export function Snackbar(): ReactElement {
   }, [toast]);
 
   return (
-    <Column
-      role="status"
+    <KeyboardAvoidingView
+      behavior="padding"
       pointerEvents="box-none"
-      position="absolute"
-      left="snug"
-      right="snug"
-      bottom={insets.bottom + SIZE.target + SPACE.wide}
-      zIndex="overlay"
-      alignItems="center"
+      style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
     >
-      {toast && (
-        <Row
-          pointerEvents={action ? 'auto' : 'none'}
-          width="100%"
-          maxWidth="column"
-          minHeight="target"
-          gap="snug"
-          paddingLeft="cozy"
-          paddingRight="tight"
-          borderRadius="field"
-          backgroundColor="toast"
-        >
-          <Icon
-            name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
-            color={toast.failed ? 'onToast' : 'toastAccent'}
-          />
-          <Text flex={1} color="onToast" paddingVertical="snug">
-            {toast.message}
-          </Text>
-          {action && (
-            <Tappable
-              label={action.label}
-              justifyContent="center"
-              paddingHorizontal="snug"
-              onPress={() => {
-                hideToast();
-                void attempt(action.run);
-              }}
-            >
-              <Text bold color="toastAccent">
-                {action.label}
-              </Text>
-            </Tappable>
-          )}
-        </Row>
-      )}
-    </Column>
+      <Column
+        role="status"
+        pointerEvents="box-none"
+        marginHorizontal="snug"
+        marginBottom={insets.bottom + (inTabs ? SIZE.target + SPACE.snug : 0) + footer + SPACE.tight}
+        alignItems="center"
+      >
+        {toast && (
+          <Row
+            pointerEvents={action ? 'auto' : 'none'}
+            width="100%"
+            maxWidth="column"
+            minHeight="target"
+            gap="snug"
+            paddingLeft="cozy"
+            paddingRight="tight"
+            borderRadius="field"
+            backgroundColor="toast"
+          >
+            <Icon
+              name={toast.failed ? 'alert-circle' : 'checkmark-circle'}
+              color={toast.failed ? 'onToast' : 'toastAccent'}
+            />
+            <Text flex={1} color="onToast" paddingVertical="snug">
+              {toast.message}
+            </Text>
+            {action && (
+              <Tappable
+                label={action.label}
+                justifyContent="center"
+                paddingHorizontal="snug"
+                onPress={() => {
+                  hideToast();
+                  void attempt(action.run);
+                }}
+              >
+                <Text bold color="toastAccent">
+                  {action.label}
+                </Text>
+              </Tappable>
+            )}
+          </Row>
+        )}
+      </Column>
+    </KeyboardAvoidingView>
   );
 }

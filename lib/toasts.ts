@@ -9,6 +9,12 @@ export interface Toast {
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
+/** How much of the open screen's bottom is taken by controls that the snackbar must not cover. */
+export const useToastClearance = create<{ footer: number; inTabs: boolean }>(() => ({
+  footer: 0,
+  inTabs: false,
+}));
+
 /** Shows a message in the snackbar. */
 export function showToast(toast: Toast): void {
   feel(toast.failed ? 'refused' : 'done');
