@@ -4,6 +4,10 @@ import type { EntityName, Payload } from './entities';
 export const MOST_CHANGES_PER_PUSH = 500;
 export const LONGEST_WAIT_SECONDS = 25;
 export const MOST_CO_CAREGIVERS = 6;
+export const MOST_PHOTO_BYTES = 10 * 1024 * 1024;
+
+export const PLANS = ['monthly', 'yearly'] as const;
+export type Plan = (typeof PLANS)[number];
 
 /** Every error that the server answers with, and its HTTP status. */
 export const ERROR_STATUS = {
@@ -27,6 +31,9 @@ export const ERROR_STATUS = {
   invalid_entry: 422,
   too_many_requests: 429,
   server_fault: 500,
+  unavailable: 503,
+  mail_failed: 503,
+  storage_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -55,9 +62,19 @@ export interface Family {
   members: FamilyMember[];
 }
 
+export interface Membership {
+  isMember: boolean;
+  memberUntil: string | null;
+}
+
 export interface Account {
-  user: { id: string; email: string; isMember: boolean; memberUntil: string | null };
+  user: Membership & { id: string; email: string };
   family: Family | null;
+}
+
+export interface StoredPhoto {
+  id: string;
+  objectKey: string;
 }
 
 export interface Version {

@@ -1,20 +1,46 @@
 import type { FastifyInstance } from 'fastify';
 import type { Account } from '@/domain/protocol';
-import { describeFamily, findFamily, isMemberNow } from './family/queries';
+import type { Database } from './db/tables';
+import { inTransaction } from './db/transaction';
+import { unauthorized } from './errors';
+import { deleteFamily, removeMember } from './family/changes';
+import { describeFamily, findFamily, lockFamilyIfAny } from './family/queries';
+import { sha256 } from './limits';
 import type { Services } from './services';
+import { eraseDeleted } from './upkeep';
+import { lockUser, membershipOf } from './users';
 
-export function accountRoutes(app: FastifyInstance, { db }: Services): void {
+/** Returns the id of the family that the user was in. */
+async function deleteUser(trx: Database, userId: string): Promise<string | undefined> {
+  const { email } = await lockUser(trx, userId);
+  const family = await lockFamilyIfAny(trx, userId);
+  if (family?.owner_id === userId) await deleteFamily(trx, family);
+  else if (family) await removeMember(trx, family, userId);
+  await trx.deleteFrom('codes').where('email_hash', '=', sha256(email)).execute();
+  await trx.deleteFrom('users').where('id', '=', userId).execute();
+  return family?.id;
+}
+
+export function accountRoutes(app: FastifyInstance, services: Services): void {
+  const { db, wakeups } = services;
+
   app.get('/account', async ({ userId }): Promise<Account> => {
-    const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+    const user = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(unauthorized);
     const family = await findFamily(db, userId);
     return {
-      user: {
-        id: user.id,
-        email: user.email,
-        isMember: isMemberNow(user.member_until),
-        memberUntil: user.member_until,
-      },
+      user: { id: user.id, email: user.email, ...membershipOf(user) },
       family: family ? await describeFamily(db, family) : null,
     };
+  });
+
+  app.delete('/account', async ({ userId }, reply) => {
+    const familyId = await inTransaction(db, (trx) => deleteUser(trx, userId));
+    if (familyId) wakeups.wake(familyId);
+    await eraseDeleted(services);
+    return reply.status(204).send();
   });
 }

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { emailSchema, plainCode } from '@/domain/input/text';
-import { Refusal } from '../errors';
+import { instantIn } from '../db/tables';
+import { inTransaction } from '../db/transaction';
+import { Refusal, unauthorized } from '../errors';
+import { networkOf } from '../limits';
 import type { Services } from '../services';
 
 const codeBody = z.object({ email: emailSchema });
@@ -11,22 +14,24 @@ const refreshBody = z.object({ refreshToken: z.string() });
 
 export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void {
   app.post('/auth/code', async (request, reply) => {
-    await signIn.sendCode(codeBody.parse(request.body).email);
+    await signIn.sendCode(codeBody.parse(request.body).email, networkOf(request));
     return reply.status(204).send();
   });
 
   app.post('/auth/verify', async (request) => {
     const { email, code } = verifyBody.parse(request.body);
-    if (!(await signIn.acceptCode(email, code)))
+    if (!(await signIn.acceptCode(email, code, networkOf(request))))
       throw new Refusal('wrong_code', 'The code is wrong or has expired.');
     const newId = randomUUID();
-    const user = await db
-      .insertInto('users')
-      .values({ id: newId, email, created_at: new Date().toISOString() })
-      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    return { ...(await signIn.issueTokens(user.id)), isNewUser: user.id === newId };
+    return inTransaction(db, async (trx) => {
+      const user = await trx
+        .insertInto('users')
+        .values({ id: newId, email, created_at: instantIn(0) })
+        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+        .returning('id')
+        .executeTakeFirstOrThrow();
+      return { ...(await signIn.issueTokens(trx, user.id)), isNewUser: user.id === newId };
+    });
   });
 
   app.post('/auth/refresh', async (request) => {
@@ -44,7 +49,6 @@ export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void
 export async function authenticate(request: FastifyRequest, { signIn }: Services): Promise<void> {
   const [, token] = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
   const userId = token && (await signIn.userOf(token));
-  if (!userId)
-    throw new Refusal('unauthorized', 'Send a valid access token as "Authorization: Bearer <token>".');
+  if (!userId) throw unauthorized();
   request.userId = userId;
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Migration } from 'kysely';
 
 /** Applied in the order of their names. A released migration is never edited. */
@@ -10,7 +9,6 @@ export const migrations: Record<string, Migration> = {
         .addColumn('name', 'text', (column) => column.primaryKey())
         .addColumn('value', 'text', (column) => column.notNull())
         .execute();
-      await db.insertInto('facts').values({ name: 'epoch', value: randomUUID() }).execute();
 
       await db.schema
         .createTable('users')
@@ -28,6 +26,7 @@ export const migrations: Record<string, Migration> = {
         )
         .addColumn('invite_code', 'text', (column) => column.notNull().unique())
         .addColumn('created_at', 'text', (column) => column.notNull())
+        .addColumn('epoch', 'text', (column) => column.notNull())
         .addColumn('counter', 'integer', (column) => column.notNull())
         .addColumn('profile_counter', 'integer', (column) => column.notNull())
         .execute();
@@ -62,6 +61,56 @@ export const migrations: Record<string, Migration> = {
         .createIndex('entries_by_counter')
         .on('entries')
         .columns(['family_id', 'counter'])
+        .execute();
+    },
+  },
+
+  '002-photos': {
+    async up(db) {
+      await db.schema
+        .createTable('photos')
+        .addColumn('id', 'text', (column) => column.primaryKey())
+        .addColumn('family_id', 'text', (column) =>
+          column.notNull().references('families.id').onDelete('cascade'),
+        )
+        .addColumn('content_type', 'text', (column) => column.notNull())
+        .addColumn('deleted_at', 'text')
+        .execute();
+      await db.schema.createIndex('photos_by_family').on('photos').column('family_id').execute();
+      await db.schema.createIndex('photos_by_deletion').on('photos').column('deleted_at').execute();
+
+      await db.schema
+        .createTable('departed_families')
+        .addColumn('id', 'text', (column) => column.primaryKey())
+        .execute();
+    },
+  },
+
+  '003-sign-ins-and-tallies': {
+    async up(db) {
+      await db.schema
+        .createTable('codes')
+        .addColumn('email_hash', 'text', (column) => column.primaryKey())
+        .addColumn('code_hash', 'text', (column) => column.notNull())
+        .addColumn('tries', 'integer', (column) => column.notNull())
+        .addColumn('expires_at', 'text', (column) => column.notNull())
+        .execute();
+
+      await db.schema
+        .createTable('sign_ins')
+        .addColumn('secret_hash', 'text', (column) => column.primaryKey())
+        .addColumn('user_id', 'text', (column) => column.notNull().references('users.id').onDelete('cascade'))
+        .addColumn('signing_key', 'text', (column) => column.notNull())
+        .addColumn('generation', 'integer', (column) => column.notNull())
+        .addColumn('expires_at', 'text', (column) => column.notNull())
+        .execute();
+      await db.schema.createIndex('sign_ins_by_user').on('sign_ins').column('user_id').execute();
+
+      await db.schema
+        .createTable('tallies')
+        .addColumn('key', 'text', (column) => column.primaryKey())
+        .addColumn('count', 'integer', (column) => column.notNull())
+        .addColumn('expires_at', 'text', (column) => column.notNull())
         .execute();
     },
   },

@@ -10,6 +10,8 @@ export interface Tables {
     owner_id: string;
     invite_code: string;
     created_at: string;
+    /** Part of every cursor. Restoring a backup replaces it. */
+    epoch: string;
     /** Raised by every write to the family, inside that write's transaction. */
     counter: number;
     /** The counter at the last change of members, invite code or membership. */
@@ -27,7 +29,29 @@ export interface Tables {
     author_id: string | null;
     private_to: string | null;
   };
+  /** A row exists only once the file is safely stored. */
+  photos: { id: string; family_id: string; content_type: string; deleted_at: string | null };
+  /** Deleted families whose photo files are still to be removed. */
+  departed_families: { id: string };
+  codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
+  sign_ins: {
+    secret_hash: string;
+    user_id: string;
+    signing_key: string;
+    /** How often the refresh token has rotated. */
+    generation: number;
+    expires_at: string;
+  };
+  tallies: { key: string; count: number; expires_at: string };
 }
 
 export type Database = Kysely<Tables>;
 export type EntryRow = Tables['entries'];
+export type FamilyRow = Tables['families'];
+export type PhotoRow = Tables['photos'];
+export type UserRow = Tables['users'];
+
+/** The stored form of the instant that is `ms` from now. */
+export function instantIn(ms: number): string {
+  return new Date(Date.now() + ms).toISOString();
+}

@@ -1,11 +1,14 @@
 import type { Family } from '@/domain/protocol';
-import type { Database, Tables } from '../db/tables';
+import type { Database, FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
+import { membershipOf } from '../users';
 
-export type FamilyRow = Tables['families'];
-
-export function noFamily(): Refusal {
+function noFamily(): Refusal {
   return new Refusal('no_family', 'You are not in a family. Create or join one first.');
+}
+
+export function requireOwner(family: FamilyRow, userId: string): void {
+  if (family.owner_id !== userId) throw new Refusal('owner_only', "Only the family's owner can do that.");
 }
 
 export function findFamily(db: Database, userId: string): Promise<FamilyRow | undefined> {
@@ -23,17 +26,41 @@ export async function requireFamily(db: Database, userId: string): Promise<Famil
   return family;
 }
 
-/** Tells the family's phones to read the account again, and locks the family's row until the transaction ends. */
-export async function touchProfile(trx: Database, familyId: string): Promise<void> {
-  await trx
+/** Like `lockFamily`, for a user who may have none. */
+export async function lockFamilyIfAny(
+  trx: Database,
+  userId: string,
+  raiseBy = 0,
+): Promise<FamilyRow | undefined> {
+  const familyOfUser = trx.selectFrom('members').select('family_id').where('user_id', '=', userId);
+  const family = await trx
+    .updateTable('families')
+    .set((row) => ({ counter: row('counter', '+', raiseBy) }))
+    .where('id', '=', familyOfUser)
+    .returningAll()
+    .executeTakeFirst();
+  // The user may have been removed by whoever held the lock before.
+  return family && family.id === (await familyOfUser.executeTakeFirst())?.family_id ? family : undefined;
+}
+
+/**
+ * Locks the user's family until the transaction ends, and raises its counter. Every write to a family
+ * starts here, so counters become visible in order and nobody writes after their removal.
+ */
+export async function lockFamily(trx: Database, userId: string, raiseBy = 0): Promise<FamilyRow> {
+  const family = await lockFamilyIfAny(trx, userId, raiseBy);
+  if (!family) throw noFamily();
+  return family;
+}
+
+/** Tells the family's phones to read the account again. It locks the family too. */
+export function touchProfile(trx: Database, familyId: string): Promise<FamilyRow | undefined> {
+  return trx
     .updateTable('families')
     .set((row) => ({ counter: row('counter', '+', 1), profile_counter: row('counter', '+', 1) }))
     .where('id', '=', familyId)
-    .execute();
-}
-
-export function isMemberNow(memberUntil: string | null): boolean {
-  return memberUntil !== null && memberUntil > new Date().toISOString();
+    .returningAll()
+    .executeTakeFirst();
 }
 
 export async function describeFamily(db: Database, family: FamilyRow): Promise<Family> {
@@ -48,7 +75,7 @@ export async function describeFamily(db: Database, family: FamilyRow): Promise<F
     id: family.id,
     ownerId: family.owner_id,
     inviteCode: family.invite_code,
-    premium: users.some((user) => user.id === family.owner_id && isMemberNow(user.member_until)),
+    premium: users.some((user) => user.id === family.owner_id && membershipOf(user).isMember),
     members: users.map(({ id, email }) => ({
       userId: id,
       email,

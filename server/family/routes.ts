@@ -1,75 +1,82 @@
-import { randomInt, randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { CODE_LENGTH, plainCode } from '@/domain/input/text';
-import { MOST_CO_CAREGIVERS } from '@/domain/protocol';
-import type { Database } from '../db/tables';
+import { idField } from '@/domain/entities/fields';
+import { plainCode } from '@/domain/input/text';
+import type { Family } from '@/domain/protocol';
+import type { Database, FamilyRow } from '../db/tables';
+import { inTransaction } from '../db/transaction';
 import { Refusal } from '../errors';
+import { countTry, forgiveTry, networkOf } from '../limits';
 import type { Services } from '../services';
-import { describeFamily, findFamily, touchProfile, type FamilyRow } from './queries';
+import { eraseDeleted } from '../upkeep';
+import { createFamily, deleteFamily, joinFamily, removeMember, renewInviteCode } from './changes';
+import { describeFamily, lockFamily, requireOwner } from './queries';
 
-// No 0, O, 1, I or L, which are mistaken for each other when a code is read out.
-const INVITE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const joinBody = z.object({
+  inviteCode: z
+    .string()
+    .transform(plainCode)
+    .refine((code) => !code.includes('\0'), 'must be letters and digits'),
+});
+const memberParams = z.object({ userId: idField });
 
-const joinBody = z.object({ inviteCode: z.string().transform(plainCode) });
+export function familyRoutes(app: FastifyInstance, services: Services): void {
+  const { db, settings, wakeups } = services;
 
-function newInviteCode(): string {
-  return Array.from({ length: CODE_LENGTH }, () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]).join(
-    '',
-  );
-}
+  async function changeFamily(change: (trx: Database) => Promise<FamilyRow>): Promise<Family> {
+    const family = await inTransaction(db, async (trx) => describeFamily(trx, await change(trx)));
+    wakeups.wake(family.id);
+    return family;
+  }
 
-async function addMember(trx: Database, userId: string, familyId: string): Promise<void> {
-  await trx
-    .insertInto('members')
-    .values({ user_id: userId, family_id: familyId, joined_at: new Date().toISOString() })
-    .execute();
-}
+  app.post('/family', ({ userId }) => changeFamily((trx) => createFamily(trx, userId)));
 
-async function createFamily(trx: Database, userId: string): Promise<FamilyRow> {
-  const existing = await findFamily(trx, userId);
-  if (existing) return existing;
-  const family: FamilyRow = {
-    id: randomUUID(),
-    owner_id: userId,
-    invite_code: newInviteCode(),
-    created_at: new Date().toISOString(),
-    counter: 0,
-    profile_counter: 0,
-  };
-  await trx.insertInto('families').values(family).execute();
-  await addMember(trx, userId, family.id);
-  return family;
-}
-
-async function joinFamily(trx: Database, userId: string, inviteCode: string): Promise<FamilyRow> {
-  if (await findFamily(trx, userId)) throw new Refusal('already_in_family', 'You are already in a family.');
-  const family = await trx
-    .selectFrom('families')
-    .selectAll()
-    .where('invite_code', '=', inviteCode)
-    .executeTakeFirst();
-  if (!family) throw new Refusal('unknown_invite_code', 'No family has this invite code.');
-  await touchProfile(trx, family.id);
-  const members = await trx
-    .selectFrom('members')
-    .select('user_id')
-    .where('family_id', '=', family.id)
-    .execute();
-  if (members.length > MOST_CO_CAREGIVERS) throw new Refusal('family_full', 'Family is full');
-  await addMember(trx, userId, family.id);
-  return family;
-}
-
-export function familyRoutes(app: FastifyInstance, { db, wakeups }: Services): void {
-  app.post('/family', async ({ userId }) => {
-    return describeFamily(db, await db.transaction().execute((trx) => createFamily(trx, userId)));
+  app.post('/family/join', async (request) => {
+    const { inviteCode } = joinBody.parse(request.body);
+    const guessers = {
+      wrongInvitesPerUser: request.userId,
+      // In local mode everyone is on one computer.
+      ...(settings.mode !== 'local' && { wrongInvitesPerNetwork: networkOf(request) }),
+    };
+    await countTry(db, guessers);
+    return changeFamily(async (trx) => {
+      const family = await joinFamily(trx, request.userId, inviteCode);
+      await forgiveTry(trx, guessers);
+      return family;
+    });
   });
 
-  app.post('/family/join', async ({ userId, body }) => {
-    const { inviteCode } = joinBody.parse(body);
-    const family = await db.transaction().execute((trx) => joinFamily(trx, userId, inviteCode));
-    wakeups.wake(family.id);
-    return describeFamily(db, family);
+  app.post('/family/invite-code', ({ userId }) =>
+    changeFamily(async (trx) => {
+      const family = await lockFamily(trx, userId);
+      requireOwner(family, userId);
+      return renewInviteCode(trx, family);
+    }),
+  );
+
+  app.delete('/family/members/:userId', async ({ userId, params }, reply) => {
+    const memberId = memberParams.parse(params).userId;
+    await changeFamily(async (trx) => {
+      const family = await lockFamily(trx, userId);
+      const leaving = memberId === userId;
+      if (!leaving) requireOwner(family, userId);
+      if (memberId === family.owner_id) {
+        throw new Refusal('owner_cannot_leave', 'The owner cannot leave without deleting the family.');
+      }
+      await removeMember(trx, family, memberId);
+      return leaving ? family : renewInviteCode(trx, family);
+    });
+    return reply.status(204).send();
+  });
+
+  app.delete('/family', async ({ userId }, reply) => {
+    await changeFamily(async (trx) => {
+      const family = await lockFamily(trx, userId);
+      requireOwner(family, userId);
+      await deleteFamily(trx, family);
+      return family;
+    });
+    await eraseDeleted(services);
+    return reply.status(204).send();
   });
 }

@@ -12,15 +12,10 @@ export function changeOf(row: EntryRow): Change {
   return { entity: row.entity, id: row.id, updatedAt: row.updated_at, deleted: payload === null, payload };
 }
 
-/** A cursor is `<epoch>.<family id>.<counter>`. Restoring a backup starts a new epoch. */
+/** A cursor is `<the family's epoch>.<counter>`. */
 export async function readPage(db: Database, userId: string, since: string): Promise<ChangePage> {
   const family = await requireFamily(db, userId);
-  const epoch = await db
-    .selectFrom('facts')
-    .select('value')
-    .where('name', '=', 'epoch')
-    .executeTakeFirstOrThrow();
-  const prefix = `${epoch.value}.${family.id}.`;
+  const prefix = `${family.epoch}.`;
   const seen = since === '' ? 0 : Number(since.slice(prefix.length));
   if (
     since !== '' &&

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { LONGEST_WAIT_SECONDS, MOST_CHANGES_PER_PUSH } from '@/domain/protocol';
+import { authenticate } from '../auth/routes';
 import { requireFamily } from '../family/queries';
 import type { Services } from '../services';
 import { readPage } from './pull';
@@ -18,15 +19,18 @@ const pullQuery = z.object({
   wait: z.coerce.number().min(0).default(0),
 });
 
-export function syncRoutes(app: FastifyInstance, { db, wakeups }: Services): void {
+export function syncRoutes(app: FastifyInstance, services: Services): void {
+  const { db, wakeups } = services;
+
   app.post('/sync', { bodyLimit: PUSH_BODY_LIMIT }, async ({ userId, body }) => {
     const { familyId, results } = await applyChanges(db, userId, pushBody.parse(body).changes);
     wakeups.wake(familyId);
     return { results };
   });
 
-  app.get('/sync', async ({ userId, query }, reply) => {
-    const { since, wait } = pullQuery.parse(query);
+  app.get('/sync', async (request, reply) => {
+    const { userId } = request;
+    const { since, wait } = pullQuery.parse(request.query);
     if (wait === 0) return readPage(db, userId, since);
 
     const hold = new AbortController();
@@ -38,6 +42,9 @@ export function syncRoutes(app: FastifyInstance, { db, wakeups }: Services): voi
       const page = await readPage(db, userId, since);
       if (page.changes.length > 0 || page.familyChanged || hold.signal.aborted) return page;
       await changed;
+      if (reply.raw.destroyed) return page;
+      // The sign-in may have ended while the call was held.
+      await authenticate(request, services);
       return await readPage(db, userId, since);
     } finally {
       clearTimeout(timeout);

@@ -18,8 +18,9 @@ const envelope = z.object({
 
 /** Checks one change against the data model, and gives it back normalised or gives its refusal. */
 export function validateChange(sent: unknown, now: number): PushedChange | PushResult {
+  const sentId = (sent as { id?: unknown } | null)?.id;
   const invalid = (message: string): PushResult => ({
-    id: String((sent as { id?: unknown } | null)?.id ?? ''),
+    id: typeof sentId === 'string' ? sentId : '',
     status: 422,
     error: { code: 'invalid_entry', message },
   });
