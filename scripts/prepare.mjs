@@ -4,6 +4,9 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+/** Where the user typed the command, which is what a relative folder in it means. */
+export const CALLED_FROM = process.env.INIT_CWD ?? process.cwd();
+
 process.chdir(path.join(import.meta.dirname, '..'));
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };

@@ -17,6 +17,9 @@ export const problems = {
   server: {
     unreachable: "Can't reach server, try again",
     server_fault: 'The server had a problem. Try again.',
+    unavailable: 'The server is busy. Try again in a moment.',
+    mail_failed: 'The code could not be mailed. Check the address and try again.',
+    storage_full: "The server's disk is full. Nothing is lost on this phone.",
     wrong_code: 'That code is wrong or has expired. Check it, or send a new one.',
     too_many_requests: 'Too many tries. Wait a few minutes, then try again.',
     unknown_invite_code: 'No family has this code. Check it with whoever invited you.',
