@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Baby } from '@/lib/babies';
+import type { Days } from '@/lib/doctor/period';
+import { shareSpreadsheet, shareSummary } from '@/lib/doctor/sharing';
+import { useExport } from '@/lib/documents/exporting';
+import { useSession } from '@/lib/session/state';
+import { useUnits } from '@/lib/units';
+import { Button } from '../Button';
+
+const SHARERS = { pdf: shareSummary, csv: shareSpreadsheet };
+
+interface ExportButtonsProps {
+  baby: Baby;
+  /** Null, after showing what is wrong with the typed dates. */
+  confirmDays(): Days | null;
+}
+
+export function ExportButtons({ baby, confirmDays }: ExportButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const units = useUnits();
+  const [format, setFormat] = useState<keyof typeof SHARERS>();
+  // One at a time, since Android refuses a second share sheet.
+  const [share, busy] = useExport(async (chosen: keyof typeof SHARERS) => {
+    const days = confirmDays();
+    setFormat(chosen);
+    if (days) await SHARERS[chosen](store, baby, days, units);
+  });
+  return (
+    <>
+      <Button
+        kind="plain"
+        icon="grid-outline"
+        label={t('doctor.shareCsv')}
+        busy={busy && format === 'csv'}
+        onPress={() => share('csv')}
+      />
+      <Button
+        icon="share-outline"
+        label={t('doctor.sharePdf')}
+        busy={busy && format === 'pdf'}
+        onPress={() => share('pdf')}
+      />
+    </>
+  );
+}

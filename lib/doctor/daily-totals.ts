@@ -1,0 +1,71 @@
+import type { CalendarDate } from '@/domain/calendar';
+import { NO_TOTALS, type Totals } from '@/domain/records/totals';
+import { rounded, type Units } from '@/domain/units';
+import { markup, type Html } from '../documents/html';
+import { formatDuration, formatMinutes } from '../records/describe';
+import { formatDate } from '../text/format';
+import { t } from '../text/i18n';
+import { formatMeasure } from '../units';
+import { section, type TableColumn } from './tables';
+
+type Day = [date: CalendarDate, totals: Totals];
+type Row = { label: string; totals: Totals; bold?: boolean };
+
+function formatsIn(units: Units): Record<keyof Totals, (amount: number) => string> {
+  const count = (amount: number): string => String(rounded(amount, 1));
+  const volume = (ml: number): string => formatMeasure('volume', ml, units);
+  return {
+    feeds: count,
+    breastSeconds: formatMinutes,
+    formulaMl: volume,
+    pumpMl: volume,
+    sleepSeconds: formatDuration,
+    diapers: count,
+    wetDiapers: count,
+    dirtyDiapers: count,
+    urines: count,
+    stools: count,
+  };
+}
+
+/** A day on which nobody logged sleep is not a day without sleep, so it does not lower the average. */
+function averageOf(days: Day[], name: keyof Totals): number {
+  const amounts = days.map(([, totals]) => totals[name]).filter((amount) => amount > 0);
+  return amounts.reduce((sum, amount) => sum + amount, 0) / Math.max(amounts.length, 1);
+}
+
+/** Leaves out the columns that this family does not log. */
+export function dailyTotals(days: Day[], units: Units, today: CalendarDate): Html | false {
+  const formats = formatsIn(units);
+  const names = (Object.keys(formats) as (keyof Totals)[]).filter((name) =>
+    days.some(([, totals]) => totals[name] > 0),
+  );
+  const logged = days.filter(([, totals]) => names.some((name) => totals[name] > 0));
+  const rows: Row[] = logged.map(([date, totals]) => {
+    const label = formatDate(date, 'short');
+    return { label: date < today ? label : t('doctor.summary.unfinished', { date: label }), totals };
+  });
+
+  const finished = logged.filter(([date]) => date < today);
+  if (finished.length > 1) {
+    const totals = { ...NO_TOTALS };
+    for (const name of names) totals[name] = averageOf(finished, name);
+    rows.unshift({ label: t('doctor.summary.average'), totals, bold: true });
+  }
+
+  const column = (heading: string, text: (row: Row) => string): TableColumn<Row> => ({
+    heading,
+    cell: (row) => (row.bold ? markup`<b>${text(row)}</b>` : text(row)),
+  });
+  const columns = names.map((name) =>
+    column(t(`doctor.columns.${name}`), ({ totals }) =>
+      totals[name] > 0 ? formats[name](totals[name]) : t('doctor.summary.nothing'),
+    ),
+  );
+  const table = section(
+    t('doctor.summary.daily'),
+    [column(t('doctor.columns.date'), (row) => row.label), ...columns],
+    rows,
+  );
+  return table && markup`${table}<p class="aside">${t('doctor.summary.dailyNote')}</p>`;
+}

@@ -1,0 +1,90 @@
+import { localDateOf, type CalendarDate } from '@/domain/calendar';
+import type { RecordType } from '@/domain/entities/record';
+import { jaundiceAverage } from '@/domain/records/comparison';
+import { numberText, symbolOf, type Units } from '@/domain/units';
+import { markup, type Html } from '../documents/html';
+import { describeRecord, recordName } from '../records/describe';
+import type { CareRecord } from '../records/queries';
+import { formatAge, formatDate, formatTime } from '../text/format';
+import { t } from '../text/i18n';
+import { GROWTH_TYPES } from './queries';
+import { section, type TableColumn } from './tables';
+
+const LISTED: RecordType[] = [...GROWTH_TYPES, 'temp', 'jaundice', 'stool'];
+
+/** The summary lists these one by one. Other records only count towards their day's totals. */
+export function isListed({ type, note }: CareRecord): boolean {
+  return note !== '' || LISTED.includes(type);
+}
+
+/** `records` are those that `isListed` accepts. */
+export function detailSections(
+  records: CareRecord[],
+  birthDate: CalendarDate,
+  units: Units,
+): (Html | false)[] {
+  function ofTypes<Type extends RecordType>(...types: Type[]): CareRecord<Type>[] {
+    return records.filter((record): record is CareRecord<Type> => types.includes(record.type as Type));
+  }
+
+  function listing<Row extends CareRecord>(
+    heading: string,
+    rows: Row[],
+    columns: TableColumn<Row>[],
+  ): Html | false {
+    return section<Row>(
+      heading,
+      [
+        { heading: t('doctor.columns.date'), cell: ({ time }) => formatDate(localDateOf(time), 'short') },
+        { heading: t('doctor.columns.time'), cell: ({ time }) => formatTime(time) },
+        ...columns,
+        { heading: t('doctor.columns.note'), cell: ({ note }) => note, typed: true },
+      ],
+      rows,
+    );
+  }
+
+  const age: TableColumn<CareRecord> = {
+    heading: t('doctor.columns.age'),
+    cell: ({ time }) => formatAge(birthDate, localDateOf(time)),
+  };
+  const entry: TableColumn<CareRecord> = {
+    heading: t('doctor.columns.type'),
+    cell: ({ type }) => recordName(type),
+  };
+  const value: TableColumn<CareRecord> = {
+    heading: t('doctor.columns.value'),
+    cell: (record) => markup`<b>${describeRecord(record, units)}</b>`,
+  };
+
+  return [
+    listing(t('doctor.summary.measurements'), ofTypes(...GROWTH_TYPES), [age, entry, value]),
+    listing(recordName('temp'), ofTypes('temp'), [value]),
+    listing<CareRecord<'jaundice'>>(recordName('jaundice'), ofTypes('jaundice'), [
+      age,
+      ...(['forehead', 'chest', 'cheek'] as const).map((site) => ({
+        heading: t(`care.fields.${site}`),
+        cell: (reading: CareRecord<'jaundice'>) => numberText(reading[site], units.bilirubin),
+      })),
+      {
+        heading: t('doctor.columns.withUnit', {
+          name: t('doctor.columns.average'),
+          unit: symbolOf(units.bilirubin),
+        }),
+        cell: (reading) => markup`<b>${numberText(jaundiceAverage(reading), units.bilirubin)}</b>`,
+      },
+    ]),
+    listing<CareRecord<'stool'>>(recordName('stool'), ofTypes('stool'), [
+      ...(['color', 'amount', 'form'] as const).map((field) => ({
+        heading: t(`care.fields.${field}`),
+        cell: (stool: CareRecord<'stool'>) => t(`care.options.${stool[field]}`),
+      })),
+      { heading: t('care.fields.curds'), cell: ({ curds }) => t(curds ? 'doctor.yes' : 'doctor.no') },
+    ]),
+    listing(
+      t('doctor.summary.notes'),
+      records.filter(({ type }) => !LISTED.includes(type)),
+      [entry, { heading: t('doctor.columns.details'), cell: (record) => describeRecord(record, units) }],
+    ),
+  ];
+}

@@ -1,0 +1,20 @@
+import { getCalendars, getLocales } from 'expo-localization';
+import type { Units } from '@/domain/units';
+import type { Baby } from '../babies';
+import { today } from '../clock';
+import type { Store } from '../db/store';
+import { shareCsv, sharePdf } from '../device/share';
+import { t } from '../text/i18n';
+import type { Days } from './period';
+import { spreadsheetOf } from './spreadsheet';
+import { exportTitle, summaryOf } from './summary';
+
+export async function shareSummary(store: Store, baby: Baby, days: Days, units: Units): Promise<void> {
+  const zone = getCalendars()[0].timeZone?.replaceAll('_', ' ') ?? t('doctor.summary.localZone');
+  await sharePdf(await summaryOf(store, baby, days, units, { today: today(), zone }));
+}
+
+export async function shareSpreadsheet(store: Store, baby: Baby, days: Days, units: Units): Promise<void> {
+  const decimalComma = getLocales()[0].decimalSeparator === ',';
+  await shareCsv(exportTitle(baby, days), await spreadsheetOf(store, baby.id, days, units, decimalComma));
+}

@@ -1,0 +1,119 @@
+import { unparse } from 'papaparse';
+import { localDateOf } from '@/domain/calendar';
+import type { RecordOf, RecordPayload, RecordType } from '@/domain/entities/record';
+import { timeText } from '@/domain/input/time';
+import { jaundiceAverage } from '@/domain/records/comparison';
+import { sleepSeconds } from '@/domain/records/totals';
+import { rounded, shownValue, symbolOf, type Unit, type Units } from '@/domain/units';
+import type { Store } from '../db/store';
+import { describeRecord, recordName } from '../records/describe';
+import { t } from '../text/i18n';
+import type { Days } from './period';
+import { readInStretches } from './queries';
+
+// Without it, Excel reads the file in the computer's old code page.
+const BYTE_ORDER_MARK = '\ufeff';
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+
+type Cell = string | number | null;
+
+interface Column {
+  heading: string;
+  cell(record: RecordPayload): Cell;
+}
+
+/** A column that one type of record fills. */
+function columnOf<Type extends RecordType>(
+  type: Type,
+  part: string | null,
+  unit: string | null,
+  cell: (record: RecordOf<Type>) => Cell,
+): Column {
+  const name = part ? t('doctor.columns.part', { whole: recordName(type), part }) : recordName(type);
+  return {
+    heading: unit ? t('doctor.columns.withUnit', { name, unit }) : name,
+    cell: (record) => (record.type === type ? cell(record as RecordOf<Type>) : null),
+  };
+}
+
+function measured<Type extends RecordType>(
+  type: Type,
+  part: string | null,
+  unit: Unit,
+  stored: (record: RecordOf<Type>) => number,
+): Column {
+  return columnOf(type, part, symbolOf(unit), (record) => shownValue(stored(record), unit));
+}
+
+function timed<Type extends RecordType>(
+  type: Type,
+  part: string | null,
+  seconds: (record: RecordOf<Type>) => number,
+): Column {
+  return columnOf(type, part, t('doctor.columns.minutes'), (record) => rounded(seconds(record) / 60, 2));
+}
+
+function columnsIn(units: Units): Column[] {
+  const yesOrNo = (answer: boolean): string => t(answer ? 'doctor.yes' : 'doctor.no');
+  const [left, right] = [t('care.fields.left'), t('care.fields.right')];
+  return [
+    { heading: t('doctor.columns.date'), cell: ({ time }) => localDateOf(time) },
+    { heading: t('doctor.columns.time'), cell: ({ time }) => timeText(time, false) },
+    { heading: t('doctor.columns.type'), cell: ({ type }) => recordName(type) },
+    { heading: t('doctor.columns.details'), cell: (record) => describeRecord(record, units) },
+    { heading: t('doctor.columns.note'), cell: ({ note }) => note || null },
+    timed('breast', left, (feed) => feed.leftSec),
+    timed('breast', right, (feed) => feed.rightSec),
+    measured('formula', null, units.volume, (feed) => feed.ml),
+    measured('pump', left, units.volume, (pump) => pump.leftMl),
+    measured('pump', right, units.volume, (pump) => pump.rightMl),
+    timed('sleep', null, sleepSeconds),
+    measured('temp', null, units.temperature, (reading) => reading.celsius),
+    measured('weight', null, units.weight, (reading) => reading.kg),
+    measured('height', null, units.length, (reading) => reading.cm),
+    measured('head', null, units.length, (reading) => reading.cm),
+    ...(['forehead', 'chest', 'cheek'] as const).map((site) =>
+      measured('jaundice', t(`care.fields.${site}`), units.bilirubin, (reading) => reading[site]),
+    ),
+    measured('jaundice', t('doctor.columns.average'), units.bilirubin, jaundiceAverage),
+    ...(['color', 'amount', 'form'] as const).map((field) =>
+      columnOf('stool', t(`care.fields.${field}`), null, (stool) => t(`care.options.${stool[field]}`)),
+    ),
+    columnOf('stool', t('care.fields.curds'), null, (stool) => yesOrNo(stool.curds)),
+    columnOf('urine', t('care.fields.amount'), null, (urine) => t(`care.options.${urine.amount}`)),
+    columnOf('diaper', t('care.fields.kind'), null, (diaper) => t(`care.options.${diaper.kind}`)),
+    ...(['wet', 'dirty'] as const).map((field) =>
+      columnOf('diaper', t(`care.fields.${field}`), null, (diaper) => yesOrNo(diaper[field])),
+    ),
+  ];
+}
+
+/** Where decimals take a comma, spreadsheets expect semicolons between cells. */
+function lines(rows: Cell[][], decimalComma: boolean): string {
+  const cells = decimalComma
+    ? rows.map((row) => row.map((cell) => (typeof cell === 'number' ? String(cell).replace('.', ',') : cell)))
+    : rows;
+  return unparse(cells, {
+    delimiter: decimalComma ? ';' : ',',
+    escapeFormulae: FORMULA,
+    // Some programs split at any of these, and what follows could be a formula.
+    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+  });
+}
+
+/** One row for each record, oldest first. */
+export async function spreadsheetOf(
+  store: Store,
+  babyId: string,
+  days: Days,
+  units: Units,
+  decimalComma: boolean,
+): Promise<string> {
+  const columns = columnsIn(units);
+  const parts = [lines([columns.map(({ heading }) => heading)], decimalComma)];
+  await readInStretches(store, babyId, days, (records) => {
+    const rows = records.map((record) => columns.map(({ cell }) => cell(record)));
+    if (rows.length > 0) parts.push(lines(rows, decimalComma));
+  });
+  return BYTE_ORDER_MARK + parts.join('\r\n');
+}

@@ -1,0 +1,86 @@
+import { notBeforeBirth } from '@/domain/age';
+import { localDateOf, type CalendarDate } from '@/domain/calendar';
+import type { Entry } from '@/domain/entities';
+import { totalsByDay, type Totals } from '@/domain/records/totals';
+import type { Units } from '@/domain/units';
+import type { Store } from '../db/store';
+import { markup, type Html } from '../documents/html';
+import { INKS, type Printable } from '../documents/page';
+import { describeRecord, recordName } from '../records/describe';
+import type { CareRecord } from '../records/queries';
+import { formatAge, formatDate } from '../text/format';
+import { t } from '../text/i18n';
+import { dailyTotals } from './daily-totals';
+import { detailSections, isListed } from './details';
+import { formatDays, type Days } from './period';
+import { latestGrowth, readInStretches } from './queries';
+
+type Baby = Entry<'baby'>;
+
+const STYLE = `
+  header { padding-bottom: 10pt; border-bottom: 1.5pt solid ${INKS.accent}; }
+  header h2 { margin: 0 0 2pt; }
+  th, td { white-space: nowrap; padding: 3pt 5pt; }
+  td.typed { width: 100%; white-space: pre-wrap; }
+  .tiles { display: flex; margin-right: -8pt; }
+  .tiles div { width: 33.3%; margin-right: 8pt; padding: 8pt 10pt; border-radius: 8pt; background: ${INKS.ground}; }
+  .tiles b { display: block; font-size: 16pt; }
+  .aside { margin-top: 4pt; font-size: 8pt; color: ${INKS.quiet}; }
+`;
+
+export function exportTitle(baby: Baby, days: Days): string {
+  return t('doctor.file', { name: baby.name, ...days });
+}
+
+function heading(baby: Baby, days: Days, today: CalendarDate, zone: string): Html {
+  const last = notBeforeBirth(baby.birthDate, days.last);
+  const about = t('doctor.summary.about', {
+    sex: t(`doctor.summary.sexes.${baby.sex}`),
+    born: formatDate(baby.birthDate),
+    age: formatAge(baby.birthDate, last),
+    last: formatDate(last),
+  });
+  return markup`<header>
+    <h2>${t('doctor.summary.heading')} · ${formatDays(days)}</h2>
+    <h1>${baby.name}</h1>
+    <p>${about}</p>
+    <p class="aside">${t('doctor.summary.source', { app: t('common.appName'), date: formatDate(today), zone })}</p>
+  </header>`;
+}
+
+function latestTiles(records: CareRecord[], birthDate: CalendarDate, units: Units): Html | false {
+  const tiles = records.map((record) => {
+    const date = localDateOf(record.time);
+    const when = t('doctor.summary.measuredOn', {
+      date: formatDate(date, 'short'),
+      age: formatAge(birthDate, date),
+    });
+    return markup`<div>${recordName(record.type)} <b>${describeRecord(record, units)}</b> <p class="aside">${when}</p></div>`;
+  });
+  return tiles.length > 0 && markup`<h2>${t('doctor.summary.latest')}</h2><div class="tiles">${tiles}</div>`;
+}
+
+export async function summaryOf(
+  store: Store,
+  baby: Baby,
+  days: Days,
+  units: Units,
+  { today, zone }: { today: CalendarDate; zone: string },
+): Promise<Printable> {
+  const totals: [CalendarDate, Totals][] = [];
+  const listed: CareRecord[] = [];
+  await readInStretches(store, baby.id, days, (records) => {
+    totals.push(...totalsByDay(records));
+    listed.push(...records.filter(isListed));
+  });
+  const latest = await store.read((db) => latestGrowth(db, baby.id, days.last));
+  return {
+    title: exportTitle(baby, days),
+    style: STYLE,
+    body: markup`${heading(baby, days, today, zone)}<main>
+      ${latestTiles(latest, baby.birthDate, units)}
+      ${dailyTotals(totals, units, today)}
+      ${detailSections(listed, baby.birthDate, units)}
+    </main>`,
+  };
+}
