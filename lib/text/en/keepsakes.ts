@@ -1,3 +1,42 @@
 export const keepsakes = {
   exportFailed: 'The file could not be made. Free some storage on this phone and try again.',
+  age: {
+    years_one: '{{count}} year',
+    years_other: '{{count}} years',
+    months_one: '{{count}} month',
+    months_other: '{{count}} months',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    old: '{{span}} old',
+    birth: 'newborn',
+  },
+  card: {
+    open: 'Share as a card',
+    title: 'A card to send',
+    send: 'Share card',
+    preview: 'Card: {{title}}, {{who}}, {{date}}',
+    who: '{{name}} · {{age}}',
+    file: '{{name}} {{title}}',
+    day: 'Day',
+    week: 'Week',
+    number: '{{value, number}}',
+    photoMissing: 'The photo has not reached this phone yet, so the card goes without it.',
+  },
+  book: {
+    open: 'Make a book',
+    title: '{{name}}’s story',
+    about_one:
+      'A PDF book to print or send: a cover, then {{count, number}} milestone with its photo and note.',
+    about_other:
+      'A PDF book to print or send: a cover, then {{count, number}} milestones in order, with their photos and notes.',
+    make: 'Make the book',
+    progress: 'Photo {{done, number}} of {{total, number}}',
+    binding: 'Making the book',
+    photosMissing_one: '{{count, number}} photo has not reached this phone yet, and was left out.',
+    photosMissing_other: '{{count, number}} photos have not reached this phone yet, and were left out.',
+    storyOf: 'The story of',
+    born: 'Born {{date}}',
+    span: '{{from}} – {{to}}',
+    birth: '{{name}} is born',
+  },
 } as const;

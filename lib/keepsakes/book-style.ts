@@ -1,0 +1,45 @@
+import { INKS } from '../documents/page';
+
+/** In points. Two entries with photos fit a page of A4 or Letter, with room for iOS, which prints a little larger. */
+export const PHOTO_ROOM = { width: 290, height: 250 };
+export const COVER_PHOTO_ROOM = { width: 380, height: 340 };
+export const COVER_NAME_ROOM = { width: 400, height: 70 };
+
+export const BOOK_STYLE = `
+  @page { @bottom-center { content: counter(page); font: 9pt sans-serif; color: ${INKS.quiet}; } }
+  @page :first { @bottom-center { content: ''; } }
+  body { font-size: 11.5pt; line-height: 1.55; }
+  img { display: block; object-fit: cover; border-radius: 10pt; }
+  .label { font-size: 9pt; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase; color: ${INKS.warm}; }
+
+  .cover { break-after: page; text-align: center; }
+  .panel { position: relative; overflow: hidden; border-radius: 20pt; background: ${INKS.accentWash}; }
+  .panel > svg { display: block; width: 100%; }
+  .front {
+    position: absolute; top: 0; right: 40pt; bottom: 0; left: 40pt;
+    display: flex; flex-direction: column; align-items: center; justify-content: center;
+  }
+  .front img { box-sizing: content-box; border: 9pt solid ${INKS.card}; border-radius: 16pt; }
+  .wreath { position: relative; width: 300pt; }
+  .wreath svg + svg { position: absolute; top: 35%; left: 35%; width: 30%; }
+  .front .label { margin-top: 30pt; font-size: 12pt; }
+  .front h1 { margin: 2pt 0 8pt; color: ${INKS.accent}; }
+  .cover > p { margin-top: 12pt; }
+
+  .entry { margin-bottom: 24pt; }
+  .together { break-inside: avoid; }
+  .chapter { padding: 6pt 0 16pt; text-align: center; }
+  .chapter svg { display: block; width: 84pt; margin: 0 auto; }
+  .chapter h2 { margin: 2pt 0 0; font-size: 21pt; line-height: 1.25; letter-spacing: 0; text-transform: none; }
+  .spread { display: flex; align-items: center; }
+  .spread img { flex: none; }
+  .words { flex: 1; min-width: 0; }
+  .spread .words { margin: 0 0 0 22pt; }
+  .spread.turned { flex-direction: row-reverse; }
+  .spread.turned .words { margin: 0 22pt 0 0; }
+  .plain { padding: 18pt 40pt; border-radius: 14pt; background: ${INKS.ground}; text-align: center; }
+  .birth { background: ${INKS.warmWash}; }
+  .birth svg { display: block; width: 30pt; margin: 0 auto 4pt; }
+  h3 { margin: 2pt 0; font-size: 18pt; line-height: 1.25; }
+  .typed { margin-top: 10pt; orphans: 3; widows: 3; }
+`;
