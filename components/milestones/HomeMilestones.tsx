@@ -1,3 +1,75 @@
-export function HomeMilestones(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addMonths, type CalendarDate } from '@/domain/calendar';
+import { useBaby } from '@/lib/babies';
+import { useToday } from '@/lib/clock';
+import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
+import { milestoneHref } from '@/lib/milestones/links';
+import { formatDistance, joinFacts } from '@/lib/milestones/words';
+import { useStored } from '@/lib/queries';
+import { formatDate } from '@/lib/text/format';
+import { IconButton } from '../Button';
+import { Emblem } from '../Icon';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { CARD_SURFACE, Column, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { emblemOf } from './icons';
+
+function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
+  const { t } = useTranslation();
+  const isToday = day.date === today;
+  const memory = isToday && day.kind === 'anniversary' ? day.milestone : undefined;
+  const title = memory?.title ?? day.title;
+  const detail = memory
+    ? t('milestones.coming.yearsAgoToday', { count: day.count })
+    : joinFacts(formatDistance(day.date, today), formatDate(day.date, 'short'));
+  const href = memory ? milestoneHref(memory.id) : isToday ? day.href : '/milestones/upcoming';
+  return (
+    <Tappable
+      label={joinFacts(title, detail)}
+      onPress={() => router.push(href)}
+      flexDirection="row"
+      alignItems="center"
+      gap="snug"
+      padding="snug"
+    >
+      {memory?.photoId ? (
+        <StoredPhoto id={memory.photoId} badge="none" width="target" height="target" borderRadius="field" />
+      ) : (
+        <Emblem {...emblemOf(memory ? memory.sourceKey : day.key)} />
+      )}
+      <Column flex={1}>
+        <Text bold numberOfLines={2}>
+          {title}
+        </Text>
+        <Text size="small" bold={isToday} color={isToday ? 'warm' : 'quiet'}>
+          {detail}
+        </Text>
+      </Column>
+    </Tappable>
+  );
+}
+
+/** Home's card: the next coming day or a memory of this day, beside the button that adds a milestone. */
+export function HomeMilestones(): ReactElement {
+  const { t } = useTranslation();
+  const baby = useBaby();
+  const today = useToday();
+  const days = useStored(['milestone'], ['nextDay', baby.id, baby.birthDate, today], (db) =>
+    readComingDays(db, baby, { from: today, until: addMonths(today, 12) }, 1),
+  );
+  return (
+    <Row {...CARD_SURFACE} paddingRight="tight">
+      <Column flex={1}>{days?.[0] && <NextDay day={days[0]} today={today} />}</Column>
+      <IconButton
+        icon="add"
+        label={t('milestones.add')}
+        marginVertical="tight"
+        backgroundColor="accentWash"
+        onPress={() => router.push('/milestones/new')}
+      />
+    </Row>
+  );
 }

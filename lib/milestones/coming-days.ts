@@ -16,6 +16,8 @@ export type Milestone = Entry<'milestone'>;
 export type BabyDates = Pick<Entry<'baby'>, 'id' | 'birthDate'>;
 
 export type ComingDay = ComputedDay<Milestone> & {
+  /** Unique among all babies' days. */
+  id: string;
   title: string;
   href: string;
   /** The milestone that the day was saved as. */
@@ -37,7 +39,7 @@ export async function readAnniversaries(
     const last = year === lastYear ? monthAndDay(until) : '12-31';
     const standsInForLeapDay = last === '02-28' && daysInMonth(year, 2) === 28;
     const rows = await db.all<{ id: string; payload: string }>(
-      `SELECT id, payload FROM entries
+      `SELECT id, payload FROM entries INDEXED BY milestones_by_day_of_year
        WHERE entity = 'milestone' AND deleted = 0 AND payload ->> 'anniversary' AND baby_id = ?
          AND substr(sort_key, 6) BETWEEN ? AND ? AND sort_key < ?
        ORDER BY substr(sort_key, 6), sort_key, id LIMIT ?`,
@@ -68,6 +70,7 @@ export async function describeDays(
   );
   return days.map((day) => ({
     ...day,
+    id: `${babyId}:${day.key}`,
     title: dayTitle(day),
     href: dayHref(babyId, day.key),
     savedId: saved.get(day.key) ?? null,

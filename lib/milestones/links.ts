@@ -2,3 +2,11 @@
 export function dayHref(babyId: string, key: string): string {
   return `/milestones/day?baby=${babyId}&day=${encodeURIComponent(key)}`;
 }
+
+export function milestoneHref(id: string): string {
+  return `/milestones/${id}`;
+}
+
+export function editHref(id: string): string {
+  return `/milestones/edit/${id}`;
+}

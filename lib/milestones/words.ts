@@ -1,5 +1,7 @@
 import { dayNumberOn } from '@/domain/age';
 import { daysBetween, type CalendarDate } from '@/domain/calendar';
+import { MILESTONE_TITLE } from '@/domain/entities/milestone';
+import { characterCount } from '@/domain/input/text';
 import type { Chapter } from '@/domain/milestones/chapters';
 import type { ComputedDay, Dated } from '@/domain/milestones/days';
 import { formatAge } from '../text/format';
@@ -30,6 +32,10 @@ export function formatAgeAndDay(birthDate: CalendarDate, date: CalendarDate): st
   return date < birthDate ? age : t('common.ageAndDay', { age, day: dayNumberOn(birthDate, date) });
 }
 
+export function joinFacts(...facts: (string | false | undefined)[]): string {
+  return facts.filter(Boolean).join(t('milestones.separator'));
+}
+
 export function anniversaryName(years: number): string {
   return t('milestones.days.anniversary', { count: years, ordinal: true });
 }
@@ -47,4 +53,14 @@ export function dayTitle(day: ComputedDay<Dated & { title: string }>): string {
   return day.kind === 'months'
     ? t('milestones.days.months', { count })
     : t('milestones.days.dayNumber', { day: count });
+}
+
+/** The day's title within a milestone's limit. What gives way is the title that an anniversary quotes. */
+export function fittedDayTitle(day: ComputedDay<Dated & { title: string }>): string {
+  const excess = characterCount(dayTitle(day)) - MILESTONE_TITLE.max;
+  if (excess <= 0 || day.kind !== 'anniversary') return dayTitle(day);
+  const start = Array.from(day.milestone.title)
+    .slice(0, -excess - 1)
+    .join('');
+  return dayTitle({ ...day, milestone: { ...day.milestone, title: `${start.trimEnd()}…` } });
 }

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconButton } from '@/components/Button';
+import { ShareCardButton } from '@/components/keepsakes/ShareCardButton';
+import { MilestoneDetails } from '@/components/milestones/MilestoneDetails';
+import { MilestoneEmblem } from '@/components/milestones/MilestoneEmblem';
+import { WithMilestone } from '@/components/milestones/WithMilestone';
+import { Page } from '@/components/Page';
+import { WholePhoto } from '@/components/photos/WholePhoto';
+import { useAction } from '@/lib/actions';
+import type { Baby } from '@/lib/babies';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { deleteWithUndo } from '@/lib/milestones/edits';
+import { editHref } from '@/lib/milestones/links';
+import { goBack } from '@/lib/navigation';
+
+function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
+  const { t } = useTranslation();
+  const { id, title, photoId, sourceKey } = milestone;
+  const edit = (): void => router.push(editHref(id));
+  const [remove] = useAction(async () => {
+    await deleteWithUndo(milestone);
+    goBack('/milestones');
+  });
+  return (
+    <Page
+      title={baby.name}
+      backTo="/milestones"
+      actions={
+        <>
+          <IconButton icon="trash-outline" color="quiet" label={t('common.delete')} onPress={remove} />
+          <IconButton icon="create-outline" label={t('common.edit')} onPress={edit} />
+        </>
+      }
+      footer={<ShareCardButton milestone={milestone} />}
+    >
+      {photoId ? (
+        <WholePhoto id={photoId} label={title} />
+      ) : (
+        <MilestoneEmblem sourceKey={sourceKey}>
+          <Button kind="outlined" icon="camera-outline" label={t('milestones.addPhoto')} onPress={edit} />
+        </MilestoneEmblem>
+      )}
+      <MilestoneDetails milestone={milestone} baby={baby} />
+    </Page>
+  );
+}
+
+export default function OneMilestone(): ReactElement {
+  return (
+    <WithMilestone>{(milestone, baby) => <MilestonePage milestone={milestone} baby={baby} />}</WithMilestone>
+  );
+}

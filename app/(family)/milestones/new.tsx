@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { MilestoneForm } from '@/components/milestones/MilestoneForm';
+import { useBaby } from '@/lib/babies';
+
+export default function NewMilestone(): ReactElement {
+  const baby = useBaby();
+  return <MilestoneForm key={baby.id} baby={baby} />;
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '@/domain/calendar';
+import { attempt } from '@/lib/actions';
+import type { ComingDay } from '@/lib/milestones/coming-days';
+import { dismissDays } from '@/lib/milestones/day-actions';
+import { formatDistance, joinFacts, anniversaryName } from '@/lib/milestones/words';
+import { formatDate } from '@/lib/text/format';
+import { IconButton } from '../Button';
+import { Icon } from '../Icon';
+import { Column, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { emblemOf } from './icons';
+import { SaveDayButton } from './SaveDayButton';
+
+interface DayRowProps {
+  babyId: string;
+  day: ComingDay;
+  today: CalendarDate;
+}
+
+/** The baby's own days are amber and larger, so that anniversaries do not bury them. */
+export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps): ReactElement {
+  const { t } = useTranslation();
+  const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
+  const tone = milestone ? 'accent' : 'warm';
+  const date = formatDate(day.date, 'short');
+  const distance = day.savedId ? t('milestones.coming.inStory') : formatDistance(day.date, today);
+  const canSave = day.date <= today && !day.savedId;
+  const hasPassed = day.date < today;
+  return (
+    <Row
+      borderRadius="field"
+      paddingRight={canSave ? 'tight' : 0}
+      backgroundColor={milestone || hasPassed ? 'card' : 'warmWash'}
+    >
+      <Tappable
+        label={joinFacts(day.title, date, distance)}
+        onPress={() => router.push(day.href)}
+        flex={1}
+        flexDirection="row"
+        alignItems="center"
+        gap="snug"
+        paddingLeft="cozy"
+        paddingRight={canSave ? 'tight' : 'cozy'}
+        paddingVertical="snug"
+      >
+        {!canSave && <Icon name={emblemOf(milestone ? milestone.sourceKey : day.key).name} color={tone} />}
+        <Column flex={1}>
+          <Text size={milestone || canSave ? 'body' : 'lead'} bold={!milestone}>
+            {milestone?.title ?? day.title}
+          </Text>
+          <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
+            <Text size="small" color="quiet">
+              {joinFacts(milestone && anniversaryName(day.count), date)}
+            </Text>
+            {!hasPassed && (
+              <Text size="small" bold color={tone}>
+                {distance}
+              </Text>
+            )}
+          </Row>
+        </Column>
+      </Tappable>
+      {canSave && <SaveDayButton compact babyId={babyId} day={day} />}
+      {hasPassed && (
+        <IconButton
+          icon="close"
+          color="quiet"
+          label={t('milestones.coming.dismissDay', { title: day.title })}
+          onPress={() => attempt(() => dismissDays(babyId, [day]))}
+        />
+      )}
+    </Row>
+  );
+});

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import type { CalendarDate } from '@/domain/calendar';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { milestoneHref } from '@/lib/milestones/links';
+import { formatDistance, joinFacts } from '@/lib/milestones/words';
+import { formatAge, formatDate } from '@/lib/text/format';
+import { Emblem } from '../Icon';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { CARD_SURFACE, Column, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { AgePill } from './AgePill';
+import { emblemOf } from './icons';
+
+interface MilestoneCardProps {
+  milestone: Milestone;
+  birthDate: CalendarDate;
+  today: CalendarDate;
+}
+
+export const MilestoneCard = memo(function MilestoneCard({
+  milestone,
+  birthDate,
+  today,
+}: MilestoneCardProps): ReactElement {
+  const { id, title, date, note, photoId, sourceKey } = milestone;
+  const emblem = emblemOf(sourceKey);
+  const age = formatAge(birthDate, date);
+  const when = joinFacts(formatDate(date), formatDistance(date, today));
+  return (
+    <Tappable
+      {...CARD_SURFACE}
+      label={joinFacts(title, age, when)}
+      onPress={() => router.push(milestoneHref(id))}
+    >
+      {photoId && (
+        <StoredPhoto
+          id={photoId}
+          label={title}
+          aspectRatio={4 / 3}
+          margin="tight"
+          marginBottom={0}
+          borderRadius="field"
+        />
+      )}
+      <Row padding="cozy" gap="snug" alignItems="flex-start">
+        {!photoId && <Emblem {...emblem} />}
+        <Column flex={1} gap="hair">
+          <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug" rowGap="hair">
+            <Text size="lead" bold>
+              {title}
+            </Text>
+            <AgePill age={age} tone={emblem.tone} />
+          </Row>
+          <Text size="small" color="quiet">
+            {when}
+          </Text>
+          {note ? (
+            <Text numberOfLines={2} marginTop="tight">
+              {note}
+            </Text>
+          ) : null}
+        </Column>
+      </Row>
+    </Tappable>
+  );
+});

@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayNumberOn } from '@/domain/age';
+import { nextAnniversary } from '@/domain/milestones/days';
+import { firstOfKey } from '@/domain/milestones/firsts';
+import { isMotor } from '@/domain/milestones/motor';
+import { isComputedDay } from '@/domain/milestones/source-keys';
+import { attempt } from '@/lib/actions';
+import type { Baby } from '@/lib/babies';
+import { useToday } from '@/lib/clock';
+import { editEntry } from '@/lib/db/edits';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { anniversaryName, formatDistance } from '@/lib/milestones/words';
+import { useAccount, useFamily, useSession } from '@/lib/session/state';
+import { formatAge, formatDate } from '@/lib/text/format';
+import { Card, Column, Row } from '../Stacks';
+import { Text } from '../Text';
+import { Toggle } from '../Toggle';
+import { MotorWindow } from './MotorWindow';
+
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Column accessible flexGrow={1} flexShrink={1}>
+      <Text size="small" color="quiet">
+        {label}
+      </Text>
+      <Text bold>{value}</Text>
+    </Column>
+  );
+}
+
+function AnniversarySwitch({ milestone }: { milestone: Milestone }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const today = useToday();
+  const { count, date } = nextAnniversary(milestone, today);
+  const next = t('milestones.one.nextAnniversary', {
+    anniversary: anniversaryName(count),
+    distance: formatDistance(date, today),
+    date: formatDate(date),
+  });
+  return (
+    <Card>
+      <Toggle
+        label={t('milestones.one.anniversary')}
+        hint={milestone.anniversary ? next : t('milestones.one.anniversaryOff')}
+        value={milestone.anniversary}
+        onChange={(anniversary) =>
+          attempt(() => store.write((tx) => editEntry(tx, 'milestone', milestone, { anniversary })))
+        }
+      />
+    </Card>
+  );
+}
+
+/** Someone who has left the family goes unnamed. */
+function Author({ authorId }: Pick<Milestone, 'authorId'>): ReactElement | null {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const author = useFamily().members.find(({ userId }) => userId === authorId);
+  if (!author) return null;
+  return (
+    <Text size="small" color="quiet" textAlign="center">
+      {author.userId === user.id
+        ? t('milestones.one.addedByYou')
+        : t('milestones.one.addedBy', { email: author.email })}
+    </Text>
+  );
+}
+
+export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
+  const { t } = useTranslation();
+  const { title, date, note, sourceKey } = milestone;
+  const today = useToday();
+  const first = firstOfKey(sourceKey);
+  const isBorn = date >= baby.birthDate;
+  return (
+    <>
+      <Column gap="tight" alignItems="center">
+        <Text role="heading" aria-level={2} size="page" bold textAlign="center" maxWidth="100%">
+          {title}
+        </Text>
+        <Text color="quiet" textAlign="center">
+          {formatDate(date, 'full')}
+        </Text>
+      </Column>
+      <Card>
+        <Row flexWrap="wrap" alignItems="flex-start" gap="snug">
+          <Fact label={t('milestones.one.age')} value={formatAge(baby.birthDate, date)} />
+          {isBorn && (
+            <Fact
+              label={t('milestones.one.dayOfLife')}
+              value={t('milestones.days.dayNumber', { day: dayNumberOn(baby.birthDate, date) })}
+            />
+          )}
+          <Fact label={t('milestones.one.since')} value={formatDistance(date, today)} />
+        </Row>
+        {note ? (
+          <Column paddingTop="snug" borderTopWidth={1} borderColor="rule">
+            <Text userSelect="text">{note}</Text>
+          </Column>
+        ) : null}
+      </Card>
+      {isBorn && isMotor(first) && <MotorWindow first={first} baby={baby} date={date} />}
+      {!isComputedDay(sourceKey) && <AnniversarySwitch milestone={milestone} />}
+      <Author authorId={milestone.authorId} />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MILESTONE_NOTE } from '@/domain/entities/milestone';
+import { monthsOld } from '@/domain/milestones/firsts';
+import { parseDateOrAge } from '@/domain/milestones/form';
+import { useAction } from '@/lib/actions';
+import { useBabies, type Baby } from '@/lib/babies';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { useMilestoneForm } from '@/lib/milestones/form';
+import { milestoneHref } from '@/lib/milestones/links';
+import { goBack } from '@/lib/navigation';
+import { formatDate } from '@/lib/text/format';
+import { showToast } from '@/lib/toasts';
+import { Button } from '../Button';
+import { DraftNotice } from '../DraftNotice';
+import { Page } from '../Page';
+import { PhotoField } from '../photos/PhotoField';
+import { Row } from '../Stacks';
+import { TextField } from '../TextField';
+import { TitleField } from './TitleField';
+import { WhenField } from './WhenField';
+
+/** Adds a milestone, or edits `edited`. */
+export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone }): ReactElement {
+  const { t } = useTranslation();
+  const form = useMilestoneForm(baby, edited);
+  const { values, problems, today, change } = form;
+  const { photoTakenOn } = values;
+  const [preparingPhoto, setPreparingPhoto] = useState(false);
+  const hasSiblings = useBabies().length > 1;
+  const backTo = edited ? milestoneHref(edited.id) : '/milestones';
+  const date = parseDateOrAge(values.date, baby.birthDate).value ?? today;
+  const addTitle = hasSiblings
+    ? t('milestones.form.addTitleFor', { name: baby.name })
+    : t('milestones.form.addTitle');
+
+  const [save] = useAction(async (then: 'leave' | 'addAnother') => {
+    const saved = await form.save();
+    if (!saved) return;
+    if (then === 'addAnother') form.continueFrom(saved.date);
+    else if (edited) goBack(backTo);
+    else router.dismissTo(backTo);
+    // A backdated milestone may be far down the story.
+    const open = { label: t('milestones.open'), run: () => router.push(milestoneHref(values.id)) };
+    showToast({
+      message: t('milestones.saved', { title: saved.title }),
+      action: then === 'leave' && !edited ? open : undefined,
+    });
+  });
+
+  return (
+    <Page
+      // The next milestone starts at the top of a fresh page.
+      key={values.id}
+      title={edited ? t('milestones.form.editTitle') : addTitle}
+      backTo={backTo}
+      footer={
+        <Row gap="tight" alignItems="stretch">
+          {!edited && (
+            <Button
+              kind="soft"
+              flexShrink={1}
+              paddingHorizontal="snug"
+              label={t('milestones.form.saveAndAdd')}
+              disabled={preparingPhoto}
+              onPress={() => save('addAnother')}
+            />
+          )}
+          <Button
+            flexGrow={1}
+            minWidth="35%"
+            label={t('common.save')}
+            disabled={preparingPhoto}
+            onPress={() => save('leave')}
+          />
+        </Row>
+      }
+    >
+      {form.restored && <DraftNotice onDiscard={form.startOver} />}
+      <TitleField
+        babyId={baby.id}
+        months={monthsOld(baby.birthDate, date)}
+        value={values.title}
+        problem={problems.title}
+        onChange={change}
+      />
+      <WhenField
+        baby={baby}
+        today={today}
+        value={values.date}
+        problem={problems.date}
+        onChange={(typed) => change({ date: typed })}
+      />
+      {photoTakenOn && photoTakenOn !== date && photoTakenOn <= today && (
+        <Button
+          kind="soft"
+          icon="image-outline"
+          label={t('milestones.form.photoDay', { date: formatDate(photoTakenOn, 'short') })}
+          onPress={() => change({ date: photoTakenOn })}
+        />
+      )}
+      <PhotoField
+        photoId={values.photoId}
+        onPicked={({ id, takenOn }) => change({ photoId: id, photoTakenOn: takenOn })}
+        onRemove={() => change({ photoId: null, photoTakenOn: null })}
+        onBusy={setPreparingPhoto}
+      />
+      <TextField
+        multiline
+        label={t('common.note')}
+        placeholder={t('milestones.form.notePlaceholder')}
+        countUpTo={MILESTONE_NOTE.max}
+        value={values.note}
+        problem={problems.note}
+        onChangeText={(note) => change({ note })}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { CalendarDate } from '@/domain/calendar';
+import type { StoryRow } from '@/domain/milestones/story';
+import type { Baby } from '@/lib/babies';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { chapterHeading } from '@/lib/milestones/words';
+import { Column, Row } from '../Stacks';
+import { Overline } from '../Text';
+import { BirthCard } from './BirthCard';
+import { MilestoneCard } from './MilestoneCard';
+
+interface StoryItemProps {
+  row: StoryRow<Milestone>;
+  baby: Baby;
+  today: CalendarDate;
+}
+
+export function StoryItem({ row, baby, today }: StoryItemProps): ReactElement {
+  if (row.kind === 'birth') return <BirthCard baby={baby} today={today} />;
+  if (row.kind === 'milestone')
+    return <MilestoneCard milestone={row.milestone} birthDate={baby.birthDate} today={today} />;
+  return (
+    <Row gap="snug" marginTop="snug">
+      <Overline>{chapterHeading(row.chapter)}</Overline>
+      <Column flex={1} height={1} backgroundColor="rule" />
+    </Row>
+  );
+}

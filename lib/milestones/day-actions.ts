@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { newId } from '../device/ids';
+import { definePreference, usePreference } from '../preferences';
+import { currentSession } from '../session/state';
+import { t } from '../text/i18n';
+import { showToast } from '../toasts';
+import { readSavedSources, type ComingDay } from './coming-days';
+import { addMilestone } from './edits';
+import { editHref } from './links';
+import { fittedDayTitle } from './words';
+
+/** Saves a day that has come as a milestone, once however often it is asked. */
+export async function saveDay(babyId: string, day: ComingDay): Promise<void> {
+  const title = fittedDayTitle(day);
+  const id = await currentSession().store.write(async (tx) => {
+    const savedId = (await readSavedSources(tx, babyId, [day.key])).get(day.key);
+    if (savedId) return savedId;
+    const added = newId();
+    await addMilestone(tx, babyId, added, {
+      title,
+      date: day.date,
+      note: '',
+      photoId: null,
+      sourceKey: day.key,
+    });
+    return added;
+  });
+  showToast({
+    message: t('milestones.saved', { title }),
+    action: { label: t('milestones.addPhoto'), run: () => router.push(editHref(id)) },
+  });
+}
+
+/** The keys of dismissed days, by baby. */
+const dismissedDays = definePreference<Record<string, string[]>>('dismissedDays', {});
+
+export function useDismissedDays(babyId: string): string[] {
+  return usePreference(dismissedDays)[babyId] ?? [];
+}
+
+function changeDismissed(babyId: string, change: (keys: string[]) => string[]): Promise<void> {
+  const dismissed = dismissedDays.get();
+  return dismissedDays.set({ ...dismissed, [babyId]: change(dismissed[babyId] ?? []) });
+}
+
+export async function dismissDays(babyId: string, days: ComingDay[]): Promise<void> {
+  const keys = days.map(({ key }) => key);
+  await changeDismissed(babyId, (dismissed) => [...dismissed, ...keys]);
+  showToast({
+    message: t('milestones.coming.dismissed'),
+    action: {
+      label: t('common.undo'),
+      run: () => changeDismissed(babyId, (dismissed) => dismissed.filter((key) => !keys.includes(key))),
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { searchPatterns } from '@/domain/milestones/search';
+import { storyRows, type StoryRow } from '@/domain/milestones/story';
+import type { EntryFilter } from '../db/entries';
+import { usePagedEntries } from '../queries';
+import type { BabyDates, Milestone } from './coming-days';
+
+const SEARCHED = "(payload ->> 'title') || ' ' || (payload ->> 'note')";
+
+/** A milestone matches when each word of the query is in its title or its note. */
+export function storyFilter(babyId: string, query: string): EntryFilter {
+  const patterns = searchPatterns(query);
+  if (patterns.length === 0) return { babyId };
+  return { babyId, where: [patterns.map(() => `${SEARCHED} GLOB ?`).join(' AND '), ...patterns] };
+}
+
+export interface Story {
+  /** Undefined until the first page is read; empty when no milestone matches. */
+  rows: StoryRow<Milestone>[] | undefined;
+  loadMore(): void;
+}
+
+export function useStory({ id, birthDate }: BabyDates, query: string): Story {
+  const filter = storyFilter(id, query);
+  const { items, hasMore, loadMore } = usePagedEntries('milestone', filter);
+  const birth = filter.where ? 'hidden' : hasMore ? 'whenReached' : 'shown';
+  const rows = useMemo(() => {
+    // Just after a switch of babies, the pages at hand are still the other's.
+    if (!items || items.some(({ babyId }) => babyId !== id)) return undefined;
+    return items.length === 0 ? [] : storyRows(birthDate, items, birth);
+  }, [items, id, birthDate, birth]);
+  return { rows, loadMore };
+}
