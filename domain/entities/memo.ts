@@ -4,6 +4,9 @@ import { authorField, idField, instantField, optional, textField } from './field
 
 export const MEMO_TEXT = { min: 1, max: 200 } as const;
 
+/** The sort key of a memo without a due time, which comes after every instant. */
+export const UNDATED = '~';
+
 export const memo = defineEntity({
   schema: z.object({
     familyId: idField,
@@ -12,7 +15,6 @@ export const memo = defineEntity({
     done: z.boolean(),
     authorId: authorField,
   }),
-  // Memos without a due time sort after all that have one.
-  sortKey: (payload) => payload.dueAt ?? '~',
+  sortKey: (payload) => payload.dueAt ?? UNDATED,
   kind: (payload) => (payload.done ? 'done' : 'open'),
 });

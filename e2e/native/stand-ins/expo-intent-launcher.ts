@@ -1,0 +1,6 @@
+export const ActivityAction = {
+  REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+};
+export const ResultCode = { Success: -1, Canceled: 0 };
+
+export const startActivityAsync = jest.fn(async (_action, _params) => ({ resultCode: ResultCode.Success }));

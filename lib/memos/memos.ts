@@ -1,0 +1,39 @@
+import { parse as bytesOf, v7 as timeOrderedId } from 'uuid';
+import type { Entry } from '@/domain/entities';
+import { UNDATED } from '@/domain/entities/memo';
+import { listEntries } from '../db/entries';
+import type { Reader } from '../db/store';
+import { newId } from '../device/ids';
+import { usePagedEntries, type Paged } from '../queries';
+
+export type Memo = Entry<'memo'>;
+type DueMemo = Memo & { dueAt: string };
+
+/** Lists break ties by id, so memos without a due time stay in the order in which they were written. */
+export function newMemoId(): string {
+  return timeOrderedId({ random: bytesOf(newId()) });
+}
+
+/** Open memos, soonest first, and then those that are done. */
+export function useMemos(): Paged<Memo> {
+  const open = usePagedEntries('memo', { kind: 'open', oldestFirst: true });
+  const done = usePagedEntries('memo', { kind: 'done' });
+  if (!open.items || open.hasMore) return open;
+  // The two lists are read one after the other, so a memo that was just ticked may be in both.
+  const openIds = new Set(open.items.map(({ id }) => id));
+  return {
+    ...done,
+    items: done.items && [...open.items, ...done.items.filter(({ id }) => !openIds.has(id))],
+  };
+}
+
+/** Open memos that are due at `from` or later, soonest first. */
+export function listDueMemos(db: Reader, from: number, limit: number): Promise<DueMemo[]> {
+  return listEntries(db, 'memo', {
+    kind: 'open',
+    from: new Date(from).toISOString(),
+    before: UNDATED,
+    oldestFirst: true,
+    limit,
+  }) as Promise<DueMemo[]>;
+}

@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+import { promptForPermission, readPermission } from '../device/notifications';
+import type { Permission } from './notification';
+
+/** As last read; the scheduler reads it on each pass. */
+export const usePermission = create<{ permission?: Permission }>(() => ({}));
+
+/** Shows the system's prompt, unless it has been answered. */
+export async function askForPermission(): Promise<void> {
+  if ((await readPermission()) === 'unasked') await promptForPermission();
+  usePermission.setState({ permission: await readPermission() });
+}

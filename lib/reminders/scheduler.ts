@@ -1,0 +1,113 @@
+import { localDateOf } from '@/domain/calendar';
+import { justPassed, LONGEST_DELAY_MS, MOST_PENDING, soonest } from '@/domain/reminders/limit';
+import { listEntries } from '../db/entries';
+import type { Reader, Store } from '../db/store';
+import { clearNotifications, prepareNotifications, SHOWS_WITHOUT_PERMISSION } from '../device/notifications';
+import { daySetting, planDays } from './days';
+import { readFeedReminder } from './feeds';
+import { feedNotificationId, localReminders } from './local';
+import { planMemos } from './memos';
+import type { PlannedNotification } from './notification';
+import { PendingNotifications } from './pending';
+import { usePermission } from './permission';
+
+interface Plan {
+  /** Each baby's feeding reminder, or null where there is none. */
+  feeds: { babyId: string; dueAt: number | null }[];
+  others: PlannedNotification[];
+}
+
+const NOTHING: Plan = { feeds: [], others: [] };
+
+/** Makes the phone's notifications match the database. The phone has one set of them, so its work takes turns. */
+class Scheduler {
+  private store?: Store;
+  private pending?: PendingNotifications;
+  /** Wording the days is the costly part of a pass, and logging a feed does not change them. */
+  private days?: { key: string; planned: PlannedNotification[] };
+  private turn: Promise<unknown> = Promise.resolve();
+
+  /** Without a store, passes do nothing. */
+  follow(store: Store | undefined): void {
+    this.store = store;
+    this.forgetDays();
+  }
+
+  forgetDays(): void {
+    this.days = undefined;
+  }
+
+  /** Changes only what differs, or with `everything` sets each notification again. */
+  update({ everything = false } = {}): Promise<void> {
+    return this.inTurn(async () => {
+      if (everything) this.forget();
+      if (this.store) await this.pass(this.store);
+    });
+  }
+
+  clear(): Promise<void> {
+    return this.inTurn(() => {
+      this.forget();
+      return clearNotifications();
+    });
+  }
+
+  private forget(): void {
+    this.pending = undefined;
+    this.forgetDays();
+  }
+
+  private async pass(store: Store): Promise<void> {
+    if (!this.pending) await prepareNotifications();
+    const pending = (this.pending ??= await PendingNotifications.read());
+    const reminders = localReminders(store, pending);
+    const permission = await reminders.permission();
+    usePermission.setState({ permission });
+
+    const deliverable = permission === 'granted' || SHOWS_WITHOUT_PERMISSION;
+    const { feeds, others } = deliverable ? await store.read((db) => this.plan(db, Date.now())) : NOTHING;
+    const wanted = new Set([
+      ...feeds.map(({ babyId }) => feedNotificationId(babyId)),
+      ...others.map(({ id }) => id),
+    ]);
+    // Removing comes first, so that the limit holds at every moment.
+    for (const id of pending.ids()) if (!wanted.has(id)) await pending.remove(id);
+    for (const { babyId, dueAt } of feeds) {
+      await (dueAt === null ? reminders.cancel(babyId) : reminders.schedule(babyId, new Date(dueAt)));
+    }
+    for (const planned of others) await pending.put(planned);
+  }
+
+  private async plan(db: Reader, now: number): Promise<Plan> {
+    const feeds: Plan['feeds'] = [];
+    for (const { id } of await listEntries(db, 'baby')) {
+      feeds.push({ babyId: id, dueAt: (await readFeedReminder(db, id, now)).dueAt });
+    }
+    const candidates = [
+      ...(await planMemos(db, now - LONGEST_DELAY_MS)),
+      ...(await this.plannedDays(db, now)),
+    ];
+    const room = MOST_PENDING - feeds.filter(({ dueAt }) => dueAt !== null).length;
+    return { feeds, others: [...justPassed(candidates, now), ...soonest(candidates, now, room)] };
+  }
+
+  private async plannedDays(db: Reader, now: number): Promise<PlannedNotification[]> {
+    const [today, setting] = [localDateOf(now), daySetting.get()];
+    const key = JSON.stringify([today, new Date(now).getTimezoneOffset(), setting]);
+    if (this.days?.key !== key) this.days = { key, planned: await planDays(db, today, setting) };
+    return this.days.planned;
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const result = this.turn.then(work);
+    this.turn = result.catch(() => undefined);
+    return result;
+  }
+}
+
+export const scheduler = new Scheduler();
+
+/** Sets every notification afresh, at once, and resolves when the phone has them. Signed out, it does nothing. */
+export function rescheduleReminders(): Promise<void> {
+  return scheduler.update({ everything: true });
+}

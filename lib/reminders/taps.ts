@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { attempt } from '../actions';
+import { chosenBaby } from '../babies';
+import { onNotificationTap } from '../device/notifications';
+
+/** Opens what a tapped notification is about. A tap that launched the app waits for `screensReady`. */
+export function useNotificationTaps(screensReady: boolean): void {
+  useEffect(() => {
+    if (!screensReady) return;
+    return onNotificationTap(({ path, babyId }) => {
+      if (babyId) void attempt(() => chosenBaby.set(babyId));
+      if (path === '/') router.dismissTo(path);
+      else router.navigate(path);
+    });
+  }, [screensReady]);
+}
