@@ -1,1 +1,22 @@
-export const memos = {} as const;
+export const memos = {
+  title: 'Memos',
+  add: 'Add a memo',
+  new: 'New memo',
+  edit: 'Edit memo',
+  open: 'Edit {{memo}}',
+  text: 'Memo',
+  placeholder: 'Book the 4-month check-up',
+  timed: 'Due time',
+  timedHint: "The family's phones are notified then.",
+  passed: 'This time has passed, so no notification will come.',
+  due: 'Due {{moment}}',
+  overdue: 'Due since {{moment}}',
+  doneHeading: 'Done',
+  ticked: 'Memo done',
+  delete: 'Delete memo',
+  deleted: 'Memo deleted',
+  empty: {
+    title: 'No memos yet',
+    body: 'Add what to buy, book or ask the doctor. The whole family sees the list.',
+  },
+} as const;

@@ -1,0 +1,23 @@
+import Checkbox from 'expo-checkbox';
+import type { ReactElement } from 'react';
+import { useLook } from '@/lib/theme/look';
+import { SIZE } from '@/lib/theme/tokens';
+import type { MemoCheckboxProps } from './MemoCheckbox';
+
+/** The label widens the target. The name is set on the input, since expo-checkbox would give it to a wrapper. */
+export function MemoCheckbox({ label, checked, onChange }: MemoCheckboxProps): ReactElement {
+  const { colors } = useLook();
+  return (
+    <label
+      ref={(element) => element?.control?.setAttribute('aria-label', label)}
+      style={{ display: 'grid', placeItems: 'center', width: SIZE.target, minHeight: SIZE.target }}
+    >
+      <Checkbox
+        value={checked}
+        onValueChange={onChange}
+        color={checked ? colors.outline : colors.accent}
+        style={{ width: SIZE.icon, height: SIZE.icon }}
+      />
+    </label>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localDateOf } from '@/domain/calendar';
+import { attempt } from '@/lib/actions';
+import { useNow } from '@/lib/clock';
+import { editEntry } from '@/lib/db/edits';
+import type { Memo } from '@/lib/memos/memos';
+import { formatMoment } from '@/lib/reminders/wording';
+import { useSession } from '@/lib/session/state';
+import { showToast } from '@/lib/toasts';
+import { CARD_SURFACE, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { MemoCheckbox } from './MemoCheckbox';
+
+export function MemoRow({ memo }: { memo: Memo }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const now = useNow();
+  const { id, text, dueAt, done } = memo;
+  const overdue = dueAt !== null && Date.parse(dueAt) <= now;
+  const due =
+    dueAt &&
+    !done &&
+    t(overdue ? 'memos.overdue' : 'memos.due', { moment: formatMoment(dueAt, localDateOf(now)) });
+
+  async function tick(checked: boolean): Promise<void> {
+    await store.write((tx) => editEntry(tx, 'memo', memo, { done: checked }));
+    if (!checked) return;
+    // The row moves to the end of the list, perhaps out of sight.
+    const undo = (): Promise<void> =>
+      store.write((tx) => editEntry(tx, 'memo', { ...memo, done: true }, { done: false }));
+    showToast({ message: t('memos.ticked'), action: { label: t('common.undo'), run: undo } });
+  }
+
+  return (
+    <Row {...CARD_SURFACE} borderRadius="field" alignItems="stretch" paddingLeft="hair">
+      <MemoCheckbox label={text} checked={done} onChange={(checked) => attempt(() => tick(checked))} />
+      <Tappable
+        label={t('memos.open', { memo: due ? `${text}, ${due}` : text })}
+        onPress={() => router.push(`/memos/edit/${id}`)}
+        flex={1}
+        justifyContent="center"
+        paddingVertical="snug"
+        paddingRight="cozy"
+      >
+        <Text color={done ? 'quiet' : 'ink'} textDecorationLine={done ? 'line-through' : 'none'}>
+          {text}
+        </Text>
+        {due && (
+          <Text size="small" bold={overdue} color={overdue ? 'warm' : 'quiet'}>
+            {due}
+          </Text>
+        )}
+      </Tappable>
+    </Row>
+  );
+}
