@@ -1,13 +1,16 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FirstBaby } from '@/components/account/FirstBaby';
+import { CrashedScreen } from '@/components/crash/CrashedScreen';
 import { BabiesContext } from '@/lib/babies';
 import { useEntries } from '@/lib/queries';
+import { useNotificationTaps } from '@/lib/reminders/taps';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 
 export default function FamilyLayout(): ReactElement | null {
   const babies = useEntries('baby', { oldestFirst: true });
+  useNotificationTaps(Boolean(babies?.length));
   if (!babies) return null;
   if (babies.length === 0) return <FirstBaby />;
   return (
@@ -24,4 +27,4 @@ export default function FamilyLayout(): ReactElement | null {
 }
 
 // A screen opened by a link or a notification has the tabs behind it, for Android's back button.
-export const unstable_settings = { anchor: '(tabs)' };
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashedScreen };
