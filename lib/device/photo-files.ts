@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'react-native';
 import type { PhotoFolder } from '../photos/folder';
 
 export function openPhotoFolder(userId: string): PhotoFolder {
@@ -11,6 +12,7 @@ export function openPhotoFolder(userId: string): PhotoFolder {
       const { exists, uri } = fileAt(key);
       return exists ? { uri, close() {} } : null;
     },
+    measure: (key) => Image.getSize(fileAt(key).uri),
     readBase64: (key) => fileAt(key).base64(),
     // React Native streams a part of this shape from disk.
     formPart: async (key) => ({ uri: fileAt(key).uri, name: key, type: 'image/jpeg' }) as unknown as Blob,

@@ -29,6 +29,7 @@ export function openPhotoFolder(userId: string): PhotoFolder {
       const uri = URL.createObjectURL(blob);
       return { uri, close: () => URL.revokeObjectURL(uri) };
     },
+    measure: async (key) => createImageBitmap(await read(key)),
     readBase64: async (key) => (await dataUrlOf(await read(key))).replace(/^[^,]*,/, ''),
     formPart: read,
     write: (key, bytes) => set(key, new Blob([bytes], { type: 'image/jpeg' }), files),

@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -20,4 +21,10 @@ export async function chooseImages(source: PhotoSource, most: number): Promise<C
   }
   const several = { allowsMultipleSelection: true, selectionLimit: most, orderedSelection: true };
   return (await launchImageLibraryAsync({ ...OPTIONS, ...(most > 1 && several) })).assets ?? [];
+}
+
+/** Android may end the app while the camera is open. This gives, once, what was chosen then. */
+export async function interruptedImages(): Promise<ChosenImage[]> {
+  const result = await getPendingResultAsync();
+  return (result && 'assets' in result && result.assets) || [];
 }

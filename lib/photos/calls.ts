@@ -1,7 +1,7 @@
 import { isAxiosError } from 'axios';
 import { z } from 'zod';
 import { startsLikeImage, type PhotoSize } from '@/domain/photos';
-import type { Api } from '../api/client';
+import { CALL_TIMEOUT_MS, type Api } from '../api/client';
 
 // Enough for a megabyte on a poor mobile connection.
 const TRANSFER_TIMEOUT_MS = 120_000;
@@ -35,7 +35,7 @@ export async function fetchPhoto(
     url: `/photos/${id}`,
     params: size === 'thumb' ? { size } : undefined,
     responseType: 'arraybuffer',
-    timeout: TRANSFER_TIMEOUT_MS,
+    timeout: size === 'thumb' ? CALL_TIMEOUT_MS : TRANSFER_TIMEOUT_MS,
     signal,
   });
   const bytes = new Uint8Array(answer);

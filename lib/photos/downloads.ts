@@ -46,8 +46,8 @@ export class Downloads {
   }
 
   /** The photo, or its other size when only that is to be had, or null. */
-  async dataUri(id: string, size: PhotoSize): Promise<string | null> {
-    if (!(await this.folder.has(keyOf(id, size))))
+  async dataUri(id: string, size: PhotoSize, mayFetch: boolean): Promise<string | null> {
+    if (mayFetch && !(await this.folder.has(keyOf(id, size))))
       await this.fetch(id, size, () => true).catch(() => undefined);
     for (const key of [keyOf(id, size), keyOf(id, size === 'full' ? 'thumb' : 'full')]) {
       if (await this.folder.has(key)) return `data:image/jpeg;base64,${await this.folder.readBase64(key)}`;

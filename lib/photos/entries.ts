@@ -9,10 +9,20 @@ import { readAccount } from '../sync/account';
 /** The size of each photo that was picked on this phone and has no entry yet. */
 export const PICKED = 'family.photos.picked.';
 
-export async function addPhotoEntry(tx: Transaction, id: string, size: Dimensions): Promise<void> {
+export async function addPhotoEntry(
+  tx: Transaction,
+  id: string,
+  { width, height }: Dimensions,
+): Promise<void> {
   const family = (await readAccount(tx))?.family;
   if (!family) return;
-  await createEntry(tx, 'photo', id, { ...size, familyId: family.id, objectKey: '', uploadState: 'pending' });
+  await createEntry(tx, 'photo', id, {
+    width,
+    height,
+    familyId: family.id,
+    objectKey: '',
+    uploadState: 'pending',
+  });
   await writeFact(tx, PICKED + id, undefined);
 }
 

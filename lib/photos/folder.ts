@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@/domain/photos';
+import type { Dimensions, PhotoSize } from '@/domain/photos';
 
 export interface OpenedFile {
   uri: string;
@@ -11,6 +11,7 @@ export interface PhotoFolder {
   keys(): Promise<string[]>;
   has(key: string): Promise<boolean>;
   open(key: string): Promise<OpenedFile | null>;
+  measure(key: string): Promise<Dimensions>;
   readBase64(key: string): Promise<string>;
   /** The file as this platform's FormData takes it. */
   formPart(key: string): Promise<Blob>;

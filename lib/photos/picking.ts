@@ -1,15 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { usePathname } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
 import type { Problem } from '@/domain/input/parsed';
 import { dayOfExifTime } from '@/domain/photos';
 import { newId } from '../device/ids';
-import { chooseImages, type ChosenImage, type PhotoSource } from '../device/photo-picker';
+import { chooseImages, interruptedImages, type ChosenImage, type PhotoSource } from '../device/photo-picker';
 import { prepareImage } from '../device/photo-resizer';
+import { definePreference } from '../preferences';
 import { useSession } from '../session/state';
 import type { PhotoService } from './service';
 import { photosOf } from './worker';
 
 export const CAMERA_DENIED = 'photos.problems.cameraDenied';
+
+// So that a photo taken while Android ended the app returns to its own form, and to no other.
+const lastPickingForm = definePreference<string | null>('lastPickingForm', null);
 
 export interface PickedPhoto {
   id: string;
@@ -22,6 +27,8 @@ export interface PickingOptions {
   onPicked(photo: PickedPhoto): void;
   /** Pictures are being resized. A form that saved now would go without them. */
   onBusy?(busy: boolean): void;
+  /** More were chosen than there was room for. */
+  onLeftOut?(): void;
 }
 
 export interface Picking {
@@ -42,6 +49,7 @@ async function keepImage(photos: PhotoService, image: ChosenImage): Promise<Pick
 
 export function usePicking(options: PickingOptions): Picking {
   const photos = photosOf(useSession());
+  const [form] = useState(usePathname());
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<Problem>();
   // The form goes on changing while pictures are resized.
@@ -50,27 +58,37 @@ export function usePicking(options: PickingOptions): Picking {
     latest.current = options;
   });
 
-  function showBusy(now: boolean): void {
-    setBusy(now);
-    latest.current.onBusy?.(now);
-  }
+  const keepAll = useCallback(
+    async (images: ChosenImage[]) => {
+      if (images.length === 0) return;
+      setBusy(true);
+      latest.current.onBusy?.(true);
+      for (const image of images) {
+        const kept = await keepImage(photos, image);
+        if ('id' in kept) latest.current.onPicked(kept);
+        else setProblem(kept);
+      }
+      setBusy(false);
+      latest.current.onBusy?.(false);
+    },
+    [photos],
+  );
+
+  useEffect(() => {
+    if (lastPickingForm.get() === form) interruptedImages().then(keepAll, console.error);
+  }, [form, keepAll]);
 
   async function pick(source: PhotoSource, most = 1): Promise<void> {
     setProblem(undefined);
+    lastPickingForm.set(form).catch(console.error);
     const images = await chooseImages(source, most).catch(() => null);
     if (!images) return setProblem({ code: `photos.problems.${source}Failed` });
     if (images === 'denied') return setProblem({ code: CAMERA_DENIED });
+    await keepAll(images.slice(0, most));
     // A browser, and some Android galleries, cannot be told how many may be chosen.
-    if (images.length > most)
-      setProblem({ code: 'photos.problems.leftOut', values: { count: images.length - most } });
-
-    showBusy(true);
-    for (const image of images.slice(0, most)) {
-      const kept = await keepImage(photos, image);
-      if ('id' in kept) latest.current.onPicked(kept);
-      else setProblem(kept);
-    }
-    showBusy(false);
+    if (images.length <= most) return;
+    setProblem({ code: 'photos.problems.leftOut', values: { count: images.length - most } });
+    latest.current.onLeftOut?.();
   }
 
   return { pick: (source, most) => void pick(source, most), busy, problem };

@@ -1,16 +1,22 @@
+import { writeFact } from '../db/facts';
 import type { Session } from '../session/state';
+import { RetryingJob } from '../sync/retrying';
 import { Downloads } from './downloads';
 import { PICKED } from './entries';
 import { keyOf, type PhotoFolder } from './folder';
 import type { PreparedImage } from './prepared';
+import { resendAfterRestore } from './resend';
+import { sweepDaily } from './sweep';
 import { Uploads } from './uploads';
-import { writeFact } from '../db/facts';
+
+const LONGEST_UPKEEP_RETRY_MS = 300_000;
 
 /** One account's photos on this phone. */
 export class PhotoService {
   readonly uploads: Uploads;
   readonly downloads: Downloads;
   private readonly stopping = new AbortController();
+  private readonly upkeep = new RetryingJob(() => this.keepUp(), LONGEST_UPKEEP_RETRY_MS);
   private unsubscribe?: () => void;
 
   constructor(
@@ -24,6 +30,7 @@ export class PhotoService {
   start(): void {
     this.unsubscribe = this.session.store.subscribe((topics) => {
       if (topics.has('familyCleared')) this.downloads.cancelAll();
+      if (topics.has('serverRestored')) this.upkeep.request();
       if (topics.has('photo')) {
         this.uploads.refresh().catch(() => this.uploads.retry());
         this.downloads.retry();
@@ -36,10 +43,12 @@ export class PhotoService {
   wake(): void {
     this.uploads.retry();
     this.downloads.retry();
+    this.upkeep.request();
   }
 
   stop(): void {
     this.unsubscribe?.();
+    this.upkeep.stop();
     this.stopping.abort();
     this.downloads.cancelAll();
   }
@@ -51,5 +60,10 @@ export class PhotoService {
     await this.session.store.write((tx) =>
       writeFact(tx, PICKED + id, { width: full.width, height: full.height }),
     );
+  }
+
+  private async keepUp(): Promise<void> {
+    await resendAfterRestore(this.session, this.folder, this.stopping.signal);
+    await sweepDaily(this.session, this.folder);
   }
 }

@@ -36,7 +36,9 @@ export function retryUploads(): void {
 
 /** For documents. Offline it gives the size that the phone has, or null. */
 export function photoDataUri(id: string, size: PhotoSize = 'full'): Promise<string | null> {
-  return photosOf(currentSession()).downloads.dataUri(id, size);
+  const session = currentSession();
+  // With the server out of reach, a book would otherwise wait out a timeout for each photo.
+  return photosOf(session).downloads.dataUri(id, size, !session.sync.status.getState().failing);
 }
 
 /** How many photos signing out would lose. */

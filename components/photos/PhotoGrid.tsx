@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Column, Row } from '../Stacks';
+
+const COLUMNS = 3;
+
+export function inRows<Item>(items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / COLUMNS) }, (_, row) =>
+    items.slice(row * COLUMNS, (row + 1) * COLUMNS),
+  );
+}
+
+/** One row of a grid of photos. A short last row keeps the tiles' size. */
+export function PhotoRow({ tiles }: { tiles: ReactElement[] }): ReactElement {
+  return (
+    <Row gap="snug">
+      {Array.from({ length: COLUMNS }, (_, column) => (
+        <Column key={column} flex={1}>
+          {tiles[column]}
+        </Column>
+      ))}
+    </Row>
+  );
+}

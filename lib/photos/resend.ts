@@ -1,0 +1,42 @@
+import { readFact, writeFact } from '../db/facts';
+import type { Session } from '../session/state';
+import { serverLacksPhoto } from './calls';
+import { notePhotoState } from './entries';
+import type { PhotoFolder } from './folder';
+import { idsHeld, idsUploaded } from './usage';
+
+const RESTORATIONS = 'family.restorations';
+const CHECKED = 'family.photos.checked';
+
+interface Checked {
+  restorations: number;
+  /** Photos are checked in order of id, so that a broken connection does not start it all again. */
+  through: string;
+}
+
+const AFTER_EVERY_ID = '~';
+
+/** After the server has gone back to a backup, marks as pending each photo that this phone holds and it lacks. */
+export async function resendAfterRestore(
+  { store, api, exchange }: Pick<Session, 'store' | 'api' | 'exchange'>,
+  folder: PhotoFolder,
+  signal: AbortSignal,
+): Promise<void> {
+  const restorations = await store.read((db) => readFact<number>(db, RESTORATIONS));
+  if (!restorations) return;
+  const checked = await store.read((db) => readFact<Checked>(db, CHECKED));
+  const from = checked?.restorations === restorations ? checked.through : '';
+  if (from === AFTER_EVERY_ID) return;
+
+  await exchange.syncOnce();
+  const uploaded = await store.read(idsUploaded);
+  const ids = (await idsHeld(folder)).filter((id) => id > from && uploaded.has(id)).sort();
+  for (const id of ids) {
+    const lacking = await serverLacksPhoto(api, id, signal);
+    await store.write(async (tx) => {
+      if (lacking) await notePhotoState(tx, id, { uploadState: 'pending' });
+      await writeFact(tx, CHECKED, { restorations, through: id });
+    });
+  }
+  await store.write((tx) => writeFact(tx, CHECKED, { restorations, through: AFTER_EVERY_ID }));
+}
