@@ -1,0 +1,111 @@
+import type { Place, Position } from '@/domain/diary/places';
+import { Lines } from './lines';
+import type { TownColumns } from './towns';
+
+const MOST_RESULTS = 6;
+// More are ranked than are shown, since towns of one name in one region show as one.
+const MOST_RANKED = 30;
+
+// Letters that Unicode does not take apart into a base and an accent.
+const PLAIN_LETTERS: Record<string, string> = {
+  ı: 'i',
+  ł: 'l',
+  ß: 'ss',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  æ: 'ae',
+  œ: 'oe',
+  ħ: 'h',
+  þ: 'th',
+  ə: 'e',
+};
+const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Each line's words without case, accents or punctuation, and with a space before every word. */
+function plainWords(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}'‘’ʻʼ`]/gu, '')
+    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!)
+    .replace(/^/gm, ' ')
+    .replace(/[^\p{L}\p{N}\n]+/gu, ' ')
+    .replace(/ saint\b/g, ' st');
+}
+
+const countries = new Intl.DisplayNames('en', { type: 'region' });
+
+interface Region {
+  label: string;
+  words: string;
+}
+
+function regionOf(code: string): Region {
+  const [country, state] = [code.slice(0, 2), code.slice(2)];
+  const label = [state, countries.of(country)].filter(Boolean).join(', ');
+  return { label, words: plainWords(`${label} ${country}`) };
+}
+
+/** Finds towns by the starts of their words, or by nearness. */
+export class Gazetteer {
+  private readonly names: Lines;
+  private readonly words: Lines;
+  private readonly regions: Region[];
+  private readonly coordinates: Float32Array;
+
+  constructor({ names, regions, coordinates }: TownColumns) {
+    this.names = new Lines(names);
+    this.words = new Lines(plainWords(names));
+    const codes = regions.split('\n');
+    const byCode = new Map([...new Set(codes)].map((code) => [code, regionOf(code)]));
+    this.regions = codes.map((code) => byCode.get(code)!);
+    this.coordinates = coordinates;
+  }
+
+  /** Whole names come first; then the nearest, or with no position the most populous. */
+  search(query: string, near?: Position): Place[] {
+    const typed = plainWords(query.replace(/\s/g, ' ')).trimEnd();
+    const [first, ...others] = new Set(typed.match(/ \S+/g));
+    const ranked: { town: number; cost: number }[] = [];
+    const remoteness = near ? this.distanceFrom(near) : (town: number) => town / this.names.count;
+
+    const rank = (town: number, cost: number): void => {
+      if (cost >= (ranked[MOST_RANKED - 1]?.cost ?? Infinity)) return;
+      const place = ranked.findIndex((other) => other.cost > cost);
+      ranked.splice(place < 0 ? ranked.length : place, 0, { town, cost });
+      ranked.length = Math.min(ranked.length, MOST_RANKED);
+    };
+
+    if (first) {
+      this.words.eachWith(first, (town) => {
+        const name = this.words.at(town);
+        if (others.every((word) => name.includes(word) || this.regions[town]!.words.includes(word)))
+          rank(town, remoteness(town) + (name === typed ? 0 : 1));
+      });
+    } else if (near) {
+      for (let town = 0; town < this.names.count; town++) rank(town, remoteness(town));
+    }
+
+    const places = ranked.map(({ town }) => this.placeOf(town));
+    return places
+      .filter(({ name }, index) => places.findIndex((other) => other.name === name) === index)
+      .slice(0, MOST_RESULTS);
+  }
+
+  /** A figure below 1 that grows with distance. The earth is taken as flat around the position, which ranks well enough. */
+  private distanceFrom({ lat, lng }: Position): (town: number) => number {
+    const narrowing = Math.cos((lat * Math.PI) / 180);
+    return (town) => {
+      const north = this.coordinates[town * 2]! - lat;
+      const east = Math.abs(this.coordinates[town * 2 + 1]! - lng);
+      return (north ** 2 + (Math.min(east, 360 - east) * narrowing) ** 2) / 360 ** 2;
+    };
+  }
+
+  private placeOf(town: number): Place {
+    const degrees = (index: number): number => Number(this.coordinates[index]!.toFixed(4));
+    const name = `${this.names.at(town)}, ${this.regions[town]!.label}`;
+    return { name, lat: degrees(town * 2), lng: degrees(town * 2 + 1) };
+  }
+}
