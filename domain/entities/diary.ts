@@ -9,6 +9,12 @@ export const DIARY_TEXT = { min: 0, max: 2000 } as const;
 export const PLACE_NAME = { min: 0, max: 200 } as const;
 export const MOST_DIARY_PHOTOS = 100;
 
+export type Mood = (typeof MOODS)[number];
+
+export function hasContent(entry: { text: string; mood: Mood | null; photoIds: string[] }): boolean {
+  return entry.text.trim() !== '' || entry.mood !== null || entry.photoIds.length > 0;
+}
+
 export const diary = defineEntity({
   schema: z
     .object({
@@ -24,10 +30,7 @@ export const diary = defineEntity({
       photoIds: optional(z.array(idField).max(MOST_DIARY_PHOTOS), [] as string[]),
       authorId: authorField,
     })
-    .refine(
-      (entry) => entry.text || entry.mood || entry.photoIds.length > 0,
-      'needs text, a mood or a photo',
-    ),
+    .refine(hasContent, 'needs text, a mood or a photo'),
   sortKey: (payload) => payload.date,
   kind: (payload) => (payload.photoIds.length > 0 ? 'withPhotos' : null),
   happenedAt: (payload) => payload.date,

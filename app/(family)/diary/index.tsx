@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BabySwitcher } from '@/components/BabySwitcher';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chips';
+import { Album, EntryList } from '@/components/diary/DiaryLists';
+import { QuickMood } from '@/components/diary/QuickMood';
+import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Stacks';
+import { useBaby } from '@/lib/babies';
+
+const VIEWS = ['entries', 'album'] as const;
+
+export default function Diary(): ReactElement {
+  const { t } = useTranslation();
+  const baby = useBaby();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('entries');
+  const List = view === 'album' ? Album : EntryList;
+  return (
+    <List
+      baby={baby}
+      title={t('diary.title')}
+      backTo="/more"
+      actions={<BabySwitcher />}
+      top={
+        <Row role="radiogroup" aria-label={t('diary.views.label')} gap="tight">
+          {VIEWS.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              label={t(`diary.views.${name}`)}
+              checked={name === view}
+              onPress={() => setView(name)}
+            />
+          ))}
+        </Row>
+      }
+      empty={
+        <EmptyState
+          icon={view === 'album' ? 'images-outline' : 'book-outline'}
+          title={t(`diary.empty.${view}.title`)}
+          body={t(`diary.empty.${view}.body`)}
+        />
+      }
+      footer={
+        <Row gap="tight" flexWrap="wrap">
+          <QuickMood />
+          <Button
+            flexGrow={1}
+            icon="add"
+            text={t('diary.write')}
+            label={t('diary.writeEntry')}
+            onPress={() => router.push('/diary/new')}
+          />
+        </Row>
+      }
+    />
+  );
+}

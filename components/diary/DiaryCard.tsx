@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localDateOf, type CalendarDate } from '@/domain/calendar';
+import { excerptOf } from '@/domain/diary/excerpt';
+import type { DiaryEntry } from '@/domain/diary/form';
+import { formatAge, formatDate } from '@/lib/text/format';
+import { Icon } from '../Icon';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { CARD_SURFACE, Column, Row } from '../Stacks';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { MOOD_ICONS } from './moods';
+
+interface DiaryCardProps {
+  entry: DiaryEntry;
+  birthDate: CalendarDate;
+}
+
+export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, mood, subject, placeName, photoIds } = entry;
+  const day = localDateOf(entry.date);
+  const [date, age, excerpt] = [formatDate(day), formatAge(birthDate, day), excerptOf(entry.text)];
+  const moodName = mood && t(`diary.moods.${mood}`);
+  const details = [
+    subject !== 'baby' && t(`diary.subjects.${subject}`),
+    placeName,
+    photoIds.length > 1 && t('diary.photoCount', { count: photoIds.length }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Tappable
+      {...CARD_SURFACE}
+      label={[date, age, moodName, excerpt, details].filter(Boolean).join(', ')}
+      onPress={() => router.push(`/diary/edit/${id}`)}
+      padding="cozy"
+      gap="tight"
+    >
+      <Row gap="snug" alignItems="flex-start">
+        <Column flex={1} gap="hair">
+          <Text bold>{date}</Text>
+          <Text size="small" color="quiet">
+            {age}
+          </Text>
+          {mood && (
+            <Row gap="tight" paddingTop="tight">
+              <Icon name={MOOD_ICONS[mood]} />
+              <Text bold color="accent">
+                {moodName}
+              </Text>
+            </Row>
+          )}
+        </Column>
+        {photoIds[0] && (
+          <StoredPhoto id={photoIds[0]} width="thumbnail" height="thumbnail" borderRadius="field" />
+        )}
+      </Row>
+      {excerpt !== '' && <Text numberOfLines={3}>{excerpt}</Text>}
+      {details !== '' && (
+        <Text size="small" color="quiet" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
+    </Tappable>
+  );
+});

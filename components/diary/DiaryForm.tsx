@@ -1,0 +1,137 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
+import { DIARY_TEXT, MOODS, SUBJECTS } from '@/domain/entities/diary';
+import { parseText } from '@/domain/input/text';
+import { useAction } from '@/lib/actions';
+import { useBaby } from '@/lib/babies';
+import { useToday } from '@/lib/clock';
+import { deleteEntry, editEntry } from '@/lib/db/edits';
+import { newId } from '@/lib/device/ids';
+import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
+import { useDraft } from '@/lib/drafts';
+import { goBack } from '@/lib/navigation';
+import { useProblems } from '@/lib/problems';
+import { useSession } from '@/lib/session/state';
+import { formatAge, formatDate } from '@/lib/text/format';
+import { showToast } from '@/lib/toasts';
+import { Button, IconButton } from '../Button';
+import { ChipGroup } from '../Chips';
+import { DateField } from '../DateField';
+import { DraftNotice } from '../DraftNotice';
+import { Icon } from '../Icon';
+import { Page } from '../Page';
+import { TextField } from '../TextField';
+import { DiaryPhotosField } from './DiaryPhotosField';
+import { MOOD_ICONS } from './moods';
+import { PlaceField } from './PlaceField';
+
+interface DiaryDraft extends TypedDiary {
+  id: string;
+  /** The entry as it was when editing began, so that only what was changed is saved. */
+  opened: DiaryEntry | null;
+}
+
+/** Edits `entry`, or writes a new one. */
+export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const today = useToday();
+  const baby = useBaby(entry?.babyId);
+  const fresh = (): DiaryDraft =>
+    entry
+      ? { ...typedDiary(entry), id: entry.id, opened: entry }
+      : { ...blankDiary(today), id: newId(), opened: null };
+  const draft = useDraft(`diary.${entry?.id ?? baby.id}`, fresh);
+  const { values } = draft;
+  const { problems, show, clear } = useProblems<keyof TypedDiary>();
+  const [preparing, setPreparing] = useState(false);
+  const tooLong = parseText(values.text, DIARY_TEXT).problem;
+
+  function update(changes: Partial<TypedDiary>): void {
+    draft.update(changes);
+    // A mood or a photo also answers the complaint about an empty entry, which stands under the text.
+    clear({ ...changes, text: '' });
+  }
+
+  const [save] = useAction(async () => {
+    const { id, opened } = values;
+    const parsed = parseDiary(values, Date.now(), opened?.date);
+    if (parsed.problems) return show(parsed.problems);
+    await draft.commit((tx) =>
+      opened ? changeDiaryEntry(tx, opened, parsed.values) : addDiaryEntry(tx, id, baby, parsed.values),
+    );
+    showToast({ message: t('diary.saved') });
+    goBack('/diary');
+  });
+
+  const [remove] = useAction(async (deleted: DiaryEntry) => {
+    await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
+    const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'diary', deleted));
+    showToast({ message: t('diary.deleted'), action: { label: t('common.undo'), run: undo } });
+    goBack('/diary');
+  });
+
+  return (
+    <Page
+      title={t(entry ? 'diary.editEntry' : 'diary.newEntry')}
+      backTo="/diary"
+      actions={
+        entry && (
+          <IconButton
+            icon="trash-outline"
+            color="alert"
+            label={t('diary.deleteEntry')}
+            onPress={() => remove(entry)}
+          />
+        )
+      }
+      footer={
+        <Button label={t('common.save')} disabled={preparing || tooLong !== undefined} onPress={save} />
+      }
+    >
+      {draft.restored && <DraftNotice onDiscard={() => draft.reset(fresh())} />}
+      <TextField
+        label={t('diary.text')}
+        placeholder={t('diary.textPlaceholder')}
+        multiline
+        numberOfLines={6}
+        countUpTo={DIARY_TEXT.max}
+        value={values.text}
+        problem={tooLong ?? problems.text}
+        onChangeText={(text) => update({ text })}
+      />
+      <DiaryPhotosField
+        photoIds={values.photoIds}
+        onChange={(photoIds) => update({ photoIds })}
+        onBusy={setPreparing}
+      />
+      <ChipGroup
+        label={t('diary.mood')}
+        options={MOODS.map((mood) => ({
+          value: mood,
+          label: t(`diary.moods.${mood}`),
+          leading: mood !== values.mood && <Icon name={MOOD_ICONS[mood]} />,
+        }))}
+        value={values.mood}
+        onChange={(mood) => update({ mood: mood === values.mood ? null : mood })}
+      />
+      <ChipGroup
+        label={t('diary.subject')}
+        options={SUBJECTS.map((subject) => ({ value: subject, label: t(`diary.subjects.${subject}`) }))}
+        value={values.subject}
+        onChange={(subject) => update({ subject })}
+      />
+      <DateField
+        value={values.date}
+        latest={today}
+        problem={problems.date}
+        describe={(day) =>
+          t('diary.dateAndAge', { date: formatDate(day, 'full'), age: formatAge(baby.birthDate, day) })
+        }
+        onChangeText={(date) => update({ date })}
+      />
+      <PlaceField placeName={values.placeName} problem={problems.placeName} onChange={update} />
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { Baby } from '@/lib/babies';
+import { usePagedEntries } from '@/lib/queries';
+import { ListPage } from '../ListPage';
+import { inRows, PhotoRow } from '../photos/PhotoGrid';
+import { AlbumTile } from './AlbumTile';
+import { DiaryCard } from './DiaryCard';
+
+interface ListProps extends Omit<ComponentProps<typeof ListPage<{ id: string }>>, 'items' | 'renderItem'> {
+  baby: Baby;
+}
+
+export function EntryList({ baby, ...page }: ListProps): ReactElement {
+  const { items, loadMore } = usePagedEntries('diary', { babyId: baby.id });
+  return (
+    <ListPage
+      {...page}
+      items={items}
+      loadMore={loadMore}
+      renderItem={(entry) => <DiaryCard entry={entry} birthDate={baby.birthDate} />}
+    />
+  );
+}
+
+export function Album({ baby, ...page }: ListProps): ReactElement {
+  const { items, loadMore } = usePagedEntries('diary', { babyId: baby.id, kind: 'withPhotos' });
+  const photos = items?.flatMap((entry) => entry.photoIds.map((id) => ({ id, entry })));
+  return (
+    <ListPage
+      {...page}
+      items={photos && inRows(photos).map((row, index) => ({ id: String(index), row }))}
+      loadMore={loadMore}
+      renderItem={({ row }) => (
+        <PhotoRow
+          tiles={row.map((photo) => (
+            <AlbumTile key={photo.id} {...photo} />
+          ))}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { localDateOf, localInstantOf, type CalendarDate } from '../calendar';
+import type { Entry } from '../entities';
+import { DIARY_TEXT, hasContent, PLACE_NAME } from '../entities/diary';
+import { parsePastDate } from '../input/date';
+import { parseForm, refuse, type Parsed, type ParsedForm } from '../input/parsed';
+import { parseText } from '../input/text';
+
+export type DiaryEntry = Entry<'diary'>;
+export type DiaryFields = Omit<DiaryEntry, 'id' | 'familyId' | 'babyId' | 'authorId'>;
+
+/** The same fields as the form holds them: `date` is a typed day, not an instant. */
+export type TypedDiary = DiaryFields;
+
+export function blankDiary(today: CalendarDate): TypedDiary {
+  return {
+    date: today,
+    mood: null,
+    subject: 'baby',
+    text: '',
+    placeName: '',
+    lat: null,
+    lng: null,
+    photoIds: [],
+  };
+}
+
+export function typedDiary({
+  date,
+  mood,
+  subject,
+  text,
+  placeName,
+  lat,
+  lng,
+  photoIds,
+}: DiaryEntry): TypedDiary {
+  return { date: localDateOf(date), mood, subject, text, placeName, lat, lng, photoIds };
+}
+
+/** Today is now. An earlier day is its noon, which is the same day for most of the world. */
+function instantOn(day: CalendarDate, now: number): string {
+  const today = localDateOf(now);
+  if (day === today) return new Date(now).toISOString();
+  // A millisecond for each second of today keeps a day's backdated entries in the order of writing.
+  const order = Math.floor((now - localInstantOf(today).getTime()) / 1000);
+  return new Date(localInstantOf(day, 12).getTime() + order).toISOString();
+}
+
+function parseInstant(typed: string, now: number, stored?: string): Parsed<string> {
+  // An untouched day keeps its instant, even one that a phone with a fast clock put in the future.
+  if (stored && typed === localDateOf(stored)) return { value: stored };
+  const day = parsePastDate(typed, localDateOf(now));
+  return day.problem ? day : { value: instantOn(day.value, now) };
+}
+
+/** `storedDate` is the instant of the entry that is being edited. */
+export function parseDiary(typed: TypedDiary, now: number, storedDate?: string): ParsedForm<DiaryFields> {
+  return parseForm<DiaryFields>({
+    mood: { value: typed.mood },
+    subject: { value: typed.subject },
+    text: hasContent(typed) ? parseText(typed.text, DIARY_TEXT) : refuse('diary.problems.empty'),
+    date: parseInstant(typed.date, now, storedDate),
+    photoIds: { value: typed.photoIds },
+    placeName: parseText(typed.placeName, PLACE_NAME),
+    lat: { value: typed.lat },
+    lng: { value: typed.lng },
+  });
+}
