@@ -28,13 +28,11 @@ function formatsIn(units: Units): Record<keyof Totals, (amount: number) => strin
   };
 }
 
-/** A day on which nobody logged sleep is not a day without sleep, so it does not lower the average. */
 function averageOf(days: Day[], name: keyof Totals): number {
-  const amounts = days.map(([, totals]) => totals[name]).filter((amount) => amount > 0);
-  return amounts.reduce((sum, amount) => sum + amount, 0) / Math.max(amounts.length, 1);
+  return days.reduce((sum, [, totals]) => sum + totals[name], 0) / days.length;
 }
 
-/** Leaves out the columns that this family does not log. */
+/** Leaves out the columns that this family does not log, and the days on which nobody logged. */
 export function dailyTotals(days: Day[], units: Units, today: CalendarDate): Html | false {
   const formats = formatsIn(units);
   const names = (Object.keys(formats) as (keyof Totals)[]).filter((name) =>

@@ -27,6 +27,12 @@ export function detailSections(
     return records.filter((record): record is CareRecord<Type> => types.includes(record.type as Type));
   }
 
+  const note: TableColumn<CareRecord> = {
+    heading: t('doctor.columns.note'),
+    cell: (row) => row.note,
+    typed: true,
+  };
+
   function listing<Row extends CareRecord>(
     heading: string,
     rows: Row[],
@@ -38,7 +44,7 @@ export function detailSections(
         { heading: t('doctor.columns.date'), cell: ({ time }) => formatDate(localDateOf(time), 'short') },
         { heading: t('doctor.columns.time'), cell: ({ time }) => formatTime(time) },
         ...columns,
-        { heading: t('doctor.columns.note'), cell: ({ note }) => note, typed: true },
+        ...(rows.some((row) => row.note !== '') ? [note] : []),
       ],
       rows,
     );

@@ -13,6 +13,7 @@ export const BOOK_STYLE = `
   .label { font-size: 9pt; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase; color: ${INKS.warm}; }
 
   .cover { break-after: page; text-align: center; }
+  @media (max-aspect-ratio: 18/25) { .cover { padding-top: 40pt; } }
   .panel { position: relative; overflow: hidden; border-radius: 20pt; background: ${INKS.accentWash}; }
   .panel > svg { display: block; width: 100%; }
   .front {
@@ -31,12 +32,11 @@ export const BOOK_STYLE = `
   .chapter { padding: 6pt 0 16pt; text-align: center; }
   .chapter svg { display: block; width: 84pt; margin: 0 auto; }
   .chapter h2 { margin: 2pt 0 0; font-size: 21pt; line-height: 1.25; letter-spacing: 0; text-transform: none; }
-  .spread { display: flex; align-items: center; }
+  .spread { display: flex; align-items: center; justify-content: center; }
   .spread img { flex: none; }
-  .words { flex: 1; min-width: 0; }
-  .spread .words { margin: 0 0 0 22pt; }
+  .spread .words { flex: 0 1 210pt; min-width: 0; margin: 0 0 0 22pt; }
   .spread.turned { flex-direction: row-reverse; }
-  .spread.turned .words { margin: 0 22pt 0 0; }
+  .spread.turned .words { margin: 0 22pt 0 0; text-align: right; }
   .plain { padding: 18pt 40pt; border-radius: 14pt; background: ${INKS.ground}; text-align: center; }
   .birth { background: ${INKS.warmWash}; }
   .birth svg { display: block; width: 30pt; margin: 0 auto 4pt; }

@@ -48,7 +48,7 @@ export async function shareBook(
     ...words,
     picture: photoId ? pictureOf(photos.get(photoId), uris.get(photoId)) : null,
   }));
-  const newest = [...uris.keys()].pop();
+  const newest = ids.filter((id) => photos.has(id) && uris.has(id)).pop();
   const cover = newest
     ? pictureOf(photos.get(newest), await photoWithin(source, newest, PHOTO_ALLOWANCE))
     : null;

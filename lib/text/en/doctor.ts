@@ -1,7 +1,6 @@
 export const doctor = {
   title: 'For the doctor',
-  intro:
-    'A summary of {{name}}’s care to show, print or send. It is made on this phone, and needs no network.',
+  intro: 'A summary of {{name}}’s care to show, print or send. It works offline.',
   period: 'Period',
   periods: { week: '7 days', month: '30 days', quarter: '90 days', all: 'Everything', custom: 'Pick dates' },
   first: 'From',
@@ -10,7 +9,7 @@ export const doctor = {
   contents: 'In this period',
   count: '{{count, number}}',
   sharePdf: 'Share PDF summary',
-  shareCsv: 'Share spreadsheet (CSV)',
+  shareCsv: 'Share spreadsheet',
   empty: {
     title: 'Nothing logged in this period',
     body: 'Pick a longer period, or log feeds, diapers and measurements from Home.',
@@ -28,7 +27,7 @@ export const doctor = {
     average: 'Average day',
     unfinished: '{{date}} (so far)',
     dailyNote:
-      'An entry counts on the day that it starts. A dash means that nothing was logged. An average takes the finished days that have a figure.',
+      'An entry counts on the day that it starts. A dash means that nothing was logged. The average is over the finished days in this table.',
     measurements: 'Measurements',
     notes: 'Other notes',
     source: 'Logged by the family in {{app}}. Made on {{date}}; times are those of {{zone}}.',
