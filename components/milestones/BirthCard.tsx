@@ -5,9 +5,8 @@ import type { CalendarDate } from '@/domain/calendar';
 import type { Baby } from '@/lib/babies';
 import { formatDistance, joinFacts } from '@/lib/milestones/words';
 import { formatDate } from '@/lib/text/format';
-import { Icon } from '../Icon';
-import { Column } from '../Stacks';
 import { Text } from '../Text';
+import { Celebration } from './Celebration';
 
 export function BirthCard({
   baby: { name, birthDate },
@@ -18,17 +17,13 @@ export function BirthCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column alignItems="center" gap="tight" padding="roomy" borderRadius="card" backgroundColor="warmWash">
-      <Icon name="heart" color="warm" size="emblem" />
-      <Text size="title" bold textAlign="center">
+    <Celebration name="heart" tone="warm">
+      <Text size="title" bold textAlign="center" maxWidth="100%">
         {t('milestones.story.born', { name })}
       </Text>
       <Text size="small" color="warm" textAlign="center">
-        {joinFacts(
-          formatDate(birthDate, 'full'),
-          formatDistance(birthDate, notBeforeBirth(birthDate, today)),
-        )}
+        {joinFacts(formatDate(birthDate), formatDistance(birthDate, notBeforeBirth(birthDate, today)))}
       </Text>
-    </Column>
+    </Celebration>
   );
 }

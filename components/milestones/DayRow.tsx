@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
 import { attempt } from '@/lib/actions';
 import type { ComingDay } from '@/lib/milestones/coming-days';
-import { dismissDays } from '@/lib/milestones/day-actions';
+import { dismissDays, saveDay } from '@/lib/milestones/day-actions';
 import { formatDistance, joinFacts, anniversaryName } from '@/lib/milestones/words';
 import { formatDate } from '@/lib/text/format';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Column, Row } from '../Stacks';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { emblemOf } from './icons';
-import { SaveDayButton } from './SaveDayButton';
+import { emblemOf, emblemOfDay } from './icons';
 
 interface DayRowProps {
   babyId: string;
@@ -25,7 +24,7 @@ interface DayRowProps {
 export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
-  const tone = milestone ? 'accent' : 'warm';
+  const { name, tone } = milestone ? emblemOf(milestone) : emblemOfDay(day.kind);
   const date = formatDate(day.date, 'short');
   const distance = day.savedId ? t('milestones.coming.inStory') : formatDistance(day.date, today);
   const canSave = day.date <= today && !day.savedId;
@@ -47,14 +46,11 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
         paddingRight={canSave ? 'tight' : 'cozy'}
         paddingVertical="snug"
       >
-        {!canSave && <Icon name={emblemOf(milestone ? milestone.sourceKey : day.key).name} color={tone} />}
+        {!canSave && <Icon name={name} color={tone} />}
         <Column flex={1}>
-          <Text size={milestone || canSave ? 'body' : 'lead'} bold={!milestone}>
-            {milestone?.title ?? day.title}
-          </Text>
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
-            <Text size="small" color="quiet">
-              {joinFacts(milestone && anniversaryName(day.count), date)}
+            <Text size={milestone || canSave ? 'body' : 'lead'} bold={!milestone}>
+              {milestone?.title ?? day.title}
             </Text>
             {!hasPassed && (
               <Text size="small" bold color={tone}>
@@ -62,14 +58,24 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
               </Text>
             )}
           </Row>
+          <Text size="small" color="quiet">
+            {joinFacts(milestone && anniversaryName(day.count), date)}
+          </Text>
         </Column>
       </Tappable>
-      {canSave && <SaveDayButton compact babyId={babyId} day={day} />}
+      {canSave && (
+        <Button
+          kind="soft"
+          text={t('common.save')}
+          label={t('milestones.coming.saveDay', { title: day.title })}
+          onPress={() => attempt(() => saveDay(babyId, day))}
+        />
+      )}
       {hasPassed && (
         <IconButton
           icon="close"
           color="quiet"
-          label={t('milestones.coming.dismissDay', { title: day.title })}
+          label={t('milestones.passed.dismiss', { title: day.title })}
           onPress={() => attempt(() => dismissDays(babyId, [day]))}
         />
       )}

@@ -6,25 +6,26 @@ import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
-import { formatDistance, joinFacts } from '@/lib/milestones/words';
+import { anniversaryName, formatDistance, joinFacts } from '@/lib/milestones/words';
 import { useStored } from '@/lib/queries';
-import { formatDate } from '@/lib/text/format';
-import { IconButton } from '../Button';
-import { Emblem } from '../Icon';
+import { Emblem, Icon } from '../Icon';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { CARD_SURFACE, Column, Row } from '../Stacks';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { emblemOf } from './icons';
+import { emblemOf, emblemOfDay } from './icons';
 
 function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
   const { t } = useTranslation();
   const isToday = day.date === today;
-  const memory = isToday && day.kind === 'anniversary' ? day.milestone : undefined;
-  const title = memory?.title ?? day.title;
-  const detail = memory
-    ? t('milestones.coming.yearsAgoToday', { count: day.count })
-    : joinFacts(formatDistance(day.date, today), formatDate(day.date, 'short'));
+  const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
+  const memory = isToday ? milestone : undefined;
+  const title = milestone?.title ?? day.title;
+  const distance = formatDistance(day.date, today);
+  const coming = milestone
+    ? t('milestones.coming.next', { title: anniversaryName(day.count), distance })
+    : distance;
+  const detail = memory ? t('milestones.coming.yearsAgoToday', { count: day.count }) : coming;
   const href = memory ? milestoneHref(memory.id) : isToday ? day.href : '/milestones/upcoming';
   return (
     <Tappable
@@ -36,9 +37,9 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
       padding="snug"
     >
       {memory?.photoId ? (
-        <StoredPhoto id={memory.photoId} badge="none" width="target" height="target" borderRadius="field" />
+        <StoredPhoto id={memory.photoId} badge="none" width="emblem" height="emblem" borderRadius="field" />
       ) : (
-        <Emblem {...emblemOf(memory ? memory.sourceKey : day.key)} />
+        <Emblem {...(milestone ? emblemOf(milestone) : emblemOfDay(day.kind))} />
       )}
       <Column flex={1}>
         <Text bold numberOfLines={2}>
@@ -61,15 +62,24 @@ export function HomeMilestones(): ReactElement {
     readComingDays(db, baby, { from: today, until: addMonths(today, 12) }, 1),
   );
   return (
-    <Row {...CARD_SURFACE} paddingRight="tight">
+    <Row {...CARD_SURFACE} alignItems="stretch">
       <Column flex={1}>{days?.[0] && <NextDay day={days[0]} today={today} />}</Column>
-      <IconButton
-        icon="add"
+      <Tappable
         label={t('milestones.add')}
-        marginVertical="tight"
-        backgroundColor="accentWash"
         onPress={() => router.push('/milestones/new')}
-      />
+        alignItems="center"
+        justifyContent="center"
+        margin="tight"
+        marginLeft={0}
+        paddingHorizontal="snug"
+        borderRadius="field"
+        backgroundColor="accentWash"
+      >
+        <Icon name="add" />
+        <Text size="small" bold color="accent">
+          {t('milestones.addShort')}
+        </Text>
+      </Tappable>
     </Row>
   );
 }

@@ -24,8 +24,8 @@ export const MilestoneCard = memo(function MilestoneCard({
   birthDate,
   today,
 }: MilestoneCardProps): ReactElement {
-  const { id, title, date, note, photoId, sourceKey } = milestone;
-  const emblem = emblemOf(sourceKey);
+  const { id, title, date, note, photoId } = milestone;
+  const emblem = emblemOf(milestone);
   const age = formatAge(birthDate, date);
   const when = joinFacts(formatDate(date), formatDistance(date, today));
   return (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayNumberOn } from '@/domain/age';
 import { nextAnniversary } from '@/domain/milestones/days';
-import { firstOfKey } from '@/domain/milestones/firsts';
 import { isMotor } from '@/domain/milestones/motor';
 import { isComputedDay } from '@/domain/milestones/source-keys';
 import { attempt } from '@/lib/actions';
@@ -10,6 +9,7 @@ import type { Baby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { editEntry } from '@/lib/db/edits';
 import type { Milestone } from '@/lib/milestones/coming-days';
+import { firstOf } from '@/lib/milestones/suggestions';
 import { anniversaryName, formatDistance } from '@/lib/milestones/words';
 import { useAccount, useFamily, useSession } from '@/lib/session/state';
 import { formatAge, formatDate } from '@/lib/text/format';
@@ -72,7 +72,7 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
   const { t } = useTranslation();
   const { title, date, note, sourceKey } = milestone;
   const today = useToday();
-  const first = firstOfKey(sourceKey);
+  const first = firstOf(milestone);
   const isBorn = date >= baby.birthDate;
   return (
     <>

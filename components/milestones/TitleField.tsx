@@ -4,15 +4,16 @@ import { Keyboard } from 'react-native';
 import { MILESTONE_TITLE } from '@/domain/entities/milestone';
 import type { Problem } from '@/domain/input/parsed';
 import { FIRST_STAGES, keyOfFirst, rankFirsts, stageOf, type First } from '@/domain/milestones/firsts';
-import { firstsMatching, firstTitle, firstTitled, useUnsavedFirsts } from '@/lib/milestones/suggestions';
+import { firstsMatching, firstTitle, firstTitled, readUnsavedFirsts } from '@/lib/milestones/suggestions';
+import { useStored } from '@/lib/queries';
 import { Button, IconButton } from '../Button';
-import { Chip } from '../Chips';
 import { Sheet } from '../Sheet';
-import { Column, Row } from '../Stacks';
+import { Column } from '../Stacks';
 import { Overline } from '../Text';
 import { TextField } from '../TextField';
+import { FirstTiles, Tile } from './FirstTiles';
 
-const SUGGESTIONS_SHOWN = 6;
+const SUGGESTIONS_SHOWN = 7;
 
 interface TitleFieldProps {
   babyId: string;
@@ -26,7 +27,8 @@ interface TitleFieldProps {
 export function TitleField({ babyId, months, value, problem, onChange }: TitleFieldProps): ReactElement {
   const { t } = useTranslation();
   const [browsing, setBrowsing] = useState(false);
-  const unsaved = useUnsavedFirsts(babyId) ?? [];
+  const unsaved =
+    useStored(['milestone'], ['unsavedFirsts', babyId], (db) => readUnsavedFirsts(db, babyId)) ?? [];
   const suggested = firstTitled(value) ? [] : rankFirsts(firstsMatching(unsaved, value), months);
 
   function pick(first: First): void {
@@ -34,10 +36,6 @@ export function TitleField({ babyId, months, value, problem, onChange }: TitleFi
     setBrowsing(false);
     onChange({ title: firstTitle(first), sourceKey: keyOfFirst(first) });
   }
-
-  const chipOf = (first: First): ReactElement => (
-    <Chip key={first} label={firstTitle(first)} onPress={() => pick(first)} />
-  );
 
   return (
     <Column gap="snug">
@@ -60,12 +58,20 @@ export function TitleField({ babyId, months, value, problem, onChange }: TitleFi
         }
       />
       {suggested.length > 0 && (
-        <Row role="group" aria-label={t('milestones.form.suggestions')} flexWrap="wrap" gap="tight">
-          {suggested.slice(0, SUGGESTIONS_SHOWN).map(chipOf)}
+        <FirstTiles
+          label={t('milestones.form.suggestions')}
+          firsts={suggested.slice(0, SUGGESTIONS_SHOWN)}
+          onPick={pick}
+        >
           {suggested.length > SUGGESTIONS_SHOWN && (
-            <Button kind="soft" label={t('milestones.form.allFirsts')} onPress={() => setBrowsing(true)} />
+            <Tile
+              soft
+              icon="ellipsis-horizontal"
+              label={t('milestones.form.allFirsts')}
+              onPress={() => setBrowsing(true)}
+            />
           )}
-        </Row>
+        </FirstTiles>
       )}
       {browsing && (
         <Sheet title={t('milestones.form.allFirsts')} onClose={() => setBrowsing(false)}>
@@ -75,9 +81,7 @@ export function TitleField({ babyId, months, value, problem, onChange }: TitleFi
               firsts.length > 0 && (
                 <Column key={stage} gap="snug" marginTop="tight">
                   <Overline aria-level={3}>{t(`milestones.stages.${stage}`)}</Overline>
-                  <Row flexWrap="wrap" gap="tight">
-                    {firsts.map(chipOf)}
-                  </Row>
+                  <FirstTiles label={t(`milestones.stages.${stage}`)} firsts={firsts} onPick={pick} />
                 </Column>
               )
             );

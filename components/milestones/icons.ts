@@ -1,5 +1,7 @@
 import { parseDayKey, type ComputedDay } from '@/domain/milestones/days';
-import { firstOfKey, type First } from '@/domain/milestones/firsts';
+import type { First } from '@/domain/milestones/firsts';
+import type { Milestone } from '@/lib/milestones/coming-days';
+import { firstOf } from '@/lib/milestones/suggestions';
 import type { IconName } from '../Icon';
 
 export const FIRST_ICONS: Record<First, IconName> = {
@@ -50,17 +52,26 @@ export const FIRST_ICONS: Record<First, IconName> = {
   bike: 'bicycle',
 };
 
-export const DAY_ICONS: Record<ComputedDay['kind'], IconName> = {
+const DAY_ICONS: Record<ComputedDay['kind'], IconName> = {
   months: 'balloon',
   dayNumber: 'sunny',
   birthday: 'gift',
   anniversary: 'repeat',
 };
 
-/** The emblem of a milestone or a computed day. The baby's own days are amber. */
-export function emblemOf(sourceKey: string | null): { name: IconName; tone: 'accent' | 'warm' } {
-  const day = sourceKey && parseDayKey(sourceKey);
-  if (day) return { name: DAY_ICONS[day.kind], tone: day.kind === 'anniversary' ? 'accent' : 'warm' };
-  const first = firstOfKey(sourceKey);
+export interface EmblemLook {
+  name: IconName;
+  tone: 'accent' | 'warm';
+}
+
+/** The baby's own days are amber. */
+export function emblemOfDay(kind: ComputedDay['kind']): EmblemLook {
+  return { name: DAY_ICONS[kind], tone: kind === 'anniversary' ? 'accent' : 'warm' };
+}
+
+export function emblemOf(milestone: Milestone): EmblemLook {
+  const day = milestone.sourceKey && parseDayKey(milestone.sourceKey);
+  if (day) return emblemOfDay(day.kind);
+  const first = firstOf(milestone);
   return { name: first ? FIRST_ICONS[first] : 'star', tone: 'accent' };
 }

@@ -21,7 +21,7 @@ import {
 
 // Far enough for a newborn's list to reach Day 1,000.
 const OWN_DAYS_AHEAD_MONTHS = 36;
-const MISSED_ANNIVERSARY_DAYS = 7;
+const PASSED_ANNIVERSARY_DAYS = 7;
 
 export function ownDaysAhead({ birthDate }: BabyDates, today: CalendarDate): OwnDay[] {
   return ownDaysIn(birthDate, { from: today, until: addMonths(today, OWN_DAYS_AHEAD_MONTHS) });
@@ -60,10 +60,10 @@ export async function readCountdown(
 }
 
 /** Days that went by unsaved, latest first: all of the baby's own, and the past week's anniversaries. */
-export async function readMissedDays(db: Reader, baby: BabyDates, today: CalendarDate): Promise<ComingDay[]> {
+export async function readPassedDays(db: Reader, baby: BabyDates, today: CalendarDate): Promise<ComingDay[]> {
   const until = addDays(today, -1);
   const anniversaries = await readAnniversaries(db, baby.id, {
-    from: addDays(today, -MISSED_ANNIVERSARY_DAYS),
+    from: addDays(today, -PASSED_ANNIVERSARY_DAYS),
     until,
   });
   const own = ownDaysIn(baby.birthDate, { from: baby.birthDate, until });

@@ -47,7 +47,7 @@ export async function dismissDays(babyId: string, days: ComingDay[]): Promise<vo
   const keys = days.map(({ key }) => key);
   await changeDismissed(babyId, (dismissed) => [...dismissed, ...keys]);
   showToast({
-    message: t('milestones.coming.dismissed'),
+    message: t('milestones.passed.dismissed'),
     action: {
       label: t('common.undo'),
       run: () => changeDismissed(babyId, (dismissed) => dismissed.filter((key) => !keys.includes(key))),

@@ -1,20 +1,39 @@
 import { FIRSTS, firstOfKey, keyOfFirst, type First } from '@/domain/milestones/firsts';
 import { wordsOf } from '@/domain/milestones/search';
 import { isComputedDay } from '@/domain/milestones/source-keys';
-import { useStored } from '../queries';
+import { listEntries } from '../db/entries';
+import type { Reader } from '../db/store';
 import { t } from '../text/i18n';
-import { readSavedSources } from './coming-days';
+import { readSavedSources, type Milestone } from './coming-days';
 
 export function firstTitle(first: First): string {
   return t(`milestones.firsts.${first}`);
 }
 
+const plainTitle = (title: string): string => wordsOf(title).join(' ');
+const FIRSTS_BY_TITLE = new Map(FIRSTS.map((first) => [plainTitle(firstTitle(first)), first]));
+
+export function firstTitled(title: string): First | undefined {
+  return FIRSTS_BY_TITLE.get(plainTitle(title));
+}
+
+/** A milestone that came through the API may have a first's title and no source. */
+export function firstOf({ sourceKey, title }: Milestone): First | undefined {
+  return sourceKey ? firstOfKey(sourceKey) : firstTitled(title);
+}
+
 /** The firsts that the baby has no milestone for, in the order of life. */
-export function useUnsavedFirsts(babyId: string): First[] | undefined {
-  return useStored(['milestone'], ['unsavedFirsts', babyId], async (db) => {
-    const saved = await readSavedSources(db, babyId, FIRSTS.map(keyOfFirst));
-    return FIRSTS.filter((first) => !saved.has(keyOfFirst(first)));
+export async function readUnsavedFirsts(db: Reader, babyId: string): Promise<First[]> {
+  const picked = await readSavedSources(db, babyId, FIRSTS.map(keyOfFirst));
+  const titled = await listEntries(db, 'milestone', {
+    babyId,
+    where: [
+      "kind IS NULL AND lower(payload ->> 'title') IN (SELECT value FROM json_each(?))",
+      JSON.stringify([...FIRSTS_BY_TITLE.keys()]),
+    ],
   });
+  const typedOut = titled.map(firstOf);
+  return FIRSTS.filter((first) => !picked.has(keyOfFirst(first)) && !typedOut.includes(first));
 }
 
 /** The firsts whose titles complete what has been typed so far. */
@@ -24,11 +43,6 @@ export function firstsMatching(firsts: First[], typed: string): First[] {
     const words = wordsOf(firstTitle(first));
     return beginnings.every((beginning) => words.some((word) => word.startsWith(beginning)));
   });
-}
-
-export function firstTitled(title: string): First | undefined {
-  const words = wordsOf(title).join(' ');
-  return FIRSTS.find((first) => wordsOf(firstTitle(first)).join(' ') === words);
 }
 
 /**

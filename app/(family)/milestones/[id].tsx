@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { ShareCardButton } from '@/components/keepsakes/ShareCardButton';
+import { Celebration } from '@/components/milestones/Celebration';
+import { emblemOf } from '@/components/milestones/icons';
 import { MilestoneDetails } from '@/components/milestones/MilestoneDetails';
-import { MilestoneEmblem } from '@/components/milestones/MilestoneEmblem';
 import { WithMilestone } from '@/components/milestones/WithMilestone';
 import { Page } from '@/components/Page';
 import { WholePhoto } from '@/components/photos/WholePhoto';
@@ -17,7 +18,7 @@ import { goBack } from '@/lib/navigation';
 
 function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
   const { t } = useTranslation();
-  const { id, title, photoId, sourceKey } = milestone;
+  const { id, title, photoId } = milestone;
   const edit = (): void => router.push(editHref(id));
   const [remove] = useAction(async () => {
     await deleteWithUndo(milestone);
@@ -38,9 +39,9 @@ function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }
       {photoId ? (
         <WholePhoto id={photoId} label={title} />
       ) : (
-        <MilestoneEmblem sourceKey={sourceKey}>
-          <Button kind="outlined" icon="camera-outline" label={t('milestones.addPhoto')} onPress={edit} />
-        </MilestoneEmblem>
+        <Celebration {...emblemOf(milestone)}>
+          <Button kind="plain" icon="camera-outline" label={t('milestones.addPhoto')} onPress={edit} />
+        </Celebration>
       )}
       <MilestoneDetails milestone={milestone} baby={baby} />
     </Page>

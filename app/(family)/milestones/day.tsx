@@ -1,17 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Missing } from '@/components/EmptyState';
+import { DayAction } from '@/components/milestones/DayAction';
 import { DayHero } from '@/components/milestones/DayHero';
 import { MilestoneCard } from '@/components/milestones/MilestoneCard';
-import { SaveDayButton } from '@/components/milestones/SaveDayButton';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { useBabies } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { readDay } from '@/lib/milestones/countdown';
-import { milestoneHref } from '@/lib/milestones/links';
 import { useStored } from '@/lib/queries';
 
 export default function OneDay(): ReactElement {
@@ -30,24 +28,18 @@ export default function OneDay(): ReactElement {
       </Page>
     );
   }
-  const { savedId } = day;
-  const hasCome = day.date <= today;
-  const footer = savedId ? (
-    <Button
-      icon="checkmark"
-      label={t('milestones.coming.openSaved')}
-      onPress={() => router.push(milestoneHref(savedId))}
-    />
-  ) : (
-    hasCome && <SaveDayButton babyId={baby.id} day={day} />
-  );
+  const canAct = day.date <= today || day.savedId !== null;
   return (
-    <Page title={baby.name} backTo="/milestones/upcoming" footer={footer}>
-      <DayHero day={day} baby={baby} today={today} />
+    <Page
+      title={baby.name}
+      backTo="/milestones/upcoming"
+      footer={canAct && <DayAction babyId={baby.id} day={day} />}
+    >
+      <DayHero day={day} today={today} />
       {day.kind === 'anniversary' && (
         <MilestoneCard milestone={day.milestone} birthDate={baby.birthDate} today={today} />
       )}
-      {!hasCome && !savedId && (
+      {!canAct && (
         <Text color="quiet" textAlign="center">
           {t('milestones.coming.notYet')}
         </Text>

@@ -2,27 +2,57 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BabySwitcher } from '@/components/BabySwitcher';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { Chip } from '@/components/Chips';
+import { LinkRow } from '@/components/LinkRow';
 import { ListPage } from '@/components/ListPage';
+import { DayAction } from '@/components/milestones/DayAction';
 import { DayHero } from '@/components/milestones/DayHero';
 import { DayRow } from '@/components/milestones/DayRow';
-import { SaveDayButton } from '@/components/milestones/SaveDayButton';
 import { Column, Row } from '@/components/Stacks';
-import { Text } from '@/components/Text';
-import { attempt } from '@/lib/actions';
 import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
-import { dismissDays } from '@/lib/milestones/day-actions';
-import { useDayLists, type DayListName } from '@/lib/milestones/day-lists';
+import { useCountdown, usePassedDays } from '@/lib/milestones/day-lists';
+
+const LISTS = ['all', 'own'] as const;
 
 export default function ComingDays(): ReactElement {
   const { t } = useTranslation();
   const baby = useBaby();
   const today = useToday();
-  const [chosen, setChosen] = useState<DayListName>('all');
-  const { next, lists, loadMore } = useDayLists(baby, today);
-  const shown = lists.find(({ name }) => name === chosen) ?? lists[0];
+  const [shown, setShown] = useState<(typeof LISTS)[number]>('all');
+  const [countdown, loadMore] = useCountdown(baby, today);
+  const passed = usePassedDays(baby, today);
+  // Both are awaited, so that the list does not jump when the second arrives.
+  const days = passed && countdown;
+
+  const top = days && (
+    <Column gap="snug">
+      <BabySwitcher />
+      {days.next && <DayHero day={days.next} today={today} />}
+      {passed.length > 0 && (
+        <LinkRow
+          icon="time"
+          title={t('milestones.passed.title')}
+          detail={t('milestones.passed.count', { count: passed.length })}
+          onPress={() => router.push('/milestones/passed')}
+        />
+      )}
+      {days.all.some(({ kind }) => kind === 'anniversary') && (
+        <Row role="radiogroup" aria-label={t('milestones.coming.show')} flexWrap="wrap" gap="tight">
+          {LISTS.map((list) => (
+            <Chip
+              key={list}
+              role="radio"
+              label={t(`milestones.coming.lists.${list}`, { name: baby.name })}
+              checked={list === shown}
+              onPress={() => setShown(list)}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
 
   return (
     <ListPage
@@ -35,42 +65,11 @@ export default function ComingDays(): ReactElement {
           onPress={() => router.push('/reminders')}
         />
       }
-      footer={next?.date === today && !next.savedId && <SaveDayButton babyId={baby.id} day={next} />}
-      top={
-        <Column gap="snug">
-          <BabySwitcher />
-          {next && <DayHero day={next} baby={baby} today={today} />}
-          {lists.length > 1 && (
-            <Row role="radiogroup" aria-label={t('milestones.coming.show')} flexWrap="wrap" gap="tight">
-              {lists.map(({ name, days }) => (
-                <Chip
-                  key={name}
-                  role="radio"
-                  label={t(`milestones.coming.lists.${name}`, { name: baby.name, n: days.length })}
-                  checked={name === shown?.name}
-                  onPress={() => setChosen(name)}
-                />
-              ))}
-            </Row>
-          )}
-          {shown?.name === 'missed' && (
-            <Row>
-              <Text size="small" color="quiet" flex={1}>
-                {t('milestones.coming.missedBody')}
-              </Text>
-              <Button
-                kind="plain"
-                paddingHorizontal="snug"
-                label={t('milestones.coming.dismissAll')}
-                onPress={() => attempt(() => dismissDays(baby.id, shown.days))}
-              />
-            </Row>
-          )}
-        </Column>
-      }
-      items={shown?.days}
+      footer={days?.next?.date === today && <DayAction babyId={baby.id} day={days.next} />}
+      top={top}
+      items={days?.[shown]}
       renderItem={(day) => <DayRow babyId={baby.id} day={day} today={today} />}
-      loadMore={shown?.name === 'all' ? loadMore : undefined}
+      loadMore={shown === 'all' ? loadMore : undefined}
       empty={<></>}
     />
   );

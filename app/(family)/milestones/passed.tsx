@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListPage } from '@/components/ListPage';
+import { DayRow } from '@/components/milestones/DayRow';
+import { Text } from '@/components/Text';
+import { attempt } from '@/lib/actions';
+import { useBaby } from '@/lib/babies';
+import { useToday } from '@/lib/clock';
+import { dismissDays } from '@/lib/milestones/day-actions';
+import { usePassedDays } from '@/lib/milestones/day-lists';
+
+export default function PassedDays(): ReactElement {
+  const { t } = useTranslation();
+  const baby = useBaby();
+  const today = useToday();
+  const days = usePassedDays(baby, today);
+  const hasDays = days !== undefined && days.length > 0;
+  return (
+    <ListPage
+      title={t('milestones.passed.title')}
+      backTo="/milestones/upcoming"
+      top={
+        hasDays ? <Text color="quiet">{t('milestones.passed.body', { name: baby.name })}</Text> : undefined
+      }
+      footer={
+        hasDays && (
+          <Button
+            kind="soft"
+            label={t('milestones.passed.dismissAll')}
+            onPress={() => attempt(() => dismissDays(baby.id, days))}
+          />
+        )
+      }
+      items={days}
+      renderItem={(day) => <DayRow babyId={baby.id} day={day} today={today} />}
+      empty={
+        <EmptyState
+          icon="checkmark-done"
+          title={t('milestones.passed.emptyTitle')}
+          body={t('milestones.passed.emptyBody')}
+        />
+      }
+    />
+  );
+}
