@@ -4,16 +4,14 @@ import type { SessionWorker } from '../session/workers';
 import { confirmStatus, serverBilling } from './billing';
 import { cachedStatus, cacheStatus, loadStatus } from './status';
 
-async function openCache({ store }: Session): Promise<void> {
+async function keepStatusFresh(session: Session): Promise<() => void> {
+  const { store } = session;
   await loadStatus(store.userId);
   // Nothing is cached only right after signing in, which has just fetched the account.
   if (!cachedStatus()) await confirmStatus(store);
-}
 
-function keepStatusFresh(session: Session): () => void {
-  const { store } = session;
   const check = (): void => void serverBilling(session).getStatus();
-  openCache(session).then(check, check);
+  check();
   const stops = [
     store.subscribe((topics) => {
       if (topics.has('account')) confirmStatus(store).catch(console.error);

@@ -1,1 +1,27 @@
-export const growth = {} as const;
+export const growth = {
+  title: 'Growth',
+  measure: {
+    height: { tab: 'Height', name: 'Height', add: 'Add height' },
+    weight: { tab: 'Weight', name: 'Weight', add: 'Add weight' },
+    head: { tab: 'Head', name: 'Head circumference', add: 'Add head size' },
+  },
+  empty: 'Add a measurement to see the curve',
+  percentile: 'P{{rank}}',
+  rank: { below: 'below P1', above: 'above P99', outsideAges: 'outside 0–60 months' },
+  latest: 'Latest: {{date}} · {{age}}',
+  when: '{{date}} · {{age}}',
+  children: { boy: 'boys', girl: 'girls' },
+  caption: '{{measure}} in {{unit}} by month of age, among {{children}}',
+  chart_one: '{{caption}}. {{count}} measurement from 0 to {{months}} months, listed below.',
+  chart_other: '{{caption}}. {{count}} measurements from 0 to {{months}} months, listed below.',
+  span: '0–{{months}} months',
+  narrower: 'Show fewer months',
+  wider: 'Show more months',
+  measurements: 'Measurements',
+  ranked: '{{value}} · {{rank}}',
+  credit: 'Curves: WHO Child Growth Standards, World Health Organization, 2006.',
+  legend: '{{caption}}. $t(growth.credit)',
+  export: 'Export as PDF',
+  columns: { date: 'Date', age: 'Age', value: 'Value', rank: 'Percentile' },
+  document: { title: 'Growth curves of {{name}}', dates: 'Born {{born}} · Made on {{today}}' },
+} as const;

@@ -1,0 +1,52 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BabySwitcher } from '@/components/BabySwitcher';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { CurveCard } from '@/components/growth/CurveCard';
+import { ExportButton } from '@/components/growth/ExportButton';
+import { MeasurementRow } from '@/components/growth/MeasurementRow';
+import { MeasureTabs } from '@/components/growth/MeasureTabs';
+import { ListPage } from '@/components/ListPage';
+import { Column } from '@/components/Stacks';
+import { Overline } from '@/components/Text';
+import { GROWTH_MEASURES } from '@/domain/growth/measurements';
+import { useBaby } from '@/lib/babies';
+import { useMeasurements } from '@/lib/growth/paging';
+import { useUnits } from '@/lib/units';
+
+export default function Growth(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams();
+  const measure = GROWTH_MEASURES.find((name) => name === params.measure) ?? 'weight';
+  const baby = useBaby();
+  const curve = { baby, measure, units: useUnits() };
+  const { items, loadMore } = useMeasurements(baby, measure);
+  const latest = items?.[0];
+  const add = {
+    label: t(`growth.measure.${measure}.add`),
+    onPress: () => router.push(`/record/new/${measure}`),
+  };
+
+  return (
+    <ListPage
+      title={t('growth.title')}
+      backTo="/more"
+      actions={latest && <ExportButton />}
+      items={items}
+      loadMore={loadMore}
+      renderItem={(measurement) => <MeasurementRow curve={curve} measurement={measurement} />}
+      top={
+        <Column gap="snug">
+          <BabySwitcher />
+          <MeasureTabs value={measure} onChange={(chosen) => router.setParams({ measure: chosen })} />
+          {latest && <CurveCard key={`${baby.id} ${measure}`} curve={curve} latest={latest} />}
+          {latest && <Overline marginTop="tight">{t('growth.measurements')}</Overline>}
+        </Column>
+      }
+      empty={<EmptyState icon="trending-up-outline" title={t('growth.empty')} action={add} />}
+      footer={latest && <Button icon="add" {...add} />}
+    />
+  );
+}

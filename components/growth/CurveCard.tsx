@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { daysBetween } from '@/domain/calendar';
+import type { Measurement } from '@/domain/growth/measurements';
+import { CHART_SPANS, spanFor, type ChartSpan } from '@/domain/growth/spans';
+import { useToday } from '@/lib/clock';
+import { chartCaption, describeMeasurement, type Curve } from '@/lib/growth/describe';
+import { readMeasurements } from '@/lib/growth/queries';
+import { useStored } from '@/lib/queries';
+import { IconButton } from '../Button';
+import { Card, Column, Row } from '../Stacks';
+import { Text } from '../Text';
+import { GrowthChart } from './GrowthChart';
+
+/** The latest value with its percentile, over the chart and its range. */
+export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement }): ReactElement {
+  const { t } = useTranslation();
+  const { baby, measure } = curve;
+  const today = useToday();
+  const [chosen, choose] = useState<ChartSpan>();
+  const span = chosen ?? spanFor(daysBetween(baby.birthDate, today));
+  const [narrower, wider] = [-1, 1].map((step) => CHART_SPANS[CHART_SPANS.indexOf(span) + step]);
+  const measurements = useStored(['record'], ['growth', baby, measure, span], (db) =>
+    readMeasurements(db, baby, measure, span),
+  );
+  const words = describeMeasurement(curve, latest);
+
+  return (
+    <Card gap="tight">
+      <Column accessible>
+        <Text size="small" color="quiet">
+          {t('growth.latest', words)}
+        </Text>
+        <Row justifyContent="space-between" flexWrap="wrap" columnGap="snug">
+          <Text size="page" bold>
+            {words.value}
+          </Text>
+          <Text size="lead" bold color="accent">
+            {words.rank}
+          </Text>
+        </Row>
+      </Column>
+      <GrowthChart curve={curve} measurements={measurements ?? []} span={span} />
+      <Row>
+        <IconButton
+          icon="remove-circle-outline"
+          label={t('growth.narrower')}
+          disabled={!narrower}
+          onPress={() => choose(narrower)}
+        />
+        <Text bold flex={1} textAlign="center" aria-live="polite">
+          {t('growth.span', { months: span.months })}
+        </Text>
+        <IconButton
+          icon="add-circle-outline"
+          label={t('growth.wider')}
+          disabled={!wider}
+          onPress={() => choose(wider)}
+        />
+      </Row>
+      <Text size="small" color="quiet">
+        {t('growth.legend', { caption: chartCaption(curve) })}
+      </Text>
+    </Card>
+  );
+}

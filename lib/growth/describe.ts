@@ -1,0 +1,45 @@
+import type { ChartInput, ChartLabel } from '@/domain/growth/chart';
+import { rankOf } from '@/domain/growth/lms';
+import { MEASURED_AS, type GrowthMeasure, type Measurement } from '@/domain/growth/measurements';
+import { symbolOf, type Units } from '@/domain/units';
+import type { Baby } from '../babies';
+import { formatAge, formatDate } from '../text/format';
+import { t } from '../text/i18n';
+import { formatMeasure } from '../units';
+import { growthTable } from './tables';
+
+/** Whose curve it is, of what, and in which units. */
+export interface Curve {
+  baby: Baby;
+  measure: GrowthMeasure;
+  units: Units;
+}
+
+export function describeMeasurement(
+  { baby, measure, units }: Curve,
+  { date, ageDays, value }: Measurement,
+): Record<'date' | 'age' | 'value' | 'rank', string> {
+  const rank = rankOf(growthTable(measure, baby.sex), ageDays, value);
+  return {
+    date: formatDate(date, 'short'),
+    age: formatAge(baby.birthDate, ageDays === 0 ? baby.birthDate : date),
+    value: formatMeasure(MEASURED_AS[measure], value, units),
+    rank: typeof rank === 'number' ? t('growth.percentile', { rank }) : t(`growth.rank.${rank}`),
+  };
+}
+
+export function referenceOf({ baby, measure, units }: Curve): Pick<ChartInput, 'table' | 'unit'> {
+  return { table: growthTable(measure, baby.sex), unit: units[MEASURED_AS[measure]] };
+}
+
+export function chartCaption(curve: Curve): string {
+  return t('growth.caption', {
+    measure: t(`growth.measure.${curve.measure}.name`),
+    unit: symbolOf(referenceOf(curve).unit),
+    children: t(`growth.children.${curve.baby.sex}`),
+  });
+}
+
+export function labelText({ kind, number }: ChartLabel): string {
+  return kind === 'percentile' ? t('growth.percentile', { rank: number }) : String(number);
+}
