@@ -4,7 +4,7 @@ import type { EntityName, Payload } from './entities';
 export const MOST_CHANGES_PER_PUSH = 500;
 export const LONGEST_WAIT_SECONDS = 25;
 export const MOST_CO_CAREGIVERS = 6;
-export const MOST_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MOST_PHOTO_BYTES = 15 * 1024 * 1024;
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];
@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   owner_cannot_leave: 400,
   unauthorized: 401,
   refresh_refused: 401,
+  account_deleted: 401,
   purchases_off: 402,
   no_family: 403,
   not_your_family: 403,
@@ -102,6 +103,8 @@ export interface ChangePage {
   changes: Change[];
   cursor: string;
   more: boolean;
+  /** How far the cursor is through the family's changes, from 0 to 1. */
+  progress?: number;
   /** The members, invite code or membership changed since the cursor that was sent. */
   familyChanged: boolean;
 }

@@ -1,6 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { Account } from '@/domain/protocol';
-import type { Database } from './db/tables';
+import type { SignIn } from './auth/sign-in';
+import { IDLE_SIGN_IN_LIFE_MS } from './auth/tokens';
+import { instantIn, type Database } from './db/tables';
 import { inTransaction } from './db/transaction';
 import { unauthorized } from './errors';
 import { deleteFamily, removeMember } from './family/changes';
@@ -11,18 +13,24 @@ import { eraseDeleted } from './upkeep';
 import { lockUser, membershipOf } from './users';
 
 /** Returns the id of the family that the user was in. */
-async function deleteUser(trx: Database, userId: string): Promise<string | undefined> {
+async function deleteUser(trx: Database, signIn: SignIn, userId: string): Promise<string | undefined> {
   const { email } = await lockUser(trx, userId);
   const family = await lockFamilyIfAny(trx, userId);
   if (family?.owner_id === userId) await deleteFamily(trx, family);
   else if (family) await removeMember(trx, family, userId);
+  for (const secret_hash of await signIn.signInsOf(trx, userId)) {
+    await trx
+      .insertInto('deleted_sign_ins')
+      .values({ secret_hash, expires_at: instantIn(IDLE_SIGN_IN_LIFE_MS) })
+      .execute();
+  }
   await trx.deleteFrom('codes').where('email_hash', '=', sha256(email)).execute();
   await trx.deleteFrom('users').where('id', '=', userId).execute();
   return family?.id;
 }
 
 export function accountRoutes(app: FastifyInstance, services: Services): void {
-  const { db, wakeups } = services;
+  const { db, signIn, wakeups } = services;
 
   app.get('/account', async ({ userId }): Promise<Account> => {
     const user = await db
@@ -38,7 +46,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
   });
 
   app.delete('/account', async ({ userId }, reply) => {
-    const familyId = await inTransaction(db, (trx) => deleteUser(trx, userId));
+    const familyId = await inTransaction(db, (trx) => deleteUser(trx, signIn, userId));
     if (familyId) wakeups.wake(familyId);
     await eraseDeleted(services);
     return reply.status(204).send();

@@ -5,6 +5,7 @@ import { refuseUnlessLoopback } from './auth/local';
 import { authenticate, authRoutes } from './auth/routes';
 import { sendError } from './errors';
 import { familyRoutes } from './family/routes';
+import { addSafeHeaders } from './headers';
 import { limitCalls, networkOf } from './limits';
 import { membershipRoutes } from './membership';
 import { photoRoutes } from './photos/routes';
@@ -46,6 +47,7 @@ export async function buildServer(settings: Settings): Promise<FastifyInstance> 
   drainOnClose(app, services.wakeups);
   scheduleUpkeep(app, services);
   app.addHook('onClose', services.close);
+  app.addHook('onRequest', addSafeHeaders);
   if (settings.mode === 'local') app.addHook('onRequest', refuseUnlessLoopback);
 
   app.get('/health', async () => {

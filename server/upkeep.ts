@@ -19,7 +19,7 @@ async function tidy(storage: Storage): Promise<void> {
   const { db, photos } = storage;
   await photos.sweep();
   await removeLongDeletedPhotos(db, photos);
-  for (const table of ['codes', 'sign_ins', 'tallies'] as const) {
+  for (const table of ['codes', 'sign_ins', 'deleted_sign_ins', 'tallies'] as const) {
     await db.deleteFrom(table).where('expires_at', '<', instantIn(0)).execute();
   }
   await eraseDeleted(storage);

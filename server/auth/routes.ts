@@ -35,9 +35,18 @@ export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void
   });
 
   app.post('/auth/refresh', async (request) => {
-    const tokens = await signIn.refresh(refreshBody.parse(request.body).refreshToken);
-    if (!tokens) throw new Refusal('refresh_refused', 'This sign-in has ended. Sign in again.');
-    return tokens;
+    const { refreshToken } = refreshBody.parse(request.body);
+    const tokens = await signIn.refresh(refreshToken);
+    if (tokens) return tokens;
+    // A token that is merely unknown proves no deletion: the server may have been restored from a backup.
+    const deleted = await db
+      .selectFrom('deleted_sign_ins')
+      .select('secret_hash')
+      .where('secret_hash', '=', signIn.signInOf(refreshToken))
+      .executeTakeFirst();
+    throw deleted
+      ? new Refusal('account_deleted', 'This account has been deleted.')
+      : new Refusal('refresh_refused', 'This sign-in has ended. Sign in again.');
   });
 
   app.post('/auth/sign-out', async (request, reply) => {

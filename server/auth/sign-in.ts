@@ -12,6 +12,10 @@ export interface TokenIssuer {
   refresh(refreshToken: string): Promise<Tokens | undefined>;
   signOut(refreshToken: string): Promise<void>;
   userOf(accessToken: string): Promise<string | undefined>;
+  /** The hashes by which a user's sign-ins are known. */
+  signInsOf(trx: Database, userId: string): Promise<string[]>;
+  /** Which of those a token claims to belong to. */
+  signInOf(refreshToken: string): string;
 }
 
 /** How codes and tokens are made and checked: the part in which local mode and a real server differ. */

@@ -6,7 +6,7 @@ import { sha256 } from '../limits';
 import type { TokenIssuer } from './sign-in';
 
 const ACCESS_LIFE_MS = HOUR_MS;
-const IDLE_SIGN_IN_LIFE_MS = 365 * DAY_MS;
+export const IDLE_SIGN_IN_LIFE_MS = 365 * DAY_MS;
 
 const TOKEN = /^([\da-f]{64})\.(\d{1,15})\.[\da-f]{64}$/;
 
@@ -98,5 +98,16 @@ export function rotatingTokens(db: Database): TokenIssuer {
       const sent = await read('accessToken', accessToken);
       return sent && sent.number > Date.now() ? sent.row.user_id : undefined;
     },
+
+    async signInsOf(trx, userId) {
+      const rows = await trx
+        .selectFrom('sign_ins')
+        .select('secret_hash')
+        .where('user_id', '=', userId)
+        .execute();
+      return rows.map(({ secret_hash }) => secret_hash);
+    },
+
+    signInOf: (refreshToken) => sha256(TOKEN.exec(refreshToken)?.[1] ?? ''),
   };
 }

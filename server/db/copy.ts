@@ -12,6 +12,7 @@ export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)
   departed_families: ['id'],
   codes: ['email_hash'],
   sign_ins: ['secret_hash'],
+  deleted_sign_ins: ['secret_hash'],
   tallies: ['key'],
 };
 

@@ -107,6 +107,12 @@ export const migrations: Record<string, Migration> = {
       await db.schema.createIndex('sign_ins_by_user').on('sign_ins').column('user_id').execute();
 
       await db.schema
+        .createTable('deleted_sign_ins')
+        .addColumn('secret_hash', 'text', (column) => column.primaryKey())
+        .addColumn('expires_at', 'text', (column) => column.notNull())
+        .execute();
+
+      await db.schema
         .createTable('tallies')
         .addColumn('key', 'text', (column) => column.primaryKey())
         .addColumn('count', 'integer', (column) => column.notNull())

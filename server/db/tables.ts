@@ -42,6 +42,8 @@ export interface Tables {
     generation: number;
     expires_at: string;
   };
+  /** Those of deleted accounts, so that their phones can be told to erase themselves. */
+  deleted_sign_ins: { secret_hash: string; expires_at: string };
   tallies: { key: string; count: number; expires_at: string };
 }
 

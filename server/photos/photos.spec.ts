@@ -44,7 +44,7 @@ describe.each([
   });
 
   it.each([
-    [1600, 1200, 400, 300],
+    [1600, 1200, 640, 480],
     [120, 90, 120, 90],
   ])('makes a %i×%i photo into a %i×%i thumbnail', async (width, height, ...wanted) => {
     const { body } = await uploadPhoto(url, owner, await noisyJpeg(width, height));
@@ -73,9 +73,9 @@ describe.each([
   it('takes a photo at the size limit, and refuses one byte more', async () => {
     const jpeg = await noisyJpeg();
     expect((await uploadPhoto(url, owner, Buffer.concat([jpeg], MOST_PHOTO_BYTES))).status).toBe(200);
-    for (const size of [MOST_PHOTO_BYTES + 1, 3 * MOST_PHOTO_BYTES]) {
+    for (const size of [MOST_PHOTO_BYTES + 1, 2 * MOST_PHOTO_BYTES]) {
       const { status, body } = await uploadPhoto(url, owner, Buffer.concat([jpeg], size));
-      expect([status, body.error.message]).toEqual([413, 'A photo holds at most 10485760 bytes.']);
+      expect([status, body.error.message]).toEqual([413, 'A photo holds at most 15728640 bytes.']);
     }
   });
 

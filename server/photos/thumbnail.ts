@@ -1,8 +1,9 @@
 import { buffer } from 'node:stream/consumers';
+import { PHOTO_FORMATS } from '@/domain/photos';
 import { Refusal } from '../errors';
 import type { PhotoFile } from './store';
 
-const LONGEST_SIDE = 400;
+const { longestSide, quality } = PHOTO_FORMATS.thumb;
 // A small file can claim a size that would fill the memory.
 const MOST_PIXELS = 50_000_000;
 
@@ -12,9 +13,9 @@ export async function makeThumbnail(original: PhotoFile): Promise<Buffer> {
   sharp.cache(false);
   return sharp(await buffer(original.read()), { limitInputPixels: MOST_PIXELS, failOn: 'error' })
     .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80 })
+    .jpeg({ quality: Math.round(quality * 100) })
     .toBuffer()
     .catch(() => {
       throw new Refusal('unsupported_type', 'This photo is damaged or too large to make a thumbnail of.');

@@ -40,6 +40,7 @@ export async function readPage(db: Database, userId: string, since: string): Pro
     changes: rows.slice(0, PAGE_SIZE).map(changeOf),
     cursor: prefix + reached,
     more: next !== undefined,
+    progress: next ? reached / family.counter : 1,
     familyChanged: family.profile_counter > seen && family.profile_counter <= reached,
   };
 }
