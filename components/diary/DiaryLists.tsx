@@ -1,13 +1,16 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Baby } from '@/lib/babies';
 import { usePagedEntries } from '@/lib/queries';
 import { ListPage } from '../ListPage';
+import type { PageProps } from '../Page';
 import { inRows, PhotoRow } from '../photos/PhotoGrid';
 import { AlbumTile } from './AlbumTile';
 import { DiaryCard } from './DiaryCard';
 
-interface ListProps extends Omit<ComponentProps<typeof ListPage<{ id: string }>>, 'items' | 'renderItem'> {
+interface ListProps extends Omit<PageProps, 'children'> {
   baby: Baby;
+  top: ReactElement;
+  empty: ReactElement;
 }
 
 export function EntryList({ baby, ...page }: ListProps): ReactElement {
