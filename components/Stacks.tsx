@@ -1,8 +1,9 @@
 import { styled, View } from '@tamagui/core';
 
-export const Column = View;
+// In a browser, a flex item is otherwise at least as wide as its longest word.
+export const Column = styled(View, { minWidth: 0 });
 
-export const Row = styled(View, { flexDirection: 'row', alignItems: 'center' });
+export const Row = styled(Column, { flexDirection: 'row', alignItems: 'center' });
 
 export const CARD_SURFACE = {
   backgroundColor: 'card',
@@ -10,4 +11,4 @@ export const CARD_SURFACE = {
   boxShadow: '0 4px 14px shade',
 } as const;
 
-export const Card = styled(View, { ...CARD_SURFACE, padding: 'cozy', gap: 'snug' });
+export const Card = styled(Column, { ...CARD_SURFACE, padding: 'cozy', gap: 'snug' });

@@ -19,6 +19,8 @@ export function Text({ size = 'body', bold, color = 'ink', ...props }: TextProps
       lineHeight={size}
       color={color}
       flexShrink={1}
+      minWidth={0}
+      maxWidth="100%"
       textAlign="left"
       maxFontSizeMultiplier={mostSystemScale}
       {...props}
