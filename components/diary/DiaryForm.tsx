@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
@@ -10,7 +11,6 @@ import { deleteEntry, editEntry } from '@/lib/db/edits';
 import { newId } from '@/lib/device/ids';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
 import { useDraft } from '@/lib/drafts';
-import { goBack } from '@/lib/navigation';
 import { useProblems } from '@/lib/problems';
 import { useSession } from '@/lib/session/state';
 import { formatAge, formatDate } from '@/lib/text/format';
@@ -62,14 +62,14 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
       opened ? changeDiaryEntry(tx, opened, parsed.values) : addDiaryEntry(tx, id, baby, parsed.values),
     );
     showToast({ message: t('diary.saved') });
-    goBack('/diary');
+    router.dismissTo('/diary');
   });
 
   const [remove] = useAction(async (deleted: DiaryEntry) => {
     await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
     const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'diary', deleted));
     showToast({ message: t('diary.deleted'), action: { label: t('common.undo'), run: undo } });
-    goBack('/diary');
+    router.dismissTo('/diary');
   });
 
   return (

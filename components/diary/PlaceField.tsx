@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { TypedDiary } from '@/domain/diary/form';
 import type { Place } from '@/domain/diary/places';
 import type { Problem } from '@/domain/input/parsed';
@@ -7,7 +8,8 @@ import { currentPosition } from '@/lib/device/location';
 import { usePlaceSearch, type PlaceQuery } from '@/lib/diary/places';
 import { IconButton } from '../Button';
 import { Chip } from '../Chips';
-import { Column, Row } from '../Stacks';
+import { RevealContext } from '../FieldFrame';
+import { Row } from '../Stacks';
 import { TextField } from '../TextField';
 
 interface PlaceFieldProps {
@@ -22,6 +24,13 @@ export function PlaceField({ placeName, problem, onChange }: PlaceFieldProps): R
   const [query, setQuery] = useState<PlaceQuery | null>(null);
   const [location, setLocation] = useState<'locating' | 'denied' | 'notLocated'>();
   const found = usePlaceSearch(query);
+
+  // The field is last in its form, so its results would appear under the keyboard.
+  const frame = useRef<View>(null);
+  const reveal = useContext(RevealContext);
+  useEffect(() => {
+    if ((found || location) && frame.current) reveal(frame.current);
+  }, [found, location, reveal]);
 
   function type(q: string): void {
     onChange({ placeName: q, lat: null, lng: null });
@@ -44,7 +53,7 @@ export function PlaceField({ placeName, problem, onChange }: PlaceFieldProps): R
 
   const status = location ?? (found === 'failed' ? found : found?.length === 0 ? 'none' : undefined);
   return (
-    <Column gap="tight">
+    <View ref={frame} collapsable={false}>
       <TextField
         label={t('diary.place.label')}
         placeholder={t('diary.place.placeholder')}
@@ -58,12 +67,12 @@ export function PlaceField({ placeName, problem, onChange }: PlaceFieldProps): R
         }
       />
       {Array.isArray(found) && (
-        <Row flexWrap="wrap" gap="tight">
+        <Row flexWrap="wrap" gap="tight" paddingTop="tight">
           {found.map((place) => (
             <Chip key={place.name} label={place.name} onPress={() => choose(place)} />
           ))}
         </Row>
       )}
-    </Column>
+    </View>
   );
 }

@@ -39,7 +39,7 @@ export function QuickMood(): ReactElement {
                 key={mood}
                 kind="soft"
                 flexGrow={1}
-                minWidth="45%"
+                flexBasis="45%"
                 icon={MOOD_ICONS[mood]}
                 label={t(`diary.moods.${mood}`)}
                 onPress={() => save(mood)}

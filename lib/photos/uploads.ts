@@ -1,7 +1,6 @@
 import { createStore } from 'zustand';
 import type { Api } from '../api/client';
-import { listEntries } from '../db/entries';
-import type { Store } from '../db/store';
+import type { Reader, Store } from '../db/store';
 import { RetryingJob } from '../sync/retrying';
 import { sendPhoto } from './calls';
 import { notePhotoState } from './entries';
@@ -11,11 +10,21 @@ const LONGEST_RETRY_MS = 60_000;
 
 export type UnsentState = 'pending' | 'failed';
 
+/** Those that have not been tried come first, so that one that keeps failing holds up no other. */
+function listWaiting(db: Reader): Promise<{ id: string; state: UnsentState }[]> {
+  return db.all(
+    `SELECT id, kind AS state FROM entries INDEXED BY entries_by_kind
+     WHERE entity = 'photo' AND baby_id IS NULL AND kind IN ('pending', 'failed') AND deleted = 0
+     ORDER BY kind DESC`,
+  );
+}
+
 /** Sends the photos that this phone holds and the server does not, one at a time. */
 export class Uploads {
   /** By photo id. A photo that another phone has yet to send is not among them. */
   readonly unsent = createStore<Record<string, UnsentState>>(() => ({}));
   private readonly job = new RetryingJob(() => this.sendAll(), LONGEST_RETRY_MS);
+  private looks = 0;
 
   constructor(
     private readonly store: Store,
@@ -31,26 +40,29 @@ export class Uploads {
     this.job.request();
   }
 
-  /** Looks at the photo entries again. Only a newcomer starts a round, or a failure's own write would undo the backoff. */
+  /** Looks at the photo entries again. Only a newcomer starts a round, or noting a failure would undo the backoff. */
   async refresh(): Promise<void> {
-    const waiting = await this.store.read(async (db) => [
-      ...(await listEntries(db, 'photo', { kind: 'pending' })),
-      ...(await listEntries(db, 'photo', { kind: 'failed' })),
-    ]);
-    const found = await Promise.all(waiting.map(({ id }) => this.folder.has(keyOf(id, 'full'))));
-    const held = waiting.filter((_, index) => found[index]);
     const known = this.unsent.getState();
-    this.unsent.setState(
-      Object.fromEntries(held.map((one) => [one.id, one.uploadState as UnsentState])),
-      true,
+    if ((await this.findUnsent()).some((id) => !(id in known))) this.job.request();
+  }
+
+  private async findUnsent(): Promise<string[]> {
+    const look = ++this.looks;
+    const waiting = await this.store.read(listWaiting);
+    const known = this.unsent.getState();
+    const isHeld = await Promise.all(
+      waiting.map(({ id }) => id in known || this.folder.has(keyOf(id, 'full'))),
     );
-    if (held.some(({ id }) => !(id in known))) this.job.request();
+    const held = waiting.filter((_, index) => isHeld[index]);
+    if (look === this.looks)
+      this.unsent.setState(Object.fromEntries(held.map(({ id, state }) => [id, state])), true);
+    return held.map(({ id }) => id);
   }
 
   private async sendAll(): Promise<void> {
-    await this.refresh();
     let failures = 0;
-    for (const id of Object.keys(this.unsent.getState())) {
+    for (const id of await this.findUnsent()) {
+      if (this.stopping.aborted) return;
       if (!(await this.send(id))) failures += 1;
     }
     if (failures > 0) throw new Error(`${failures} photos did not get through.`);
