@@ -5,6 +5,7 @@ import type { CalendarDate } from '@/domain/calendar';
 import { attempt } from '@/lib/actions';
 import type { ComingDay } from '@/lib/milestones/coming-days';
 import { dismissDays, saveDay } from '@/lib/milestones/day-actions';
+import { milestoneHref } from '@/lib/milestones/links';
 import { formatDistance, joinFacts, anniversaryName } from '@/lib/milestones/words';
 import { formatDate } from '@/lib/text/format';
 import { Button, IconButton } from '../Button';
@@ -37,7 +38,7 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
     >
       <Tappable
         label={joinFacts(day.title, date, distance)}
-        onPress={() => router.push(day.href)}
+        onPress={() => router.push(day.savedId ? milestoneHref(day.savedId) : day.href)}
         flex={1}
         flexDirection="row"
         alignItems="center"
@@ -46,13 +47,13 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
         paddingRight={canSave ? 'tight' : 'cozy'}
         paddingVertical="snug"
       >
-        {!canSave && <Icon name={name} color={tone} />}
+        {!canSave && <Icon name={day.savedId ? 'checkmark-circle' : name} color={tone} />}
         <Column flex={1}>
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
-            <Text size={milestone || canSave ? 'body' : 'lead'} bold={!milestone}>
+            <Text size={milestone || hasPassed ? 'body' : 'lead'} bold={!milestone} minWidth={0}>
               {milestone?.title ?? day.title}
             </Text>
-            {!hasPassed && (
+            {!(hasPassed && canSave) && (
               <Text size="small" bold color={tone}>
                 {distance}
               </Text>
@@ -71,7 +72,7 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
           onPress={() => attempt(() => saveDay(babyId, day))}
         />
       )}
-      {hasPassed && (
+      {hasPassed && canSave && (
         <IconButton
           icon="close"
           color="quiet"

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { First } from '@/domain/milestones/firsts';
 import { firstTitle } from '@/lib/milestones/suggestions';
+import { useLook } from '@/lib/theme/look';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Stacks';
 import { Tappable } from '../Tappable';
@@ -16,6 +17,7 @@ interface TileProps {
 }
 
 export function Tile({ label, icon, soft, onPress }: TileProps): ReactElement {
+  const { largeText } = useLook();
   return (
     <Tappable
       label={label}
@@ -31,8 +33,8 @@ export function Tile({ label, icon, soft, onPress }: TileProps): ReactElement {
       borderColor={soft ? 'accentWash' : 'outline'}
       backgroundColor={soft ? 'accentWash' : 'card'}
     >
-      <Icon name={icon} />
-      <Text size="small" bold color={soft ? 'accent' : 'ink'}>
+      {!largeText && <Icon name={icon} />}
+      <Text minWidth={0} size="small" bold color={soft ? 'accent' : 'ink'}>
         {label}
       </Text>
     </Tappable>

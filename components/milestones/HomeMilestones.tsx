@@ -8,6 +8,8 @@ import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
 import { anniversaryName, formatDistance, joinFacts } from '@/lib/milestones/words';
 import { useStored } from '@/lib/queries';
+import { formatDate } from '@/lib/text/format';
+import { useLook } from '@/lib/theme/look';
 import { Emblem, Icon } from '../Icon';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { CARD_SURFACE, Column, Row } from '../Stacks';
@@ -17,6 +19,7 @@ import { emblemOf, emblemOfDay } from './icons';
 
 function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useLook();
   const isToday = day.date === today;
   const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
   const memory = isToday ? milestone : undefined;
@@ -24,9 +27,14 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
   const distance = formatDistance(day.date, today);
   const coming = milestone
     ? t('milestones.coming.next', { title: anniversaryName(day.count), distance })
-    : distance;
+    : joinFacts(distance, formatDate(day.date, 'short'));
   const detail = memory ? t('milestones.coming.yearsAgoToday', { count: day.count }) : coming;
   const href = memory ? milestoneHref(memory.id) : isToday ? day.href : '/milestones/upcoming';
+  const picture = memory?.photoId ? (
+    <StoredPhoto id={memory.photoId} badge="none" width="emblem" height="emblem" borderRadius="field" />
+  ) : (
+    <Emblem {...(milestone ? emblemOf(milestone) : emblemOfDay(day.kind))} />
+  );
   return (
     <Tappable
       label={joinFacts(title, detail)}
@@ -35,12 +43,9 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
       alignItems="center"
       gap="snug"
       padding="snug"
+      paddingRight="tight"
     >
-      {memory?.photoId ? (
-        <StoredPhoto id={memory.photoId} badge="none" width="emblem" height="emblem" borderRadius="field" />
-      ) : (
-        <Emblem {...(milestone ? emblemOf(milestone) : emblemOfDay(day.kind))} />
-      )}
+      {!largeText && picture}
       <Column flex={1}>
         <Text bold numberOfLines={2}>
           {title}

@@ -27,11 +27,11 @@ export const MilestoneCard = memo(function MilestoneCard({
   const { id, title, date, note, photoId } = milestone;
   const emblem = emblemOf(milestone);
   const age = formatAge(birthDate, date);
-  const when = joinFacts(formatDate(date), formatDistance(date, today));
+  const when = [formatDate(date), formatDistance(date, today)];
   return (
     <Tappable
       {...CARD_SURFACE}
-      label={joinFacts(title, age, when)}
+      label={joinFacts(title, age, ...when)}
       onPress={() => router.push(milestoneHref(id))}
     >
       {photoId && (
@@ -48,14 +48,18 @@ export const MilestoneCard = memo(function MilestoneCard({
         {!photoId && <Emblem {...emblem} />}
         <Column flex={1} gap="hair">
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug" rowGap="hair">
-            <Text size="lead" bold>
+            <Text size="lead" bold minWidth={0}>
               {title}
             </Text>
             <AgePill age={age} tone={emblem.tone} />
           </Row>
-          <Text size="small" color="quiet">
-            {when}
-          </Text>
+          <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
+            {when.map((words) => (
+              <Text key={words} size="small" color="quiet">
+                {words}
+              </Text>
+            ))}
+          </Row>
           {note ? (
             <Text numberOfLines={2} marginTop="tight">
               {note}

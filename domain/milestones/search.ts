@@ -48,8 +48,14 @@ function anyFormOf(character: string): string {
   return plain === '^' || plain === '-' ? `[${forms.slice(1)}${plain}]` : `[${forms}]`;
 }
 
-/** A GLOB pattern for each word, which finds it as typed. LIKE would tell É from é, and GLOB's sets need not. */
-export function searchPatterns(query: string): string[] {
-  const words = Array.from(query.normalize('NFC').trim()).slice(0, MOST_CHARACTERS).join('').split(/\s+/);
-  return words.filter(Boolean).map((word) => `*${Array.from(word, anyFormOf).join('')}*`);
+/**
+ * For each word, the GLOB patterns that find it: LIKE would tell É from é, and GLOB's sets need not.
+ * A word has several where an accent may be stored with its letter or apart from it.
+ */
+export function searchPatterns(query: string): string[][] {
+  const words = Array.from(query.trim()).slice(0, MOST_CHARACTERS).join('').split(/\s+/);
+  return words.filter(Boolean).map((word) => {
+    const spellings = new Set([word, word.normalize('NFC'), word.normalize('NFD')]);
+    return [...spellings].map((spelling) => `*${Array.from(spelling, anyFormOf).join('')}*`);
+  });
 }

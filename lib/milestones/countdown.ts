@@ -59,7 +59,7 @@ export async function readCountdown(
   return { next, own, all, hasMore: cutAt !== undefined };
 }
 
-/** Days that went by unsaved, latest first: all of the baby's own, and the past week's anniversaries. */
+/** Days that went by, latest first: all of the baby's own, and the past week's anniversaries. */
 export async function readPassedDays(db: Reader, baby: BabyDates, today: CalendarDate): Promise<ComingDay[]> {
   const until = addDays(today, -1);
   const anniversaries = await readAnniversaries(db, baby.id, {
@@ -67,8 +67,7 @@ export async function readPassedDays(db: Reader, baby: BabyDates, today: Calenda
     until,
   });
   const own = ownDaysIn(baby.birthDate, { from: baby.birthDate, until });
-  const days = await describeDays(db, baby.id, [...own, ...anniversaries].sort(bySoonest).reverse());
-  return days.filter(({ savedId }) => !savedId);
+  return describeDays(db, baby.id, [...own, ...anniversaries].sort(bySoonest).reverse());
 }
 
 async function computeDay(db: Reader, baby: BabyDates, key: string): Promise<ComputedDay<Milestone> | null> {

@@ -18,11 +18,15 @@ export function useCountdown(
   return [countdown, () => setLimit(countdown?.hasMore ? limit + PAGE_SIZE : limit)];
 }
 
-/** Days that went by, and were neither saved nor dismissed. */
+/** Days that went by unsaved and undismissed. One saved meanwhile keeps its place, so that no row moves under a thumb. */
 export function usePassedDays(baby: BabyDates, today: CalendarDate): ComingDay[] | undefined {
   const dismissed = useDismissedDays(baby.id);
   const passed = useStored(['milestone'], ['passed', baby.id, baby.birthDate, today], (db) =>
     readPassedDays(db, baby, today),
   );
-  return passed?.filter(({ key }) => !dismissed.includes(key));
+  const [savedBefore, setSavedBefore] = useState<string[]>();
+  if (passed && !savedBefore) setSavedBefore(passed.flatMap(({ savedId }) => savedId ?? []));
+  return passed?.filter(({ key, savedId }) =>
+    savedId ? !savedBefore?.includes(savedId) : !dismissed.includes(key),
+  );
 }

@@ -1,18 +1,8 @@
 import { useMemo } from 'react';
-import { searchPatterns } from '@/domain/milestones/search';
 import { storyRows, type StoryRow } from '@/domain/milestones/story';
-import type { EntryFilter } from '../db/entries';
 import { usePagedEntries } from '../queries';
 import type { BabyDates, Milestone } from './coming-days';
-
-const SEARCHED = "(payload ->> 'title') || ' ' || (payload ->> 'note')";
-
-/** A milestone matches when each word of the query is in its title or its note. */
-export function storyFilter(babyId: string, query: string): EntryFilter {
-  const patterns = searchPatterns(query);
-  if (patterns.length === 0) return { babyId };
-  return { babyId, where: [patterns.map(() => `${SEARCHED} GLOB ?`).join(' AND '), ...patterns] };
-}
+import { storyFilter } from './search';
 
 export interface Story {
   /** Undefined until the first page is read; empty when no milestone matches. */

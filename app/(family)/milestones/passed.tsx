@@ -16,20 +16,22 @@ export default function PassedDays(): ReactElement {
   const baby = useBaby();
   const today = useToday();
   const days = usePassedDays(baby, today);
-  const hasDays = days !== undefined && days.length > 0;
+  const unsaved = days?.filter(({ savedId }) => !savedId) ?? [];
   return (
     <ListPage
       title={t('milestones.passed.title')}
       backTo="/milestones/upcoming"
       top={
-        hasDays ? <Text color="quiet">{t('milestones.passed.body', { name: baby.name })}</Text> : undefined
+        days?.length ? (
+          <Text color="quiet">{t('milestones.passed.body', { name: baby.name })}</Text>
+        ) : undefined
       }
       footer={
-        hasDays && (
+        unsaved.length > 0 && (
           <Button
             kind="soft"
             label={t('milestones.passed.dismissAll')}
-            onPress={() => attempt(() => dismissDays(baby.id, days))}
+            onPress={() => attempt(() => dismissDays(baby.id, unsaved))}
           />
         )
       }

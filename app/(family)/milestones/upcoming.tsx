@@ -26,15 +26,17 @@ export default function ComingDays(): ReactElement {
   // Both are awaited, so that the list does not jump when the second arrives.
   const days = passed && countdown;
 
+  const unsaved = passed?.filter(({ savedId }) => !savedId).length ?? 0;
+
   const top = days && (
     <Column gap="snug">
       <BabySwitcher />
       {days.next && <DayHero day={days.next} today={today} />}
-      {passed.length > 0 && (
+      {unsaved > 0 && (
         <LinkRow
           icon="time"
           title={t('milestones.passed.title')}
-          detail={t('milestones.passed.count', { count: passed.length })}
+          detail={t('milestones.passed.count', { n: unsaved })}
           onPress={() => router.push('/milestones/passed')}
         />
       )}

@@ -94,8 +94,7 @@ export const milestones = {
   },
   passed: {
     title: 'Days to fill in',
-    count_one: '{{count}} day went by unsaved',
-    count_other: '{{count}} days went by unsaved',
+    count: '{{n}} to save or dismiss',
     body: 'Save the ones you want in {{name}}’s story.',
     dismiss: 'Dismiss {{title}}',
     dismissAll: 'Dismiss all',

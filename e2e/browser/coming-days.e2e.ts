@@ -1,0 +1,85 @@
+import { addDays } from '../../domain/calendar';
+import { button, expect, test, text } from '../support/browser';
+import { change } from '../support/caller';
+import { storeMilestones } from '../support/milestones';
+
+test('Home counts down to Day 100, which one tap saves when it has come', async ({ openPhone, owner }) => {
+  const page = await openPhone({ email: owner.email, time: '2024-04-08T12:00:00Z' });
+  await button(page, /^Day 100 · tomorrow/).click();
+  await expect(button(page, '4 months old · 1 May 2024 · in 23 days')).toBeVisible();
+  await expect(button(page, 'Save as a milestone')).toBeHidden();
+
+  await page.clock.setSystemTime('2024-04-09T00:00:01Z');
+  await button(page, 'Save as a milestone').click();
+  await button(page, 'Open the milestone').click();
+  await expect(text(page, '3m 8d')).toBeVisible();
+  await expect(page.getByRole('switch')).toBeHidden();
+  await expect
+    .poll(() => owner.entries('milestone'))
+    .toMatchObject([{ title: 'Day 100', date: '2024-04-09', anniversary: false }]);
+});
+
+test('passed days are saved or dismissed, and stay so', async ({ openPhone, owner }) => {
+  const page = await openPhone({
+    email: owner.email,
+    time: '2024-04-20T12:00:00Z',
+    path: '/milestones/upcoming',
+  });
+  await button(page, 'Days to fill in, 4 to save or dismiss').click();
+  await button(page, 'Save Day 100').click();
+  await expect(button(page, 'Day 100 · 9 Apr 2024 · Saved')).toBeVisible();
+  await button(page, 'Dismiss 3 months old').click();
+  await button(page, 'Dismiss all').click();
+  await expect(button(page, /^Save /)).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await expect(button(page, /^Save /)).toHaveCount(2);
+  await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'Day 100' }]);
+
+  await page.goto('/milestones/upcoming');
+  await expect(button(page, 'Days to fill in, 2 to save or dismiss')).toBeVisible();
+});
+
+test("a leap day's anniversary is listed, remembered on Home, and can be switched off", async ({
+  openPhone,
+  owner,
+}) => {
+  await storeMilestones(owner, { title: 'First snow', date: '2024-02-29' });
+  const page = await openPhone({
+    email: owner.email,
+    time: '2025-02-01T12:00:00Z',
+    path: '/milestones/upcoming',
+  });
+  await expect(button(page, 'First snow, 1st anniversary · 28 Feb 2025 · in 27 days')).toBeVisible();
+
+  await page.clock.setSystemTime('2025-02-28T12:00:00Z');
+  await page.goto('/');
+  await button(page, 'First snow · A year ago today').click();
+  await page.getByRole('switch', { name: 'Yearly anniversary' }).click();
+  await expect(text(page, 'Left out of Coming days')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Day 500 · in 75 days/)).toBeVisible();
+});
+
+test('40 anniversaries do not bury a birthday, which follows a corrected birth date', async ({
+  openPhone,
+  owner,
+}) => {
+  await storeMilestones(
+    owner,
+    ...Array.from({ length: 40 }, (_, day) => ({ title: `Walk ${day}`, date: addDays('2024-11-10', day) })),
+  );
+  const page = await openPhone({
+    email: owner.email,
+    time: '2025-11-01T12:00:00Z',
+    path: '/milestones/upcoming',
+  });
+  await expect(page.getByRole('heading', { name: '2nd birthday' })).toBeInViewport();
+  await expect(text(page, 'in 61 days')).toBeVisible();
+  await page.getByRole('radio', { name: 'Mia’s own days' }).click();
+  await expect(button(page, /^Day 1,000 · 26 Sept? 2026/)).toBeInViewport();
+
+  const corrected = { familyId: owner.family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-03' };
+  await owner.store([change('baby', corrected, { id: owner.babyId })]);
+  await expect(text(page, 'in 63 days')).toBeVisible();
+  await expect(button(page, /^Day 1,000 · 28 Sept? 2026/)).toBeVisible();
+});
