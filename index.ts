@@ -1,1 +1,2 @@
+import './lib/sync/background';
 import 'expo-router/entry';

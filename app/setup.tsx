@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccountActions } from '@/components/account/AccountActions';
 import { BabyFields } from '@/components/account/BabyFields';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chips';
@@ -14,7 +15,6 @@ import { callProblem } from '@/lib/api/problems';
 import { today } from '@/lib/clock';
 import { enterFamily, startFamily } from '@/lib/family';
 import { useProblems } from '@/lib/problems';
-import { signOut } from '@/lib/session/lifecycle';
 import { useSession } from '@/lib/session/state';
 
 const WAYS = ['create', 'join'] as const;
@@ -83,7 +83,7 @@ export default function FamilySetup(): ReactElement {
           />
         </Card>
       )}
-      <Button kind="plain" label={t('account.signOut')} onPress={signOut} />
+      <AccountActions />
     </Page>
   );
 }

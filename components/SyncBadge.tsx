@@ -1,36 +1,32 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useSession } from '@/lib/session/state';
+import { useStored } from '@/lib/queries';
+import { countNotices } from '@/lib/sync/notices';
+import { SYNC_ICONS, useSyncState } from '@/lib/sync/summary';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const ICONS = {
-  synced: 'cloud-done-outline',
-  offline: 'cloud-offline-outline',
-  pending: 'cloud-upload-outline',
-} as const;
-
 export function SyncBadge(): ReactElement {
   const { t } = useTranslation();
-  const { sync } = useSession();
-  const state = useStore(sync.status, ({ waiting, failing }) =>
-    waiting > 0 ? 'pending' : failing ? 'offline' : 'synced',
-  );
+  const state = useSyncState();
+  const count = useStored(['notices'], ['noticeCount'], countNotices) ?? 0;
+  const notices = count > 0 && t('sync.notices.badge', { count });
+  const words = state === 'pending' ? t('sync.state.pending') : notices;
   return (
     <Tappable
-      label={t(`common.sync.${state}`)}
-      onPress={() => sync.syncNow()}
+      label={[t(`sync.state.${state}`), notices].filter(Boolean).join(', ')}
+      onPress={() => router.push('/sync-status')}
       minWidth="target"
       paddingHorizontal="tight"
       alignItems="center"
       justifyContent="center"
     >
-      <Icon name={ICONS[state]} color={state === 'pending' ? 'warm' : 'quiet'} />
-      {state === 'pending' && (
+      <Icon name={SYNC_ICONS[state]} color={words ? 'warm' : 'quiet'} />
+      {words && (
         <Text size="small" bold color="warm">
-          {t('common.sync.pending')}
+          {words}
         </Text>
       )}
     </Tappable>

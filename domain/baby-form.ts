@@ -16,10 +16,15 @@ export interface BabyDetails extends TypedBaby {
 
 export const BLANK_BABY: TypedBaby = { name: '', sex: null, birthDate: '' };
 
-export function parseBaby(typed: TypedBaby, today: CalendarDate): ParsedForm<BabyDetails> {
+/** The `stored` birth date is always allowed: for a relative far to the west it may still be tomorrow. */
+export function parseBaby(
+  typed: TypedBaby,
+  today: CalendarDate,
+  stored?: CalendarDate,
+): ParsedForm<BabyDetails> {
   return parseForm({
     name: parseText(typed.name, BABY_NAME),
     sex: parseChoice(typed.sex),
-    birthDate: parsePastDate(typed.birthDate, today),
+    birthDate: parsePastDate(typed.birthDate, stored && stored > today ? stored : today),
   });
 }

@@ -1,15 +1,19 @@
 import type { BabyDetails } from '@/domain/baby-form';
 import { createFamily, joinFamily } from './api/calls';
-import { errorCodeOf } from './api/client';
+import { errorCodeOf, type Api } from './api/client';
 import { createEntry } from './db/edits';
 import { newId } from './device/ids';
 import type { Session } from './session/state';
+import { updateProgress } from './sync/progress';
 
 /** The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them. */
 export async function startFamily({ api, exchange }: Session, baby: BabyDetails): Promise<void> {
   await createFamily(api);
   await exchange.refreshAccount(async (tx, { family }) => {
-    if (family) await createEntry(tx, 'baby', newId(), { ...baby, familyId: family.id });
+    if (!family) return;
+    await createEntry(tx, 'baby', newId(), { ...baby, familyId: family.id });
+    // A new family has no history to wait for.
+    await updateProgress(tx, { fetched: 1 });
   });
 }
 
@@ -20,5 +24,14 @@ export async function enterFamily({ api, exchange }: Session, inviteCode: string
     // An earlier try got through, and only its answer was lost.
     if (errorCodeOf(error) !== 'already_in_family') throw error;
   }
+  await exchange.refreshAccount();
+}
+
+/** The phone follows what the server then says of the account, never the call's own status. */
+export async function changeFamily(
+  { api, exchange }: Session,
+  call: (api: Api) => Promise<void>,
+): Promise<void> {
+  await call(api);
   await exchange.refreshAccount();
 }

@@ -1,20 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FirstBaby } from '@/components/account/FirstBaby';
+import { FamilyGate } from '@/components/account/FamilyGate';
 import { CrashedScreen } from '@/components/crash/CrashedScreen';
-import { BabiesContext } from '@/lib/babies';
-import { useEntries } from '@/lib/queries';
-import { useNotificationTaps } from '@/lib/reminders/taps';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 
-export default function FamilyLayout(): ReactElement | null {
-  const babies = useEntries('baby', { oldestFirst: true });
-  useNotificationTaps(Boolean(babies?.length));
-  if (!babies) return null;
-  if (babies.length === 0) return <FirstBaby />;
+export default function FamilyLayout(): ReactElement {
   return (
-    <BabiesContext value={babies}>
+    <FamilyGate>
       <Stack
         // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
         screenOptions={({ route }) => ({
@@ -22,7 +15,7 @@ export default function FamilyLayout(): ReactElement | null {
           animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
         })}
       />
-    </BabiesContext>
+    </FamilyGate>
   );
 }
 

@@ -11,17 +11,13 @@ const pageAnswer = z.object({
   changes: z.custom<Change[]>(Array.isArray),
   cursor: z.string(),
   more: z.boolean(),
+  progress: z.number(),
   familyChanged: z.boolean(),
 });
-const pushAnswer = z.object({ results: z.custom<PushResult[]>(Array.isArray) });
+const isNoContent = (status: number): boolean => status === 204;
 
 export async function requestCode(api: Api, email: string): Promise<void> {
-  await api({
-    method: 'POST',
-    url: '/auth/code',
-    data: { email },
-    validateStatus: (status) => status === 204,
-  });
+  await api({ method: 'POST', url: '/auth/code', data: { email }, validateStatus: isNoContent });
 }
 
 export async function verifyCode(api: Api, email: string, code: string): Promise<Tokens> {
@@ -46,6 +42,22 @@ export async function joinFamily(api: Api, inviteCode: string): Promise<void> {
   await api({ method: 'POST', url: '/family/join', data: { inviteCode } });
 }
 
+export async function renewInviteCode(api: Api): Promise<void> {
+  await api({ method: 'POST', url: '/family/invite-code', data: {} });
+}
+
+export async function deleteMember(api: Api, userId: string): Promise<void> {
+  await api({ method: 'DELETE', url: `/family/members/${userId}`, validateStatus: isNoContent });
+}
+
+export async function deleteFamily(api: Api): Promise<void> {
+  await api({ method: 'DELETE', url: '/family', validateStatus: isNoContent });
+}
+
+export async function deleteAccount(api: Api): Promise<void> {
+  await api({ method: 'DELETE', url: '/account', validateStatus: isNoContent });
+}
+
 export async function pullChanges(
   api: Api,
   since: string,
@@ -57,5 +69,8 @@ export async function pullChanges(
 }
 
 export async function pushChanges(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
-  return pushAnswer.parse(await api({ method: 'POST', url: '/sync', data: { changes } })).results;
+  const results = z.custom<PushResult[]>(
+    (value) => Array.isArray(value) && changes.every(({ id }, index) => value[index]?.id === id),
+  );
+  return z.object({ results }).parse(await api({ method: 'POST', url: '/sync', data: { changes } })).results;
 }

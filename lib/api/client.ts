@@ -20,10 +20,13 @@ export function createOpenApi(baseURL: string): Api {
   return async (request) => (await http.request(request)).data;
 }
 
+/** The two ways in which the server ends a sign-in. */
+export type Refused = 'refresh_refused' | 'account_deleted';
+
 export interface TokenKeeper {
   tokens: Tokens;
   onRefreshed(tokens: Tokens): Promise<void>;
-  onRefused(): void;
+  onRefused(code: Refused): void;
 }
 
 /** Adds the bearer token to each call. On a 401 it refreshes once, however many calls are waiting. */
@@ -38,7 +41,8 @@ export function createSignedInApi(open: Api, keeper: TokenKeeper): Api {
       await keeper.onRefreshed(fresh);
       tokens = fresh;
     } catch (error) {
-      if (errorCodeOf(error) === 'refresh_refused') keeper.onRefused();
+      const code = errorCodeOf(error);
+      if (code === 'refresh_refused' || code === 'account_deleted') keeper.onRefused(code);
       throw error;
     } finally {
       refreshing = undefined;

@@ -26,10 +26,10 @@ const MIGRATIONS = [
      touched TEXT NOT NULL,
      UNIQUE (entity, id)
    );
+   CREATE INDEX outbox_babies_first ON outbox (entity <> 'baby', position);
 
    CREATE TABLE notices (
      position INTEGER PRIMARY KEY,
-     at TEXT NOT NULL,
      reason TEXT NOT NULL,
      message TEXT,
      change TEXT NOT NULL

@@ -1,4 +1,5 @@
 import type { EntityName } from '@/domain/entities';
+import { takeTurns } from './turns';
 
 export type SqlValue = string | number | null;
 
@@ -16,6 +17,7 @@ export type Topic =
   | 'account'
   | 'cursor'
   | 'notices'
+  | 'noticeAdded'
   /** The queue moved at all. */
   | 'outbox'
   /** There is something new to send. */
@@ -41,7 +43,7 @@ type Listener = (topics: ReadonlySet<Topic>) => void;
 
 /** One account's database. All work takes turns, since one connection cannot keep transactions apart. */
 export class Store {
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = takeTurns();
   private readonly listeners = new Set<Listener>();
   private readonly reader: Reader = {
     all: (statement, ...values) => this.connection.getAllAsync(statement, values),
@@ -82,12 +84,6 @@ export class Store {
   close(): Promise<void> {
     this.listeners.clear();
     return this.inTurn(() => this.connection.closeAsync());
-  }
-
-  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 }
 

@@ -1,14 +1,18 @@
 import type { Account, Tokens } from '@/domain/protocol';
-import { endSignIn, fetchAccount, requestCode, verifyCode } from '../api/calls';
-import { createOpenApi, createSignedInApi } from '../api/client';
+import { deleteAccount, endSignIn, fetchAccount, requestCode, verifyCode } from '../api/calls';
+import { createOpenApi, createSignedInApi, type Refused } from '../api/client';
 import { NewerDatabaseError } from '../db/migrations';
 import { deleteStore, openStore } from '../db/open';
 import type { Store } from '../db/store';
+import { takeTurns } from '../db/turns';
 import { readSecret, writeSecret } from '../device/secrets';
 import { serverAddress } from '../device/server-address';
+import { useQuestion } from '../questions';
 import { readAccount, saveAccount } from '../sync/account';
 import { SyncEngine } from '../sync/engine';
 import { Exchange } from '../sync/exchange';
+import { t } from '../text/i18n';
+import { hideToast, showToast } from '../toasts';
 import { currentSession, useSessionState, type Session } from './state';
 import { sessionWorkers } from './workers';
 
@@ -19,7 +23,9 @@ interface Credentials extends Tokens {
 const CREDENTIALS = 'credentials';
 
 const openApi = createOpenApi(serverAddress());
-let stops: (() => void)[] = [];
+// A refusal can arrive while a session is still starting, and the background task while the app is.
+const inTurn = takeTurns();
+let running: { session: Session; stops: (() => void)[] } | undefined;
 
 async function eraseOutsideDatabase(userId: string): Promise<void> {
   await Promise.all(sessionWorkers.map((worker) => worker.erase?.(userId)));
@@ -31,25 +37,23 @@ async function publishAccount(store: Store): Promise<void> {
 }
 
 async function startSession(store: Store, { userId, ...tokens }: Credentials): Promise<void> {
-  const isCurrent = (): boolean => stops.length > 0 && currentSession() === session;
   const api = createSignedInApi(openApi, {
     tokens,
     async onRefreshed(fresh) {
-      if (isCurrent()) await writeSecret(CREDENTIALS, { userId, ...fresh });
+      if (running?.session === session) await writeSecret(CREDENTIALS, { userId, ...fresh });
     },
-    onRefused() {
-      if (isCurrent()) void endSession();
-    },
+    onRefused: (code) => void inTurn(() => endRefusedSession(session, code)),
   });
   const exchange = new Exchange(store, api);
   const session: Session = { store, api, exchange, sync: new SyncEngine(store, exchange) };
-  useSessionState.setState({ session });
-  stops = [
+  const stops = [
     store.subscribe((topics) => {
       if (topics.has('account')) void publishAccount(store);
       if (topics.has('familyCleared')) void eraseOutsideDatabase(userId);
     }),
   ];
+  running = { session, stops };
+  useSessionState.setState({ session });
   await publishAccount(store);
   for (const worker of sessionWorkers) {
     const stop = await worker.start?.(session);
@@ -59,41 +63,65 @@ async function startSession(store: Store, { userId, ...tokens }: Credentials): P
 }
 
 /** Leaves the database in place, so that unsent changes wait for the account's next sign-in. */
-async function endSession(): Promise<void> {
-  stops.splice(0).forEach((stop) => stop());
+async function endSession(session: Session): Promise<void> {
+  if (running?.session !== session) return;
+  running.stops.forEach((stop) => stop());
+  running = undefined;
+  useQuestion.getState().question?.settle(undefined);
+  hideToast();
   useSessionState.setState({ phase: 'signedOut' });
   await writeSecret(CREDENTIALS, null);
-  await currentSession().store.close();
+  await session.store.close();
+}
+
+const erased = new WeakSet<Session>();
+
+async function eraseSession(session: Session): Promise<void> {
+  if (erased.has(session)) return;
+  erased.add(session);
+  await endSession(session);
+  await deleteStore(session.store.userId);
+  await eraseOutsideDatabase(session.store.userId);
+}
+
+async function endRefusedSession(session: Session, code: Refused): Promise<void> {
+  if (running?.session !== session) return;
+  await (code === 'account_deleted' ? eraseSession(session) : endSession(session));
+  showToast({ message: t(`account.ended.${code}`), failed: code === 'refresh_refused' });
 }
 
 async function openAccount(credentials: Credentials, fetched?: Account): Promise<void> {
-  try {
-    const store = await openStore(credentials.userId);
-    const previous = await store.read(readAccount);
-    if (fetched) {
-      await store.write((tx) => saveAccount(tx, fetched));
-      if (previous?.family?.id !== fetched.family?.id) await eraseOutsideDatabase(store.userId);
-      await writeSecret(CREDENTIALS, credentials);
-    } else if (!previous) {
-      // On iOS the tokens outlive a reinstall, and the data does not.
-      await store.close();
-      await writeSecret(CREDENTIALS, null);
-      return useSessionState.setState({ phase: 'signedOut' });
-    }
-    await startSession(store, credentials);
-  } catch (error) {
-    console.error(error);
-    useSessionState.setState({
-      phase: error instanceof NewerDatabaseError ? 'newerDatabase' : 'storageFailed',
-    });
+  const store = await openStore(credentials.userId);
+  const previous = await store.read(readAccount);
+  if (!fetched && !previous) {
+    // On iOS the tokens outlive a reinstall, and the data does not.
+    await store.close();
+    await writeSecret(CREDENTIALS, null);
+    return useSessionState.setState({ phase: 'signedOut' });
   }
+  if (fetched) await store.write((tx) => saveAccount(tx, fetched));
+  // Without a family, this finishes an erasing that the app's end may have cut short.
+  const family = (fetched ?? previous)?.family;
+  if (!family || family.id !== previous?.family?.id) await eraseOutsideDatabase(store.userId);
+  if (fetched) await writeSecret(CREDENTIALS, credentials);
+  await startSession(store, credentials);
 }
 
-/** Opens the signed-in account, if there is one, without waiting for the network. */
-export async function resumeSession(): Promise<void> {
-  const credentials = await readSecret<Credentials>(CREDENTIALS);
-  if (credentials) await openAccount(credentials);
-  else useSessionState.setState({ phase: 'signedOut' });
+function showStartFailure(error: unknown): void {
+  console.error(error);
+  useSessionState.setState({
+    phase: error instanceof NewerDatabaseError ? 'newerDatabase' : 'storageFailed',
+  });
+}
+
+/** Opens the signed-in account, if there is one, without waiting for the network. Repeating it does nothing. */
+export function resumeSession(): Promise<void> {
+  return inTurn(async () => {
+    if (useSessionState.getState().phase !== 'starting') return;
+    const credentials = await readSecret<Credentials>(CREDENTIALS);
+    if (credentials) await openAccount(credentials);
+    else useSessionState.setState({ phase: 'signedOut' });
+  }).catch(showStartFailure);
 }
 
 export function sendCode(email: string): Promise<void> {
@@ -104,16 +132,24 @@ export async function signIn(email: string, code: string): Promise<void> {
   const tokens = await verifyCode(openApi, email, code);
   const headers = { Authorization: `Bearer ${tokens.accessToken}` };
   const account = await fetchAccount((request) => openApi({ ...request, headers }));
-  await openAccount({ userId: account.user.id, ...tokens }, account);
+  await inTurn(() => openAccount({ userId: account.user.id, ...tokens }, account)).catch(showStartFailure);
 }
 
 /** Signs out by choice, and removes the account's data from this phone. */
-export async function signOut(): Promise<void> {
-  const { userId } = currentSession().store;
-  const credentials = await readSecret<Credentials>(CREDENTIALS);
-  // Offline, the token is only forgotten here, and lapses on the server by itself.
-  if (credentials) endSignIn(openApi, credentials.refreshToken).catch(() => undefined);
-  await endSession();
-  await deleteStore(userId);
-  await eraseOutsideDatabase(userId);
+export function signOut(): Promise<void> {
+  const session = currentSession();
+  return inTurn(async () => {
+    const credentials = await readSecret<Credentials>(CREDENTIALS);
+    // Offline, the token is only forgotten here, and lapses on the server by itself.
+    if (credentials) endSignIn(openApi, credentials.refreshToken).catch(() => undefined);
+    await eraseSession(session);
+  });
+}
+
+/** Deletes the account on the server, and only then on this phone. */
+export async function destroyAccount(): Promise<void> {
+  const session = currentSession();
+  await deleteAccount(session.api);
+  await inTurn(() => eraseSession(session));
+  showToast({ message: t('account.ended.account_deleted') });
 }

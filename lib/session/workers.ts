@@ -6,7 +6,7 @@ import { photoWorker } from '../photos/worker';
 import { reminderWorker } from '../reminders/worker';
 import { loadPreferences } from '../preferences';
 import { keepQueriesFresh } from '../queries';
-import { keepSyncing } from '../sync/triggers';
+import { keepSyncing, tellOfLosses } from '../sync/triggers';
 import type { Session } from './state';
 
 /** Work that lasts as long as an account is signed in. */
@@ -21,6 +21,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: loadPreferences },
   { start: loadDrafts },
   { start: keepQueriesFresh },
+  { start: tellOfLosses },
   { start: keepSyncing },
   { erase: eraseSharedFiles },
   crashWorker,

@@ -1,5 +1,7 @@
+import { isCancel } from 'axios';
 import { createStore } from 'zustand';
 import { LONGEST_WAIT_SECONDS } from '@/domain/protocol';
+import { troubleOf, type Trouble } from '../api/problems';
 import type { Store } from '../db/store';
 import { readAccount } from './account';
 import type { Exchange } from './exchange';
@@ -11,16 +13,16 @@ const LONGEST_RETRY_MS = 8000;
 
 export interface SyncStatus {
   waiting: number;
-  /** The last attempt did not get through. */
-  failing: boolean;
+  /** Where the last attempt went wrong, if it did. */
+  failing: Trouble | null;
 }
 
 /** Decides when to sync: it sends after each change, and holds a call open to hear of the family's. */
 export class SyncEngine {
-  readonly status = createStore<SyncStatus>(() => ({ waiting: 0, failing: false }));
-  private readonly stopping = new AbortController();
+  readonly status = createStore<SyncStatus>(() => ({ waiting: 0, failing: null }));
   private readonly sender = new RetryingJob(() => this.reported(this.exchange.syncOnce()), LONGEST_RETRY_MS);
   private readonly listener = new RetryingJob(() => this.listen(), LONGEST_RETRY_MS);
+  private listening?: AbortController;
   private unsubscribe?: () => void;
 
   constructor(
@@ -38,31 +40,37 @@ export class SyncEngine {
     this.syncNow();
   }
 
+  /** Also replaces the held call, which a sleep or a change of network may have cut without a word. */
   syncNow(): void {
+    this.listening?.abort();
     this.sender.request();
     this.listener.request();
   }
 
   stop(): void {
     this.unsubscribe?.();
-    this.stopping.abort();
     this.sender.stop();
     this.listener.stop();
+    this.listening?.abort();
   }
 
   private async listen(): Promise<void> {
+    const { signal } = (this.listening = new AbortController());
     await this.reported(this.exchange.refreshAccount());
-    while ((await this.store.read(readAccount))?.family) {
-      await this.reported(this.exchange.pull(LONGEST_WAIT_SECONDS, this.stopping.signal));
+    let behind = true;
+    while (!signal.aborted && (await this.store.read(readAccount))?.family) {
+      if (behind) await this.reported(this.exchange.catchUp());
+      behind = await this.reported(this.exchange.pull(LONGEST_WAIT_SECONDS, signal));
     }
   }
 
-  private async reported(step: Promise<unknown>): Promise<void> {
+  private async reported<Result>(step: Promise<Result>): Promise<Result> {
     try {
-      await step;
-      this.status.setState({ failing: false });
+      const result = await step;
+      this.status.setState({ failing: null });
+      return result;
     } catch (error) {
-      this.status.setState({ failing: true });
+      if (!isCancel(error)) this.status.setState({ failing: troubleOf(error) });
       throw error;
     }
   }

@@ -1,30 +1,51 @@
+import { isAxiosError } from 'axios';
+import { MINUTE_MS } from '@/domain/calendar';
 import { ENTITY_NAMES } from '@/domain/entities';
-import { MOST_CHANGES_PER_PUSH, type Account, type Change } from '@/domain/protocol';
-import { errorCodeOf, type Api } from '../api/client';
+import {
+  ERROR_STATUS,
+  MOST_CHANGES_PER_PUSH,
+  type Account,
+  type ChangePage,
+  type PushResult,
+} from '@/domain/protocol';
 import { fetchAccount, pullChanges, pushChanges } from '../api/calls';
-import { readFact, writeFact } from '../db/facts';
+import { errorCodeOf, type Api } from '../api/client';
 import type { Reader, Store, Transaction } from '../db/store';
+import { takeTurns } from '../db/turns';
 import { readAccount, saveAccount } from './account';
-import { enqueueEverything, readWaiting } from './outbox';
-import { receiveRefusal, receiveVersions } from './receive';
+import { deleteOrphans } from './orphans';
+import { enqueueEverything, readWaiting, type LocalEntry } from './outbox';
+import { countRestorations, noteRestoration, readProgress, updateProgress, type Progress } from './progress';
+import { receiveResults, receiveVersions } from './receive';
 
-export interface Progress {
-  cursor: string;
-  /** The phone has once reached the end of the family's changes. */
-  restored: boolean;
+/** Where the phone stood when it sent a call. An answer counts only if it still stands there. */
+interface Standing extends Progress {
+  familyId: string | undefined;
+  restorations: number;
 }
 
-const PROGRESS = 'family.progress';
-
-export async function readProgress(db: Reader): Promise<Progress> {
-  return (await readFact<Progress>(db, PROGRESS)) ?? { cursor: '', restored: false };
+async function readStanding(db: Reader): Promise<Standing> {
+  const familyId = (await readAccount(db))?.family?.id;
+  return { familyId, restorations: await countRestorations(db), ...(await readProgress(db)) };
 }
 
-const readFamilyId = async (db: Reader): Promise<string | undefined> => (await readAccount(db))?.family?.id;
+async function receivePage(tx: Transaction, page: ChangePage, { fetched }: Progress): Promise<void> {
+  // A newer server may hold entities that this release does not know.
+  await receiveVersions(
+    tx,
+    page.changes.filter(({ entity }) => ENTITY_NAMES.includes(entity)),
+  );
+  if (page.more)
+    return updateProgress(tx, { cursor: page.cursor, fetched: Math.max(fetched, page.progress ?? 0) });
+  await deleteOrphans(tx, { tell: true });
+  await updateProgress(tx, { cursor: page.cursor, fetched: 1, syncedAt: tx.now });
+}
 
 /** The single steps of syncing. Each may fail at any point, or overlap another, and be repeated. */
 export class Exchange {
-  private accountTurn: Promise<unknown> = Promise.resolve();
+  private readonly inAccountTurn = takeTurns();
+  private catchingUp?: Promise<void>;
+  private batchSize = MOST_CHANGES_PER_PUSH;
 
   constructor(
     private readonly store: Store,
@@ -33,87 +54,113 @@ export class Exchange {
 
   /** Calls take turns, so that an older answer can never undo a newer one. */
   refreshAccount(alongside?: (tx: Transaction, account: Account) => Promise<void>): Promise<void> {
-    const refreshed = this.accountTurn.then(async () => {
+    return this.inAccountTurn(async () => {
       const account = await fetchAccount(this.api);
       await this.store.write(async (tx) => {
         await saveAccount(tx, account);
         await alongside?.(tx, account);
       });
     });
-    this.accountTurn = refreshed.catch(() => undefined);
-    return refreshed;
   }
 
   /** Takes in one page. Returns whether there is more to pull. */
   async pull(waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {
-    const [familyId, { cursor, restored }] = await this.store.read((db) =>
-      Promise.all([readFamilyId(db), readProgress(db)]),
-    );
-    if (!familyId) return false;
-    const advance = (to: Progress, work: (tx: Transaction) => Promise<void>): Promise<boolean | undefined> =>
-      this.writeFor(familyId, async (tx) => {
-        if ((await readProgress(tx)).cursor !== cursor) return false;
-        await work(tx);
-        await writeFact(tx, PROGRESS, to);
-        tx.announce('cursor');
-        return true;
-      });
+    const sent = await this.store.read(readStanding);
+    if (!sent.familyId) return false;
+    const advance = (work: (tx: Transaction) => Promise<void>): Promise<boolean> =>
+      this.writeIfUnmoved(sent, ['familyId', 'restorations', 'cursor'], work);
 
     try {
-      const page = await pullChanges(this.api, cursor, restored ? waitSeconds : 0, signal);
+      const page = await pullChanges(this.api, sent.cursor, waitSeconds, signal);
       // A pull from the start names no family, so the account must show that it is still the same one.
-      if (page.familyChanged || cursor === '') await this.refreshAccount();
-      if (page.cursor === cursor) return false;
-      const known = page.changes.filter(({ entity }) => ENTITY_NAMES.includes(entity));
-      const to = { cursor: page.cursor, restored: restored || !page.more };
-      const advanced = await advance(to, (tx) => receiveVersions(tx, known));
-      return page.more || !advanced;
+      if (page.familyChanged || sent.cursor === '') await this.refreshAccount();
+      const isNews = page.cursor !== sent.cursor;
+      if (!isNews && Math.abs(this.store.now() - (sent.syncedAt ?? 0)) < MINUTE_MS) return false;
+      const advanced = await advance((tx) => receivePage(tx, page, sent));
+      return page.more || (isNews && !advanced);
     } catch (error) {
       const code = errorCodeOf(error);
       if (code !== 'no_family' && code !== 'cursor_invalid') throw error;
       await this.refreshAccount();
-      await advance({ cursor: '', restored }, enqueueEverything);
+      await advance(async (tx) => {
+        await enqueueEverything(tx);
+        await noteRestoration(tx);
+      });
       return true;
     }
   }
 
-  /** Sends one batch. Returns whether there was anything to send. */
-  async push(): Promise<boolean> {
-    const [familyId, waiting] = await this.store.read((db) =>
-      Promise.all([readFamilyId(db), readWaiting(db, MOST_CHANGES_PER_PUSH)]),
-    );
-    if (!familyId || waiting.length === 0) return false;
-    const results = await pushChanges(
-      this.api,
-      waiting.map(({ version, queued }) => ({ ...version, baseUpdatedAt: queued?.base?.updatedAt ?? null })),
-    );
+  /** Pulls to the end. Callers that overlap share one run, so that no page is fetched twice. */
+  catchUp(): Promise<void> {
+    return (this.catchingUp ??= this.pullAll().finally(() => (this.catchingUp = undefined)));
+  }
 
-    await this.writeFor(familyId, async (tx) => {
-      const onServer: Change[] = [];
-      for (const [index, { version }] of waiting.entries()) {
-        const result = results[index];
-        if (result?.id !== version.id)
-          throw new Error('The answer does not match the changes that were sent.');
-        if (result.status === 200) onServer.push(version.deleted ? { ...version, payload: null } : version);
-        else if (result.status === 409) onServer.push(result.current);
-        else await receiveRefusal(tx, version, result.error.message);
-      }
-      await receiveVersions(tx, onServer);
-    });
+  /** Sends one batch. Returns whether there may be more to send. */
+  async push(): Promise<boolean> {
+    const [sent, waiting] = await this.store.read((db) =>
+      Promise.all([readStanding(db), readWaiting(db, this.batchSize)]),
+    );
+    // Without a cursor, the phone could not tell later that the server has lost what it accepted.
+    if (sent.cursor === '' || waiting.length === 0) return false;
+    const results = await this.send(waiting);
+    if (!results) return true;
+    // A server that was just restored refuses entries whose baby it lost. Pulling finds that out.
+    if (results.some((result) => 'error' in result)) await this.pull();
+    await this.writeIfUnmoved(sent, ['familyId', 'restorations'], (tx) =>
+      receiveResults(
+        tx,
+        waiting.map(({ version }) => version),
+        results,
+      ),
+    );
     return true;
   }
 
   /** Pulls to the end, then empties the queue. */
   async syncOnce(): Promise<void> {
-    while (await this.pull());
-    while (await this.push());
+    do await this.catchUp();
+    while (await this.pushAll());
   }
 
-  /** Skips the work if the phone has left that family since the call was sent. */
-  private writeFor<Result>(
-    familyId: string,
-    work: (tx: Transaction) => Promise<Result>,
-  ): Promise<Result | undefined> {
-    return this.store.write(async (tx) => ((await readFamilyId(tx)) === familyId ? work(tx) : undefined));
+  private async pullAll(): Promise<void> {
+    while (await this.pull());
+  }
+
+  /** Returns whether the cursor was lost on the way. */
+  private async pushAll(): Promise<boolean> {
+    while (await this.push());
+    const { familyId, cursor } = await this.store.read(readStanding);
+    return familyId !== undefined && cursor === '';
+  }
+
+  /** Gives null when the batch was too large. A proxy may allow less than the server does. */
+  private async send(waiting: LocalEntry[]): Promise<PushResult[] | null> {
+    try {
+      return await pushChanges(
+        this.api,
+        waiting.map(({ version, queued }) => ({
+          ...version,
+          baseUpdatedAt: queued?.base?.updatedAt ?? null,
+        })),
+      );
+    } catch (error) {
+      const tooLarge = isAxiosError(error) && error.response?.status === ERROR_STATUS.too_large;
+      if (!tooLarge || waiting.length === 1) throw error;
+      this.batchSize = Math.ceil(waiting.length / 2);
+      return null;
+    }
+  }
+
+  private writeIfUnmoved(
+    sent: Standing,
+    parts: (keyof Standing)[],
+    work: (tx: Transaction) => Promise<void>,
+  ): Promise<boolean> {
+    return this.store.write(async (tx) => {
+      const now = await readStanding(tx);
+      const unmoved = parts.every((part) => now[part] === sent[part]);
+      if (unmoved) await work(tx);
+      return unmoved;
+    });
   }
 }

@@ -8,6 +8,8 @@ export interface EntryKey {
   id: string;
 }
 
+export const keyOf = ({ entity, id }: EntryKey): string => `${entity}/${id}`;
+
 export interface LocalEntry {
   version: Change;
   queued: Queued | null;
@@ -45,15 +47,23 @@ export async function readLocal(db: Reader, keys: EntryKey[]): Promise<LocalEntr
   return (await db.all<LocalRow>(statement, listOf(keys))).map(localOf);
 }
 
-/** The oldest waiting changes. An entry waits once, however often it is edited, and keeps its place. */
+/**
+ * The oldest waiting changes. An entry waits once, however often it is edited, and keeps its place.
+ * Babies go first, since the server refuses an entry whose baby it lacks.
+ */
 export async function readWaiting(db: Reader, limit: number): Promise<LocalEntry[]> {
-  const statement = `SELECT ${COLUMNS} FROM outbox JOIN entries USING (entity, id) ORDER BY position LIMIT ?`;
+  const statement = `SELECT ${COLUMNS} FROM outbox CROSS JOIN entries USING (entity, id)
+    ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
   return (await db.all<LocalRow>(statement, limit)).map(localOf);
 }
 
 export async function countWaiting(db: Reader): Promise<number> {
   const [row] = await db.all<{ count: number }>('SELECT count(*) AS count FROM outbox');
   return row?.count ?? 0;
+}
+
+export function countWaitingByEntity(db: Reader): Promise<{ entity: EntityName; count: number }[]> {
+  return db.all('SELECT entity, count(*) AS count FROM outbox GROUP BY entity');
 }
 
 export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Promise<void> {
@@ -82,7 +92,5 @@ export async function enqueueEverything(tx: Transaction): Promise<void> {
        '{}'
      FROM entries`,
   );
-  // The server refuses an entry whose baby it lacks, so babies go first.
-  await tx.run("UPDATE outbox SET position = -position WHERE entity = 'baby' AND position > 0");
-  tx.announce('outbox', 'queued', 'serverRestored');
+  tx.announce('outbox', 'queued');
 }

@@ -1,12 +1,9 @@
-import { definitionOf } from '@/domain/entities';
-import type { Change } from '@/domain/protocol';
+import type { Change, PushResult } from '@/domain/protocol';
 import { putVersions } from '../db/entries';
 import type { Transaction } from '../db/store';
 import { merge, type Merged } from './merge';
-import { addNotice } from './notices';
-import { countWaiting, dequeue, enqueue, readLocal, type EntryKey } from './outbox';
-
-const keyOf = ({ entity, id }: EntryKey): string => `${entity}/${id}`;
+import { addLostNotice, addNotice } from './notices';
+import { countWaiting, dequeue, enqueue, keyOf, readLocal } from './outbox';
 
 /** Takes in versions that the server holds: pulled ones, accepted pushes and the winners of conflicts. */
 export async function receiveVersions(tx: Transaction, remotes: Change[]): Promise<void> {
@@ -22,7 +19,7 @@ export async function receiveVersions(tx: Transaction, remotes: Change[]): Promi
       continue;
     }
     const merged = merge(local.version, local.queued, remote);
-    if (merged.lost && !definitionOf(remote.entity).losesQuietly) await addNotice(tx, 'lost', local.version);
+    if (merged.lost) await addLostNotice(tx, local.version);
     merges.push(merged);
   }
 
@@ -43,7 +40,7 @@ export async function receiveVersions(tx: Transaction, remotes: Change[]): Promi
 }
 
 /** Puts an entry back as the server has it, and keeps the refused version for the user to read. */
-export async function receiveRefusal(tx: Transaction, refused: Change, message: string): Promise<void> {
+async function receiveRefusal(tx: Transaction, refused: Change, message: string): Promise<void> {
   const { entity, id } = refused;
   const [local] = await readLocal(tx, [refused]);
   // An edit made since may have mended it, and gets its own try.
@@ -54,4 +51,20 @@ export async function receiveRefusal(tx: Transaction, refused: Change, message: 
   await dequeue(tx, [refused]);
   await addNotice(tx, 'refused', refused, message);
   tx.announce(entity);
+}
+
+/** Takes in the server's answer to each change of a push. */
+export async function receiveResults(tx: Transaction, sent: Change[], results: PushResult[]): Promise<void> {
+  const locals = await readLocal(tx, sent);
+  const stillQueued = new Set(locals.flatMap(({ version, queued }) => (queued ? [keyOf(version)] : [])));
+  const onServer: Change[] = [];
+  for (const [index, version] of sent.entries()) {
+    const result = results[index];
+    // A pull that overtook this answer brought the server's own copy, which has the true author.
+    if (!result || !stillQueued.has(keyOf(version))) continue;
+    if (result.status === 200) onServer.push(version.deleted ? { ...version, payload: null } : version);
+    else if (result.status === 409) onServer.push(result.current);
+    else await receiveRefusal(tx, version, result.error.message);
+  }
+  await receiveVersions(tx, onServer);
 }

@@ -26,8 +26,46 @@ export const account = {
     girl: 'Girl',
     boy: 'Boy',
     birthDate: 'Birth date',
-    add: 'Add your baby',
+    add: 'Add a baby',
+    edit: 'Edit baby',
+    saved: '{{name}} is saved.',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete {{name}}?',
+    deleteBody:
+      'Every record, milestone, diary entry and photo of {{name}} is deleted for the whole family. This cannot be undone.',
+    deleted: '{{name}} was deleted.',
   },
-  restoring: "Fetching your family's entries…",
-  signOut: 'Sign out',
+  title: 'Account',
+  signedInAs: 'Signed in as {{email}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your entries leave this phone, and come back when you sign in. Unsaved drafts do not.',
+    anyway: 'Sign out anyway',
+  },
+  leave: {
+    action: 'Leave family',
+    title: 'Leave the family?',
+    body: 'Its babies and entries leave your phones. The entries you added stay with the family.',
+  },
+  deleting: {
+    family: 'Delete family',
+    familyBody:
+      'Every baby, entry and photo is deleted, on the server and on the phones of everyone in the family. Your account stays. This cannot be undone.',
+    account: 'Delete account',
+    accountBody: {
+      owner:
+        'Your account is deleted, and with it the family: every baby, entry and photo, for everyone in it. This cannot be undone.',
+      caregiver:
+        'Your account is deleted. The entries you added stay with the family, without your name. This cannot be undone.',
+      alone: 'Your account is deleted. This cannot be undone.',
+    },
+    type: 'Type {{word}} to confirm',
+    hint: 'In capital letters.',
+    action: 'Delete for good',
+  },
+  ended: {
+    refresh_refused: 'Sign in again to keep syncing. Nothing on this phone is lost.',
+    account_deleted: 'Your account has been deleted.',
+  },
 } as const;

@@ -1,5 +1,31 @@
 export const settings = {
+  babies: 'Babies',
+  born: 'Born {{date}}',
+  family: 'Family',
+  members: {
+    owner: 'Owner',
+    caregiver: 'Co-caregiver',
+    you: '{{role}} · you',
+    remove: 'Remove {{email}}',
+    removeTitle: 'Remove from the family?',
+    removeBody:
+      'The family leaves the phones of {{email}}, with anything they have not sent yet. The entries they added stay with you, and the invite code changes.',
+    removeAction: 'Remove',
+    removed: '{{email}} was removed.',
+  },
+  invite: {
+    hint: 'Whoever has it can join, and see and add everything. Up to {{max}} people can.',
+    full: 'The family is full, with {{max}} co-caregivers.',
+    share: 'Share the code',
+    message: 'Join our family in Baby Growth Log. Sign in, choose "I have a code" and type {{code}}',
+    copied: 'The invitation is copied, ready to paste.',
+    shareFailed: 'That could not be shared. Read the code out instead.',
+    renew: 'Get a new code',
+    renewTitle: 'Get a new invite code?',
+    renewBody: '{{code}} stops working. Everyone who has joined stays.',
+  },
+  display: 'Display',
   largeText: 'Large text',
   largeTextHint: 'Bigger words and stronger contrast',
-  membership: 'Membership',
+  units: 'Units',
 } as const;

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { BabyForm } from '@/components/account/BabyForm';
+
+export default function NewBaby(): ReactElement {
+  return <BabyForm backTo="/settings" />;
+}

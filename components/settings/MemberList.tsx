@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FamilyMember } from '@/domain/protocol';
+import { deleteMember } from '@/lib/api/calls';
+import { useCall } from '@/lib/api/useCall';
+import { changeFamily } from '@/lib/family';
+import { confirmDestroying } from '@/lib/questions';
+import { useAccount, useFamily, useSession } from '@/lib/session/state';
+import { showToast } from '@/lib/toasts';
+import { IconButton } from '../Button';
+import { Card, Column, Row } from '../Stacks';
+import { Text } from '../Text';
+
+export function MemberList(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { members, ownerId } = useFamily();
+  const { user } = useAccount();
+
+  const [remove] = useCall(async ({ userId, email }: FamilyMember) => {
+    const title = t('settings.members.removeTitle');
+    const body = t('settings.members.removeBody', { email });
+    if (!(await confirmDestroying(title, body, t('settings.members.removeAction')))) return;
+    await changeFamily(session, (api) => deleteMember(api, userId));
+    showToast({ message: t('settings.members.removed', { email }) });
+  });
+
+  return (
+    <Card paddingVertical="snug" paddingRight="tight" gap="tight">
+      {members.map((member) => {
+        const role = t(`settings.members.${member.role}`);
+        return (
+          <Row key={member.userId} minHeight="target">
+            <Column flex={1}>
+              <Text bold>{member.email}</Text>
+              <Text size="small" color="quiet">
+                {member.userId === user.id ? t('settings.members.you', { role }) : role}
+              </Text>
+            </Column>
+            {user.id === ownerId && member.userId !== ownerId && (
+              <IconButton
+                icon="person-remove-outline"
+                color="quiet"
+                label={t('settings.members.remove', { email: member.email })}
+                onPress={() => remove(member)}
+              />
+            )}
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

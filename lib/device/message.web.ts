@@ -1,0 +1,4 @@
+export async function shareMessage(message: string): Promise<'shared' | 'copied'> {
+  await navigator.clipboard.writeText(message);
+  return 'copied';
+}
