@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { HOUR_MS } from '../calendar';
+import { choice, flag, measured, minutes, type Field } from '../records/fields';
 import { defineEntity } from './definition';
-import { authorField, idField, instantField, numberField, optional, textField } from './fields';
+import { authorField, idField, instantField, optional, textField } from './fields';
 
 export const RECORD_NOTE = { min: 0, max: 200 } as const;
 export const LONGEST_SLEEP_HOURS = 20;
@@ -24,6 +25,87 @@ export const STOOL_COLORS = ['yellow', 'green', 'brown', 'black', 'red', 'white'
 export const STOOL_FORMS = ['watery', 'loose', 'soft', 'formed', 'hard'] as const;
 export const DIAPER_KINDS = ['disposable', 'cloth', 'pull-up'] as const;
 
+export type Side = (typeof SIDES)[number];
+
+/** A record type's schema, form and messages all follow from this. */
+export interface RecordDefinition {
+  /** What the form asks, in order, by the stored field's name. */
+  fields: Record<string, Field>;
+  /** What is stored without being asked. */
+  unasked?: Record<string, z.ZodType>;
+  /** The fields are two sides. Either may be left empty, but not both. */
+  sided?: boolean;
+  /** It needs an end time. */
+  lasts?: boolean;
+  /** Fields that start from the last entry. */
+  repeats?: string[];
+  /** What other fields start from. Without either, a field starts empty. */
+  defaults?: Record<string, string | boolean>;
+  /** It can also log a diaper, which is marked so. */
+  soils?: 'wet' | 'dirty';
+}
+
+// In the order of Home's grid.
+const DEFINITIONS = {
+  breast: {
+    fields: { leftSec: minutes('left', RANGES.breastSide), rightSec: minutes('right', RANGES.breastSide) },
+    unasked: { lastSide: optional(z.enum(SIDES), null) },
+    sided: true,
+  },
+  formula: { fields: { ml: measured('amount', 'volume', RANGES.formula) }, repeats: ['ml'] },
+  diaper: {
+    fields: { wet: flag('wet'), dirty: flag('dirty'), kind: choice('kind', DIAPER_KINDS) },
+    unasked: { linkedRecordId: optional(idField, null) },
+    repeats: ['kind'],
+    defaults: { wet: true, kind: DIAPER_KINDS[0] },
+  },
+  sleep: { fields: {}, lasts: true },
+  urine: { fields: { amount: choice('amount', AMOUNTS) }, soils: 'wet' },
+  stool: {
+    fields: {
+      color: choice('color', STOOL_COLORS),
+      amount: choice('amount', AMOUNTS),
+      form: choice('form', STOOL_FORMS),
+      curds: flag('curds'),
+    },
+    soils: 'dirty',
+  },
+  pump: {
+    fields: {
+      leftMl: measured('left', 'volume', RANGES.pumpSide),
+      rightMl: measured('right', 'volume', RANGES.pumpSide),
+    },
+    sided: true,
+  },
+  temp: { fields: { celsius: measured('temperature', 'temperature', RANGES.temp) } },
+  weight: { fields: { kg: measured('weight', 'weight', RANGES.weight) } },
+  height: { fields: { cm: measured('height', 'length', RANGES.height) } },
+  head: { fields: { cm: measured('head', 'length', RANGES.head) } },
+  jaundice: {
+    fields: {
+      forehead: measured('forehead', 'bilirubin', RANGES.jaundice),
+      chest: measured('chest', 'bilirubin', RANGES.jaundice),
+      cheek: measured('cheek', 'bilirubin', RANGES.jaundice),
+    },
+  },
+} satisfies Record<string, RecordDefinition>;
+
+type Definitions = typeof DEFINITIONS;
+export type RecordType = keyof Definitions;
+
+export const RECORD_TYPES = Object.keys(DEFINITIONS) as RecordType[];
+
+export function recordDefinition(type: RecordType): RecordDefinition {
+  return DEFINITIONS[type];
+}
+
+type ValueOf<Table> = Table extends unknown ? Table[keyof Table] : never;
+export type RecordField = ValueOf<Definitions[RecordType]['fields']>;
+
+export function fieldsOf(type: RecordType): [name: string, field: RecordField][] {
+  return Object.entries<RecordField>(DEFINITIONS[type].fields);
+}
+
 const common = z.object({
   babyId: idField,
   time: instantField,
@@ -32,64 +114,53 @@ const common = z.object({
   authorId: authorField,
 });
 
-const jaundiceSite = numberField(RANGES.jaundice);
-const breastSide = numberField(RANGES.breastSide).int();
-const pumpSide = numberField(RANGES.pumpSide).int();
+type Asked<Fields> = {
+  [Name in keyof Fields]: Fields[Name] extends { schema: z.ZodType<infer Value> } ? Value : never;
+};
+type Own<Definition extends RecordDefinition> = Asked<Definition['fields']> &
+  (Definition extends { unasked: infer Shape } ? { [Name in keyof Shape]: z.infer<Shape[Name]> } : unknown) &
+  (Definition extends { lasts: true } ? { endTime: string } : unknown);
+type Flat<Parts> = { [Name in keyof Parts]: Parts[Name] };
 
-const schema = z.discriminatedUnion('type', [
-  common.extend({
-    type: z.literal('jaundice'),
-    forehead: jaundiceSite,
-    chest: jaundiceSite,
-    cheek: jaundiceSite,
-  }),
-  common.extend({ type: z.literal('height'), cm: numberField(RANGES.height) }),
-  common.extend({ type: z.literal('weight'), kg: numberField(RANGES.weight) }),
-  common.extend({ type: z.literal('head'), cm: numberField(RANGES.head) }),
-  common
-    .extend({
-      type: z.literal('breast'),
-      leftSec: breastSide,
-      rightSec: breastSide,
-      lastSide: optional(z.enum(SIDES), null),
-    })
-    .refine((feed) => feed.leftSec + feed.rightSec > 0, 'leftSec and rightSec must add up to more than 0'),
-  common.extend({ type: z.literal('formula'), ml: numberField(RANGES.formula).int() }),
-  common.extend({
-    type: z.literal('stool'),
-    color: z.enum(STOOL_COLORS),
-    amount: z.enum(AMOUNTS),
-    form: z.enum(STOOL_FORMS),
-    curds: z.boolean(),
-  }),
-  common.extend({ type: z.literal('urine'), amount: z.enum(AMOUNTS) }),
-  common.extend({ type: z.literal('sleep'), endTime: instantField }).refine((sleep) => {
-    const length = Date.parse(sleep.endTime) - Date.parse(sleep.time);
-    return length > 0 && length <= LONGEST_SLEEP_HOURS * HOUR_MS;
-  }, `endTime must be after time, by ${LONGEST_SLEEP_HOURS} hours at most`),
-  common.extend({ type: z.literal('temp'), celsius: numberField(RANGES.temp) }),
-  common
-    .extend({ type: z.literal('pump'), leftMl: pumpSide, rightMl: pumpSide })
-    .refine((pump) => pump.leftMl + pump.rightMl > 0, 'leftMl and rightMl must add up to more than 0'),
-  common.extend({
-    type: z.literal('diaper'),
-    kind: z.enum(DIAPER_KINDS),
-    wet: z.boolean(),
-    dirty: z.boolean(),
-    linkedRecordId: optional(idField, null),
-  }),
-]);
-
-export type RecordPayload = z.infer<typeof schema>;
-export type RecordType = RecordPayload['type'];
+export type RecordPayload = {
+  [Type in RecordType]: Flat<z.infer<typeof common> & { type: Type } & Own<Definitions[Type]>>;
+}[RecordType];
 export type RecordOf<Type extends RecordType> = Extract<RecordPayload, { type: Type }>;
 
+export function isPossibleSleep(lengthMs: number): boolean {
+  return lengthMs > 0 && lengthMs <= LONGEST_SLEEP_HOURS * HOUR_MS;
+}
+
+export function hasTotal(type: RecordType, values: Record<string, unknown>): boolean {
+  return fieldsOf(type).some(([name]) => values[name] !== 0);
+}
+
+function schemaOf(type: RecordType): z.ZodObject {
+  const { fields, unasked, sided, lasts } = recordDefinition(type);
+  const asked = Object.fromEntries(fieldsOf(type).map(([name, field]) => [name, field.schema]));
+  const schema = common.extend({
+    type: z.literal(type),
+    ...asked,
+    ...unasked,
+    ...(lasts && { endTime: instantField }),
+  } as z.ZodRawShape);
+  if (sided) {
+    const message = `${Object.keys(fields).join(' and ')} must add up to more than 0`;
+    return schema.refine((values) => hasTotal(type, values), message);
+  }
+  if (!lasts) return schema;
+  return schema.refine(
+    ({ time, endTime }) => isPossibleSleep(Date.parse(String(endTime)) - Date.parse(String(time))),
+    `endTime must be after time, by ${LONGEST_SLEEP_HOURS} hours at most`,
+  );
+}
+
+const schemas = RECORD_TYPES.map(schemaOf) as [z.ZodObject, ...z.ZodObject[]];
+
 export const record = defineEntity({
-  schema,
+  schema: z.discriminatedUnion('type', schemas) as z.ZodType as z.ZodType<RecordPayload>,
   sortKey: (payload) => payload.time,
   kind: (payload) => payload.type,
   happenedAt: (payload) =>
     payload.endTime && payload.endTime > payload.time ? payload.endTime : payload.time,
 });
-
-export type Side = (typeof SIDES)[number];

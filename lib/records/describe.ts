@@ -1,7 +1,9 @@
+import { DAY_MS, padded } from '@/domain/calendar';
 import type { RecordPayload, RecordType } from '@/domain/entities/record';
-import { jaundiceAverage } from '@/domain/records/comparison';
+import type { Account } from '@/domain/protocol';
+import { jaundiceAverage, type Reading } from '@/domain/records/comparison';
 import { sleepSeconds, wholeMinutes, type Totals } from '@/domain/records/totals';
-import type { Units } from '@/domain/units';
+import { rounded, type Units } from '@/domain/units';
 import { formatTime } from '../text/format';
 import { t } from '../text/i18n';
 import { formatMeasure } from '../units';
@@ -20,6 +22,20 @@ export function formatDuration(seconds: number): string {
   const [hours, minutes] = [Math.floor(wholeMinutes(seconds) / 60), wholeMinutes(seconds) % 60];
   if (hours === 0) return formatMinutes(seconds);
   return t(minutes === 0 ? 'care.duration.hours' : 'care.duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** "7:05" or "1:07:05". */
+export function formatStopwatch(seconds: number): string {
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(seconds % 60)}`;
+}
+
+export function formatAgo(seconds: number): string {
+  const days = Math.floor((seconds * 1000) / DAY_MS);
+  if (days >= 2) return t('care.home.daysAgo', { days });
+  return wholeMinutes(seconds) > 0
+    ? t('care.home.ago', { length: formatDuration(seconds) })
+    : t('care.home.justNow');
 }
 
 function briefOr(format: (seconds: number) => string, seconds: number): string {
@@ -91,4 +107,19 @@ export function describeTotals(totals: Totals, units: Units): string {
     totals.diapers > 0 && t('care.totals.diapersOf', { count: totals.diapers }),
     totals.sleepSeconds > 0 && t('care.totals.sleepOf', { amount: formatDuration(totals.sleepSeconds) }),
   ]);
+}
+
+/** "up 0.25 kg", "down 2.0 mg/dL" or "no change". */
+export function describeChange({ measure, value }: Reading, earlier: Reading, units: Units): string {
+  const amount = formatMeasure(measure, rounded(Math.abs(value - earlier.value), 6), units);
+  if (amount === formatMeasure(measure, 0, units)) return t('care.result.same');
+  return t(value > earlier.value ? 'care.result.up' : 'care.result.down', { amount });
+}
+
+/** Who logged a record. Someone who logs alone is not told that it was them. */
+export function describeAuthor({ authorId }: RecordPayload, { user, family }: Account): string | undefined {
+  const members = family?.members ?? [];
+  if (authorId === user.id) return members.length > 1 ? t('care.timeline.byYou') : undefined;
+  const email = members.find(({ userId }) => userId === authorId)?.email;
+  return email ? t('care.timeline.by', { name: email.replace(/@.*/, '') }) : t('care.timeline.byFormer');
 }

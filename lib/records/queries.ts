@@ -1,9 +1,11 @@
+import { addDays, localDateOf, type CalendarDate } from '@/domain/calendar';
 import type { Entry } from '@/domain/entities';
-import type { RecordType } from '@/domain/entities/record';
+import { recordDefinition, type RecordType } from '@/domain/entities/record';
 import { previousMonthOf } from '@/domain/records/comparison';
+import { DIAPER_PERIODS } from '@/domain/records/diaper-use';
 import { feedHorizon } from '@/domain/records/feeds';
 import { startOf, type Timer, type TimerType } from '@/domain/records/timers';
-import { totalsOf, type Period, type Totals } from '@/domain/records/totals';
+import { periodOfDays, totalsOf, type Period, type Totals } from '@/domain/records/totals';
 import { listEntries, type EntryFilter } from '../db/entries';
 import type { Reader } from '../db/store';
 
@@ -17,6 +19,15 @@ export async function latestRecord<Type extends RecordType>(
 ): Promise<CareRecord<Type> | null> {
   const [record] = await listEntries(db, 'record', { ...filter, babyId, kind: type, limit: 1 });
   return (record as CareRecord<Type> | undefined) ?? null;
+}
+
+/** The diaper that was logged along with a urine or stool record. */
+export async function linkedDiaper(
+  db: Reader,
+  { id, babyId, type }: CareRecord,
+): Promise<CareRecord<'diaper'> | null> {
+  if (!recordDefinition(type).soils) return null;
+  return latestRecord(db, babyId, 'diaper', { where: ["payload ->> 'linkedRecordId' = ?", id] });
 }
 
 // A late edit from an offline phone can bring a stopped timer back. Its record, even a deleted one, outranks it.
@@ -69,4 +80,22 @@ export async function earlierRecords(
     latestRecord(db, babyId, type, previousMonthOf(time)),
   ]);
   return { previous, previousMonth };
+}
+
+export interface RecentDiapers {
+  diapers: CareRecord<'diaper'>[];
+  /** The day of the first diaper ever logged. */
+  firstDay: CalendarDate;
+}
+
+export async function recentDiapers(
+  db: Reader,
+  babyId: string,
+  today: CalendarDate,
+): Promise<RecentDiapers | null> {
+  const [first] = await listEntries(db, 'record', { babyId, kind: 'diaper', oldestFirst: true, limit: 1 });
+  if (!first) return null;
+  const period = periodOfDays(addDays(today, 1 - Math.max(...DIAPER_PERIODS)), today);
+  const diapers = await listEntries(db, 'record', { babyId, kind: 'diaper', ...period });
+  return { diapers: diapers as CareRecord<'diaper'>[], firstDay: localDateOf(first.time) };
 }

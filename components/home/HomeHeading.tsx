@@ -4,9 +4,9 @@ import { dayNumberOn, notBeforeBirth } from '@/domain/age';
 import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { formatAge } from '@/lib/text/format';
-import { Logo } from './Logo';
-import { Column, Row } from './Stacks';
-import { Text } from './Text';
+import { Logo } from '../Logo';
+import { Column, Row } from '../Stacks';
+import { Text } from '../Text';
 
 export function HomeHeading(): ReactElement {
   const { t } = useTranslation();

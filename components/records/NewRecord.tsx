@@ -1,0 +1,59 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { recordDefinition, type RecordType } from '@/domain/entities/record';
+import { startingValues } from '@/domain/records/form';
+import { attempt } from '@/lib/actions';
+import type { Baby } from '@/lib/babies';
+import { newId } from '@/lib/device/ids';
+import { useStored } from '@/lib/queries';
+import { announceAdded, showNewRecord } from '@/lib/records/actions';
+import { addRecord } from '@/lib/records/edits';
+import { withDiaperChoice } from '@/lib/records/hooks';
+import { latestRecord, type CareRecord } from '@/lib/records/queries';
+import { BabySwitcher } from '../BabySwitcher';
+import { RecordForm } from './RecordForm';
+
+interface NewRecordProps {
+  type: RecordType;
+  baby: Baby;
+  /** A timer to offer above the fields. */
+  timer?: ReactNode;
+}
+
+function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRecord | null }): ReactElement {
+  const [id] = useState(newId);
+  const [opened] = useState(() => {
+    const now = new Date().toISOString();
+    return { ...startingValues(type, last), time: now, endTime: now };
+  });
+  const usuallyWithDiaper = Boolean(recordDefinition(type).soils) && withDiaperChoice.get();
+  return (
+    <RecordForm
+      type={type}
+      baby={baby}
+      draftKey={`${baby.id}.${type}`}
+      opened={opened}
+      withDiaper={usuallyWithDiaper}
+      autoFocus={!timer}
+      above={
+        <>
+          <BabySwitcher />
+          {timer}
+        </>
+      }
+      save={(tx, values, withDiaper = usuallyWithDiaper) =>
+        addRecord(tx, { id, babyId: baby.id, type }, values, withDiaper)
+      }
+      onSaved={(ids) => {
+        showNewRecord(id);
+        announceAdded(type, ids);
+        if (recordDefinition(type).soils) void attempt(() => withDiaperChoice.set(ids.length > 1));
+      }}
+    />
+  );
+}
+
+export function NewRecord(props: NewRecordProps): ReactElement | null {
+  const { type, baby } = props;
+  const last = useStored(['record'], ['latest', baby.id, type], (db) => latestRecord(db, baby.id, type));
+  return last === undefined ? null : <FilledForm {...props} last={last} />;
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addDays, localDateOf, MINUTE_MS, type CalendarDate } from '@/domain/calendar';
+import type { Problems } from '@/domain/input/parsed';
+import type { TypedRecord } from '@/domain/records/form';
+import { parseEnd, parseStart, typedMoment } from '@/domain/records/moments';
+import { sleepSeconds } from '@/domain/records/totals';
+import { useNow, useToday } from '@/lib/clock';
+import { formatDuration } from '@/lib/records/describe';
+import { formatDate, TWELVE_HOUR_CLOCK } from '@/lib/text/format';
+import { Chip } from '../Chips';
+import { DateField } from '../DateField';
+import { Card, Row } from '../Stacks';
+import { TimeField } from '../TimeField';
+
+const MINUTES_AGO = [0, 5, 15, 30];
+
+type When = Pick<TypedRecord, 'start' | 'end'>;
+
+interface WhenFieldsProps extends When {
+  birthDate: CalendarDate;
+  problems: Problems<string>;
+  onChange(changes: Partial<When>): void;
+}
+
+export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const now = useNow();
+  const time = end && parseStart(start, birthDate, now).time.value;
+  const endTime = time && parseEnd(end, time, now).value;
+  const length =
+    time && endTime
+      ? t('care.form.endsOn', {
+          length: formatDuration(sleepSeconds({ time, endTime })),
+          day: formatDate(localDateOf(endTime)),
+        })
+      : undefined;
+
+  return (
+    <Card>
+      <TimeField
+        value={start.time}
+        problem={problems.time}
+        onChangeText={(time) => onChange({ start: { ...start, time } })}
+      />
+      <Row role="group" aria-label={t('care.form.when')} flexWrap="wrap" gap="tight">
+        {MINUTES_AGO.map((minutes) => (
+          <Chip
+            key={minutes}
+            label={minutes === 0 ? t('care.form.now') : t('care.form.minutesAgo', { minutes })}
+            onPress={() =>
+              onChange({ start: typedMoment(Date.now() - minutes * MINUTE_MS, TWELVE_HOUR_CLOCK) })
+            }
+          />
+        ))}
+        <Chip
+          label={t('common.yesterday')}
+          onPress={() => onChange({ start: { ...start, date: addDays(today, -1) } })}
+        />
+      </Row>
+      {end && (
+        <TimeField
+          label={t('care.form.endTime')}
+          value={end.time}
+          hint={length}
+          problem={problems.endTime}
+          onChangeText={(time) => onChange({ end: { ...end, time } })}
+        />
+      )}
+      <DateField
+        value={start.date}
+        latest={today}
+        problem={problems.date}
+        onChangeText={(date) => onChange({ start: { ...start, date } })}
+      />
+    </Card>
+  );
+}

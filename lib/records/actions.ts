@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import type { RecordType } from '@/domain/entities/record';
+import { startingValues } from '@/domain/records/form';
+import type { Timer } from '@/domain/records/timers';
+import { deleteEntry } from '../db/edits';
+import type { Transaction } from '../db/store';
+import { newId } from '../device/ids';
+import { ask, confirmDestroying } from '../questions';
+import { currentSession } from '../session/state';
+import { formatTime } from '../text/format';
+import { t } from '../text/i18n';
+import { showToast } from '../toasts';
+import { unitsChoice } from '../units';
+import { describeRecord, recordName } from './describe';
+import { addRecord, deleteRecords, restoreRecords } from './edits';
+import { linkedDiaper, type CareRecord } from './queries';
+import { viewTimeline } from './timeline';
+import { resumeTimer, stopTimer, type Stop } from './timers';
+
+function offerUndo(message: string, undo: (tx: Transaction) => Promise<void>): void {
+  showToast({ message, action: { label: t('common.undo'), run: () => currentSession().store.write(undo) } });
+}
+
+export function openRecordForm(type: RecordType): void {
+  router.navigate(`/record/new/${type}`);
+}
+
+export function announceAdded(type: RecordType, ids: string[]): void {
+  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteRecords(tx, ids));
+}
+
+/** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
+export function showNewRecord(savedId: string): void {
+  viewTimeline({ savedId });
+  router.dismissTo('/timeline');
+}
+
+export async function repeatRecord(last: CareRecord): Promise<void> {
+  const { babyId, type } = last;
+  const ids = await currentSession().store.write((tx) => {
+    const values = { ...startingValues(type, last), time: new Date(tx.now).toISOString(), note: '' };
+    return addRecord(tx, { id: newId(), babyId, type }, values);
+  });
+  announceAdded(type, ids);
+}
+
+/** Asks first, and about a linked diaper too. Returns whether the record was deleted. */
+export async function deleteAfterAsking(record: CareRecord): Promise<boolean> {
+  const { store } = currentSession();
+  const diaper = await store.read((db) => linkedDiaper(db, record));
+  const name = recordName(record.type);
+  const summary = `${name}, ${formatTime(record.time)}: ${describeRecord(record, unitsChoice.get())}`;
+  const doomed = await ask<CareRecord[]>({
+    title: t('care.delete.title'),
+    message: diaper ? t('care.delete.linked', { summary }) : summary,
+    choices: diaper
+      ? [
+          { label: t('care.delete.both'), answer: [record, diaper], destructive: true },
+          { label: t('care.delete.keepDiaper'), answer: [record] },
+        ]
+      : [{ label: t('common.delete'), answer: [record], destructive: true }],
+  });
+  if (!doomed) return false;
+  await store.write((tx) =>
+    deleteRecords(
+      tx,
+      doomed.map(({ id }) => id),
+    ),
+  );
+  offerUndo(t('care.delete.done', { name }), (tx) => restoreRecords(tx, doomed));
+  return true;
+}
+
+export async function stopAndAnnounce(timer: Timer): Promise<Stop['outcome']> {
+  const stop = await currentSession().store.write((tx) => stopTimer(tx, timer));
+  if (stop.outcome === 'saved') {
+    const summary = describeRecord({ ...stop.record, note: '' }, unitsChoice.get());
+    offerUndo(t('care.timer.saved', { summary }), (tx) => resumeTimer(tx, stop.timer));
+  }
+  return stop.outcome;
+}
+
+/** A forgotten timer opens its form, which asks for the real length. */
+export async function stopFromHome(timer: Timer): Promise<void> {
+  if ((await stopAndAnnounce(timer)) === 'forgotten') openRecordForm(timer.type);
+}
+
+/** Returns whether the timer was discarded. */
+export async function discardAfterAsking({ id }: Timer): Promise<boolean> {
+  const sure = await confirmDestroying(
+    t('care.timer.discardTitle'),
+    t('care.timer.discardBody'),
+    t('care.timer.discard'),
+  );
+  if (sure) await currentSession().store.write((tx) => deleteEntry(tx, 'timer', id));
+  return sure;
+}
