@@ -28,6 +28,7 @@ export function DiaperTables({
   ): ReactElement => (
     <FigureTable
       title={title}
+      cellWidth="20%"
       columns={periods.map((days) => (days === 1 ? t('common.today') : t('care.diapers.days', { days })))}
       rows={groups.map(({ name, used }) => ({
         name,

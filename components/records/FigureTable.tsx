@@ -5,19 +5,20 @@ import { Overline, Text } from '../Text';
 interface FigureTableProps {
   title: string;
   columns: string[];
+  cellWidth: `${number}%`;
   rows: { name: string; cells: string[] }[];
 }
 
 /** A labelled card of figures. A screen reader hears each row as one sentence. */
-export function FigureTable({ title, columns, rows }: FigureTableProps): ReactElement {
+export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProps): ReactElement {
   return (
     <Column gap="snug">
       <Overline>{title}</Overline>
       <Card gap="tight">
-        <Row gap="tight" aria-hidden>
-          <Column flexBasis="36%" />
+        <Row alignItems="flex-end" aria-hidden>
+          <Column flex={1} />
           {columns.map((column) => (
-            <Text key={column} flex={1} size="small" color="quiet" textAlign="right">
+            <Text key={column} width={cellWidth} size="small" color="quiet" textAlign="right">
               {column}
             </Text>
           ))}
@@ -28,16 +29,13 @@ export function FigureTable({ title, columns, rows }: FigureTableProps): ReactEl
             accessible
             role="group"
             aria-label={`${name}. ${cells.map((cell, index) => `${columns[index]}: ${cell}`).join('. ')}`}
-            gap="tight"
             paddingTop="tight"
             borderTopWidth={1}
             borderColor="rule"
           >
-            <Text flexBasis="36%" flexShrink={0}>
-              {name}
-            </Text>
+            <Text flex={1}>{name}</Text>
             {cells.map((cell, index) => (
-              <Text key={index} flex={1} bold textAlign="right">
+              <Text key={index} width={cellWidth} bold textAlign="right">
                 {cell}
               </Text>
             ))}

@@ -8,12 +8,16 @@ import { sleepSeconds } from '@/domain/records/totals';
 import { useNow, useToday } from '@/lib/clock';
 import { formatDuration } from '@/lib/records/describe';
 import { formatDate, TWELVE_HOUR_CLOCK } from '@/lib/text/format';
-import { Chip } from '../Chips';
+import { Button } from '../Button';
 import { DateField } from '../DateField';
 import { Card, Row } from '../Stacks';
 import { TimeField } from '../TimeField';
 
 const MINUTES_AGO = [0, 5, 15, 30];
+
+function Shortcut(props: { label: string; onPress(): void }): ReactElement {
+  return <Button kind="soft" flexGrow={1} minHeight="compact" paddingHorizontal="snug" {...props} />;
+}
 
 type When = Pick<TypedRecord, 'start' | 'end'>;
 
@@ -46,7 +50,7 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
       />
       <Row role="group" aria-label={t('care.form.when')} flexWrap="wrap" gap="tight">
         {MINUTES_AGO.map((minutes) => (
-          <Chip
+          <Shortcut
             key={minutes}
             label={minutes === 0 ? t('care.form.now') : t('care.form.minutesAgo', { minutes })}
             onPress={() =>
@@ -54,7 +58,7 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
             }
           />
         ))}
-        <Chip
+        <Shortcut
           label={t('common.yesterday')}
           onPress={() => onChange({ start: { ...start, date: addDays(today, -1) } })}
         />

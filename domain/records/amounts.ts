@@ -49,11 +49,13 @@ function likelyMeaning(
   { measure, range }: MeasureField,
   unit: Unit,
 ): [string, number] | undefined {
-  const meanings: [symbol: string, stored: number][] = UNIT_CHOICES[measure]
-    .filter((other) => other !== unit)
-    .map((other) => [symbolOf(other), toStored(value, other)]);
-  if (measure === 'weight') meanings.push(['grams', rounded(value / 1000, 3)]);
-  return meanings.find(([, stored]) => within(stored, range));
+  const misread = toStored(value, unit);
+  // A near miss is more likely a slip of the thumb than another unit.
+  if (value <= 0 || within(misread, { min: range.min * 0.8, max: range.max * 1.2 })) return undefined;
+  const other = UNIT_CHOICES[measure].find((choice) => choice !== unit) ?? unit;
+  const [name, stored] =
+    measure === 'weight' ? ['grams', rounded(value / 1000, 3)] : [symbolOf(other), toStored(value, other)];
+  return within(stored, range) ? [name, stored] : undefined;
 }
 
 function parsePounds({ text, ounces = '' }: TypedAmount): Parsed<number> {
@@ -80,8 +82,9 @@ export function parseAmount(typed: TypedAmount, field: MeasureField, unit: Unit)
     return wholeOnly && !Number.isInteger(value) ? refuse('care.problems.wholeMl') : { value: stored };
   }
   const outOfRange = rangeProblem(field.range, unit);
-  const [looksLike, offered] = likelyMeaning(value, field, unit) ?? [];
-  if (looksLike === undefined || offered === undefined || value <= 0) return { problem: outOfRange };
+  const meaning = likelyMeaning(value, field, unit);
+  if (!meaning) return { problem: outOfRange };
+  const [looksLike, offered] = meaning;
   const offer = measureText(offered, unit);
   return refuse('care.problems.otherUnit', { ...outOfRange.values, looksLike, offer, offered });
 }

@@ -9,7 +9,7 @@ import { ask, confirmDestroying } from '../questions';
 import { currentSession } from '../session/state';
 import { formatTime } from '../text/format';
 import { t } from '../text/i18n';
-import { showToast } from '../toasts';
+import { hideToast, showToast } from '../toasts';
 import { unitsChoice } from '../units';
 import { describeRecord, recordName } from './describe';
 import { addRecord, deleteRecords, restoreRecords } from './edits';
@@ -22,6 +22,8 @@ function offerUndo(message: string, undo: (tx: Transaction) => Promise<void>): v
 }
 
 export function openRecordForm(type: RecordType): void {
+  // An earlier Undo would cover part of the form.
+  hideToast();
   router.navigate(`/record/new/${type}`);
 }
 

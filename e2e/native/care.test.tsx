@@ -1,0 +1,39 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { ownerWithBaby } from '../support/caller';
+import { openPhone, press, server, setClock, type } from './support/phone';
+
+test('a timer counts the time in the background, and its feed joins the totals', async () => {
+  const owner = await ownerWithBaby(server.url);
+  await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
+  await screen.findByLabelText('Breast. Today: 0 min. Last 24 h: 0 min');
+  await press('Start left side');
+  await screen.findByRole('button', { name: 'Pause left' });
+  await waitFor(async () => expect(await owner.entries('timer')).toHaveLength(1));
+  const [{ stretches }] = await owner.entries('timer');
+  const started = Date.parse(stretches[0].from);
+
+  setClock(started + 5 * 60_000);
+  await screen.findAllByText(/^5:\d\d$/);
+  // In the background a phone runs no code, and wakes to a later clock.
+  setClock(started + 7 * 60_000);
+  await press('Stop');
+
+  expect(await screen.findByText('Left 7 min')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Breast. Today: 7 min. Last 24 h: 7 min')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start right side' })).toBeOnTheScreen();
+});
+
+test('a weight is typed on the decimal keypad, and shows on the Timeline with its result', async () => {
+  const owner = await ownerWithBaby(server.url);
+  await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
+  await press('Weight');
+  expect(await screen.findByLabelText('Weight')).toHaveProp('inputMode', 'decimal');
+  await type('Weight', '3,45');
+  await press('Save');
+
+  expect(await screen.findByText('first reading')).toBeOnTheScreen();
+  await press(/^Weight, .*, 3.45 kg$/);
+  await press('Delete entry');
+  await press('Delete');
+  expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+});
