@@ -12,7 +12,7 @@ export function DayHero({ day, today }: { day: ComingDay; today: CalendarDate })
   const emblem = emblemOfDay(day.kind);
   return (
     <Celebration {...emblem}>
-      <Text role="heading" aria-level={2} size="title" bold textAlign="center" maxWidth="100%">
+      <Text role="heading" aria-level={2} size="title" bold textAlign="center">
         {day.title}
       </Text>
       <Text size="figure" bold color={emblem.tone} textAlign="center">

@@ -50,7 +50,7 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
         {!canSave && <Icon name={day.savedId ? 'checkmark-circle' : name} color={tone} />}
         <Column flex={1}>
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
-            <Text size={milestone || hasPassed ? 'body' : 'lead'} bold={!milestone} minWidth={0}>
+            <Text size={milestone || hasPassed ? 'body' : 'lead'} bold={!milestone}>
               {milestone?.title ?? day.title}
             </Text>
             {!(hasPassed && canSave) && (

@@ -34,7 +34,7 @@ export function Tile({ label, icon, soft, onPress }: TileProps): ReactElement {
       backgroundColor={soft ? 'accentWash' : 'card'}
     >
       {!largeText && <Icon name={icon} />}
-      <Text minWidth={0} size="small" bold color={soft ? 'accent' : 'ink'}>
+      <Text size="small" bold color={soft ? 'accent' : 'ink'}>
         {label}
       </Text>
     </Tappable>

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
-import { formatDistance, joinFacts } from '@/lib/milestones/words';
+import { formatSince, joinFacts } from '@/lib/milestones/words';
 import { formatAge, formatDate } from '@/lib/text/format';
 import { Emblem } from '../Icon';
 import { StoredPhoto } from '../photos/StoredPhoto';
@@ -27,7 +27,7 @@ export const MilestoneCard = memo(function MilestoneCard({
   const { id, title, date, note, photoId } = milestone;
   const emblem = emblemOf(milestone);
   const age = formatAge(birthDate, date);
-  const when = [formatDate(date), formatDistance(date, today)];
+  const when = [formatDate(date), formatSince(date, today)];
   return (
     <Tappable
       {...CARD_SURFACE}
@@ -48,7 +48,7 @@ export const MilestoneCard = memo(function MilestoneCard({
         {!photoId && <Emblem {...emblem} />}
         <Column flex={1} gap="hair">
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug" rowGap="hair">
-            <Text size="lead" bold minWidth={0}>
+            <Text size="lead" bold>
               {title}
             </Text>
             <AgePill age={age} tone={emblem.tone} />

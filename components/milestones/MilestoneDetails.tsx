@@ -10,7 +10,7 @@ import { useToday } from '@/lib/clock';
 import { editEntry } from '@/lib/db/edits';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { firstOf } from '@/lib/milestones/suggestions';
-import { anniversaryName, formatDistance } from '@/lib/milestones/words';
+import { anniversaryName, formatDistance, formatSince } from '@/lib/milestones/words';
 import { useAccount, useFamily, useSession } from '@/lib/session/state';
 import { formatAge, formatDate } from '@/lib/text/format';
 import { Card, Column, Row } from '../Stacks';
@@ -77,7 +77,7 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
   return (
     <>
       <Column gap="tight" alignItems="center">
-        <Text role="heading" aria-level={2} size="page" bold textAlign="center" maxWidth="100%">
+        <Text role="heading" aria-level={2} size="page" bold textAlign="center">
           {title}
         </Text>
         <Text color="quiet" textAlign="center">
@@ -93,7 +93,7 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
               value={t('milestones.days.dayNumber', { day: dayNumberOn(baby.birthDate, date) })}
             />
           )}
-          <Fact label={t('milestones.one.since')} value={formatDistance(date, today)} />
+          <Fact label={t('milestones.one.since')} value={formatSince(date, today)} />
         </Row>
         {note ? (
           <Column paddingTop="snug" borderTopWidth={1} borderColor="rule">

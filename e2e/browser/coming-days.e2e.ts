@@ -26,13 +26,13 @@ test('passed days are saved or dismissed, and stay so', async ({ openPhone, owne
     path: '/milestones/upcoming',
   });
   await button(page, 'Days to fill in, 4 to save or dismiss').click();
-  await button(page, 'Save Day 100').click();
-  await expect(button(page, 'Day 100 · 9 Apr 2024 · Saved')).toBeVisible();
   await button(page, 'Dismiss 3 months old').click();
   await button(page, 'Dismiss all').click();
   await expect(button(page, /^Save /)).toHaveCount(0);
   await button(page, 'Undo').click();
-  await expect(button(page, /^Save /)).toHaveCount(2);
+  await expect(button(page, /^Save /)).toHaveCount(3);
+  await button(page, 'Save Day 100').click();
+  await expect(button(page, 'Day 100 · 9 Apr 2024 · Saved')).toBeVisible();
   await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'Day 100' }]);
 
   await page.goto('/milestones/upcoming');

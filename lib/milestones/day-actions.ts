@@ -45,7 +45,6 @@ function changeDismissed(babyId: string, change: (keys: string[]) => string[]): 
 
 export async function dismissDays(babyId: string, days: ComingDay[]): Promise<void> {
   const keys = days.map(({ key }) => key);
-  await changeDismissed(babyId, (dismissed) => [...dismissed, ...keys]);
   showToast({
     message: t('milestones.passed.dismissed'),
     action: {
@@ -53,4 +52,6 @@ export async function dismissDays(babyId: string, days: ComingDay[]): Promise<vo
       run: () => changeDismissed(babyId, (dismissed) => dismissed.filter((key) => !keys.includes(key))),
     },
   });
+  // The rows go at once, so the Undo on the screen must already be theirs.
+  await changeDismissed(babyId, (dismissed) => [...dismissed, ...keys]);
 }

@@ -26,6 +26,11 @@ export function formatDistance(date: CalendarDate, today: CalendarDate): string 
   return t(days > 0 ? 'milestones.distance.ahead' : 'milestones.distance.ago', { days: Math.abs(days) });
 }
 
+/** For what has happened. A relative further east may have saved it on this phone's tomorrow. */
+export function formatSince(date: CalendarDate, today: CalendarDate): string {
+  return formatDistance(date, date > today ? date : today);
+}
+
 /** "2m 5d · Day 66", or before birth the age alone. */
 export function formatAgeAndDay(birthDate: CalendarDate, date: CalendarDate): string {
   const age = formatAge(birthDate, date);
