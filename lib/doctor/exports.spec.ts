@@ -1,0 +1,223 @@
+import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
+import { parse } from 'papaparse';
+import { afterEach, describe, expect, it, vi } from 'vitest';
+import { addDays } from '@/domain/calendar';
+import { METRIC, type Units } from '@/domain/units';
+import { connect } from '@/e2e/support/sqlite';
+import { createEntry, deleteEntry } from '../db/edits';
+import { migrate } from '../db/migrations';
+import { Store } from '../db/store';
+import { daysOf, parseDays } from './period';
+import { countByType, logStart } from './queries';
+import { spreadsheetOf } from './spreadsheet';
+import { summaryOf } from './summary';
+
+vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
+afterEach(() => vi.unstubAllEnvs());
+
+const IMPERIAL: Units = {
+  weight: 'lb',
+  length: 'in',
+  volume: 'floz',
+  temperature: 'fahrenheit',
+  bilirubin: 'umol',
+};
+const MARCH = { first: '2024-03-01', last: '2024-03-06' };
+const baby = {
+  id: randomUUID(),
+  familyId: randomUUID(),
+  name: 'Mia',
+  sex: 'girl',
+  birthDate: '2024-01-01',
+  authorId: null,
+} as const;
+
+/** Times without a zone are on the phone's clock. */
+async function phoneWith(records) {
+  const connection = connect();
+  await migrate(connection);
+  const store = new Store(connection, randomUUID());
+  await store.write(async (tx) => {
+    for (const { deleted, time, ...fields } of records) {
+      const id = randomUUID();
+      await createEntry(tx, 'record', id, { babyId: baby.id, time: new Date(time).toISOString(), ...fields });
+      if (deleted) await deleteEntry(tx, 'record', id);
+    }
+  });
+  return store;
+}
+
+const formula = (time, ml, more = {}) => ({ type: 'formula', time, ml, ...more });
+
+async function sheetOf(records, { units = METRIC, days = MARCH, decimalComma = false } = {}) {
+  const csv = await spreadsheetOf(await phoneWith(records), baby.id, days, units, decimalComma);
+  const { data, errors } = parse<Record<string, string>>(csv, {
+    header: true,
+    delimiter: decimalComma ? ';' : ',',
+  });
+  expect(errors).toEqual([]);
+  return { csv, rows: data.map((row) => Object.fromEntries(Object.entries(row).filter(([, cell]) => cell))) };
+}
+
+/** The summary's source, and each of its tables as lines of cells. */
+async function summaryWith(records, units = METRIC) {
+  const printed = { today: '2024-03-06', zone: 'Europe/London' };
+  const { source } = (await summaryOf(await phoneWith(records), baby, MARCH, units, printed)).body;
+  const tables = [...source.matchAll(/<table aria-label="(.*?)">(.*?)<\/table>/gs)].map(([, name, rows]) => [
+    name,
+    rows
+      .match(/<tr>.*?<\/tr>/gs)
+      .map((row) => row.replace(/<\/t[dh]><t[dh].*?>/g, ' | ').replace(/<.*?>/g, '')),
+  ]);
+  return { source, tables: Object.fromEntries(tables) };
+}
+
+describe('the period', () => {
+  it('ends today and starts no earlier than the log', () => {
+    expect(daysOf('week', '2024-01-01', '2024-03-06')).toEqual({ first: '2024-02-29', last: '2024-03-06' });
+    expect(daysOf('quarter', '2024-01-01', '2024-03-06').first).toBe('2024-01-01');
+    expect(daysOf('all', '2024-01-01', '2023-12-31')).toEqual({ first: '2024-01-01', last: '2024-01-01' });
+  });
+
+  it('reaches back to a record from before the birth', async () => {
+    const store = await phoneWith([{ type: 'pump', time: '2023-12-20T09:00', leftMl: 2, rightMl: 0 }]);
+    expect(await store.read((db) => logStart(db, baby))).toBe('2023-12-20');
+  });
+
+  it('may be one day, but not backwards or in the future', () => {
+    const parsed = (first, last) => parseDays({ first, last }, '2024-03-06');
+    expect(parsed('2024/3/6', '20240306').values).toEqual({ first: '2024-03-06', last: '2024-03-06' });
+    expect(parsed('2024-03-05', '2024-03-04').problems.last.code).toBe('doctor.problems.order');
+    expect(parsed('2024-03-05', '2024-03-07').problems.last.code).toBe('dateFuture');
+  });
+
+  it.each(['America/New_York', 'Pacific/Kiritimati'])("holds the phone's whole days in %s", async (zone) => {
+    vi.stubEnv('TZ', zone);
+    const records = [
+      formula('2024-02-29T23:59', 1),
+      formula('2024-03-01T00:00', 2),
+      formula('2024-03-02T10:00', 3, { deleted: true }),
+      formula('2024-03-02T10:00', 4, { babyId: randomUUID() }),
+      formula('2024-03-06T23:59', 5),
+      formula('2024-03-07T00:00', 6),
+    ];
+    const { rows } = await sheetOf(records);
+    expect(rows.map((row) => `${row.Date} ${row.Time} ${row.Details}`)).toEqual([
+      '2024-03-01 00:00 2 ml',
+      '2024-03-06 23:59 5 ml',
+    ]);
+    const store = await phoneWith(records);
+    expect(await store.read((db) => countByType(db, baby.id, MARCH))).toEqual([
+      { type: 'formula', count: 2 },
+    ]);
+  });
+
+  it('loses and repeats no day of a long one', async () => {
+    const dates = Array.from({ length: 200 }, (_, index) => addDays('2024-01-01', index));
+    const records = dates.map((date) => formula(`${date}T00:00`, 90));
+    const { rows } = await sheetOf(records, { days: { first: '2023-06-01', last: '2024-12-31' } });
+    expect(rows.map((row) => row.Date)).toEqual(dates);
+  });
+});
+
+const READINGS = [
+  { type: 'weight', time: '2024-03-02T09:00', kg: 3.402 },
+  { type: 'temp', time: '2024-03-03T21:50', celsius: 38, note: 'After the jab' },
+  { type: 'jaundice', time: '2024-03-04T09:00', forehead: 10, chest: 12, cheek: 11 },
+  { type: 'stool', time: '2024-03-05T09:00', color: 'green', amount: 'small', form: 'loose', curds: true },
+];
+
+describe('the summary', () => {
+  it('totals each day, and averages the finished ones', async () => {
+    const { tables } = await summaryWith([
+      formula('2024-03-01T08:00', 90),
+      formula('2024-03-01T12:00', 120),
+      { type: 'sleep', time: '2024-03-01T22:00', endTime: new Date('2024-03-02T06:30').toISOString() },
+      { type: 'breast', time: '2024-03-03T08:00', leftSec: 320, rightSec: 260 },
+      formula('2024-03-06T08:00', 60),
+    ]);
+    expect(tables).toEqual({
+      'Daily totals': [
+        'Date | Feeds | Breast | Formula | Sleep',
+        'Average day | 1.5 | 5 min | 105 ml | 4 h 15 min',
+        '1 Mar 2024 | 2 | – | 210 ml | 8 h 30 min',
+        '3 Mar 2024 | 1 | 10 min | – | –',
+        '6 Mar 2024 (so far) | 1 | – | 60 ml | –',
+      ],
+    });
+  });
+
+  it("lists readings, stools and other notes in the family's units", async () => {
+    const { tables } = await summaryWith(
+      [...READINGS, formula('2024-03-05T10:00', 118, { note: 'Spat up' })],
+      IMPERIAL,
+    );
+    expect(tables).toMatchObject({
+      Measurements: ['Date | Time | Age | Entry | Value', '2 Mar 2024 | 09:00 | 2m 1d | Weight | 7 lb 8 oz'],
+      Temperature: ['Date | Time | Value | Note', '3 Mar 2024 | 21:50 | 100.4 °F | After the jab'],
+      Jaundice: [
+        'Date | Time | Age | Forehead | Chest | Cheek | Average (µmol/L)',
+        '4 Mar 2024 | 09:00 | 2m 3d | 171 | 205 | 188 | 188',
+      ],
+      Stool: [
+        'Date | Time | Color | Amount | Form | Milk curds',
+        '5 Mar 2024 | 09:00 | Green | Small | Loose | Yes',
+      ],
+      'Other notes': [
+        'Date | Time | Entry | Details | Note',
+        '5 Mar 2024 | 10:00 | Formula | 4 fl oz | Spat up',
+      ],
+    });
+  });
+
+  it('heads with the last measurement from before the period, never one from after it', async () => {
+    const weights = [
+      ['2024-01-20', 4.1],
+      ['2024-02-10', 4.9],
+      ['2024-03-07', 5.6],
+    ];
+    const { source } = await summaryWith(
+      weights.map(([day, kg]) => ({ type: 'weight', time: `${day}T09:00`, kg })),
+    );
+    expect(source.match(/[\d.]+ kg/g)).toEqual(['4.9 kg']);
+    expect(source).toContain('10 Feb 2024, at 1m 9d');
+  });
+});
+
+describe('the spreadsheet', () => {
+  it('has plain numbers, under headings that name the unit', async () => {
+    expect((await sheetOf(READINGS, { units: IMPERIAL })).rows).toMatchObject([
+      { Date: '2024-03-02', Entry: 'Weight', Details: '7 lb 8 oz', 'Weight (lb)': '7.5' },
+      { Time: '21:50', 'Temperature (°F)': '100.4', Note: 'After the jab' },
+      { 'Jaundice: Chest (µmol/L)': '205', 'Jaundice: Average (µmol/L)': '188' },
+      { 'Stool: Color': 'Green', 'Stool: Form': 'Loose', 'Stool: Milk curds': 'Yes' },
+    ]);
+  });
+
+  it('tells Excel that it is UTF-8, and follows a region that writes 3,402', async () => {
+    const { csv, rows } = await sheetOf(READINGS, { decimalComma: true });
+    expect(csv).toMatch(/^\ufeffDate;Time;/);
+    expect(rows[0]['Weight (kg)']).toBe('3,402');
+  });
+
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '＝1+1', '=1+1\nand more'])(
+    'keeps the note %j as text',
+    async (note) => {
+      const { rows } = await sheetOf([formula('2024-03-02T09:00', 90, { note })]);
+      expect(rows[0].Note).toBe(`'${note}`);
+    },
+  );
+
+  it('keeps any note whole and in its own cell', async () => {
+    const sign = fc.constantFrom(...'a会👶,;"\'\n\r\t =');
+    const notes = fc
+      .sample(fc.string({ unit: sign }), { seed: 1, numRuns: 200 })
+      .map((typed) => `a${typed}a`);
+    const records = notes.map((note) => formula('2024-03-02T09:00', 90, { note }));
+    for (const decimalComma of [false, true]) {
+      const { rows } = await sheetOf(records, { decimalComma });
+      expect(rows.map((row) => row.Note).sort()).toEqual([...notes].sort());
+    }
+  });
+});
