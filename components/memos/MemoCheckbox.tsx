@@ -1,4 +1,4 @@
-import Checkbox from 'expo-checkbox';
+import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import { useLook } from '@/lib/theme/look';
 import { SIZE } from '@/lib/theme/tokens';

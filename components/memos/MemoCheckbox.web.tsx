@@ -1,4 +1,4 @@
-import Checkbox from 'expo-checkbox';
+import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
 import { useLook } from '@/lib/theme/look';
 import { SIZE } from '@/lib/theme/tokens';
@@ -6,7 +6,10 @@ import type { MemoCheckboxProps } from './MemoCheckbox';
 
 /** The label widens the target. The name is set on the input, since expo-checkbox would give it to a wrapper. */
 export function MemoCheckbox({ label, checked, onChange }: MemoCheckboxProps): ReactElement {
-  const { colors } = useLook();
+  const { colors, dark } = useLook();
+  // The library's empty box is always white, which glares in the dark.
+  const inverted = dark && !checked;
+  const edge = inverted ? colors.card : colors.accent;
   return (
     <label
       ref={(element) => element?.control?.setAttribute('aria-label', label)}
@@ -15,8 +18,8 @@ export function MemoCheckbox({ label, checked, onChange }: MemoCheckboxProps): R
       <Checkbox
         value={checked}
         onValueChange={onChange}
-        color={checked ? colors.outline : colors.accent}
-        style={{ width: SIZE.icon, height: SIZE.icon }}
+        color={checked ? colors.outline : edge}
+        style={{ width: SIZE.icon, height: SIZE.icon, filter: inverted ? 'invert(0.87)' : undefined }}
       />
     </label>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MEMO_TEXT } from '@/domain/entities/memo';
@@ -7,7 +8,6 @@ import { useNow } from '@/lib/clock';
 import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { useDraft } from '@/lib/drafts';
 import { newMemoId, type Memo } from '@/lib/memos/memos';
-import { goBack } from '@/lib/navigation';
 import { useProblems } from '@/lib/problems';
 import { askForPermission } from '@/lib/reminders/permission';
 import { useFamily, useSession } from '@/lib/session/state';
@@ -56,13 +56,13 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
         ? editEntry(tx, 'memo', opened, details)
         : createEntry(tx, 'memo', opened.id, { familyId: family.id, done: false, ...details }),
     );
-    goBack('/memos');
+    router.dismissTo('/memos');
     if (details.dueAt && Date.parse(details.dueAt) > now) void askForPermission();
   });
 
   const [remove] = useAction(async (shown: Memo) => {
     await draft.commit((tx) => deleteEntry(tx, 'memo', shown.id));
-    goBack('/memos');
+    router.dismissTo('/memos');
     const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'memo', shown));
     showToast({ message: t('memos.deleted'), action: { label: t('common.undo'), run: undo } });
   });

@@ -49,7 +49,7 @@ export function DayReminderCard(): ReactElement {
             onStep={(direction) => change({ hour: hour + direction })}
           />
           <FieldFrame label={t('reminders.days.ahead')}>
-            <Row flexWrap="wrap" gap="tight">
+            <Row role="group" aria-label={t('reminders.days.ahead')} flexWrap="wrap" gap="tight">
               {DAYS_AHEAD_CHOICES.map((days) => (
                 <Chip
                   key={days}

@@ -27,12 +27,12 @@ export function useMemos(): Paged<Memo> {
   };
 }
 
-/** Open memos that are due at `from` or later, soonest first. */
-export function listDueMemos(db: Reader, from: number, limit: number): Promise<DueMemo[]> {
+/** Open memos that are due from one time up to another, or any time later, soonest first. */
+export function listDueMemos(db: Reader, limit: number, from: number, before?: number): Promise<DueMemo[]> {
   return listEntries(db, 'memo', {
     kind: 'open',
     from: new Date(from).toISOString(),
-    before: UNDATED,
+    before: before === undefined ? UNDATED : new Date(before).toISOString(),
     oldestFirst: true,
     limit,
   }) as Promise<DueMemo[]>;

@@ -1,5 +1,5 @@
 import { localDateOf } from '@/domain/calendar';
-import { justPassed, LONGEST_DELAY_MS, MOST_PENDING, soonest } from '@/domain/reminders/limit';
+import { justPassed, MOST_PENDING, soonest } from '@/domain/reminders/limit';
 import { listEntries } from '../db/entries';
 import type { Reader, Store } from '../db/store';
 import { clearNotifications, prepareNotifications, SHOWS_WITHOUT_PERMISSION } from '../device/notifications';
@@ -83,10 +83,7 @@ class Scheduler {
     for (const { id } of await listEntries(db, 'baby')) {
       feeds.push({ babyId: id, dueAt: (await readFeedReminder(db, id, now)).dueAt });
     }
-    const candidates = [
-      ...(await planMemos(db, now - LONGEST_DELAY_MS)),
-      ...(await this.plannedDays(db, now)),
-    ];
+    const candidates = [...(await planMemos(db, now)), ...(await this.plannedDays(db, now))];
     const room = MOST_PENDING - feeds.filter(({ dueAt }) => dueAt !== null).length;
     return { feeds, others: [...justPassed(candidates, now), ...soonest(candidates, now, room)] };
   }

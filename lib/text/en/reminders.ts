@@ -17,7 +17,7 @@ export const reminders = {
     longer: '15 minutes longer',
     off: 'Set a feeding reminder',
     waiting: 'Reminder starts with the first feed',
-    next: 'Next reminder: {{moment}}',
+    next: 'Next feed reminder: {{moment}}',
     due: 'Feed due since {{moment}}',
   },
   days: {
@@ -27,9 +27,9 @@ export const reminders = {
     hour: 'On the day, at',
     earlier: 'An hour earlier',
     later: 'An hour later',
-    ahead: 'And beforehand',
-    before_one: '{{count}} day before',
-    before_other: '{{count}} days before',
+    ahead: 'Also ahead of it, by',
+    before_one: '{{count}} day',
+    before_other: '{{count}} days',
     next: 'Next reminder: {{moment}}',
   },
   channels: { feeds: 'Feeds', days: 'Coming days', memos: 'Memos' },
@@ -49,7 +49,7 @@ export const reminders = {
     denied: 'Notifications are off for this app, so reminders cannot reach you.',
     openSettings: 'Open settings',
     deniedInBrowser:
-      'Notifications are off for this site, so reminders show only on this page. Allow them in the site settings, beside the address bar.',
+      'Notifications are off in your browser's site settings, so reminders show only on this page.',
   },
   exactAlarms: {
     body: 'Android may hold a reminder back for up to an hour, unless this app may set alarms.',
