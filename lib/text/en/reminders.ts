@@ -49,7 +49,7 @@ export const reminders = {
     denied: 'Notifications are off for this app, so reminders cannot reach you.',
     openSettings: 'Open settings',
     deniedInBrowser:
-      'Notifications are off in your browser's site settings, so reminders show only on this page.',
+      "Notifications are off in your browser's site settings, so reminders show only on this page.",
   },
   exactAlarms: {
     body: 'Android may hold a reminder back for up to an hour, unless this app may set alarms.',
