@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Account } from '@/domain/protocol';
 import type { SignIn } from './auth/sign-in';
 import { IDLE_SIGN_IN_LIFE_MS } from './auth/tokens';
+import { requestErasure } from './db/erasure';
 import { instantIn, type Database } from './db/tables';
 import { inTransaction } from './db/transaction';
 import { unauthorized } from './errors';
@@ -9,7 +10,7 @@ import { deleteFamily, removeMember } from './family/changes';
 import { describeFamily, findFamily, lockFamilyIfAny } from './family/queries';
 import { sha256 } from './limits';
 import type { Services } from './services';
-import { eraseDeleted } from './upkeep';
+import { finishDeletion } from './upkeep';
 import { lockUser, membershipOf } from './users';
 
 /** Returns the id of the family that the user was in. */
@@ -26,6 +27,7 @@ async function deleteUser(trx: Database, signIn: SignIn, userId: string): Promis
   }
   await trx.deleteFrom('codes').where('email_hash', '=', sha256(email)).execute();
   await trx.deleteFrom('users').where('id', '=', userId).execute();
+  await requestErasure(trx);
   return family?.id;
 }
 
@@ -45,10 +47,10 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     };
   });
 
-  app.delete('/account', async ({ userId }, reply) => {
+  app.delete('/account', async ({ userId, log }, reply) => {
     const familyId = await inTransaction(db, (trx) => deleteUser(trx, signIn, userId));
     if (familyId) wakeups.wake(familyId);
-    await eraseDeleted(services);
+    await finishDeletion(services, log);
     return reply.status(204).send();
   });
 }

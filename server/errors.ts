@@ -48,6 +48,9 @@ function refusalFor(error: FastifyError | Error, { routeOptions }: FastifyReques
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new Refusal('too_large', `The body of this call holds at most ${routeOptions.bodyLimit} bytes.`);
   }
+  if (code === 'FST_ERR_CTP_INVALID_MEDIA_TYPE') {
+    return new Refusal('unsupported_type', 'Send application/json, or multipart/form-data for a photo.');
+  }
   const status = ('statusCode' in error && error.statusCode) || 500;
   if (status < 500) return new Refusal(CODE_FOR_STATUS[status] ?? 'bad_request', error.message);
 

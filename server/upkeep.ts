@@ -1,6 +1,6 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { HOUR_MS } from '@/domain/calendar';
-import { eraseOldPages } from './db/open';
+import { eraseScraps } from './db/erasure';
 import { instantIn } from './db/tables';
 import { loggable } from './errors';
 import { removeLongDeletedPhotos } from './photos/rows';
@@ -12,7 +12,12 @@ export async function eraseDeleted({ db, photos, settings }: Storage): Promise<v
     await photos.remove(id);
     await db.deleteFrom('departed_families').where('id', '=', id).execute();
   }
-  await eraseOldPages(db, settings);
+  await eraseScraps(db, settings);
+}
+
+/** The deletion itself already stands, so a failure here is left for the upkeep to make good. */
+export function finishDeletion(storage: Storage, log: FastifyBaseLogger): Promise<void> {
+  return eraseDeleted(storage).catch((error: unknown) => log.error(loggable(error), 'erasure failed'));
 }
 
 async function tidy(storage: Storage): Promise<void> {

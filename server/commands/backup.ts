@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readdir, rename } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 import { copyTables, pagesOf, TABLE_NAMES } from '../db/copy';
+import { requestErasure } from '../db/erasure';
 import { appliedMigrations, connectToFile, migrate } from '../db/open';
 import type { Database } from '../db/tables';
 import { inTransaction } from '../db/transaction';
@@ -69,6 +71,8 @@ async function replaceRows(trx: Database, backup: Database): Promise<void> {
   await copyTables(backup, trx);
   await trx.updateTable('families').set({ epoch: randomUUID() }).execute();
 
+  await requestErasure(trx);
+
   const restored = new Set((await trx.selectFrom('families').select('id').execute()).map(({ id }) => id));
   for (const family of familiesBefore.filter(({ id }) => !restored.has(id))) {
     await trx.insertInto('departed_families').values(family).execute();
@@ -83,7 +87,37 @@ async function replaceRows(trx: Database, backup: Database): Promise<void> {
   }
 }
 
-async function restoreInto(storage: Storage, backup: Database, folder: string): Promise<PhotoCount> {
+/** A backup by an earlier release is brought up to date, and the backup itself is never written to. */
+async function withMigratedCopy<Result>(
+  file: string,
+  dataDir: string,
+  work: (backup: Database) => Promise<Result>,
+): Promise<Result> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const copy = path.join(dataDir, 'restoring.db');
+  const backup = connectToFile(copy);
+  try {
+    await pipeline(createReadStream(file), createWriteStream(copy));
+    if ((await appliedMigrations(backup)).length === 0) throw new SetupProblem(`${file} is not a backup.`);
+    await migrate(backup);
+    return await work(backup);
+  } finally {
+    await backup.destroy();
+    await rm(copy, { force: true });
+  }
+}
+
+async function restoreInto(
+  storage: Storage,
+  backup: Database,
+  folder: string,
+  replace: boolean,
+): Promise<PhotoCount> {
+  if (!replace && (await storage.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
+    throw new SetupProblem(
+      'The server already has accounts, which the backup would replace. To go ahead: npm run restore -- <folder> --replace',
+    );
+  }
   // Files of a family whose deletion was cut short must go before the backup brings them again.
   await eraseDeleted(storage);
   const count = await copyPhotos(backup, folderStore(folder), storage.photos);
@@ -99,18 +133,8 @@ export async function restore(settings: Settings, folder: string, replace: boole
     throw new SetupProblem(`${folder} holds no finished backup: it has no ${BACKUP_FILE}.`);
   if (settings.dataDir === IN_MEMORY) throw new SetupProblem('Set DATA_DIR to a folder to restore into.');
 
-  const backup = connectToFile(file, { readonly: true });
-  let storage: Storage | undefined;
-  try {
-    if ((await appliedMigrations(backup)).length === 0) throw new SetupProblem(`${file} is not a backup.`);
-    storage = await openStorage(settings);
-    if (!replace && (await storage.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
-      throw new SetupProblem(
-        'The server already has accounts, which the backup would replace. To go ahead: npm run restore -- <folder> --replace',
-      );
-    }
-    return await restoreInto(storage, backup, folder);
-  } finally {
-    await Promise.all([backup.destroy(), storage?.close()]);
-  }
+  return withMigratedCopy(file, settings.dataDir, async (backup) => {
+    const storage = await openStorage(settings);
+    return restoreInto(storage, backup, folder, replace).finally(storage.close);
+  });
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { Pool, type ClientConfig } from 'pg';
-import { SetupProblem } from '../errors';
+import { SetupProblem, systemCodeOf } from '../errors';
 import { IN_MEMORY, type Settings } from '../settings';
 import { migrations } from './migrations';
 import type { Database, Tables } from './tables';
@@ -23,9 +23,9 @@ function connectToPostgres(databaseUrl: string): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
-export function connectToFile(file: string, options?: Sqlite.Options): Database {
+export function connectToFile(file: string): Database {
   const database = async (): Promise<Sqlite.Database> => {
-    const opened = new Sqlite(file, options);
+    const opened = new Sqlite(file);
     // An answered push must survive a power cut.
     opened.pragma('synchronous = FULL');
     opened.pragma('secure_delete = ON');
@@ -80,7 +80,9 @@ export async function openDatabase(settings: Settings): Promise<Database> {
     return db;
   } catch (error) {
     await db.destroy();
-    throw error;
+    if (!/^SQLITE_(NOTADB|CORRUPT)/.test(systemCodeOf(error))) throw error;
+    const file = path.join(settings.dataDir, DATABASE_FILE);
+    throw new SetupProblem(`${file} is damaged. Move its folder aside, then restore a backup.`);
   }
 }
 
@@ -91,9 +93,4 @@ export async function markAsReal(db: Database): Promise<void> {
     .values(OPENED_BY_REAL_SERVER)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-}
-
-/** Deleted rows are overwritten in the embedded file, but their old pages stay in its log until this. */
-export async function eraseOldPages(db: Database, { databaseUrl }: Settings): Promise<void> {
-  if (!databaseUrl) await sql`pragma wal_checkpoint(TRUNCATE)`.execute(db);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MOST_CO_CAREGIVERS } from '@/domain/protocol';
+import { requestErasure } from '../db/erasure';
 import { instantIn, type Database, type FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
 import { lockUser } from '../users';
@@ -87,4 +88,5 @@ export async function removeMember(trx: Database, family: FamilyRow, userId: str
 export async function deleteFamily(trx: Database, { id }: FamilyRow): Promise<void> {
   await trx.deleteFrom('families').where('id', '=', id).execute();
   await trx.insertInto('departed_families').values({ id }).execute();
+  await requestErasure(trx);
 }

@@ -8,7 +8,7 @@ import { inTransaction } from '../db/transaction';
 import { Refusal } from '../errors';
 import { countTry, forgiveTry, networkOf } from '../limits';
 import type { Services } from '../services';
-import { eraseDeleted } from '../upkeep';
+import { finishDeletion } from '../upkeep';
 import { createFamily, deleteFamily, joinFamily, removeMember, renewInviteCode } from './changes';
 import { describeFamily, lockFamily, requireOwner } from './queries';
 
@@ -69,14 +69,14 @@ export function familyRoutes(app: FastifyInstance, services: Services): void {
     return reply.status(204).send();
   });
 
-  app.delete('/family', async ({ userId }, reply) => {
+  app.delete('/family', async ({ userId, log }, reply) => {
     await changeFamily(async (trx) => {
       const family = await lockFamily(trx, userId);
       requireOwner(family, userId);
       await deleteFamily(trx, family);
       return family;
     });
-    await eraseDeleted(services);
+    await finishDeletion(services, log);
     return reply.status(204).send();
   });
 }

@@ -34,7 +34,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     if (wait === 0) return readPage(db, userId, since);
 
     const hold = new AbortController();
-    const timeout = setTimeout(() => hold.abort(), Math.min(wait, LONGEST_WAIT_SECONDS) * 1000);
+    const timeout = setTimeout(() => hold.abort('ran out'), Math.min(wait, LONGEST_WAIT_SECONDS) * 1000);
     reply.raw.once('close', () => hold.abort());
     try {
       // Listening starts before reading, so that a change between the two is not slept through.
