@@ -1,14 +1,42 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Starts the built server on a free loopback port, in local mode and in memory unless `env` says otherwise. */
-export async function startServerProcess(env = {}, args = []) {
-  const child = spawn(process.execPath, ['dist/server/main.mjs', ...args], {
-    env: { ...process.env, PORT: '0', DATA_DIR: ':memory:', DATABASE_URL: '', ...env },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(child, 'exit');
+const MAIN = 'dist/server/main.mjs';
+
+/** Nothing of the developer's own settings reaches a test's server. */
+const environmentWith = (env) => ({
+  ...process.env,
+  PORT: '0',
+  HOST: '127.0.0.1',
+  DATA_DIR: ':memory:',
+  DATABASE_URL: '',
+  SMTP_URL: '',
+  MAIL_FROM: '',
+  TRUST_PROXY: '',
+  CALLS_PER_MINUTE: '',
+  ...env,
+});
+
+/** Runs one of the built server's commands to its end. */
+export function runCommand(args, env = {}) {
+  const options = { env: environmentWith(env), encoding: 'utf8', timeout: 50_000 } as const;
+  const { status, stdout, stderr } = spawnSync(process.execPath, [MAIN, ...args], options);
+  return { status, stdout, stderr };
+}
+
+/**
+ * Starts the built server on a free loopback port, in local mode and in memory unless `env` says otherwise.
+ * `launcher` is a command to run it under.
+ */
+export async function startServerProcess(env = {}, args = [], launcher = []) {
+  const [command, ...rest] = [...launcher, process.execPath, MAIN, ...args];
+  const child = spawn(command, rest, { env: environmentWith(env), stdio: ['ignore', 'pipe', 'pipe'] });
+  const exited = once(child, 'close');
   let output = '';
+  child.stderr.on('data', (chunk) => {
+    output += chunk;
+    process.stderr.write(chunk);
+  });
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', (chunk) => {
       output += chunk;

@@ -30,7 +30,7 @@ export async function freshData() {
   const root = mkdtempSync(path.join(tmpdir(), 'baby-growth-log-'));
   const database = await freshDatabase();
   return {
-    env: { DATA_DIR: path.join(root, 'data'), DATABASE_URL: database.url },
+    env: { DATA_DIR: mkdtempSync(path.join(root, 'data-')), DATABASE_URL: database.url },
     /** The name of a folder that does not exist yet, and is removed with the rest. */
     newFolder: () => path.join(root, randomUUID()),
     async remove() {
