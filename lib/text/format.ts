@@ -30,7 +30,13 @@ export function formatDay(date: CalendarDate, today: CalendarDate, style?: keyof
   return date === addDays(today, -1) ? t('common.yesterday') : formatDate(date, style);
 }
 
-export const TWELVE_HOUR_CLOCK = getCalendars()[0].uses24hourClock === false;
+const { uses24hourClock } = getCalendars()[0];
+
+// A browser does not say, so there the locale decides.
+export const TWELVE_HOUR_CLOCK =
+  uses24hourClock === null
+    ? new Intl.DateTimeFormat(languageTag, { hour: 'numeric' }).resolvedOptions().hour12 === true
+    : !uses24hourClock;
 
 export function formatTime(instant: Date | number | string): string {
   return timeText(instant, TWELVE_HOUR_CLOCK);
