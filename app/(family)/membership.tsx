@@ -38,7 +38,7 @@ export default function Membership(): ReactElement {
       )}
       <StatusCard standing={standing} />
       {owner?.userId === session.store.userId ? (
-        <BillingPanel isMember={premium} />
+        <BillingPanel key={standing} isMember={premium} />
       ) : (
         !premium &&
         standing !== 'unconfirmed' && <Text>{t('membership.askOwner', { email: owner?.email ?? '' })}</Text>

@@ -58,9 +58,9 @@ export function GrowthChart({ curve, measurements, span }: GrowthChartProps): Re
         <Path d={WHOLE_BOX + chart.narrowBand} fillRule="evenodd" fill={colors.card} fillOpacity={0.55} />
         <Path d={chart.grid} stroke={colors.outline} strokeOpacity={0.25} />
         <Path d={chart.edges} stroke={colors.outline} strokeWidth={0.75} />
-        <Path d={chart.median} stroke={colors.accent} strokeWidth={1.5} />
+        <Path testID="median" d={chart.median} stroke={colors.accent} strokeWidth={1.5} />
         <Path d={chart.trace} stroke={colors.warm} strokeWidth={2} strokeLinejoin="round" />
-        <Path d={chart.dots} fill={colors.warm} />
+        <Path testID="dots" d={chart.dots} fill={colors.warm} />
         {chart.labels.map((label) => (
           <SvgText
             key={`${label.kind} ${label.number}`}

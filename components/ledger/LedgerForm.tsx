@@ -37,6 +37,7 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
   const [id] = useState(() => entry?.id ?? newId());
   const draft = useDraft(`ledger.${entry?.id ?? 'new'}`, () => initial);
   const { problems, show, clear } = useProblems<keyof TypedLedger>();
+  const [saved, setSaved] = useState(false);
   const typed = draft.values;
 
   function change(changes: Partial<TypedLedger>): void {
@@ -45,6 +46,8 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
   }
 
   const [save] = useAction(async () => {
+    // A second tap while the form slides away would count this entry against the month's limit.
+    if (saved) return;
     const { values, problems: found } = parseLedger(typed, today, entry?.date);
     if (found) return show(found);
     const month = monthOf(values.date);
@@ -53,6 +56,7 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
     await draft.commit((tx) =>
       entry ? editEntry(tx, 'ledger', entry, values) : createEntry(tx, 'ledger', id, { ...values, familyId }),
     );
+    setSaved(true);
     showToast({ message: t('ledger.form.saved') });
     router.dismissTo({ pathname: '/ledger', params: { month } });
   });

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Plan } from '@/domain/protocol';
 import { useAction } from '@/lib/actions';
 import { errorCodeOf } from '@/lib/api/client';
 import { callProblem } from '@/lib/api/problems';
-import { serverBilling, type Plan } from '@/lib/membership/billing';
+import { serverBilling } from '@/lib/membership/billing';
 import { useProblems } from '@/lib/problems';
 import { useSession } from '@/lib/session/state';
 import { showToast } from '@/lib/toasts';

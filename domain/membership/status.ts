@@ -1,13 +1,10 @@
 import { DAY_MS } from '../calendar';
-import type { Account } from '../protocol';
+import type { Account, Membership } from '../protocol';
 
 export const OFFLINE_DAYS = 7;
 
-/** What the server last said. */
-export interface MembershipStatus {
-  /** The user's own membership. */
-  isMember: boolean;
-  memberUntil: string | null;
+/** What the server last said of the user's own membership, and of the family's. */
+export interface MembershipStatus extends Membership {
   /** The family's owner is someone else, and a member. */
   throughOwner: boolean;
   /** When the server said so, by this phone's clock. */

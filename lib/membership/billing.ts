@@ -1,13 +1,10 @@
 import { z } from 'zod';
 import { statusOf, type MembershipStatus } from '@/domain/membership/status';
-import type { Account } from '@/domain/protocol';
+import type { Membership, Plan } from '@/domain/protocol';
 import type { Store } from '../db/store';
 import type { Session } from '../session/state';
 import { readAccount } from '../sync/account';
 import { cachedStatus, cacheStatus } from './status';
-
-export const PLANS = ['monthly', 'yearly'] as const;
-export type Plan = (typeof PLANS)[number];
 
 /** What a store's billing would have to provide. A call that rejects leaves the status as it was. */
 export interface Billing {
@@ -20,10 +17,7 @@ export interface Billing {
 const purchaseAnswer = z.object({ isMember: z.boolean(), memberUntil: z.string().nullable() });
 
 /** Call it only when the stored account has just come from the server: the days offline count from here. */
-export async function confirmStatus(
-  store: Store,
-  purchased?: Partial<Account['user']>,
-): Promise<MembershipStatus> {
+export async function confirmStatus(store: Store, purchased?: Membership): Promise<MembershipStatus> {
   const account = await store.read(readAccount);
   if (!account) throw new Error('This needs a signed-in account.');
   const status = statusOf({ ...account, user: { ...account.user, ...purchased } }, store.now());
