@@ -40,7 +40,7 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
           </Text>
         </Row>
       </Column>
-      <GrowthChart curve={curve} measurements={measurements ?? []} span={span} />
+      <GrowthChart curve={curve} measurements={measurements} span={span} />
       <Row>
         <IconButton
           icon="remove-circle-outline"

@@ -18,13 +18,15 @@ const WHOLE_BOX = `M0 0H${WIDTH}V${HEIGHT}H0Z`;
 
 interface GrowthChartProps {
   curve: Curve;
-  measurements: Measurement[];
+  /** Undefined until they are read. */
+  measurements: Measurement[] | undefined;
   span: ChartSpan;
 }
 
 export function GrowthChart({ curve, measurements, span }: GrowthChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors, textScale } = useLook();
+  if (!measurements) return <Column width="100%" aspectRatio={WIDTH / HEIGHT} />;
   const fontSize = TYPE.small[0] * textScale;
   const chart = layOutChart(
     { ...referenceOf(curve), measurements, span },
@@ -55,7 +57,12 @@ export function GrowthChart({ curve, measurements, span }: GrowthChartProps): Re
         style={StyleSheet.absoluteFill}
       >
         <Path d={WHOLE_BOX + chart.wideBand} fillRule="evenodd" fill={colors.card} />
-        <Path d={WHOLE_BOX + chart.narrowBand} fillRule="evenodd" fill={colors.card} fillOpacity={0.55} />
+        <Path
+          d={chart.wideBand + chart.narrowBand}
+          fillRule="evenodd"
+          fill={colors.card}
+          fillOpacity={0.55}
+        />
         <Path d={chart.grid} stroke={colors.outline} strokeOpacity={0.25} />
         <Path d={chart.edges} stroke={colors.outline} strokeWidth={0.75} />
         <Path testID="median" d={chart.median} stroke={colors.accent} strokeWidth={1.5} />

@@ -31,7 +31,7 @@ export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
           {formatMoney(income ? cents : -cents, 'always')}
         </Text>
       </Row>
-      <Text size="small" color="quiet" numberOfLines={2}>
+      <Text size="small" color="quiet">
         {detail}
       </Text>
     </Tappable>
