@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LEDGER_CATEGORIES, LEDGER_KINDS } from '@/domain/entities/ledger';
 import { slicesOf, totalsOf } from '@/domain/ledger/month';
