@@ -25,7 +25,7 @@ export function dayOfExifTime(time: unknown): CalendarDate | null {
   return parseDate(time.trim().slice(0, 10).replace(/:/g, '-')).value ?? null;
 }
 
-const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF[^]{4}WEBP|[^]{4}ftyp)/;
+const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/;
 
 /** Tells a picture from the page that a hotel's Wi-Fi sends in its place. */
 export function startsLikeImage(bytes: Uint8Array): boolean {
