@@ -17,8 +17,6 @@ export async function sendPhoto(api: Api, id: string, file: Blob, signal: AbortS
     method: 'POST',
     url: '/photos',
     data,
-    // Without it axios labels the body as a URL-encoded form on React Native.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: TRANSFER_TIMEOUT_MS,
     signal,
   });

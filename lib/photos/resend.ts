@@ -1,11 +1,11 @@
 import { readFact, writeFact } from '../db/facts';
 import type { Session } from '../session/state';
+import { countRestorations } from '../sync/progress';
 import { serverLacksPhoto } from './calls';
 import { notePhotoState } from './entries';
 import type { PhotoFolder } from './folder';
 import { idsHeld, idsUploaded } from './usage';
 
-const RESTORATIONS = 'family.restorations';
 const CHECKED = 'family.photos.checked';
 
 interface Checked {
@@ -22,8 +22,8 @@ export async function resendAfterRestore(
   folder: PhotoFolder,
   signal: AbortSignal,
 ): Promise<void> {
-  const restorations = await store.read((db) => readFact<number>(db, RESTORATIONS));
-  if (!restorations) return;
+  const restorations = await store.read(countRestorations);
+  if (restorations === 0) return;
   const checked = await store.read((db) => readFact<Checked>(db, CHECKED));
   const from = checked?.restorations === restorations ? checked.through : '';
   if (from === AFTER_EVERY_ID) return;

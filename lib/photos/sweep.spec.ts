@@ -7,6 +7,7 @@ import { startServer } from '@/e2e/support/server';
 import { editEntry } from '../db/edits';
 import { writeFact } from '../db/facts';
 import { addDiaryEntry, changeDiaryEntry } from '../diary/entries';
+import { deleteBaby } from '../sync/orphans';
 
 let server;
 beforeAll(async () => {
@@ -35,7 +36,7 @@ async function sweepForAWeek(phone) {
 test.each([
   ['its photo is removed', ({ ann, id }) => ann.edit('milestone', id, { photoId: null })],
   ['it is deleted', ({ ann, id }) => ann.remove('milestone', id)],
-  ['its baby is deleted', ({ ann, owner }) => ann.remove('baby', owner.babyId)],
+  ['its baby is deleted', ({ ann, owner }) => ann.store.write((tx) => deleteBaby(tx, owner.babyId))],
 ])("a milestone's photo leaves both phones and the server a week after %s", async (_, discard) => {
   const scene = await family();
   const { ann, ben, photoId, served, bytes } = scene;

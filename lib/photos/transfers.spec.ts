@@ -1,3 +1,5 @@
+import { rmSync } from 'node:fs';
+import path from 'node:path';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { syncAll } from '@/e2e/support/headless-phone';
@@ -126,7 +128,7 @@ test('three photos are fetched at a time, each once, and none that has scrolled 
   expect(fetched.sort()).toEqual(ids.flatMap((id, index) => (index === 3 ? [] : `/photos/${id}`)).sort());
 });
 
-test('a server that went back to a backup gets what it lacks, from whichever phone holds it', async () => {
+test('a server that lost its disk and went back to a backup gets what it lacks, from whichever phone holds it', async () => {
   const [author, owner] = await newPhone();
   const other = await photoPhone(server.url, owner, await coCaregiver(server.url, owner.family));
   async function share() {
@@ -140,6 +142,7 @@ test('a server that went back to a backup gets what it lacks, from whichever pho
   const backup = await server.backUp();
   const lost = await share();
   author.photos.stop();
+  rmSync(path.join(server.env.DATA_DIR, 'photos'), { recursive: true });
   await server.restore(backup);
   expect(await servedPhoto(server.url, owner, lost)).toBeNull();
 

@@ -6,11 +6,7 @@ const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 /** The photos that live milestones and diary entries show. */
 export async function idsInEntries(db: Reader): Promise<Set<string>> {
   const rows = await db.all<{ id: string }>(
-    `WITH live AS (
-       SELECT entity, payload FROM entries
-       WHERE entity IN ('milestone', 'diary') AND deleted = 0
-         AND baby_id NOT IN (SELECT id FROM entries WHERE entity = 'baby' AND deleted = 1)
-     )
+    `WITH live AS (SELECT payload FROM entries WHERE entity IN ('milestone', 'diary') AND deleted = 0)
      SELECT payload ->> 'photoId' AS id FROM live WHERE payload ->> 'photoId' IS NOT NULL
      UNION ALL SELECT listed.value FROM live, json_each(payload, '$.photoIds') AS listed`,
   );
