@@ -38,6 +38,7 @@ export async function buildServer(settings: Settings): Promise<FastifyInstance> 
     logger: { level: 'warn' },
     frameworkErrors: sendError,
     forceCloseConnections: true,
+    return503OnClosing: false,
     bodyLimit: BODY_LIMIT,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustedProxies,

@@ -75,11 +75,9 @@ export function loggable(fault: unknown): object {
 export function sendError(error: FastifyError | Error, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, retryAfterSeconds, cause } = refusalFor(error, request);
   const status = ERROR_STATUS[code];
-  if (status >= 500) {
-    request.log.error(
-      { call: `${request.method} ${request.routeOptions.url}`, ...loggable(cause ?? error) },
-      code,
-    );
+  const fault = error instanceof Refusal ? cause : error;
+  if (status >= 500 && fault) {
+    request.log.error({ call: `${request.method} ${request.routeOptions.url}`, ...loggable(fault) }, code);
   }
   if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
   const body: ErrorBody = { code, message };

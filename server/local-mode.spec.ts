@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { call, signedInUser } from '@/e2e/support/caller';
-import { freshData, startServer } from '@/e2e/support/server';
+import { freshData } from '@/e2e/support/fresh-data';
+import { startServer } from '@/e2e/support/server';
 import { readSettings } from './settings';
 
 let server;

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { call, change, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
 import { startMailbox } from '@/e2e/support/mailbox';
-import { freshData } from '@/e2e/support/server';
+import { freshData } from '@/e2e/support/fresh-data';
 import { runCommand, startServerProcess } from '@/e2e/support/server-process';
 import { withDatabase } from '@/e2e/support/stored-data';
 import { noisyJpeg, uploadPhoto } from '@/e2e/support/uploads';

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { freshData } from '@/e2e/support/server';
+import { freshData } from '@/e2e/support/fresh-data';
 import { buildServer } from './app';
 import { readSettings } from './settings';
 

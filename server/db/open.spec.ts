@@ -3,7 +3,8 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { signedInUser } from '@/e2e/support/caller';
-import { freshData, startServer } from '@/e2e/support/server';
+import { freshData } from '@/e2e/support/fresh-data';
+import { startServer } from '@/e2e/support/server';
 import { everythingStored, withDatabase } from '@/e2e/support/stored-data';
 import { downloadPhoto } from '@/e2e/support/uploads';
 
