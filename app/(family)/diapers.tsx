@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { BabySwitcher } from '@/components/BabySwitcher';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
-import { DiaperTables } from '@/components/records/DiaperTables';
+import { DiaperTable } from '@/components/records/DiaperTable';
+import { Text } from '@/components/Text';
+import { DIAPER_PERIODS } from '@/domain/records/diaper-use';
 import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { useStored } from '@/lib/queries';
@@ -18,7 +20,16 @@ export default function Diapers(): ReactElement {
   return (
     <Page title={t('more.diapers.title')} backTo="/more">
       <BabySwitcher />
-      {recent && <DiaperTables {...recent} today={today} />}
+      {recent && (
+        <>
+          {DIAPER_PERIODS.map((days) => (
+            <DiaperTable key={days} {...recent} days={days} today={today} />
+          ))}
+          <Text size="small" color="quiet">
+            {t('care.diapers.hint')}
+          </Text>
+        </>
+      )}
       {recent === null && (
         <EmptyState
           icon="layers-outline"

@@ -12,7 +12,7 @@ interface FigureTableProps {
 /** A labelled card of figures. A screen reader hears each row as one sentence. */
 export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProps): ReactElement {
   return (
-    <Column gap="snug">
+    <Column role="region" aria-label={title} gap="snug">
       <Overline>{title}</Overline>
       <Card gap="tight">
         <Row alignItems="flex-end" aria-hidden>

@@ -39,7 +39,7 @@ export const RecordRow = memo(function RecordRow({ record }: { record: CareRecor
           <RecordEmblem type={record.type} />
           <Column flex={1}>
             <Row justifyContent="space-between" alignItems="flex-start" gap="tight">
-              <Text size="small" color="quiet" numberOfLines={1}>
+              <Text size="small" color="quiet">
                 {author ? `${name} · ${author}` : name}
               </Text>
               <Text size="small" color="quiet" flexShrink={0}>

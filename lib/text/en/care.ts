@@ -165,9 +165,9 @@ export const care = {
     emptyBody: 'Add a feed, a diaper or a nap, and it shows here under its day.',
   },
   diapers: {
-    used: 'Diapers used',
-    perDay: 'Daily average',
-    days: '{{days}} days',
+    used: 'Used',
+    perDay: 'Per day',
+    lastDays: 'Last {{days}} days',
     all: 'All',
     hint: 'Averages leave out the days before the first diaper that you logged.',
     empty: 'No diapers logged yet',
