@@ -1,8 +1,8 @@
 import { addDays, localDateOf, type CalendarDate } from '@/domain/calendar';
 import type { Entry } from '@/domain/entities';
-import type { RecordType } from '@/domain/entities/record';
+import { RECORD_TYPES, type RecordType } from '@/domain/entities/record';
 import { periodOfDays } from '@/domain/records/totals';
-import { listEntries } from '../db/entries';
+import { countEntries, listEntries } from '../db/entries';
 import type { Reader, Store } from '../db/store';
 import { latestRecord, type CareRecord } from '../records/queries';
 import type { Days } from './period';
@@ -23,16 +23,16 @@ export interface TypeCount {
   count: number;
 }
 
-export function countByType(db: Reader, babyId: string, { first, last }: Days): Promise<TypeCount[]> {
-  const { from, before } = periodOfDays(first, last);
-  return db.all(
-    `SELECT kind AS type, count(*) AS count FROM entries INDEXED BY entries_in_order
-     WHERE deleted = 0 AND entity = 'record' AND baby_id = ? AND sort_key >= ? AND sort_key < ?
-     GROUP BY kind ORDER BY count DESC, kind`,
-    babyId,
-    from,
-    before,
+/** Counting each type by itself reads only the index. Types without a record are left out. */
+export async function countByType(db: Reader, babyId: string, { first, last }: Days): Promise<TypeCount[]> {
+  const filter = { babyId, ...periodOfDays(first, last) };
+  const counts = await Promise.all(
+    RECORD_TYPES.map(async (type) => ({
+      type,
+      count: await countEntries(db, 'record', { ...filter, kind: type }),
+    })),
   );
+  return counts.filter(({ count }) => count > 0);
 }
 
 /** The last weight, height and head size up to that day, however long before it. */
