@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import sharp from 'sharp';
 import { blockApi, button, expect, tab, test, text } from '../support/browser';
 import { change } from '../support/caller';

@@ -13,7 +13,6 @@ export const BOOK_STYLE = `
   .label { font-size: 9pt; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase; color: ${INKS.warm}; }
 
   .cover { break-after: page; text-align: center; }
-  @media (max-aspect-ratio: 18/25) { .cover { padding-top: 40pt; } }
   .panel { position: relative; overflow: hidden; border-radius: 20pt; background: ${INKS.accentWash}; }
   .panel > svg { display: block; width: 100%; }
   .front {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, it, vi } from 'vitest';
 import { PHOTO_FORMATS } from '@/domain/photos';
