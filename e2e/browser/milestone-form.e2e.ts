@@ -4,7 +4,10 @@ import { storeMilestones } from '../support/milestones';
 import { photo, pickPhotos } from '../support/photos';
 import { jpeg } from '../support/pictures';
 
-test('a first is saved from Home in 3 taps, and is not suggested again', async ({ openPhone, owner }) => {
+test('a first is saved from Home in 3 taps, is not suggested again, and gives the top to later ones', async ({
+  openPhone,
+  owner,
+}) => {
   const page = await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
   const inputs = await page.evaluateHandle(() => {
     const seen = [];
@@ -24,6 +27,17 @@ test('a first is saved from Home in 3 taps, and is not suggested again', async (
   await button(page, 'Add a milestone').click();
   await expect(button(page, 'First coo')).toBeVisible();
   await expect(button(page, 'First smile')).toBeHidden();
+  for (const title of ['First coo', 'Held head up']) {
+    await button(page, title).click();
+    await button(page, 'Save and add another').click();
+  }
+  await expect(field(page, 'Title')).toHaveValue('');
+  await button(page, 'Back').click();
+  await expect(button(page, /6 March 2024/)).toHaveText([
+    /^.?Held head up/,
+    /^.?First coo/,
+    /^.?First smile/,
+  ]);
 });
 
 test('a backdated milestone with a photo is saved offline, survives a reload and reaches the second phone', async ({

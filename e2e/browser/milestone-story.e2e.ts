@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { addDays } from '../../domain/calendar';
 import { button, expect, field, tab, test, text } from '../support/browser';
 import { change, ownerWithBaby } from '../support/caller';

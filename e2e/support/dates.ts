@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, vi } from 'vitest';
 
 /** The two ends of the clock, a half-hour change of clocks, and one that falls at midnight. */

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { newId } from '../device/ids';
+import { newOrderedId } from '../ordered-id';
 import { definePreference, usePreference } from '../preferences';
 import { currentSession } from '../session/state';
 import { t } from '../text/i18n';
@@ -15,7 +15,7 @@ export async function saveDay(babyId: string, day: ComingDay): Promise<void> {
   const id = await currentSession().store.write(async (tx) => {
     const savedId = (await readSavedSources(tx, babyId, [day.key])).get(day.key);
     if (savedId) return savedId;
-    const added = newId();
+    const added = newOrderedId();
     await addMilestone(tx, babyId, added, {
       title,
       date: day.date,

@@ -4,7 +4,7 @@ import type { Problems } from '@/domain/input/parsed';
 import { isBeforePregnancy, parseMilestone, type TypedMilestone } from '@/domain/milestones/form';
 import type { Baby } from '../babies';
 import { useToday } from '../clock';
-import { newId } from '../device/ids';
+import { newOrderedId } from '../ordered-id';
 import { useDraft } from '../drafts';
 import { useProblems } from '../problems';
 import { ask } from '../questions';
@@ -22,7 +22,7 @@ interface MilestoneDraft extends MilestoneFields {
 
 function blankOn(date: CalendarDate): MilestoneDraft {
   return {
-    id: newId(),
+    id: newOrderedId(),
     opened: null,
     title: '',
     date,
