@@ -1,5 +1,6 @@
 import { Text as TamaguiText, type GetProps } from '@tamagui/core';
 import type { ReactElement } from 'react';
+import { lineClamp } from '@/lib/device/line-clamp';
 import { useLook } from '@/lib/theme/look';
 import type { ColorName } from '@/lib/theme/palettes';
 import type { TypeSize } from '@/lib/theme/tokens';
@@ -10,7 +11,13 @@ export interface TextProps extends Omit<GetProps<typeof TamaguiText>, 'color' | 
   color?: ColorName;
 }
 
-export function Text({ size = 'body', bold, color = 'ink', ...props }: TextProps): ReactElement {
+export function Text({
+  size = 'body',
+  bold,
+  color = 'ink',
+  numberOfLines,
+  ...props
+}: TextProps): ReactElement {
   const { largeText, mostSystemScale } = useLook();
   return (
     <TamaguiText
@@ -23,6 +30,7 @@ export function Text({ size = 'body', bold, color = 'ink', ...props }: TextProps
       maxWidth="100%"
       textAlign="left"
       maxFontSizeMultiplier={mostSystemScale}
+      {...(numberOfLines && lineClamp(numberOfLines))}
       {...props}
     />
   );
