@@ -38,9 +38,14 @@ const MIGRATIONS = [
    CREATE TABLE facts (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
 ];
 
+// Ids are random, so a batch touches pages all over the index. Larger pages and a cache that holds them
+// mean far fewer reads and writes. None of this writes to a database that exists.
+export const TUNING = 'PRAGMA page_size = 16384; PRAGMA cache_size = -16384; PRAGMA temp_store = MEMORY';
+
 export class NewerDatabaseError extends Error {}
 
 export async function migrate(connection: Connection): Promise<void> {
+  await connection.execAsync(TUNING);
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const applied = row?.user_version ?? 0;
   if (applied > MIGRATIONS.length) throw new NewerDatabaseError(`The database is at format ${applied}.`);
