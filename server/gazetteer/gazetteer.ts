@@ -22,15 +22,14 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Each line's words without case, accents or punctuation, and with a space before every word. */
+/** The words without case, accents or punctuation, and with a space before every word. */
 function plainWords(text: string): string {
-  return text
+  return ` ${text}`
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'‘’ʻʼ`]/gu, '')
     .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!)
-    .replace(/^/gm, ' ')
-    .replace(/[^\p{L}\p{N}\n]+/gu, ' ')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .replace(/ saint\b/g, ' st');
 }
 
@@ -56,7 +55,7 @@ export class Gazetteer {
 
   constructor({ names, regions, coordinates }: TownColumns) {
     this.names = new Lines(names);
-    this.words = new Lines(plainWords(names));
+    this.words = new Lines(names.split('\n').map(plainWords).join('\n'));
     const codes = regions.split('\n');
     const byCode = new Map([...new Set(codes)].map((code) => [code, regionOf(code)]));
     this.regions = codes.map((code) => byCode.get(code)!);
@@ -65,7 +64,7 @@ export class Gazetteer {
 
   /** Whole names come first; then the nearest, or with no position the most populous. */
   search(query: string, near?: Position): Place[] {
-    const typed = plainWords(query.replace(/\s/g, ' ')).trimEnd();
+    const typed = plainWords(query).trimEnd();
     const [first, ...others] = new Set(typed.match(/ \S+/g));
     const ranked: { town: number; cost: number }[] = [];
     const remoteness = near ? this.distanceFrom(near) : (town: number) => town / this.names.count;
