@@ -1,9 +1,10 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportCrash } from '@/lib/device/crash-reports';
+import { goHome } from '@/lib/go-home';
 import { SPACE } from '@/lib/theme/tokens';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
@@ -16,8 +17,8 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps): ReactElemen
   const insets = useSafeAreaInsets();
   useEffect(() => reportCrash(error), [error]);
 
-  function goHome(): void {
-    router.dismissTo('/');
+  function leave(): void {
+    goHome();
     void retry();
   }
 
@@ -35,7 +36,7 @@ export function CrashedScreen({ error, retry }: ErrorBoundaryProps): ReactElemen
             icon="bandage-outline"
             title={t('crash.title')}
             body={t('crash.body')}
-            action={{ label: t('crash.home'), icon: 'home', onPress: goHome }}
+            action={{ label: t('crash.home'), icon: 'home', onPress: leave }}
           />
           <Button kind="plain" label={t('common.tryAgain')} onPress={retry} />
         </Column>

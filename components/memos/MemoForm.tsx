@@ -7,7 +7,8 @@ import { useAction } from '@/lib/actions';
 import { useNow } from '@/lib/clock';
 import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { useDraft } from '@/lib/drafts';
-import { newMemoId, type Memo } from '@/lib/memos/memos';
+import type { Memo } from '@/lib/memos/memos';
+import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
 import { askForPermission } from '@/lib/reminders/permission';
 import { useFamily, useSession } from '@/lib/session/state';
@@ -36,7 +37,7 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
   const form = useProblems<MemoField>();
 
   function untouched(): MemoDraft {
-    const opened = memo ?? { id: newMemoId(), familyId: family.id, text: '', dueAt: null, done: false };
+    const opened = memo ?? { id: newOrderedId(), familyId: family.id, text: '', dueAt: null, done: false };
     return { ...typedMemo(opened, now, TWELVE_HOUR_CLOCK), opened };
   }
 

@@ -1,18 +1,11 @@
-import { parse as bytesOf, v7 as timeOrderedId } from 'uuid';
 import type { Entry } from '@/domain/entities';
 import { UNDATED } from '@/domain/entities/memo';
 import { listEntries } from '../db/entries';
 import type { Reader } from '../db/store';
-import { newId } from '../device/ids';
 import { usePagedEntries, type Paged } from '../queries';
 
 export type Memo = Entry<'memo'>;
 type DueMemo = Memo & { dueAt: string };
-
-/** Lists break ties by id, so memos without a due time stay in the order in which they were written. */
-export function newMemoId(): string {
-  return timeOrderedId({ random: bytesOf(newId()) });
-}
 
 /** Open memos, soonest first, and then those that are done. */
 export function useMemos(): Paged<Memo> {

@@ -50,8 +50,10 @@ export async function planDays(
 
 export function useNextDayReminder(): PlannedNotification | undefined {
   const [today, setting] = [useToday(), usePreference(daySetting)];
-  const planned = useStored(DAY_TOPICS, ['dayReminders', today, setting], (db) =>
+  const now = useNow();
+  const zone = new Date(now).getTimezoneOffset();
+  const planned = useStored(DAY_TOPICS, ['dayReminders', today, zone, setting], (db) =>
     planDays(db, today, setting),
   );
-  return soonest(planned ?? [], useNow(), 1)[0];
+  return soonest(planned ?? [], now, 1)[0];
 }

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { attempt } from '../actions';
 import { chosenBaby } from '../babies';
 import { onNotificationTap } from '../device/notifications';
+import { goHome } from '../go-home';
 
 /** Opens what a tapped notification is about. A tap that launched the app waits for `screensReady`. */
 export function useNotificationTaps(screensReady: boolean): void {
@@ -10,7 +11,7 @@ export function useNotificationTaps(screensReady: boolean): void {
     if (!screensReady) return;
     return onNotificationTap(({ path, babyId }) => {
       if (babyId) void attempt(() => chosenBaby.set(babyId));
-      if (path === '/') router.dismissTo(path);
+      if (path === '/') goHome();
       else router.navigate(path);
     });
   }, [screensReady]);
