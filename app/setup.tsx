@@ -25,6 +25,7 @@ export default function FamilySetup(): ReactElement {
   const [way, setWay] = useState<(typeof WAYS)[number]>('create');
   const [baby, setBaby] = useState(BLANK_BABY);
   const [inviteCode, setInviteCode] = useState('');
+  const [showsAccount, setShowsAccount] = useState(false);
   const { problems, show, clear } = useProblems<keyof TypedBaby | 'inviteCode' | 'call'>();
 
   async function create(): Promise<void> {
@@ -83,7 +84,11 @@ export default function FamilySetup(): ReactElement {
           />
         </Card>
       )}
-      <AccountActions />
+      {showsAccount ? (
+        <AccountActions />
+      ) : (
+        <Button kind="plain" label={t('account.setup.account')} onPress={() => setShowsAccount(true)} />
+      )}
     </Page>
   );
 }

@@ -26,13 +26,13 @@ export function MemberList(): ReactElement {
   });
 
   return (
-    <Card paddingVertical="snug" paddingRight="tight" gap="tight">
+    <Card paddingVertical="snug" paddingRight="tight">
       {members.map((member) => {
         const role = t(`settings.members.${member.role}`);
         return (
           <Row key={member.userId} minHeight="target">
             <Column flex={1}>
-              <Text bold>{member.email}</Text>
+              <Text>{member.email}</Text>
               <Text size="small" color="quiet">
                 {member.userId === user.id ? t('settings.members.you', { role }) : role}
               </Text>

@@ -56,7 +56,7 @@ export class SyncEngine {
 
   private async listen(): Promise<void> {
     const { signal } = (this.listening = new AbortController());
-    await this.reported(this.exchange.refreshAccount());
+    await this.exchange.refreshAccount().catch((error) => this.fail(error));
     let behind = true;
     while (!signal.aborted && (await this.store.read(readAccount))?.family) {
       if (behind) await this.reported(this.exchange.catchUp());
@@ -65,14 +65,14 @@ export class SyncEngine {
   }
 
   private async reported<Result>(step: Promise<Result>): Promise<Result> {
-    try {
-      const result = await step;
-      this.status.setState({ failing: null });
-      return result;
-    } catch (error) {
-      if (!isCancel(error)) this.status.setState({ failing: troubleOf(error) });
-      throw error;
-    }
+    const result = await step.catch((error) => this.fail(error));
+    this.status.setState({ failing: null });
+    return result;
+  }
+
+  private fail(error: unknown): never {
+    if (!isCancel(error)) this.status.setState({ failing: troubleOf(error) });
+    throw error;
   }
 
   private async countQueue(): Promise<void> {

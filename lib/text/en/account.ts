@@ -17,6 +17,7 @@ export const account = {
     join: 'I have a code',
     createAction: 'Create family',
     joinAction: 'Join family',
+    account: 'Sign out or delete this account',
     inviteCode: 'Invite code',
     inviteHint: 'Someone in the family finds it under More, then Settings.',
   },

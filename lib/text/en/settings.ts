@@ -14,7 +14,7 @@ export const settings = {
     removed: '{{email}} was removed.',
   },
   invite: {
-    hint: 'Whoever has it can join, and see and add everything. Up to {{max}} people can.',
+    hint: 'Up to {{max}} people can join with it, and see and add everything.',
     full: 'The family is full, with {{max}} co-caregivers.',
     share: 'Share the code',
     message: 'Join our family in Baby Growth Log. Sign in, choose "I have a code" and type {{code}}',

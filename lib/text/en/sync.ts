@@ -36,7 +36,7 @@ export const sync = {
     toast: 'One of your changes was not kept.',
     view: 'View',
     badge: '{{count, number}} not kept',
-    lost: 'A newer edit or a deletion on another phone took its place. Yours read:',
+    lost: 'All or part of your edit gave way to a newer change on another phone. Yours read:',
     lostDeletion: 'You deleted this, but it was edited later on another phone, so it stays.',
     refused: 'The server refused it ({{message}}).',
     dismiss: 'Dismiss',
