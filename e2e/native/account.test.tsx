@@ -3,6 +3,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { Share } from 'react-native';
 import { change, ownerWithBaby } from '../support/caller';
+import { fillDisk } from '../support/full-disk';
 import { connect } from '../support/sqlite';
 import { BackgroundTaskResult, registeredTasks } from './stand-ins/expo-background-task';
 import { system } from './stand-ins/expo-notifications';
@@ -95,7 +96,7 @@ test('on a full disk Save says so, keeps what was typed, and works once there is
   await openPhone({ email: owner.email, path: '/milestones/new' });
   const { database } = sessionState().getState().session.store.connection;
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
-  database.pragma('max_page_count = 1');
+  const free = fillDisk(database);
   await type('Title', 'First smile');
   await type('Note', '🍼'.repeat(2000));
   await press('Save');
@@ -103,7 +104,7 @@ test('on a full disk Save says so, keeps what was typed, and works once there is
   logged.mockRestore();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('First smile');
 
-  database.pragma('max_page_count = 1000000');
+  free();
   await press('Save');
   await waitFor(async () =>
     expect(await owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]),

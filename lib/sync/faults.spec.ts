@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { AxiosError } from 'axios';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { change, ownerWithBaby } from '@/e2e/support/caller';
+import { fillDisk } from '@/e2e/support/full-disk';
 import { headlessPhone, isPush, syncedPhone } from '@/e2e/support/headless-phone';
 import { startServer } from '@/e2e/support/server';
 import { deleteAccount } from '../api/calls';
@@ -115,21 +116,19 @@ describe('an expired token', () => {
 });
 
 describe('a full disk', () => {
-  const fill = ({ connection }) => connection.database.pragma('max_page_count = 1');
-  const free = ({ connection }) => connection.database.pragma('max_page_count = 1000000');
   const longNote = '🍼'.repeat(2000);
 
   test('fails the save whole: no entry, nothing queued, and no word to the screens', async () => {
     const { owner, phone, milestone } = await phoneWithUnsentEntry();
     const heard = [];
     phone.store.subscribe((topics) => heard.push(topics));
-    fill(phone);
+    const free = fillDisk(phone.connection.database);
     await expect(phone.create('milestone', milestone('Too much', longNote))).rejects.toThrow('disk is full');
     expect(heard).toEqual([]);
     expect(await phone.list('milestone', owner.babyId)).toHaveLength(1);
     expect(await phone.waiting()).toBe(1);
 
-    free(phone);
+    free();
     await phone.create('milestone', milestone('Fits now', longNote));
     expect(await phone.waiting()).toBe(2);
   });
@@ -137,10 +136,10 @@ describe('a full disk', () => {
   test("is named as the trouble, and skips none of the family's changes", async () => {
     const { owner, phone, milestone } = await phoneWithUnsentEntry();
     await owner.store([change('milestone', milestone('From Dad', longNote))]);
-    fill(phone);
+    const free = fillDisk(phone.connection.database);
     const { status } = startEngine(phone);
     await soon(() => status.getState().failing).toBe('storage');
-    free(phone);
+    free();
     await soon(() => status.getState()).toEqual({ waiting: 0, failing: null });
     expect(await phone.list('milestone', owner.babyId)).toHaveLength(2);
   });
