@@ -24,6 +24,8 @@ interface Standing extends Progress {
   restorations: number;
 }
 
+const SAME_HISTORY: (keyof Standing)[] = ['familyId', 'restorations'];
+
 async function readStanding(db: Reader): Promise<Standing> {
   const familyId = (await readAccount(db))?.family?.id;
   return { familyId, restorations: await countRestorations(db), ...(await readProgress(db)) };
@@ -67,8 +69,6 @@ export class Exchange {
   async pull(waitSeconds = 0, signal?: AbortSignal): Promise<boolean> {
     const sent = await this.store.read(readStanding);
     if (!sent.familyId) return false;
-    const advance = (work: (tx: Transaction) => Promise<void>): Promise<boolean> =>
-      this.writeIfUnmoved(sent, ['familyId', 'restorations', 'cursor'], work);
 
     try {
       const page = await pullChanges(this.api, sent.cursor, waitSeconds, signal);
@@ -76,13 +76,15 @@ export class Exchange {
       if (page.familyChanged || sent.cursor === '') await this.refreshAccount();
       const isNews = page.cursor !== sent.cursor;
       if (!isNews && Math.abs(this.store.now() - (sent.syncedAt ?? 0)) < MINUTE_MS) return false;
-      const advanced = await advance((tx) => receivePage(tx, page, sent));
+      const advanced = await this.writeIfUnmoved(sent, [...SAME_HISTORY, 'cursor'], (tx) =>
+        receivePage(tx, page, sent),
+      );
       return page.more || (isNews && !advanced);
     } catch (error) {
       const code = errorCodeOf(error);
       if (code !== 'no_family' && code !== 'cursor_invalid') throw error;
       await this.refreshAccount();
-      await advance(async (tx) => {
+      await this.writeIfUnmoved(sent, SAME_HISTORY, async (tx) => {
         await enqueueEverything(tx);
         await noteRestoration(tx);
       });
@@ -106,7 +108,7 @@ export class Exchange {
     if (!results) return true;
     // A server that was just restored refuses entries whose baby it lost. Pulling finds that out.
     if (results.some((result) => 'error' in result)) await this.pull();
-    await this.writeIfUnmoved(sent, ['familyId', 'restorations'], (tx) =>
+    await this.writeIfUnmoved(sent, SAME_HISTORY, (tx) =>
       receiveResults(
         tx,
         waiting.map(({ version }) => version),

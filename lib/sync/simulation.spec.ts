@@ -6,13 +6,18 @@ const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 10);
 // A backup copies the whole server, so a long run moves to a fresh one now and then.
 const SEEDS_PER_SERVER = 25;
 
-for (let first = 1; first <= SEEDS; first += SEEDS_PER_SERVER) {
+// Seeds that once found a fault, and so run in the quick set too.
+const PROVEN = [144];
+
+const seeds = [...new Set([...Array.from({ length: SEEDS }, (_, index) => index + 1), ...PROVEN])];
+
+for (let first = 0; first < seeds.length; first += SEEDS_PER_SERVER) {
   describe('seven phones on a faulty network end with the same, winning versions', () => {
     let server;
     beforeAll(async () => void (server = await startDurableServer()));
     afterAll(() => server.stop());
 
-    for (let seed = first; seed <= Math.min(first + SEEDS_PER_SERVER - 1, SEEDS); seed++) {
+    for (const seed of seeds.slice(first, first + SEEDS_PER_SERVER)) {
       test(`seed ${seed}`, () => simulate(server, seed));
     }
   });
