@@ -104,7 +104,7 @@ export interface ChangePage {
   cursor: string;
   more: boolean;
   /** How far the cursor is through the family's changes, from 0 to 1. */
-  progress?: number;
+  progress: number;
   /** The members, invite code or membership changed since the cursor that was sent. */
   familyChanged: boolean;
 }

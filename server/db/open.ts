@@ -80,6 +80,10 @@ export async function openDatabase(settings: Settings): Promise<Database> {
     return db;
   } catch (error) {
     await db.destroy();
+    if (settings.databaseUrl && !(error instanceof SetupProblem)) {
+      const cause = (error as Error).message || systemCodeOf(error);
+      throw new SetupProblem(`The database at DATABASE_URL cannot be opened: ${cause}`);
+    }
     if (!/^SQLITE_(NOTADB|CORRUPT)/.test(systemCodeOf(error))) throw error;
     const file = path.join(settings.dataDir, DATABASE_FILE);
     throw new SetupProblem(`${file} is damaged. Move its folder aside, then restore a backup.`);

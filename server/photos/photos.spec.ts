@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdirSync, readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { DAY_MS } from '@/domain/calendar';
 import { MOST_PHOTO_BYTES } from '@/domain/protocol';
 import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
@@ -116,11 +116,11 @@ describe('the photo folder', () => {
   let server, owner;
   const inFolder = (...names) => path.join(server.env.DATA_DIR, 'photos', ...names);
   beforeAll(async () => void (server = await startDurableServer()));
+  beforeEach(async () => void (owner = await ownerWithBaby(server.url)));
   afterEach(() => vi.useRealTimers());
   afterAll(() => server.stop());
 
   it('takes a photo again when its file has gone missing', async () => {
-    owner = await ownerWithBaby(server.url);
     const bytes = await noisyJpeg();
     const { body } = await uploadPhoto(server.url, owner, bytes);
     rmSync(inFolder(body.objectKey));
@@ -130,7 +130,6 @@ describe('the photo folder', () => {
   });
 
   it('loses a deleted photo and its thumbnail after 30 days, and nothing else', async () => {
-    owner = await ownerWithBaby(server.url);
     const [kept, deleted] = [randomUUID(), randomUUID()];
     for (const id of [kept, deleted]) await uploadPhoto(server.url, owner, await noisyJpeg(), id);
     await downloadPhoto(server.url, owner, `${deleted}?size=thumb`);
@@ -142,6 +141,14 @@ describe('the photo folder', () => {
     vi.setSystemTime(Date.now() + 2 * DAY_MS);
     await server.restart();
     expect(readdirSync(inFolder(owner.family.id))).toEqual([kept]);
+  });
+
+  it('serves a thumbnail that it cannot keep', async () => {
+    const { body } = await uploadPhoto(server.url, owner, await noisyJpeg());
+    rmSync(inFolder('incoming'), { recursive: true });
+    writeFileSync(inFolder('incoming'), 'in the way');
+    onTestFinished(() => rmSync(inFolder('incoming')));
+    expect((await downloadPhoto(server.url, owner, `${body.id}?size=thumb`)).status).toBe(200);
   });
 
   it('loses what a killed process had half written, but not an upload in progress', async () => {

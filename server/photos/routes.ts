@@ -5,11 +5,11 @@ import { idField } from '@/domain/entities/fields';
 import type { StoredPhoto } from '@/domain/protocol';
 import type { PhotoRow } from '../db/tables';
 import { inTransaction } from '../db/transaction';
-import { Refusal } from '../errors';
+import { loggable, Refusal } from '../errors';
 import { lockFamily } from '../family/queries';
 import type { Services } from '../services';
 import { findVisiblePhoto, savePhoto } from './rows';
-import { objectKeyOf, thumbnailKeyOf, type PhotoFile } from './store';
+import { fileOf, objectKeyOf, thumbnailKeyOf, type PhotoFile } from './store';
 import { makeThumbnail } from './thumbnail';
 import { readUpload } from './upload';
 
@@ -24,16 +24,23 @@ export function photoRoutes(app: FastifyInstance, { db, photos }: Services): voi
     return file;
   }
 
-  async function thumbnailOf(photo: PhotoRow, userId: string): Promise<PhotoFile> {
-    const key = thumbnailKeyOf(photo);
-    const kept = await photos.find(key);
-    if (kept) return kept;
-    const staged = await photos.stage(await makeThumbnail(await requireFile(objectKeyOf(photo))));
+  async function keepThumbnail(photo: PhotoRow, userId: string, bytes: Buffer): Promise<void> {
+    const staged = await photos.stage(bytes);
     // Under the family's lock, so that no file appears after its deletion.
     await inTransaction(db, async (trx) => {
-      if ((await lockFamily(trx, userId)).id === photo.family_id) await staged.keepAs(key);
+      if ((await lockFamily(trx, userId)).id === photo.family_id) await staged.keepAs(thumbnailKeyOf(photo));
     }).finally(staged.discard);
-    return requireFile(key);
+  }
+
+  async function thumbnailOf(photo: PhotoRow, userId: string): Promise<PhotoFile> {
+    const kept = await photos.find(thumbnailKeyOf(photo));
+    if (kept) return kept;
+    const bytes = await makeThumbnail(await requireFile(objectKeyOf(photo)));
+    // A full disk must not hide the photos that are already stored.
+    await keepThumbnail(photo, userId, bytes).catch((error: unknown) =>
+      app.log.warn(loggable(error), 'thumbnail not kept'),
+    );
+    return fileOf(bytes);
   }
 
   app.register(async (uploads) => {

@@ -31,13 +31,17 @@ export function thumbnailKeyOf(photo: PhotoRow): string {
   return `${objectKeyOf(photo)}.thumb`;
 }
 
+export function fileOf(bytes: Buffer): PhotoFile {
+  return { size: bytes.length, read: () => Readable.from(bytes) };
+}
+
 export function memoryStore(): PhotoStore {
   const files = new Map<string, Buffer>();
   return {
     stage: async (bytes) => ({ keepAs: async (key) => void files.set(key, bytes), discard: async () => {} }),
     async find(key) {
       const bytes = files.get(key);
-      return bytes && { size: bytes.length, read: () => Readable.from(bytes) };
+      return bytes && fileOf(bytes);
     },
     async remove(key) {
       for (const name of files.keys()) if (name === key || name.startsWith(`${key}/`)) files.delete(name);
