@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fieldsOf, RECORD_NOTE, recordDefinition, type RecordType } from '@/domain/entities/record';
 import {
@@ -9,7 +9,6 @@ import {
   type TypedRecord,
 } from '@/domain/records/form';
 import { typedMoment } from '@/domain/records/moments';
-import { useAction } from '@/lib/actions';
 import type { Baby } from '@/lib/babies';
 import type { Transaction } from '@/lib/db/store';
 import { useDraft } from '@/lib/drafts';
@@ -17,12 +16,12 @@ import { useProblems } from '@/lib/problems';
 import { recordName } from '@/lib/records/describe';
 import { TWELVE_HOUR_CLOCK } from '@/lib/text/format';
 import { useUnits } from '@/lib/units';
-import { Button } from '../Button';
 import { DraftNotice } from '../DraftNotice';
 import { Page } from '../Page';
 import { Card } from '../Stacks';
 import { TextField } from '../TextField';
 import { Toggle } from '../Toggle';
+import { SaveButton } from './SaveButton';
 import { ValueField } from './ValueField';
 import { WhenFields } from './WhenFields';
 
@@ -58,7 +57,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   const typedUnits = fields.flatMap(([, field]) => (field.kind === 'measure' ? units[field.measure] : []));
   const draft = useDraft<Touched>(['record', props.draftKey, ...typedUnits].join('.'), () => ({}));
   const { problems, show, clear } = useProblems<string>();
-  const [saved, setSaved] = useState(false);
+  const saved = useRef(false);
 
   const blankEnd = { time: '', source: null };
   const typed: TypedRecord = {
@@ -74,22 +73,22 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
     clear(Object.fromEntries(mended.map((name) => [name, true])));
   }
 
-  const [save] = useAction(async () => {
+  async function save(): Promise<void> {
     // The form stays under the thumb while it slides away.
-    if (saved) return;
+    if (saved.current) return;
     const parsed = parseRecord(typed, { type, opened, units, birthDate: baby.birthDate }, Date.now());
     if (parsed.problems) return show(parsed.problems);
     const result = await draft.commit((tx) => props.save(tx, parsed.values, draft.values.withDiaper));
-    setSaved(true);
+    saved.current = true;
     props.onSaved(result);
-  });
+  }
 
   return (
     <Page
       title={recordName(type)}
       backTo="/timeline"
       actions={props.actions}
-      footer={<Button icon="checkmark" label={t('common.save')} onPress={save} />}
+      footer={<SaveButton save={save} />}
     >
       {draft.restored && (
         <DraftNotice

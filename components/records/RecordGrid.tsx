@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { RECORD_TYPES, type RecordType } from '@/domain/entities/record';
@@ -13,7 +13,11 @@ import { Pictogram } from './Pictogram';
 const FOUR_COLUMNS_FROM = 340;
 
 /** A tile for each type of record. */
-export function RecordGrid({ onPick }: { onPick(type: RecordType): void }): ReactElement {
+export const RecordGrid = memo(function RecordGrid({
+  onPick,
+}: {
+  onPick(type: RecordType): void;
+}): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const roomy = width / (useLook().textScale * fontScale) >= FOUR_COLUMNS_FROM;
@@ -41,4 +45,4 @@ export function RecordGrid({ onPick }: { onPick(type: RecordType): void }): Reac
       ))}
     </Row>
   );
-}
+});

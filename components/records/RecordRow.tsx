@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { isSameValue } from '@/domain/entities';
 import { attempt } from '@/lib/actions';
 import { deleteAfterAsking } from '@/lib/records/actions';
 import { describeAuthor, describeRecord, recordName } from '@/lib/records/describe';
@@ -13,8 +14,7 @@ import { Text } from '../Text';
 import { RecordEmblem } from './Pictogram';
 import { SwipeToDelete } from './SwipeToDelete';
 
-/** A tap opens the record, where Delete is too. A swipe to the left asks to delete it. */
-export const RecordRow = memo(function RecordRow({ record }: { record: CareRecord }): ReactElement {
+function SwipeableRow({ record }: { record: CareRecord }): ReactElement {
   const units = useUnits();
   const author = describeAuthor(record, useAccount());
   const [name, time, values] = [
@@ -57,4 +57,10 @@ export const RecordRow = memo(function RecordRow({ record }: { record: CareRecor
       )}
     </SwipeToDelete>
   );
-});
+}
+
+/**
+ * A tap opens the record, where Delete is too. A swipe to the left asks to delete it.
+ * Each write reads the list afresh, so rows are compared by value to draw only those that changed.
+ */
+export const RecordRow = memo(SwipeableRow, isSameValue);

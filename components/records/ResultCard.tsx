@@ -63,13 +63,7 @@ function Result({ record, reading, onClose }: ResultCardProps & { reading: Readi
           <Figure text={formatMeasure(reading.measure, reading.value, units)} />
         </Column>
         {onClose && (
-          <IconButton
-            icon="close"
-            color="quiet"
-            margin="-snug"
-            label={t('care.result.close')}
-            onPress={onClose}
-          />
+          <IconButton icon="close" color="quiet" label={t('care.result.close')} onPress={onClose} />
         )}
       </Row>
       {earlier && (

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RECORD_TYPES } from '@/domain/entities/record';
 import { useEntry } from '@/lib/queries';
 import { recordName } from '@/lib/records/describe';
-import { useTimelineView, viewTimeline } from '@/lib/records/timeline';
+import { useTimelineView, viewTimeline, type TimelineView } from '@/lib/records/timeline';
 import { formatDate } from '@/lib/text/format';
 import { BabySwitcher } from '../BabySwitcher';
 import { Button } from '../Button';
@@ -19,6 +19,25 @@ function SavedResult({ id, babyId }: { id: string; babyId: string }): ReactEleme
   return <ResultCard record={record} onClose={() => useTimelineView.setState({ savedId: undefined })} />;
 }
 
+const TypeFilter = memo(function TypeFilter({ type, lastDay }: TimelineView): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column role="radiogroup" aria-label={t('care.timeline.filter')}>
+      <ChipStrip>
+        {[undefined, ...RECORD_TYPES].map((option) => (
+          <Chip
+            key={option ?? 'all'}
+            role="radio"
+            label={option ? recordName(option) : t('care.timeline.all')}
+            checked={option === type}
+            onPress={() => viewTimeline({ type: option, lastDay })}
+          />
+        ))}
+      </ChipStrip>
+    </Column>
+  );
+});
+
 /** What stands above the Timeline's list. */
 export function TimelineControls({ babyId }: { babyId: string }): ReactElement {
   const { t } = useTranslation();
@@ -27,19 +46,7 @@ export function TimelineControls({ babyId }: { babyId: string }): ReactElement {
     <Column gap="snug">
       <BabySwitcher />
       {savedId && <SavedResult key={savedId} id={savedId} babyId={babyId} />}
-      <Column role="radiogroup" aria-label={t('care.timeline.filter')}>
-        <ChipStrip>
-          {[undefined, ...RECORD_TYPES].map((option) => (
-            <Chip
-              key={option ?? 'all'}
-              role="radio"
-              label={option ? recordName(option) : t('care.timeline.all')}
-              checked={option === type}
-              onPress={() => viewTimeline({ type: option, lastDay })}
-            />
-          ))}
-        </ChipStrip>
-      </Column>
+      <TypeFilter type={type} lastDay={lastDay} />
       {lastDay && (
         <Row backgroundColor="accentWash" borderRadius="field" paddingLeft="cozy">
           <Text size="small" flex={1} paddingVertical="tight">
