@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { blockApi, button, expect, field, test, text } from '../support/browser';
 import { change } from '../support/caller';
 import { catchNotifications, moveClock } from '../support/notifications';

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { button, expect, field, tab, test, text } from '../support/browser';
 import { change, coCaregiver } from '../support/caller';
 import { catchNotifications, moveClock } from '../support/notifications';
