@@ -1,13 +1,5 @@
 import { useIsFocused, type Href } from 'expo-router';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -111,13 +103,10 @@ export function Page({ children, ...frame }: PageProps): ReactElement {
 
   return (
     <PageFrame {...frame}>
-      <ScrollView
-        ref={scroller}
-        innerViewRef={content as RefObject<View>}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...PAGE_PADDING, gap: SPACE.cozy }}
-      >
-        <RevealContext value={reveal}>{children}</RevealContext>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={content} collapsable={false} style={{ ...PAGE_PADDING, gap: SPACE.cozy }}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
     </PageFrame>
   );

@@ -30,7 +30,7 @@ export function Text({
       maxWidth="100%"
       textAlign="left"
       maxFontSizeMultiplier={mostSystemScale}
-      {...(numberOfLines && lineClamp(numberOfLines))}
+      {...(numberOfLines ? lineClamp(numberOfLines) : null)}
       {...props}
     />
   );
