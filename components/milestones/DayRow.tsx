@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
+import { isSameValue } from '@/domain/entities';
 import { attempt } from '@/lib/actions';
 import type { ComingDay } from '@/lib/milestones/coming-days';
 import { dismissDays, saveDay } from '@/lib/milestones/day-actions';
@@ -21,8 +22,7 @@ interface DayRowProps {
   today: CalendarDate;
 }
 
-/** The baby's own days are amber and larger, so that anniversaries do not bury them. */
-export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps): ReactElement {
+function Day({ babyId, day, today }: DayRowProps): ReactElement {
   const { t } = useTranslation();
   const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
   const { name, tone } = milestone ? emblemOf(milestone) : emblemOfDay(day.kind);
@@ -82,4 +82,7 @@ export const DayRow = memo(function DayRow({ babyId, day, today }: DayRowProps):
       )}
     </Row>
   );
-});
+}
+
+/** The baby's own days are amber and larger, so that anniversaries do not bury them. */
+export const DayRow = memo(Day, isSameValue);

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
@@ -19,11 +19,7 @@ interface MilestoneCardProps {
   today: CalendarDate;
 }
 
-export const MilestoneCard = memo(function MilestoneCard({
-  milestone,
-  birthDate,
-  today,
-}: MilestoneCardProps): ReactElement {
+export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProps): ReactElement {
   const { id, title, date, note, photoId } = milestone;
   const emblem = emblemOf(milestone);
   const age = formatAge(birthDate, date);
@@ -69,4 +65,4 @@ export const MilestoneCard = memo(function MilestoneCard({
       </Row>
     </Tappable>
   );
-});
+}

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MILESTONE_NOTE } from '@/domain/entities/milestone';
 import { monthsOld } from '@/domain/milestones/firsts';
 import { parseDateOrAge } from '@/domain/milestones/form';
-import { useAction } from '@/lib/actions';
 import { useBabies, type Baby } from '@/lib/babies';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { useMilestoneForm } from '@/lib/milestones/form';
@@ -16,8 +15,8 @@ import { Button } from '../Button';
 import { DraftNotice } from '../DraftNotice';
 import { Page } from '../Page';
 import { PhotoField } from '../photos/PhotoField';
-import { Row } from '../Stacks';
 import { TextField } from '../TextField';
+import { SaveButtons, type AfterSaving } from './SaveButtons';
 import { TitleField } from './TitleField';
 import { WhenField } from './WhenField';
 
@@ -28,6 +27,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
   const { values, problems, today, change } = form;
   const { photoTakenOn } = values;
   const [preparingPhoto, setPreparingPhoto] = useState(false);
+  const leaving = useRef(false);
   const hasSiblings = useBabies().length > 1;
   const backTo = edited ? milestoneHref(edited.id) : '/milestones';
   const date = parseDateOrAge(values.date, baby.birthDate).value ?? today;
@@ -35,9 +35,12 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
     ? t('milestones.form.addTitleFor', { name: baby.name })
     : t('milestones.form.addTitle');
 
-  const [save] = useAction(async (then: 'leave' | 'addAnother') => {
+  async function save(then: AfterSaving): Promise<void> {
+    // The form stays under the thumb while it slides away.
+    if (leaving.current) return;
     const saved = await form.save();
     if (!saved) return;
+    leaving.current = then === 'leave';
     if (then === 'addAnother') form.continueFrom(saved.date);
     else if (edited) goBack(backTo);
     else router.dismissTo(backTo);
@@ -47,7 +50,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
       message: t('milestones.saved', { title: saved.title }),
       action: then === 'leave' && !edited ? open : undefined,
     });
-  });
+  }
 
   return (
     <Page
@@ -55,27 +58,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
       key={values.id}
       title={edited ? t('milestones.form.editTitle') : addTitle}
       backTo={backTo}
-      footer={
-        <Row gap="tight" alignItems="stretch">
-          {!edited && (
-            <Button
-              kind="soft"
-              flexShrink={1}
-              paddingHorizontal="snug"
-              label={t('milestones.form.saveAndAdd')}
-              disabled={preparingPhoto}
-              onPress={() => save('addAnother')}
-            />
-          )}
-          <Button
-            flexGrow={1}
-            minWidth="35%"
-            label={t('common.save')}
-            disabled={preparingPhoto}
-            onPress={() => save('leave')}
-          />
-        </Row>
-      }
+      footer={<SaveButtons offersAnother={!edited} disabled={preparingPhoto} save={save} />}
     >
       {form.restored && <DraftNotice onDiscard={form.startOver} />}
       <TitleField

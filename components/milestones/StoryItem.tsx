@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
+import { isSameValue } from '@/domain/entities';
 import type { StoryRow } from '@/domain/milestones/story';
 import type { Baby } from '@/lib/babies';
 import type { Milestone } from '@/lib/milestones/coming-days';
@@ -15,7 +16,7 @@ interface StoryItemProps {
   today: CalendarDate;
 }
 
-export function StoryItem({ row, baby, today }: StoryItemProps): ReactElement {
+function Item({ row, baby, today }: StoryItemProps): ReactElement {
   if (row.kind === 'birth') return <BirthCard baby={baby} today={today} />;
   if (row.kind === 'milestone')
     return <MilestoneCard milestone={row.milestone} birthDate={baby.birthDate} today={today} />;
@@ -26,3 +27,6 @@ export function StoryItem({ row, baby, today }: StoryItemProps): ReactElement {
     </Row>
   );
 }
+
+/** Compared by value, since a save reads every row afresh. */
+export const StoryItem = memo(Item, isSameValue);
