@@ -5,10 +5,11 @@ import { useLook } from '@/lib/theme/look';
 import type { ColorName } from '@/lib/theme/palettes';
 import type { TypeSize } from '@/lib/theme/tokens';
 
-export interface TextProps extends Omit<GetProps<typeof TamaguiText>, 'color' | 'size'> {
+export interface TextProps extends Omit<GetProps<typeof TamaguiText>, 'color' | 'size' | 'numberOfLines'> {
   size?: TypeSize;
   bold?: boolean;
   color?: ColorName;
+  numberOfLines?: number;
 }
 
 export function Text({

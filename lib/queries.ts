@@ -24,9 +24,13 @@ export const queryClient = new QueryClient({
 
 export function keepQueriesFresh({ store }: Session): () => void {
   const unsubscribe = store.subscribe((changed) => {
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey: [topics] }) => (topics as Topic[]).some((topic) => changed.has(topic)),
-    });
+    // Reads take turns, and a list is what the user watches after a save, so the lists go first.
+    for (const paged of [true, false]) {
+      void queryClient.invalidateQueries({
+        predicate: ({ queryKey: [topics, name] }) =>
+          (name === 'pages') === paged && (topics as Topic[]).some((topic) => changed.has(topic)),
+      });
+    }
   });
   return () => {
     unsubscribe();

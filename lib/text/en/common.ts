@@ -39,11 +39,6 @@ export const common = {
     body: 'It may have been deleted, or not have reached this phone yet.',
     action: 'Go to Home',
   },
-  sync: {
-    synced: 'Synced',
-    offline: 'Offline',
-    pending: 'pending sync',
-  },
   startup: {
     newerDatabase:
       'This data was saved by a newer version of the app, and has not been touched. Update the app to open it.',

@@ -1,0 +1,81 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { addSampleFamily } from '../../scripts/sample/family';
+import { button, expect, signIn, test } from '../support/browser';
+import { newEmail, signedInUser } from '../support/caller';
+import { everyRoute, LIST_ROUTES } from '../support/routes';
+
+const CONTROLS =
+  ':is(button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]):visible';
+
+async function expectAccessible(page, name) {
+  await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('html')).toHaveClass(new RegExp(`t_${colorScheme}`));
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze();
+    const found = violations.flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+    );
+    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+  }
+
+  const tooSmall = await page.locator(CONTROLS).evaluateAll((controls) =>
+    controls
+      .filter((control) => !control.closest('[aria-hidden=true]'))
+      .map((control) => control.closest('label') ?? control)
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 48)
+      .map((control) => `${control.ariaLabel}: ${control.offsetWidth}×${control.offsetHeight}`),
+  );
+  expect.soft(tooSmall, `targets on ${name}`).toEqual([]);
+}
+
+async function visit(page, routes) {
+  for (const route of routes) {
+    // The app first holds a call open after the screen has read its entries.
+    const settled = page.waitForRequest(/\/sync\?.*wait=[1-9]/);
+    await page.goto(route);
+    await settled;
+    await expectAccessible(page, route);
+  }
+}
+
+test.describe.configure({ timeout: 600_000 });
+
+for (const largeText of [false, true]) {
+  test(`every screen is accessible${largeText ? ' with large text' : ''}`, async ({ openPhone, server }) => {
+    const size = {
+      ageDays: 363,
+      records: 60,
+      milestones: 12,
+      diary: 3,
+      ledger: 30,
+      memos: 4,
+      photoShare: 1,
+      seed: 1,
+    };
+    const { email } = await addSampleFamily(server.url, newEmail(), size);
+    const page = await openPhone({ email, viewport: { width: 360, height: 740 }, path: '/settings' });
+    if (largeText) await page.getByRole('switch', { name: 'Large text' }).click();
+    await page.getByRole('switch', { name: 'Large text', checked: largeText }).waitFor();
+    await expectAccessible(page, '/settings');
+    await visit(page, await everyRoute(await signedInUser(server.url, email)));
+  });
+}
+
+test('signing in, empty screens and a dialog are accessible', async ({ openPhone, owner }) => {
+  const newcomer = await openPhone();
+  await button(newcomer, 'Send code').click();
+  await expectAccessible(newcomer, '/sign-in');
+  await signIn(newcomer, newEmail());
+  await button(newcomer, 'Create family').click();
+  await expectAccessible(newcomer, '/setup');
+
+  const page = await openPhone({ email: owner.email });
+  await visit(page, [...LIST_ROUTES, '/settings/babies/new', '/settings']);
+  await button(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await expectAccessible(page, 'the dialog');
+});

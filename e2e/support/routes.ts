@@ -1,0 +1,50 @@
+const RECORD_TYPES = 'jaundice height weight head breast formula stool urine sleep temp pump diaper'.split(
+  ' ',
+);
+
+/** The screens that need no entry, and so can also be seen empty. */
+export const LIST_ROUTES = [
+  '/',
+  '/timeline',
+  '/milestones',
+  '/milestones/upcoming',
+  '/milestones/passed',
+  '/growth',
+  '/diary',
+  '/memos',
+  '/ledger',
+  '/diapers',
+  '/doctor',
+];
+
+/** Every screen of a signed-in family, opened on that user's entries. */
+export async function everyRoute(user) {
+  const [[baby], records, milestones, diary, [memo], [ledger]] = await Promise.all(
+    ['baby', 'record', 'milestone', 'diary', 'memo', 'ledger'].map((entity) => user.entries(entity)),
+  );
+  const milestone = milestones.find(({ photoId }) => photoId);
+  const written = diary.find(({ photoIds }) => photoIds.length > 0);
+  return [
+    ...LIST_ROUTES,
+    '/more',
+    ...RECORD_TYPES.map((type) => `/record/new/${type}`),
+    `/record/edit/${records.findLast(({ type }) => type === 'weight').id}`,
+    '/milestones/new',
+    `/milestones/${milestone.id}`,
+    `/milestones/day?baby=${baby.id}&day=day:months:6`,
+    `/milestones/edit/${milestone.id}`,
+    '/diary/new',
+    `/diary/edit/${written.id}`,
+    `/diary/photo/${written.photoIds[0]}?entry=${written.id}`,
+    '/memos/new',
+    `/memos/edit/${memo.id}`,
+    '/ledger/new',
+    `/ledger/edit?id=${ledger.id}`,
+    '/reminders',
+    '/membership',
+    '/settings',
+    `/settings/babies/edit/${baby.id}`,
+    '/sync-status',
+    '/no-such-screen',
+  ];
+}
