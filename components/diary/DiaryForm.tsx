@@ -8,9 +8,9 @@ import { useAction } from '@/lib/actions';
 import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
 import { deleteEntry, editEntry } from '@/lib/db/edits';
-import { newId } from '@/lib/device/ids';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
 import { useDraft } from '@/lib/drafts';
+import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
 import { useSession } from '@/lib/session/state';
 import { formatAge, formatDate } from '@/lib/text/format';
@@ -41,7 +41,7 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
   const fresh = (): DiaryDraft =>
     entry
       ? { ...typedDiary(entry), id: entry.id, opened: entry }
-      : { ...blankDiary(today), id: newId(), opened: null };
+      : { ...blankDiary(today), id: newOrderedId(), opened: null };
   const draft = useDraft(`diary.${entry?.id ?? baby.id}`, fresh);
   const { values } = draft;
   const { problems, show, clear } = useProblems<keyof TypedDiary>();
@@ -52,6 +52,11 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     draft.update(changes);
     // A mood or a photo also answers the complaint about an empty entry, which stands under the text.
     clear({ ...changes, text: '' });
+  }
+
+  function startOver(): void {
+    draft.reset(fresh());
+    clear(values);
   }
 
   const [save] = useAction(async () => {
@@ -90,7 +95,7 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         <Button label={t('common.save')} disabled={preparing || tooLong !== undefined} onPress={save} />
       }
     >
-      {draft.restored && <DraftNotice onDiscard={() => draft.reset(fresh())} />}
+      {draft.restored && <DraftNotice onDiscard={startOver} />}
       <TextField
         label={t('diary.text')}
         placeholder={t('diary.textPlaceholder')}

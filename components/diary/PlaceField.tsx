@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useContext, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TypedDiary } from '@/domain/diary/form';
@@ -28,9 +28,9 @@ export function PlaceField({ placeName, problem, onChange }: PlaceFieldProps): R
   // The field is last in its form, so its results would appear under the keyboard.
   const frame = useRef<View>(null);
   const reveal = useContext(RevealContext);
-  useEffect(() => {
+  function showResults(): void {
     if ((found || location) && frame.current) reveal(frame.current);
-  }, [found, location, reveal]);
+  }
 
   function type(q: string): void {
     onChange({ placeName: q, lat: null, lng: null });
@@ -53,7 +53,7 @@ export function PlaceField({ placeName, problem, onChange }: PlaceFieldProps): R
 
   const status = location ?? (found === 'failed' ? found : found?.length === 0 ? 'none' : undefined);
   return (
-    <View ref={frame} collapsable={false}>
+    <View ref={frame} collapsable={false} onLayout={showResults}>
       <TextField
         label={t('diary.place.label')}
         placeholder={t('diary.place.placeholder')}

@@ -39,11 +39,7 @@ export function typedDiary({
 
 /** Today is now. An earlier day is its noon, which is the same day for most of the world. */
 function instantOn(day: CalendarDate, now: number): string {
-  const today = localDateOf(now);
-  if (day === today) return new Date(now).toISOString();
-  // A millisecond for each second of today keeps a day's backdated entries in the order of writing.
-  const order = Math.floor((now - localInstantOf(today).getTime()) / 1000);
-  return new Date(localInstantOf(day, 12).getTime() + order).toISOString();
+  return (day === localDateOf(now) ? new Date(now) : localInstantOf(day, 12)).toISOString();
 }
 
 function parseInstant(typed: string, now: number, stored?: string): Parsed<string> {
