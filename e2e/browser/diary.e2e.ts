@@ -88,6 +88,7 @@ test('a chosen place keeps its position, and typed text is the place when search
   await button(page, 'Search near me').click();
   await expect(text(page, 'The app may not use your location')).toBeVisible();
   await field(page, 'Place').fill('par');
+  await expect(button(page, 'Sydney, Australia')).toBeInViewport();
   await button(page, 'Paris, France').click();
   await button(page, 'Save').click();
   await expect
