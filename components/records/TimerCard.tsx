@@ -94,7 +94,7 @@ export function TimerCard({ children, ...props }: TimerCardProps): ReactElement 
               text={t(isRunning(timer) ? 'care.timer.running' : 'care.timer.paused')}
             />
           </Row>
-          <Stopwatch timer={timer} size="giant" bold />
+          <Stopwatch timer={timer} size="giant" bold maxFontSizeMultiplier={1} />
         </Column>
       )}
       <Row gap="snug" alignItems="stretch">

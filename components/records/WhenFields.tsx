@@ -63,6 +63,12 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
           onPress={() => onChange({ start: { ...start, date: addDays(today, -1) } })}
         />
       </Row>
+      <DateField
+        value={start.date}
+        latest={today}
+        problem={problems.date}
+        onChangeText={(date) => onChange({ start: { ...start, date } })}
+      />
       {end && (
         <TimeField
           label={t('care.form.endTime')}
@@ -72,12 +78,6 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
           onChangeText={(time) => onChange({ end: { ...end, time } })}
         />
       )}
-      <DateField
-        value={start.date}
-        latest={today}
-        problem={problems.date}
-        onChangeText={(date) => onChange({ start: { ...start, date } })}
-      />
     </Card>
   );
 }

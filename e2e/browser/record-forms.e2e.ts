@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { button, expect, field, tab, test, text } from '../support/browser';
 import { figures, fill, radio, record, rows, save, setTime, toggle } from '../support/care';
 import { LIMITS } from '../support/record-limits';
