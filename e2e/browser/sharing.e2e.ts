@@ -1,11 +1,17 @@
 import { blockApi, button, expect, field, signIn, tab, test, text } from '../support/browser';
 import { change, ownerWithBaby } from '../support/caller';
+import { photoFiles, pickPhotos } from '../support/photos';
+import { jpeg } from '../support/pictures';
 
 const dialog = (page) => page.getByRole('dialog');
 
-async function addMilestone(page, title) {
+async function addMilestone(page, title, picture?) {
   await page.goto('/milestones/new');
   await field(page, 'Title').fill(title);
+  if (picture) {
+    await pickPhotos(page, [picture]);
+    await expect(button(page, 'Remove photo')).toBeVisible();
+  }
   await button(page, 'Save').click();
   await expect(page).not.toHaveURL('/milestones/new');
 }
@@ -74,12 +80,13 @@ test('signing out warns of what is unsent, and the next account sees and sends n
 }) => {
   const page = await openPhone({ email: owner.email });
   const reconnect = await blockApi(page);
-  await addMilestone(page, 'Private words');
+  await addMilestone(page, 'Private words', await jpeg({ width: 400, height: 300 }));
   await page.goto('/settings');
   await button(page, 'Sign out').click();
-  await expect(dialog(page)).toContainText('has not yet sent 1 change, which would be lost');
+  await expect(dialog(page)).toContainText('has not yet sent 1 change and 1 photo, which would be lost');
   await button(page, 'Sign out anyway').click();
   await expect(page).toHaveURL('/sign-in');
+  await expect.poll(() => photoFiles(page, owner.userId)).toEqual([]);
   await reconnect();
 
   const sent = [];
