@@ -48,14 +48,20 @@ function anyFormOf(character: string): string {
   return plain === '^' || plain === '-' ? `[${forms.slice(1)}${plain}]` : `[${forms}]`;
 }
 
-/**
- * For each word, the GLOB patterns that find it: LIKE would tell É from é, and GLOB's sets need not.
- * A word has several where an accent may be stored with its letter or apart from it.
- */
-export function searchPatterns(query: string): string[][] {
+export interface SearchWord {
+  /** LIKE would tell É from é, and GLOB's sets need not. There are several where an accent may be stored apart from its letter. */
+  globs: string[];
+  /** Letters that any plain ASCII text with the word must have in a row, for a quick first look. */
+  letters: string;
+}
+
+export function searchWords(query: string): SearchWord[] {
   const words = Array.from(query.trim()).slice(0, MOST_CHARACTERS).join('').split(/\s+/);
   return words.filter(Boolean).map((word) => {
     const spellings = new Set([word, word.normalize('NFC'), word.normalize('NFD')]);
-    return [...spellings].map((spelling) => `*${Array.from(spelling, anyFormOf).join('')}*`);
+    return {
+      globs: [...spellings].map((spelling) => `*${Array.from(spelling, anyFormOf).join('')}*`),
+      letters: /[a-z\d]+/.exec(folded(word))?.[0] ?? '',
+    };
   });
 }

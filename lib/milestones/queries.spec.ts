@@ -144,6 +144,7 @@ describe('search', () => {
 
   it.each([
     ['SMILE', 'First smile'],
+    ['ｓmíle', 'First smile'],
     ['  lamp   first ', 'First smile'],
     ['<b>Tom & "Jerry"</b>', '<b>Tom & "Jerry"</b>'],
     ['%', '100% 会走路了'],
