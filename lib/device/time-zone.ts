@@ -1,0 +1,13 @@
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
+import { onForeground } from './wakeups';
+
+const currentZone = (): string | null => getCalendars()[0].timeZone;
+
+/** Hermes keeps the zone that it started in, so after a journey only a fresh start gives the right local times. */
+export function followTimeZone(): void {
+  const startedIn = currentZone();
+  onForeground(() => {
+    if (currentZone() !== startedIn) void reloadAppAsync('The time zone changed');
+  });
+}

@@ -1,0 +1,2 @@
+/** A browser follows the zone by itself. */
+export function followTimeZone(): void {}
