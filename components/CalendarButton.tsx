@@ -25,7 +25,9 @@ export function CalendarButton({ value, latest, label, onPick }: CalendarButtonP
 
   function open(): void {
     Keyboard.dismiss();
-    const noon = localInstantOf(value ?? today(), 12);
+    const wanted = value ?? today();
+    // iOS shows a later day as the last one allowed, without telling, so Done would pick a day that was not shown.
+    const noon = localInstantOf(latest && wanted > latest ? latest : wanted, 12);
     if (Platform.OS !== 'android') return setShown(noon);
     DateTimePickerAndroid.open({
       mode: 'date',
