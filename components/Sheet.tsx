@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '@/lib/theme/look';
 import { SPACE } from '@/lib/theme/tokens';
+import { Scroller } from './Scroller';
 import { Column } from './Stacks';
 import { Text } from './Text';
 
@@ -27,6 +28,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={{
           flex: 1,
           justifyContent: 'flex-end',
@@ -50,9 +52,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           borderTopLeftRadius="card"
           borderTopRightRadius="card"
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
+          <Scroller
+            contentStyle={{
               padding: SPACE.roomy,
               paddingBottom: SPACE.cozy + insets.bottom,
               gap: SPACE.snug,
@@ -62,7 +63,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
               {title}
             </Text>
             {children}
-          </ScrollView>
+          </Scroller>
         </Column>
       </KeyboardAvoidingView>
     </Modal>
