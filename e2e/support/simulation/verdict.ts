@@ -67,7 +67,10 @@ export async function checkEndState({ phones, onServer, entries, everStored, rol
     expect(phone.refusals).toEqual([]);
     told.set(phone, await phone.notices());
   }
-  for (const { id, updatedAt } of everStored) {
+  for (const { id, updatedAt, deleted } of everStored) {
+    // A deletion whose answer was lost is still queued, and gives way to another that arrives first.
+    const deletions = entries.find((entry) => entry.id === id)?.acts.filter(({ deletes }) => deletes);
+    if (deleted && deletions.length > 1) continue;
     expect(onServer[id]?.updatedAt >= updatedAt, `${id} stayed behind after a restore`).toBe(true);
   }
   const refusedIds = [...told.values()]
