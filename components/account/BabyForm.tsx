@@ -2,7 +2,6 @@ import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_BABY, parseBaby, type TypedBaby } from '@/domain/baby-form';
-import { useAction } from '@/lib/actions';
 import { useBabies, type Baby } from '@/lib/babies';
 import { today } from '@/lib/clock';
 import { createEntry, editEntry } from '@/lib/db/edits';
@@ -13,9 +12,7 @@ import { goBack } from '@/lib/navigation';
 import { useProblems } from '@/lib/problems';
 import { useFamily } from '@/lib/session/state';
 import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
-import { DraftNotice } from '../DraftNotice';
-import { Page } from '../Page';
+import { FormPage } from '../FormPage';
 import { BabyFields } from './BabyFields';
 
 interface BabyFormProps {
@@ -35,7 +32,7 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
   const typed = { ...(baby ?? BLANK_BABY), ...draft.values };
   const { problems, show, clear } = useProblems<keyof TypedBaby>();
 
-  const [save] = useAction(async () => {
+  async function save(): Promise<void> {
     const { values, problems: found } = parseBaby(typed, today(), baby?.birthDate);
     if (found) return show(found);
     if (!baby && !passGate('babies', babies.filter((other) => other.id !== id).length)) return;
@@ -46,15 +43,16 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
     );
     showToast({ message: t('account.baby.saved', { name: values.name }) });
     if (backTo) goBack(backTo);
-  });
+  }
 
   return (
-    <Page
+    <FormPage
       title={t(baby ? 'account.baby.edit' : 'account.baby.add')}
       backTo={backTo}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      restored={draft.restored}
+      startOver={() => draft.reset({})}
+      save={save}
     >
-      {draft.restored && <DraftNotice onDiscard={() => draft.reset({})} />}
       <BabyFields
         baby={typed}
         problems={problems}
@@ -64,6 +62,6 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
         }}
       />
       {children}
-    </Page>
+    </FormPage>
   );
 }

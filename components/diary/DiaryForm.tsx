@@ -4,23 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
 import { DIARY_TEXT, MOODS, SUBJECTS } from '@/domain/entities/diary';
 import { parseText } from '@/domain/input/text';
-import { useAction } from '@/lib/actions';
 import { useBaby } from '@/lib/babies';
 import { useToday } from '@/lib/clock';
-import { deleteEntry, editEntry } from '@/lib/db/edits';
+import { deleteEntry } from '@/lib/db/edits';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
 import { useDraft } from '@/lib/drafts';
 import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
-import { useSession } from '@/lib/session/state';
 import { formatAge, formatDate } from '@/lib/text/format';
 import { showToast } from '@/lib/toasts';
-import { Button, IconButton } from '../Button';
+import { offerUndo } from '@/lib/undo';
 import { ChipGroup } from '../Chips';
 import { DateField } from '../DateField';
-import { DraftNotice } from '../DraftNotice';
 import { Icon } from '../Icon';
-import { Page } from '../Page';
+import { FormPage } from '../FormPage';
 import { TextField } from '../TextField';
 import { DiaryPhotosField } from './DiaryPhotosField';
 import { MOOD_ICONS } from './moods';
@@ -35,7 +32,6 @@ interface DiaryDraft extends TypedDiary {
 /** Edits `entry`, or writes a new one. */
 export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useSession();
   const today = useToday();
   const baby = useBaby(entry?.babyId);
   const fresh = (): DiaryDraft =>
@@ -59,7 +55,7 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     clear(values);
   }
 
-  const [save] = useAction(async () => {
+  async function save(): Promise<void> {
     const { id, opened } = values;
     const parsed = parseDiary(values, Date.now(), opened?.date);
     if (parsed.problems) return show(parsed.problems);
@@ -68,34 +64,24 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     );
     showToast({ message: t('diary.saved') });
     router.dismissTo('/diary');
-  });
+  }
 
-  const [remove] = useAction(async (deleted: DiaryEntry) => {
+  async function remove(deleted: DiaryEntry): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
-    const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'diary', deleted));
-    showToast({ message: t('diary.deleted'), action: { label: t('common.undo'), run: undo } });
+    offerUndo(t('diary.deleted'), 'diary', deleted);
     router.dismissTo('/diary');
-  });
+  }
 
   return (
-    <Page
+    <FormPage
       title={t(entry ? 'diary.editEntry' : 'diary.newEntry')}
       backTo="/diary"
-      actions={
-        entry && (
-          <IconButton
-            icon="trash-outline"
-            color="alert"
-            label={t('diary.deleteEntry')}
-            onPress={() => remove(entry)}
-          />
-        )
-      }
-      footer={
-        <Button label={t('common.save')} disabled={preparing || tooLong !== undefined} onPress={save} />
-      }
+      restored={draft.restored}
+      startOver={startOver}
+      save={save}
+      saveDisabled={preparing || tooLong !== undefined}
+      removal={entry && { label: t('diary.deleteEntry'), run: () => remove(entry) }}
     >
-      {draft.restored && <DraftNotice onDiscard={startOver} />}
       <TextField
         label={t('diary.text')}
         placeholder={t('diary.textPlaceholder')}
@@ -137,6 +123,6 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         onChangeText={(date) => update({ date })}
       />
       <PlaceField placeName={values.placeName} problem={problems.placeName} onChange={update} />
-    </Page>
+    </FormPage>
   );
 }

@@ -5,7 +5,6 @@ import type { Entry } from '@/domain/entities';
 import { LEDGER_CATEGORIES, LEDGER_KINDS, LEDGER_NOTE } from '@/domain/entities/ledger';
 import { parseLedger, type TypedLedger } from '@/domain/ledger/form';
 import { monthOf } from '@/domain/ledger/month';
-import { useAction } from '@/lib/actions';
 import { useToday } from '@/lib/clock';
 import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { newId } from '@/lib/device/ids';
@@ -16,16 +15,16 @@ import { useProblems } from '@/lib/problems';
 import { confirmDestroying } from '@/lib/questions';
 import { useFamily, useSession } from '@/lib/session/state';
 import { showToast } from '@/lib/toasts';
-import { Button, IconButton } from '../Button';
+import { offerUndo } from '@/lib/undo';
 import { ChipGroup } from '../Chips';
 import { DateField } from '../DateField';
-import { DraftNotice } from '../DraftNotice';
-import { Page } from '../Page';
+import { FormPage } from '../FormPage';
+import { Card } from '../Stacks';
 import { TextField } from '../TextField';
 
 interface LedgerFormProps {
   initial: TypedLedger;
-  /** The entry as it was opened. Without it the form adds one. */
+  /** Without it the form adds one. */
   entry?: Entry<'ledger'>;
 }
 
@@ -35,99 +34,92 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
   const familyId = useFamily().id;
   const today = useToday();
   const [id] = useState(() => entry?.id ?? newId());
-  const draft = useDraft(`ledger.${entry?.id ?? 'new'}`, () => initial);
+  // The draft keeps the entry as it was when typing began, so that only what was changed is saved over it.
+  const untouched = { ...initial, opened: entry };
+  const draft = useDraft(`ledger.${entry?.id ?? 'new'}`, () => untouched);
   const { problems, show, clear } = useProblems<keyof TypedLedger>();
   const [saved, setSaved] = useState(false);
-  const typed = draft.values;
+  const { opened, ...typed } = draft.values;
 
   function change(changes: Partial<TypedLedger>): void {
     draft.update(changes);
     clear(changes);
   }
 
-  const [save] = useAction(async () => {
+  async function save(): Promise<void> {
     // A second tap while the form slides away would count this entry against the month's limit.
     if (saved) return;
-    const { values, problems: found } = parseLedger(typed, today, entry?.date);
+    const { values, problems: found } = parseLedger(typed, today, opened?.date);
     if (found) return show(found);
     const month = monthOf(values.date);
     const joinsMonth = !entry || monthOf(entry.date) !== month;
     if (joinsMonth && !(await passLedgerGate(store, month))) return;
     await draft.commit((tx) =>
-      entry ? editEntry(tx, 'ledger', entry, values) : createEntry(tx, 'ledger', id, { ...values, familyId }),
+      opened
+        ? editEntry(tx, 'ledger', opened, values)
+        : createEntry(tx, 'ledger', id, { ...values, familyId }),
     );
     setSaved(true);
     showToast({ message: t('ledger.form.saved') });
     router.dismissTo({ pathname: '/ledger', params: { month } });
-  });
+  }
 
-  const [remove] = useAction(async (opened: Entry<'ledger'>) => {
+  async function remove(deleted: Entry<'ledger'>): Promise<void> {
     if (!(await confirmDestroying(t('ledger.form.confirmDelete')))) return;
     await draft.commit((tx) => deleteEntry(tx, 'ledger', id));
-    const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'ledger', opened));
-    showToast({ message: t('ledger.form.deleted'), action: { label: t('common.undo'), run: undo } });
+    offerUndo(t('ledger.form.deleted'), 'ledger', deleted);
     goBack('/ledger');
-  });
+  }
 
   return (
-    <Page
+    <FormPage
       title={t(entry ? 'ledger.form.editTitle' : 'ledger.form.newTitle')}
       backTo="/ledger"
-      actions={
-        entry && (
-          <IconButton
-            icon="trash-outline"
-            color="alert"
-            label={t('ledger.form.delete')}
-            onPress={() => remove(entry)}
-          />
-        )
-      }
-      footer={<Button label={t('common.save')} onPress={save} />}
+      restored={draft.restored}
+      startOver={() => {
+        draft.reset(untouched);
+        clear(initial);
+      }}
+      save={save}
+      removal={entry && { label: t('ledger.form.delete'), run: () => remove(entry) }}
     >
-      {draft.restored && (
-        <DraftNotice
-          onDiscard={() => {
-            draft.reset(initial);
-            clear(initial);
-          }}
+      <Card gap="cozy">
+        <ChipGroup
+          label={t('ledger.form.kind')}
+          options={LEDGER_KINDS.map((value) => ({ value, label: t(`ledger.totals.${value}`) }))}
+          value={typed.kind}
+          onChange={(kind) => change({ kind })}
         />
-      )}
-      <ChipGroup
-        label={t('ledger.form.kind')}
-        options={LEDGER_KINDS.map((value) => ({ value, label: t(`ledger.totals.${value}`) }))}
-        value={typed.kind}
-        onChange={(kind) => change({ kind })}
-      />
-      <TextField
-        label={t('ledger.form.amount')}
-        inputMode="decimal"
-        autoFocus={!entry}
-        value={typed.amount}
-        problem={problems.amount}
-        onChangeText={(amount) => change({ amount })}
-      />
-      <ChipGroup
-        label={t('ledger.form.category')}
-        options={LEDGER_CATEGORIES.map((value) => ({ value, label: t(`ledger.category.${value}`) }))}
-        value={typed.category}
-        problem={problems.category}
-        onChange={(category) => change({ category })}
-      />
-      <DateField
-        latest={today}
-        value={typed.date}
-        problem={problems.date}
-        onChangeText={(date) => change({ date })}
-      />
-      <TextField
-        label={t('common.note')}
-        multiline
-        countUpTo={LEDGER_NOTE.max}
-        value={typed.note}
-        problem={problems.note}
-        onChangeText={(note) => change({ note })}
-      />
-    </Page>
+        <TextField
+          label={t('ledger.form.amount')}
+          inputMode="decimal"
+          autoFocus={!entry}
+          value={typed.amount}
+          problem={problems.amount}
+          onChangeText={(amount) => change({ amount })}
+        />
+        <ChipGroup
+          label={t('ledger.form.category')}
+          options={LEDGER_CATEGORIES.map((value) => ({ value, label: t(`ledger.category.${value}`) }))}
+          value={typed.category}
+          problem={problems.category}
+          onChange={(category) => change({ category })}
+        />
+        <DateField
+          latest={today}
+          value={typed.date}
+          problem={problems.date}
+          onChangeText={(date) => change({ date })}
+        />
+        <TextField
+          label={t('common.note')}
+          multiline
+          countUpTo={LEDGER_NOTE.max}
+          value={typed.note}
+          problem={problems.note}
+          onChangeText={(note) => change({ note })}
+        />
+      </Card>
+    </FormPage>
   );
 }

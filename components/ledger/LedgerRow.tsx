@@ -20,7 +20,7 @@ export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
     <Tappable
       {...CARD_SURFACE}
       label={t('ledger.entry', { category, kind, amount: formatMoney(cents), detail })}
-      onPress={() => router.push({ pathname: '/ledger/edit', params: { id: entry.id } })}
+      onPress={() => router.push(`/ledger/edit/${entry.id}`)}
       paddingHorizontal="cozy"
       paddingVertical="snug"
       borderRadius="field"

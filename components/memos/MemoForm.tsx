@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MEMO_TEXT } from '@/domain/entities/memo';
 import { parseMemo, typedMemo, type MemoField, type TypedMemo } from '@/domain/memo-form';
-import { useAction } from '@/lib/actions';
 import { useNow } from '@/lib/clock';
 import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { useDraft } from '@/lib/drafts';
@@ -11,13 +10,11 @@ import type { Memo } from '@/lib/memos/memos';
 import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
 import { askForPermission } from '@/lib/reminders/permission';
-import { useFamily, useSession } from '@/lib/session/state';
+import { useFamily } from '@/lib/session/state';
 import { TWELVE_HOUR_CLOCK } from '@/lib/text/format';
-import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
+import { offerUndo } from '@/lib/undo';
 import { DateField } from '../DateField';
-import { DraftNotice } from '../DraftNotice';
-import { Page } from '../Page';
+import { FormPage } from '../FormPage';
 import { Card } from '../Stacks';
 import { TextField } from '../TextField';
 import { TimeField } from '../TimeField';
@@ -31,7 +28,6 @@ interface MemoDraft extends TypedMemo {
 /** Adds a memo, or edits the one given. */
 export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
   const { t } = useTranslation();
-  const { store } = useSession();
   const family = useFamily();
   const now = useNow();
   const form = useProblems<MemoField>();
@@ -50,7 +46,7 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
     form.clear(changes);
   }
 
-  const [save] = useAction(async () => {
+  async function save(): Promise<void> {
     if (problems) return form.show(problems);
     await draft.commit((tx) =>
       memo
@@ -59,22 +55,23 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
     );
     router.dismissTo('/memos');
     if (details.dueAt && Date.parse(details.dueAt) > now) void askForPermission();
-  });
+  }
 
-  const [remove] = useAction(async (shown: Memo) => {
+  async function remove(shown: Memo): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'memo', shown.id));
     router.dismissTo('/memos');
-    const undo = (): Promise<void> => store.write((tx) => editEntry(tx, 'memo', shown));
-    showToast({ message: t('memos.deleted'), action: { label: t('common.undo'), run: undo } });
-  });
+    offerUndo(t('memos.deleted'), 'memo', shown);
+  }
 
   return (
-    <Page
+    <FormPage
       title={t(memo ? 'memos.edit' : 'memos.new')}
       backTo="/memos"
-      footer={<Button label={t('common.save')} onPress={save} />}
+      restored={draft.restored}
+      startOver={() => draft.reset(untouched())}
+      save={save}
+      removal={memo && { label: t('memos.delete'), run: () => remove(memo) }}
     >
-      {draft.restored && <DraftNotice onDiscard={() => draft.reset(untouched())} />}
       <Card gap="cozy">
         <TextField
           label={t('memos.text')}
@@ -108,14 +105,6 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
           </>
         )}
       </Card>
-      {memo && (
-        <Button
-          kind="plainDestructive"
-          icon="trash-outline"
-          label={t('memos.delete')}
-          onPress={() => remove(memo)}
-        />
-      )}
-    </Page>
+    </FormPage>
   );
 }

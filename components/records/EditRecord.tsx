@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readingOf } from '@/domain/records/comparison';
-import { attempt } from '@/lib/actions';
 import { useBaby } from '@/lib/babies';
 import { findEntry } from '@/lib/db/entries';
 import { goBack } from '@/lib/navigation';
@@ -13,7 +12,6 @@ import { changeRecord } from '@/lib/records/edits';
 import { linkedDiaper, type CareRecord } from '@/lib/records/queries';
 import { useTimelineView } from '@/lib/records/timeline';
 import { showToast } from '@/lib/toasts';
-import { IconButton } from '../Button';
 import { MissingRecord } from './MissingRecord';
 import { RecordForm } from './RecordForm';
 import { ResultCard } from './ResultCard';
@@ -37,14 +35,7 @@ function EditForm({ record, withDiaper }: Found): ReactElement {
       opened={record}
       withDiaper={withDiaper}
       above={<ResultCard record={record} />}
-      actions={
-        <IconButton
-          icon="trash-outline"
-          color="alert"
-          label={t('care.delete.action')}
-          onPress={() => attempt(remove)}
-        />
-      }
+      removal={{ label: t('care.delete.action'), run: remove }}
       save={(tx, values, diaperWanted) => changeRecord(tx, record, values, diaperWanted)}
       onSaved={() => {
         if (readingOf(record)) useTimelineView.setState({ savedId: record.id });

@@ -7,7 +7,7 @@ import {
   type Timer,
   type TimerType,
 } from '@/domain/records/timers';
-import { attempt, useAction } from '@/lib/actions';
+import { useAction } from '@/lib/actions';
 import type { Baby } from '@/lib/babies';
 import { useNow } from '@/lib/clock';
 import { goBack } from '@/lib/navigation';
@@ -16,7 +16,8 @@ import { formatDuration, recordName } from '@/lib/records/describe';
 import { useOpenTimer } from '@/lib/records/hooks';
 import { stopTimerAs } from '@/lib/records/timers';
 import { BabySwitcher } from '../BabySwitcher';
-import { Button, IconButton } from '../Button';
+import { Button } from '../Button';
+import { RemoveButton } from '../FormPage';
 import { Page } from '../Page';
 import { Column } from '../Stacks';
 import { Overline, Text } from '../Text';
@@ -29,19 +30,8 @@ interface TimerProps {
   baby: Baby;
 }
 
-function DiscardButton({ timer }: { timer: Timer }): ReactElement {
-  const { t } = useTranslation();
-  const discard = async (): Promise<void> => {
-    if (await discardAfterAsking(timer)) goBack();
-  };
-  return (
-    <IconButton
-      icon="trash-outline"
-      color="alert"
-      label={t('care.timer.discard')}
-      onPress={() => attempt(discard)}
-    />
-  );
+async function discard(timer: Timer): Promise<void> {
+  if (await discardAfterAsking(timer)) goBack();
 }
 
 /** Stops a timer through the form. A forgotten timer's lengths start empty. */
@@ -56,7 +46,7 @@ function TypedTimer({ timer, baby }: TimerProps): ReactElement {
       baby={baby}
       draftKey={`timer.${timer.id}`}
       opened={forgotten ? { time: shown.time } : shown}
-      actions={<DiscardButton timer={timer} />}
+      removal={{ label: t('care.timer.discard'), run: () => discard(timer) }}
       above={
         forgotten && (
           <Column backgroundColor="warmWash" borderRadius="field" padding="cozy">
@@ -85,7 +75,7 @@ function RunningTimer({ timer, baby, onAdjust }: TimerProps & { onAdjust(): void
     <Page
       title={recordName(timer.type)}
       backTo="/"
-      actions={<DiscardButton timer={timer} />}
+      actions={<RemoveButton label={t('care.timer.discard')} run={() => discard(timer)} />}
       footer={<Button icon="checkmark" label={t('common.save')} onPress={stop} />}
     >
       <BabySwitcher />

@@ -16,12 +16,10 @@ import { useProblems } from '@/lib/problems';
 import { recordName } from '@/lib/records/describe';
 import { TWELVE_HOUR_CLOCK } from '@/lib/text/format';
 import { useUnits } from '@/lib/units';
-import { DraftNotice } from '../DraftNotice';
-import { Page } from '../Page';
+import { FormPage, type Removal } from '../FormPage';
 import { Card } from '../Stacks';
 import { TextField } from '../TextField';
 import { Toggle } from '../Toggle';
-import { SaveButton } from './SaveButton';
 import { ValueField } from './ValueField';
 import { WhenFields } from './WhenFields';
 
@@ -40,7 +38,7 @@ interface RecordFormProps<Result> {
   /** Opens the keypad for the first field. */
   autoFocus?: boolean;
   above?: ReactNode;
-  actions?: ReactNode;
+  removal?: Removal;
   /** `withDiaper` is undefined while the switch is untouched. */
   save(tx: Transaction, values: RecordValues, withDiaper: boolean | undefined): Promise<Result>;
   onSaved(result: Result): void;
@@ -84,20 +82,17 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   }
 
   return (
-    <Page
+    <FormPage
       title={recordName(type)}
       backTo="/timeline"
-      actions={props.actions}
-      footer={<SaveButton save={save} />}
+      restored={draft.restored}
+      startOver={() => {
+        draft.reset({});
+        clear(problems);
+      }}
+      save={save}
+      removal={props.removal}
     >
-      {draft.restored && (
-        <DraftNotice
-          onDiscard={() => {
-            draft.reset({});
-            clear(problems);
-          }}
-        />
-      )}
       {props.above}
       {fields.length > 0 && (
         <Card>
@@ -142,6 +137,6 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
           onChangeText={(note) => change({ note }, ['note'])}
         />
       </Card>
-    </Page>
+    </FormPage>
   );
 }

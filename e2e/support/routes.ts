@@ -39,7 +39,7 @@ export async function everyRoute(user) {
     '/memos/new',
     `/memos/edit/${memo.id}`,
     '/ledger/new',
-    `/ledger/edit?id=${ledger.id}`,
+    `/ledger/edit/${ledger.id}`,
     '/reminders',
     '/membership',
     '/settings',

@@ -29,7 +29,7 @@ export const diary = {
   },
   place: {
     label: 'Place',
-    placeholder: 'Search, or type any name',
+    placeholder: 'Search or type',
     nearMe: 'Search near me',
     locating: 'Finding where you are…',
     denied: 'The app may not use your location. Type a place to search for it.',

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LedgerForm } from '@/components/ledger/LedgerForm';
+import { EntryToEdit } from '@/components/EntryToEdit';
+import { typedLedger } from '@/domain/ledger/form';
+
+export default function EditLedgerEntry(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EntryToEdit entity="ledger" title={t('ledger.form.editTitle')} backTo="/ledger">
+      {(entry) => <LedgerForm entry={entry} initial={typedLedger(entry)} />}
+    </EntryToEdit>
+  );
+}
