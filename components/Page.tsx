@@ -1,13 +1,13 @@
 import { useIsFocused, type Href } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
 import { SPACE } from '@/lib/theme/tokens';
 import { useToastClearance } from '@/lib/toasts';
 import { IconButton } from './Button';
-import { RevealContext } from './FieldFrame';
+import { Scroller } from './Scroller';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
@@ -89,25 +89,9 @@ export function PageFrame({ title, backTo, inTabs, actions, footer, children }: 
 
 /** A screen whose content scrolls. Long lists use `ListPage`. */
 export function Page({ children, ...frame }: PageProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const revealing = useRef(false);
-
-  // Several fields may be refused at once; the first one to ask is the topmost.
-  const reveal = useCallback((field: View) => {
-    if (revealing.current || !content.current) return;
-    revealing.current = true;
-    queueMicrotask(() => (revealing.current = false));
-    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.wide }));
-  }, []);
-
   return (
     <PageFrame {...frame}>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-        <View ref={content} collapsable={false} style={{ ...PAGE_PADDING, gap: SPACE.cozy }}>
-          <RevealContext value={reveal}>{children}</RevealContext>
-        </View>
-      </ScrollView>
+      <Scroller contentStyle={{ ...PAGE_PADDING, gap: SPACE.cozy }}>{children}</Scroller>
     </PageFrame>
   );
 }
