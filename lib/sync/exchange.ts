@@ -38,7 +38,7 @@ async function receivePage(tx: Transaction, page: ChangePage, { fetched }: Progr
     page.changes.filter(({ entity }) => ENTITY_NAMES.includes(entity)),
   );
   if (page.more)
-    return updateProgress(tx, { cursor: page.cursor, fetched: Math.max(fetched, page.progress ?? 0) });
+    return updateProgress(tx, { cursor: page.cursor, fetched: Math.max(fetched, page.progress) });
   await deleteOrphans(tx, { tell: true });
   await updateProgress(tx, { cursor: page.cursor, fetched: 1, syncedAt: tx.now });
 }
