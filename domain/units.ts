@@ -19,6 +19,14 @@ export const METRIC: Units = {
   bilirubin: 'mgdl',
 };
 
+export const US_CUSTOMARY: Units = {
+  ...METRIC,
+  weight: 'lb',
+  length: 'in',
+  volume: 'floz',
+  temperature: 'fahrenheit',
+};
+
 interface Scale {
   /** The symbol, then other spellings that people type. */
   names: [symbol: string, ...others: string[]];

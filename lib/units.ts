@@ -1,7 +1,10 @@
-import { METRIC, measureText, type Measure, type Units } from '@/domain/units';
+import { getLocales } from 'expo-localization';
+import { METRIC, measureText, US_CUSTOMARY, type Measure, type Units } from '@/domain/units';
 import { definePreference, usePreference } from './preferences';
 
-export const unitsChoice = definePreference<Units>('units', METRIC);
+const PHONES_UNITS = getLocales()[0].measurementSystem === 'us' ? US_CUSTOMARY : METRIC;
+
+export const unitsChoice = definePreference<Units>('units', PHONES_UNITS);
 
 export function useUnits(): Units {
   return usePreference(unitsChoice);
