@@ -6,7 +6,7 @@ import { ask } from '@/lib/questions';
 import { Button } from './Button';
 
 /** Shows only in a family with several babies. With two, one tap swaps them. */
-export function BabySwitcher(): ReactElement | null {
+export function BabySwitcher({ onSwitch }: { onSwitch?(babyId: string): void }): ReactElement | null {
   const { t } = useTranslation();
   const babies = useBabies();
   const shown = useBaby();
@@ -18,7 +18,9 @@ export function BabySwitcher(): ReactElement | null {
       babies.length === 2
         ? babies.find(({ id }) => id !== shown.id)?.id
         : await ask({ title: t('common.chooseBaby'), choices });
-    if (babyId) await chosenBaby.set(babyId);
+    if (!babyId) return;
+    onSwitch?.(babyId);
+    await chosenBaby.set(babyId);
   }
 
   return (

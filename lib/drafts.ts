@@ -22,6 +22,17 @@ function persist(key: string): void {
     .catch(() => undefined);
 }
 
+/** Hands the drafts whose keys start with `from` to the same keys under `to`, unless those have drafts of their own. */
+export function moveDrafts(from: string, to: string): void {
+  for (const key of Object.keys(drafts).filter((key) => key.startsWith(from))) {
+    const target = to + key.slice(from.length);
+    if (target in drafts) continue;
+    drafts[target] = drafts[key];
+    delete drafts[key];
+    [key, target].forEach(persist);
+  }
+}
+
 export interface Draft<Values> {
   values: Values;
   /** The form opened with what was typed on an earlier visit. */

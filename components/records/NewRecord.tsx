@@ -4,6 +4,7 @@ import { startingValues } from '@/domain/records/form';
 import { attempt } from '@/lib/actions';
 import type { Baby } from '@/lib/babies';
 import { newId } from '@/lib/device/ids';
+import { moveDrafts } from '@/lib/drafts';
 import { useStored } from '@/lib/queries';
 import { announceAdded, showNewRecord } from '@/lib/records/actions';
 import { addRecord } from '@/lib/records/edits';
@@ -26,6 +27,9 @@ function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRe
     return { ...startingValues(type, last), time: now, endTime: now };
   });
   const usuallyWithDiaper = Boolean(recordDefinition(type).soils) && withDiaperChoice.get();
+  // What was typed under the wrong twin goes along to the right one.
+  const carryTo = (babyId: string): void =>
+    moveDrafts(`record.${baby.id}.${type}`, `record.${babyId}.${type}`);
   return (
     <RecordForm
       type={type}
@@ -36,7 +40,7 @@ function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRe
       autoFocus={!timer}
       above={
         <>
-          <BabySwitcher />
+          <BabySwitcher onSwitch={carryTo} />
           {timer}
         </>
       }

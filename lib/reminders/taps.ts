@@ -11,8 +11,10 @@ export function useNotificationTaps(screensReady: boolean): void {
     if (!screensReady) return;
     return onNotificationTap(({ path, babyId }) => {
       if (babyId) void attempt(() => chosenBaby.set(babyId));
-      if (path === '/') goHome();
-      else router.navigate(path);
+      if (path === '/') return goHome();
+      // A form left open behind would turn into the other twin's. Its draft is kept.
+      if (babyId && router.canDismiss()) router.dismissAll();
+      router.navigate(path);
     });
   }, [screensReady]);
 }
