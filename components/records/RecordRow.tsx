@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { isSameValue } from '@/domain/entities';
 import { attempt } from '@/lib/actions';
-import { deleteAfterAsking } from '@/lib/records/actions';
+import { deleteAfterAsking, openRecord } from '@/lib/records/actions';
 import { describeAuthor, describeRecord, recordName } from '@/lib/records/describe';
 import type { CareRecord } from '@/lib/records/queries';
 import { useAccount } from '@/lib/session/state';
@@ -29,7 +28,7 @@ function SwipeableRow({ record }: { record: CareRecord }): ReactElement {
         <Tappable
           {...CARD_SURFACE}
           label={[name, time, values, record.note, author].filter(Boolean).join(', ')}
-          onPress={() => swiping || router.navigate(`/record/edit/${record.id}`)}
+          onPress={() => swiping || openRecord(record.id)}
           flexDirection="row"
           alignItems="center"
           gap="snug"

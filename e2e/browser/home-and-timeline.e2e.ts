@@ -188,3 +188,16 @@ test("an open form keeps what was typed through another phone's edit", async ({
   await save(page);
   await expect.poll(() => owner.entries('record')).toMatchObject([{ ml: 80, note: 'Spat up' }]);
 });
+
+test('opening a record that was just saved takes away the Undo that would delete it', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
+  await button(page, 'Diaper').click();
+  await save(page);
+  await rows(page).click();
+  await expect(button(page, 'Delete entry')).toBeVisible();
+  // Counted at once, since waiting would let the snackbar go by itself.
+  expect(await button(page, 'Undo').count()).toBe(0);
+});

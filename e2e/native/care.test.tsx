@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ownerWithBaby } from '../support/caller';
 import { openPhone, press, server, setClock, type } from './support/phone';
 
@@ -36,4 +36,17 @@ test('a weight is typed on the decimal keypad, and shows on the Timeline with it
   await press('Delete entry');
   await press('Delete');
   expect(await screen.findByText('Nothing logged yet')).toBeOnTheScreen();
+});
+
+test("the phone's back button leads from a saved record to Home, not to its form", async () => {
+  const owner = await ownerWithBaby(server.url);
+  await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
+  await press('Diaper');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Diaper, .*Wet/ });
+
+  const { router } = jest.requireActual('expo-router');
+  await act(async () => router.back());
+  expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
 });

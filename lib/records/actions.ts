@@ -27,6 +27,12 @@ export function openRecordForm(type: RecordType): void {
   router.navigate(`/record/new/${type}`);
 }
 
+export function openRecord(id: string): void {
+  // An earlier Undo could delete the record from under its form.
+  hideToast();
+  router.navigate(`/record/edit/${id}`);
+}
+
 export function announceAdded(type: RecordType, ids: string[]): void {
   offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteRecords(tx, ids));
 }
