@@ -1,0 +1,17 @@
+import { ENTITY_NAMES } from '@/domain/entities';
+import { listEntries } from '@/lib/db/entries';
+import { readFacts } from '@/lib/db/facts';
+import { listNotices } from '@/lib/sync/notices';
+import { readWaiting } from '@/lib/sync/outbox';
+
+/** All that the app can read from a phone's database, through its own queries. */
+export function contentsOf(store) {
+  return store.read(async (db) => {
+    const [baby] = await listEntries(db, 'baby');
+    const entries = {};
+    for (const entity of ENTITY_NAMES) {
+      entries[entity] = [...(await listEntries(db, entity)), ...(await listEntries(db, entity, { babyId: baby.id }))];
+    }
+    return { entries, waiting: await readWaiting(db, 100), notices: await listNotices(db), facts: await readFacts(db, '') };
+  });
+}
