@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, localDateOf, MINUTE_MS, type CalendarDate } from '@/domain/calendar';
-import type { Problems } from '@/domain/input/parsed';
+import type { Problem, Problems } from '@/domain/input/parsed';
 import type { TypedRecord } from '@/domain/records/form';
 import { parseEnd, parseStart, typedMoment } from '@/domain/records/moments';
 import { sleepSeconds } from '@/domain/records/totals';
@@ -17,6 +17,12 @@ const MINUTES_AGO = [0, 5, 15, 30];
 
 function Shortcut(props: { label: string; onPress(): void }): ReactElement {
   return <Button kind="soft" flexGrow={1} minHeight="compact" paddingHorizontal="snug" {...props} />;
+}
+
+/** After midnight, 11:50 AM and Yesterday would save last night's feed twelve hours early. */
+function onThisClock(problem?: Problem): Problem | undefined {
+  const mayBeWrongHalf = TWELVE_HOUR_CLOCK && problem?.code === 'care.problems.future';
+  return mayBeWrongHalf ? { code: 'care.problems.futureOnTwelveHours' } : problem;
 }
 
 type When = Pick<TypedRecord, 'start' | 'end'>;
@@ -45,7 +51,7 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
     <Card>
       <TimeField
         value={start.time}
-        problem={problems.time}
+        problem={onThisClock(problems.time)}
         onChangeText={(time) => onChange({ start: { ...start, time } })}
       />
       <Row role="group" aria-label={t('care.form.when')} flexWrap="wrap" gap="tight">

@@ -193,11 +193,35 @@ test('opening a record that was just saved takes away the Undo that would delete
   openPhone,
   owner,
 }) => {
-  const page = await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z' });
+  const page = await openPhone({ email: owner.email, time });
   await button(page, 'Diaper').click();
   await save(page);
   await rows(page).click();
   await expect(button(page, 'Delete entry')).toBeVisible();
   // Counted at once, since waiting would let the snackbar go by itself.
   expect(await button(page, 'Undo').count()).toBe(0);
+});
+
+test("a feed logged on Home is not hidden by the Timeline's old filter and result card", async ({
+  openPhone,
+  owner,
+}) => {
+  await owner.store([record(owner, 'formula', '2024-03-06T07:00:00Z', { ml: 90 })]);
+  const page = await openPhone({ email: owner.email, time });
+  await button(page, 'Weight').click();
+  await fill(page, { Weight: '5' });
+  await save(page);
+  await expect(text(page, 'first reading')).toBeVisible();
+  await tab(page, 'Home').click();
+  await button(page, /^Same again/).click();
+  await tab(page, 'Timeline').click();
+  await expect(rows(page, /^Formula, /)).toHaveCount(2);
+  await expect(text(page, 'first reading')).toBeHidden();
+
+  await radio(page, 'Weight').click();
+  await tab(page, 'Home').click();
+  await button(page, 'Start left side').click();
+  await button(page, 'Stop').click();
+  await tab(page, 'Timeline').click();
+  await expect(rows(page, /^Breastfeeding, /)).toBeVisible();
 });

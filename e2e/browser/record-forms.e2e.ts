@@ -196,7 +196,11 @@ test('on a 12-hour phone the time has AM and PM, and a skipped hour is explained
   await button(page, '15 min ago').click();
   await expect(field(page, 'Time')).toHaveValue('9:35');
 
-  await fill(page, { Amount: '90', Time: '230' });
+  await fill(page, { Amount: '90', Time: '1150' });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Check AM or PM')).toBeVisible();
+
+  await fill(page, { Time: '230' });
   await half.click();
   await button(page, 'Save').click();
   await expect(text(page, 'The clocks changed')).toBeVisible();

@@ -49,6 +49,7 @@ export async function repeatRecord(last: CareRecord): Promise<void> {
     const values = { ...startingValues(type, last), time: new Date(tx.now).toISOString(), note: '' };
     return addRecord(tx, { id: newId(), babyId, type }, values);
   });
+  viewTimeline({});
   announceAdded(type, ids);
 }
 
@@ -91,6 +92,7 @@ export async function stopAndAnnounce(timer: Timer): Promise<Stop['outcome']> {
 /** A forgotten timer opens its form, which asks for the real length. */
 export async function stopFromHome(timer: Timer): Promise<void> {
   if ((await stopAndAnnounce(timer)) === 'forgotten') openRecordForm(timer.type);
+  else viewTimeline({});
 }
 
 /** Returns whether the timer was discarded. */

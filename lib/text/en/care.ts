@@ -185,6 +185,8 @@ export const care = {
     noSide: 'Fill in at least one side with more than 0.',
     tooEarly: 'That is before the pregnancy. Pick {{earliest}} or later.',
     future: 'That time has not come yet. If it was last night, tap Yesterday.',
+    futureOnTwelveHours:
+      'That time has not come yet. Check AM or PM, and if it was last night, tap Yesterday.',
     futureEnd: 'That end has not come yet. If the sleep began last night, tap Yesterday.',
     sleepLength: 'A sleep ends after it starts, and lasts {{hours}} hours at most. Check both times.',
   },
