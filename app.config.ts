@@ -1,7 +1,7 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
-const { SERVER_URL, PORT, BUGSNAG_API_KEY } = process.env;
+const SERVER_URL = process.env.SERVER_URL;
 
 // A wrong address would show only on the phone, as a server that never answers.
 if (SERVER_URL && !(/^https?:\/\//.test(SERVER_URL) && URL.canParse(SERVER_URL))) {
@@ -22,7 +22,7 @@ export default ({ config }: ConfigContext): ExpoConfig =>
     extra: {
       ...config.extra,
       serverUrl: SERVER_URL || undefined,
-      serverPort: PORT || '8080',
-      bugsnag: { apiKey: BUGSNAG_API_KEY },
+      serverPort: process.env.PORT || '8080',
+      bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
     },
   });
