@@ -24,7 +24,7 @@ export const queryClient = new QueryClient({
 
 export function keepQueriesFresh({ store }: Session): () => void {
   const unsubscribe = store.subscribe((changed) => {
-    // Reads take turns, and a list is what the user watches after a save, so the lists go first.
+    // SQLite answers in order, and a list is what the user watches after a save, so the lists go first.
     for (const paged of [true, false]) {
       void queryClient.invalidateQueries({
         predicate: ({ queryKey: [topics, name] }) =>

@@ -8,7 +8,7 @@ import { connect } from '../support/sqlite';
 import { BackgroundTaskResult, registeredTasks } from './stand-ins/expo-background-task';
 import { system } from './stand-ins/expo-notifications';
 import { AFTER_FIRST_UNLOCK, items, setItemAsync } from './stand-ins/expo-secure-store';
-import { folder } from './stand-ins/expo-sqlite';
+import { folder, opened } from './stand-ins/expo-sqlite';
 import { definedTasks } from './stand-ins/expo-task-manager';
 import { openPhone, press, server, setClock, type } from './support/phone';
 
@@ -94,7 +94,7 @@ test('tokens that outlived a reinstall lead to sign-in', async () => {
 test('on a full disk Save says so, keeps what was typed, and works once there is room', async () => {
   const owner = await ownerWithBaby(server.url);
   await openPhone({ email: owner.email, path: '/milestones/new' });
-  const { database } = sessionState().getState().session.store.connection;
+  const database = opened.at(-1);
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   const free = fillDisk(database);
   await type('Title', 'First smile');

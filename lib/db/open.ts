@@ -1,14 +1,16 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { DATABASE_SETUP } from '../device/database';
 import { migrate } from './migrations';
+import { reusingStatements } from './statements';
 import { Store } from './store';
 
 const fileOf = (userId: string): string => `${userId}.db`;
 
 export async function openStore(userId: string): Promise<Store> {
-  const connection = await openDatabaseAsync(fileOf(userId));
+  const connection = reusingStatements(await openDatabaseAsync(fileOf(userId)));
   try {
+    await connection.execAsync(DATABASE_SETUP);
     await migrate(connection);
-    // The web build has no write-ahead log, and ignores this.
     await connection.execAsync('PRAGMA journal_mode = WAL');
   } catch (error) {
     await connection.closeAsync();

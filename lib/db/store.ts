@@ -1,5 +1,5 @@
 import type { EntityName } from '@/domain/entities';
-import { takeTurns } from './turns';
+import { shareTurns } from './turns';
 
 export type SqlValue = string | number | null;
 
@@ -41,9 +41,9 @@ export interface Transaction extends Reader {
 
 type Listener = (topics: ReadonlySet<Topic>) => void;
 
-/** One account's database. All work takes turns, since one connection cannot keep transactions apart. */
+/** One account's database. One connection cannot keep transactions apart, so a write has it alone. */
 export class Store {
-  private readonly inTurn = takeTurns();
+  private readonly turns = shareTurns();
   private readonly listeners = new Set<Listener>();
   private readonly reader: Reader = {
     all: (statement, ...values) => this.connection.getAllAsync(statement, values),
@@ -56,12 +56,12 @@ export class Store {
   ) {}
 
   read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result> {
-    return this.inTurn(() => work(this.reader));
+    return this.turns.shared(() => work(this.reader));
   }
 
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const topics = new Set<Topic>();
-    const result = await this.inTurn(() =>
+    const result = await this.turns.alone(() =>
       inTransaction(this.connection, () =>
         work({
           ...this.reader,
@@ -83,7 +83,7 @@ export class Store {
 
   close(): Promise<void> {
     this.listeners.clear();
-    return this.inTurn(() => this.connection.closeAsync());
+    return this.turns.alone(() => this.connection.closeAsync());
   }
 }
 

@@ -5,5 +5,26 @@ import { connect } from '../../support/sqlite';
 
 export const folder = mkdtempSync(path.join(tmpdir(), 'phone-'));
 
-export const openDatabaseAsync = async (name) => connect(path.join(folder, name));
+/** The SQLite databases that the app has opened, the newest last. */
+export const opened = [];
+
+export async function openDatabaseAsync(name) {
+  const connection = connect(path.join(folder, name));
+  opened.push(connection.database);
+  return {
+    ...connection,
+    async prepareAsync(source) {
+      const statement = connection.database.prepare(source);
+      return {
+        async executeAsync(values) {
+          const rows = statement.reader ? statement.all(values) : [];
+          const changes = statement.reader ? 0 : statement.run(values).changes;
+          return { changes, getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
+  };
+}
+
 export const deleteDatabaseAsync = async (name) => rmSync(path.join(folder, name));
