@@ -3,10 +3,10 @@ import { AppState } from 'react-native';
 const LULL_MS = 250;
 
 /** Lets the screen catch up first. Timers stop in the background, so there it does not wait. */
-export function lull(): Promise<void> {
+export function lull(ms = LULL_MS): Promise<void> {
   if (AppState.currentState !== 'active') return Promise.resolve();
   return new Promise((resolve) => {
-    const timeout = setTimeout(end, LULL_MS);
+    const timeout = setTimeout(end, ms);
     const subscription = AppState.addEventListener('change', end);
     function end(): void {
       clearTimeout(timeout);

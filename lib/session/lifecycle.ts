@@ -5,6 +5,7 @@ import { NewerDatabaseError } from '../db/migrations';
 import { deleteStore, openStore } from '../db/open';
 import type { Store } from '../db/store';
 import { takeTurns } from '../db/turns';
+import { lull } from '../device/lull';
 import { readSecret, writeSecret } from '../device/secrets';
 import { serverAddress } from '../device/server-address';
 import { useQuestion } from '../questions';
@@ -21,6 +22,7 @@ interface Credentials extends Tokens {
 }
 
 const CREDENTIALS = 'credentials';
+const SYNC_LULL_MS = 120;
 
 const openApi = createOpenApi(serverAddress());
 // A refusal can arrive while a session is still starting, and the background task while the app is.
@@ -45,7 +47,8 @@ async function startSession(store: Store, { userId, ...tokens }: Credentials): P
     onRefused: (code) => void inTurn(() => endRefusedSession(session, code)),
   });
   const exchange = new Exchange(store, api);
-  const session: Session = { store, api, exchange, sync: new SyncEngine(store, exchange) };
+  const sync = new SyncEngine(store, exchange, () => lull(SYNC_LULL_MS));
+  const session: Session = { store, api, exchange, sync };
   const stops = [
     store.subscribe((topics) => {
       if (topics.has('account')) void publishAccount(store);

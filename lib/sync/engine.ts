@@ -20,7 +20,7 @@ export interface SyncStatus {
 /** Decides when to sync: it sends after each change, and holds a call open to hear of the family's. */
 export class SyncEngine {
   readonly status = createStore<SyncStatus>(() => ({ waiting: 0, failing: null }));
-  private readonly sender = new RetryingJob(() => this.reported(this.exchange.syncOnce()), LONGEST_RETRY_MS);
+  private readonly sender = new RetryingJob(() => this.send(), LONGEST_RETRY_MS);
   private readonly listener = new RetryingJob(() => this.listen(), LONGEST_RETRY_MS);
   private listening?: AbortController;
   private unsubscribe?: () => void;
@@ -28,6 +28,8 @@ export class SyncEngine {
   constructor(
     private readonly store: Store,
     private readonly exchange: Exchange,
+    /** Awaited before each run, so that the screen shows a save before syncing takes the database. */
+    private readonly giveWay: () => Promise<void> = async () => undefined,
   ) {}
 
   start(): void {
@@ -54,8 +56,15 @@ export class SyncEngine {
     this.listening?.abort();
   }
 
+  private async send(): Promise<void> {
+    await this.giveWay();
+    await this.reported(this.exchange.syncOnce());
+  }
+
   private async listen(): Promise<void> {
     const { signal } = (this.listening = new AbortController());
+    await this.giveWay();
+    if (signal.aborted) return;
     await this.exchange.refreshAccount().catch((error) => this.fail(error));
     let behind = true;
     while (!signal.aborted && (await this.store.read(readAccount))?.family) {
