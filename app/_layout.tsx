@@ -8,13 +8,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { Providers } from '@/components/Providers';
 import { Column } from '@/components/Stacks';
-import { startCrashReports } from '@/lib/device/crash-reports';
 import { resumeSession } from '@/lib/session/lifecycle';
 import { useSessionState } from '@/lib/session/state';
 
 export { CrashedApp as ErrorBoundary } from '@/components/crash/CrashedScreen';
 
-startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 function Screens(): ReactElement {
