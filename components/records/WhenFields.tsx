@@ -50,6 +50,7 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
   return (
     <Card>
       <TimeField
+        label={end && t('care.form.startTime')}
         value={start.time}
         problem={onThisClock(problems.time)}
         onChangeText={(time) => onChange({ start: { ...start, time } })}

@@ -39,6 +39,16 @@ test('passed days are saved or dismissed, and stay so', async ({ openPhone, owne
   await expect(button(page, 'Days to fill in, 2 to save or dismiss')).toBeVisible();
 });
 
+test('with no day to fill in, the list offers to add a milestone', async ({ openPhone, owner }) => {
+  const page = await openPhone({
+    email: owner.email,
+    time: '2024-01-05T12:00:00Z',
+    path: '/milestones/passed',
+  });
+  await button(page, 'Add a milestone').click();
+  await expect(page).toHaveURL('/milestones/new');
+});
+
 test("a leap day's anniversary is listed, remembered on Home, and can be switched off", async ({
   openPhone,
   owner,

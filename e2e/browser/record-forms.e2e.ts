@@ -171,9 +171,9 @@ test('on a 24-hour phone, a night across the change of clocks needs no end date'
     timezoneId: 'Europe/Berlin',
   });
   await open(page, 'Sleep');
-  await field(page, 'Time').clear();
-  await field(page, 'Time').pressSequentially('2200');
-  await expect(field(page, 'Time')).toHaveValue('22:00');
+  await field(page, 'Start time').clear();
+  await field(page, 'Start time').pressSequentially('2200');
+  await expect(field(page, 'Start time')).toHaveValue('22:00');
   await fill(page, { 'End time': '600' });
   await button(page, 'Save').click();
   await expect(text(page, 'That time has not come yet')).toBeVisible();

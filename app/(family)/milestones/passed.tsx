@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -42,6 +43,7 @@ export default function PassedDays(): ReactElement {
           icon="checkmark-done"
           title={t('milestones.passed.emptyTitle')}
           body={t('milestones.passed.emptyBody')}
+          action={{ label: t('milestones.add'), onPress: () => router.push('/milestones/new') }}
         />
       }
     />

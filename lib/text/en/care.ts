@@ -103,6 +103,7 @@ export const care = {
     when: 'When',
     now: 'Now',
     minutesAgo: '{{minutes}} min ago',
+    startTime: 'Start time',
     endTime: 'End time',
     endsOn: '{{length}}, ending {{day}}',
     orType: 'Or type it in',
