@@ -47,6 +47,8 @@ export function PageFrame({ title, backTo, inTabs, actions, footer, children }: 
       flex={1}
       role="main"
       aria-hidden={!focused}
+      // Otherwise a phone takes the page's views apart and remounts them whenever aria-hidden changes.
+      collapsable={false}
       backgroundColor="ground"
       paddingTop={insets.top}
       paddingBottom={inTabs ? 0 : insets.bottom}

@@ -14,6 +14,7 @@ import type { Transaction } from '@/lib/db/store';
 import { useDraft } from '@/lib/drafts';
 import { useProblems } from '@/lib/problems';
 import { recordName } from '@/lib/records/describe';
+import { currentSession } from '@/lib/session/state';
 import { TWELVE_HOUR_CLOCK } from '@/lib/text/format';
 import { useUnits } from '@/lib/units';
 import { FormPage, type Removal } from '../FormPage';
@@ -74,7 +75,11 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   async function save(): Promise<void> {
     // The form stays under the thumb while it slides away.
     if (saved.current) return;
-    const parsed = parseRecord(typed, { type, opened, units, birthDate: baby.birthDate }, Date.now());
+    const parsed = parseRecord(
+      typed,
+      { type, opened, units, birthDate: baby.birthDate },
+      currentSession().store.now(),
+    );
     if (parsed.problems) return show(parsed.problems);
     const result = await draft.commit((tx) => props.save(tx, parsed.values, draft.values.withDiaper));
     saved.current = true;

@@ -8,7 +8,7 @@ export const RECORD_NOTE = { min: 0, max: 200 } as const;
 export const LONGEST_SLEEP_HOURS = 20;
 
 /** In the stored, metric units. */
-export const RANGES = {
+const RANGES = {
   jaundice: { min: 0, max: 30 },
   height: { min: 30, max: 130 },
   weight: { min: 0.5, max: 35 },
@@ -21,8 +21,8 @@ export const RANGES = {
 
 export const SIDES = ['left', 'right'] as const;
 export const AMOUNTS = ['small', 'medium', 'large'] as const;
-export const STOOL_COLORS = ['yellow', 'green', 'brown', 'black', 'red', 'white'] as const;
-export const STOOL_FORMS = ['watery', 'loose', 'soft', 'formed', 'hard'] as const;
+const STOOL_COLORS = ['yellow', 'green', 'brown', 'black', 'red', 'white'] as const;
+const STOOL_FORMS = ['watery', 'loose', 'soft', 'formed', 'hard'] as const;
 export const DIAPER_KINDS = ['disposable', 'cloth', 'pull-up'] as const;
 
 export type Side = (typeof SIDES)[number];

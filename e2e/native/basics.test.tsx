@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DefaultTheme } from 'expo-router';
 import { Platform } from 'react-native';
 import { newEmail, ownerWithBaby } from '../support/caller';
 import { DateTimePickerAndroid } from './stand-ins/@react-native-community+datetimepicker';
@@ -17,6 +18,14 @@ test('tokens become plain native styles, on text and on controls', async () => {
   await press('More', 'tab');
   const row = await screen.findByRole('button', { name: /^Settings/ });
   expect(row).toHaveStyle({ minHeight: 56, backgroundColor: '#FFFFFF', gap: 12 });
+});
+
+test("nothing behind a screen has the navigator's own grey", async () => {
+  await openPhone();
+  await screen.findByLabelText('E-mail');
+  expect(JSON.stringify(screen.toJSON(), ['children', 'props', 'style', 'backgroundColor'])).not.toContain(
+    DefaultTheme.colors.background,
+  );
 });
 
 test("the platform's calendar fills the date field, and offers no day after today", async () => {

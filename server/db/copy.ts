@@ -2,7 +2,7 @@ import { sql, type Kysely } from 'kysely';
 import type { Database, Tables } from './tables';
 
 /** Every table with its primary key, each after those that it refers to. */
-export const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = {
+const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = {
   facts: ['name'],
   users: ['id'],
   families: ['id'],

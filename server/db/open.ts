@@ -9,7 +9,7 @@ import { migrations } from './migrations';
 import type { Database, Tables } from './tables';
 
 export const DATABASE_FILE = 'server.db';
-export const OPENED_BY_REAL_SERVER = { name: 'opened by a real server', value: 'yes' };
+const OPENED_BY_REAL_SERVER = { name: 'opened by a real server', value: 'yes' };
 
 export function postgresConnection(connectionString: string): ClientConfig {
   return { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
