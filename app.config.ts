@@ -1,11 +1,28 @@
-import type { ConfigContext } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
-export default ({ config }: ConfigContext): ConfigContext['config'] => ({
-  ...config,
-  extra: {
-    ...config.extra,
-    serverUrl: process.env.SERVER_URL,
-    serverPort: process.env.PORT ?? '8080',
-    bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
-  },
-});
+const SERVER_URL = process.env.SERVER_URL;
+
+// A wrong address would show only on the phone, as a server that never answers.
+if (SERVER_URL && !(/^https?:\/\//.test(SERVER_URL) && URL.canParse(SERVER_URL))) {
+  throw new Error(`SERVER_URL must be an address such as https://baby.example.org, not "${SERVER_URL}".`);
+}
+
+/** Reminders are local. expo-notifications claims push all the same, which a free Apple account cannot sign. */
+function withoutPush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitled) => {
+    delete entitled.modResults['aps-environment'];
+    return entitled;
+  });
+}
+
+export default ({ config }: ConfigContext): ExpoConfig =>
+  withoutPush({
+    ...(config as ExpoConfig),
+    extra: {
+      ...config.extra,
+      serverUrl: SERVER_URL || undefined,
+      serverPort: process.env.PORT || '8080',
+      bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
+    },
+  });
