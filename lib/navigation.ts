@@ -5,3 +5,9 @@ export function goBack(fallback: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallback);
 }
+
+/** Leads to Home from any screen. `dismissTo` would do nothing on another tab. */
+export function goHome(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
+}

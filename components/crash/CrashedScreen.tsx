@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { reportCrash } from '@/lib/device/crash-reports';
-import { goHome } from '@/lib/go-home';
+import { goHome } from '@/lib/navigation';
 import { SPACE } from '@/lib/theme/tokens';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

@@ -3,7 +3,7 @@ const MOST_CHARACTERS = 100;
 const QUOTES: Record<string, string> = { '‘': "'", '’': "'", '“': '"', '”': '"' };
 
 /** Text without its case, accents, width and curly quotes. */
-export function folded(text: string): string {
+function folded(text: string): string {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -9,7 +9,7 @@ import { idOfKey, keyOf, type PhotoFolder } from './folder';
 import { idsInEntries, idsInUnsavedWork } from './usage';
 
 /** Time for Undo, and for a phone that is offline to show that it still uses a photo. */
-export const GRACE_MS = 7 * DAY_MS;
+const GRACE_MS = 7 * DAY_MS;
 
 const SWEPT_AT = 'family.photos.sweptAt';
 const UNUSED_SINCE = 'family.photos.unusedSince';

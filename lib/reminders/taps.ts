@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { attempt } from '../actions';
 import { chosenBaby } from '../babies';
 import { onNotificationTap } from '../device/notifications';
-import { goHome } from '../go-home';
+import { goHome } from '../navigation';
 
 /** Opens what a tapped notification is about. A tap that launched the app waits for `screensReady`. */
 export function useNotificationTaps(screensReady: boolean): void {
