@@ -8,13 +8,17 @@ const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 export default function FamilyLayout(): ReactElement {
   return (
     <FamilyGate>
-      <Stack
-        // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
-        })}
-      />
+      {(standIn) => (
+        <Stack
+          // The navigator stays while the gate is shut; without one, the router would move to another address.
+          screenLayout={({ children }) => standIn ?? children}
+          // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+          })}
+        />
+      )}
     </FamilyGate>
   );
 }

@@ -1,31 +1,30 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BabiesContext } from '@/lib/babies';
-import { listEntries } from '@/lib/db/entries';
-import { useStored } from '@/lib/queries';
 import { useNotificationTaps } from '@/lib/reminders/taps';
-import { readProgress } from '@/lib/sync/progress';
+import { useHousehold } from '@/lib/session/household';
 import { Restoring } from '../sync/Restoring';
 import { AccountActions } from './AccountActions';
 import { BabyForm } from './BabyForm';
 
+interface FamilyGateProps {
+  /** `standIn` takes each screen's place while the gate is shut. */
+  children(standIn: ReactElement | null): ReactElement;
+}
+
 /** Holds the family's screens back until its history is on the phone and it has a baby. */
-export function FamilyGate({ children }: { children: ReactNode }): ReactElement | null {
+export function FamilyGate({ children }: FamilyGateProps): ReactElement {
   const [skipped, setSkipped] = useState(false);
-  // One read, so that a finished restore is never seen without its babies.
-  const family = useStored(['baby', 'cursor'], ['gate'], async (db) => ({
-    babies: await listEntries(db, 'baby', { oldestFirst: true }),
-    restored: (await readProgress(db)).fetched === 1,
-  }));
-  const hasBaby = Boolean(family?.babies.length);
-  const open = hasBaby && (family?.restored || skipped);
+  const { babies, restored } = useHousehold();
+  const hasBaby = babies.length > 0;
+  const open = hasBaby && (restored || skipped);
   useNotificationTaps(open);
 
-  if (!family) return null;
-  if (open) return <BabiesContext value={family.babies}>{children}</BabiesContext>;
-  if (!family.restored) return <Restoring onSkip={hasBaby ? () => setSkipped(true) : undefined} />;
-  return (
+  const standIn = restored ? (
     <BabyForm>
       <AccountActions />
     </BabyForm>
+  ) : (
+    <Restoring onSkip={hasBaby ? () => setSkipped(true) : undefined} />
   );
+  return <BabiesContext value={babies}>{children(open ? null : standIn)}</BabiesContext>;
 }

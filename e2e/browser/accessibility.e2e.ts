@@ -11,7 +11,7 @@ async function expectAccessible(page, name) {
   await expect(page.getByRole('main').getByRole('heading').first()).toBeVisible();
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await expect(page.locator('html')).toHaveClass(new RegExp(`t_${colorScheme}`));
+    await expect(page.locator('body')).toHaveClass(new RegExp(`t_${colorScheme}`));
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .options({ resultTypes: ['violations'] })

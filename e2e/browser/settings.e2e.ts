@@ -176,6 +176,7 @@ test('large text is kept across a restart', async ({ openPhone, owner }) => {
   await button(page, /^Mia, Born/).click();
   await button(page, 'Save').click();
   await expect(toast(page)).toContainText('Mia is saved.');
+  await expect(page).toHaveURL('/settings');
   await page.reload();
   await expect(text(page, 'Large text')).toHaveCSS('font-size', '21px');
 });

@@ -69,3 +69,27 @@ test('a seventh co-caregiver is told that the family is full', async ({ openPhon
   await join(page, owner.family.inviteCode);
   await expect(text(page, 'Family is full')).toBeVisible();
 });
+
+test('signing in and reloading never pass through the address of another screen', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone();
+  const visited = new Set();
+  page.on('framenavigated', (frame) => visited.add(new URL(frame.url()).pathname));
+  await field(page, 'E-mail').waitFor();
+  await signIn(page, owner.email);
+  await expect(page.getByRole('heading', { name: 'Mia' })).toBeVisible();
+  visited.delete('/sign-in');
+  expect([...visited]).toEqual(['/']);
+
+  for (const [path, name] of [
+    ['/timeline', 'Timeline'],
+    ['/settings', 'Settings'],
+  ]) {
+    visited.clear();
+    await page.goto(path);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    expect([...visited]).toEqual([path]);
+  }
+});

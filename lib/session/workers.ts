@@ -7,6 +7,7 @@ import { reminderWorker } from '../reminders/worker';
 import { loadPreferences } from '../preferences';
 import { keepQueriesFresh } from '../queries';
 import { keepSyncing, tellOfLosses } from '../sync/triggers';
+import { preloadHousehold } from './household';
 import type { Session } from './state';
 
 /** Work that lasts as long as an account is signed in. */
@@ -20,6 +21,7 @@ export interface SessionWorker {
 export const sessionWorkers: SessionWorker[] = [
   { start: loadPreferences },
   { start: loadDrafts },
+  { start: preloadHousehold },
   { start: keepQueriesFresh },
   { start: tellOfLosses },
   { start: keepSyncing },
