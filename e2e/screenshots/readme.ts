@@ -17,6 +17,8 @@ test("the README's screenshots", async ({ openPhone, server }) => {
     await page.goto(path);
     await expect(text(page, shows).first()).toBeVisible();
     if (name === 'milestones') await page.locator('img[src^="blob:"]').nth(1).waitFor({ state: 'attached' });
-    await sharp(await page.screenshot()).png({ palette: true }).toFile(`docs/screenshots/${name}.png`);
+    await sharp(await page.screenshot())
+      .png({ palette: true })
+      .toFile(`docs/screenshots/${name}.png`);
   }
 });

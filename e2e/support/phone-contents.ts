@@ -10,8 +10,16 @@ export function contentsOf(store) {
     const [baby] = await listEntries(db, 'baby');
     const entries = {};
     for (const entity of ENTITY_NAMES) {
-      entries[entity] = [...(await listEntries(db, entity)), ...(await listEntries(db, entity, { babyId: baby.id }))];
+      entries[entity] = [
+        ...(await listEntries(db, entity)),
+        ...(await listEntries(db, entity, { babyId: baby.id })),
+      ];
     }
-    return { entries, waiting: await readWaiting(db, 100), notices: await listNotices(db), facts: await readFacts(db, '') };
+    return {
+      entries,
+      waiting: await readWaiting(db, 100),
+      notices: await listNotices(db),
+      facts: await readFacts(db, ''),
+    };
   });
 }
