@@ -59,6 +59,7 @@ export interface Family {
   id: string;
   ownerId: string;
   inviteCode: string;
+  createdAt: string;
   premium: boolean;
   members: FamilyMember[];
 }
@@ -68,9 +69,16 @@ export interface Membership {
   memberUntil: string | null;
 }
 
+/** The server's last return to a backup. Families created between these two instants were lost with it. */
+export interface Restoration {
+  newestFamilyAt: string | null;
+  restoredAt: string;
+}
+
 export interface Account {
   user: Membership & { id: string; email: string };
   family: Family | null;
+  restoration?: Restoration;
 }
 
 export interface StoredPhoto {

@@ -9,6 +9,7 @@ import { unauthorized } from './errors';
 import { deleteFamily, removeMember } from './family/changes';
 import { describeFamily, findFamily, lockFamilyIfAny } from './family/queries';
 import { sha256 } from './limits';
+import { lastRestoration } from './restoration';
 import type { Services } from './services';
 import { finishDeletion } from './upkeep';
 import { lockUser, membershipOf } from './users';
@@ -44,6 +45,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     return {
       user: { id: user.id, email: user.email, ...membershipOf(user) },
       family: family ? await describeFamily(db, family) : null,
+      restoration: await lastRestoration(db),
     };
   });
 

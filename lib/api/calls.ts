@@ -20,8 +20,10 @@ export async function requestCode(api: Api, email: string): Promise<void> {
   await api({ method: 'POST', url: '/auth/code', data: { email }, validateStatus: isNoContent });
 }
 
-export async function verifyCode(api: Api, email: string, code: string): Promise<Tokens> {
-  return tokensAnswer.parse(await api({ method: 'POST', url: '/auth/verify', data: { email, code } }));
+export async function verifyCode(api: Api, email: string, code: string, formerId?: string): Promise<Tokens> {
+  return tokensAnswer.parse(
+    await api({ method: 'POST', url: '/auth/verify', data: { email, code, formerId } }),
+  );
 }
 
 export async function endSignIn(api: Api, refreshToken: string): Promise<void> {

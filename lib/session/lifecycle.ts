@@ -9,7 +9,7 @@ import { lull } from '../device/lull';
 import { readSecret, writeSecret } from '../device/secrets';
 import { serverAddress } from '../device/server-address';
 import { useQuestion } from '../questions';
-import { readAccount, saveAccount } from '../sync/account';
+import { lostInRestore, readAccount, saveAccount } from '../sync/account';
 import { SyncEngine } from '../sync/engine';
 import { Exchange } from '../sync/exchange';
 import { t } from '../text/i18n';
@@ -22,6 +22,8 @@ interface Credentials extends Tokens {
 }
 
 const CREDENTIALS = 'credentials';
+/** The account whose sign-in the server ended, and whose data waits on this phone. */
+const LAPSED = 'lapsed';
 const SYNC_LULL_MS = 120;
 
 const openApi = createOpenApi(serverAddress());
@@ -89,6 +91,8 @@ async function eraseSession(session: Session): Promise<void> {
 
 async function endRefusedSession(session: Session, code: Refused): Promise<void> {
   if (running?.session !== session) return;
+  const user = useSessionState.getState().account?.user;
+  if (user && code !== 'account_deleted') await writeSecret(LAPSED, { id: user.id, email: user.email });
   await (code === 'account_deleted' ? eraseSession(session) : endSession(session));
   showToast({ message: t(`account.ended.${code}`), failed: code === 'refresh_refused' });
 }
@@ -105,7 +109,8 @@ async function openAccount(credentials: Credentials, fetched?: Account): Promise
   if (fetched) await store.write((tx) => saveAccount(tx, fetched));
   // Without a family, this finishes an erasing that the app's end may have cut short.
   const family = (fetched ?? previous)?.family;
-  if (!family || family.id !== previous?.family?.id) await eraseOutsideDatabase(store.userId);
+  const rescued = fetched && lostInRestore(previous, fetched);
+  if (!rescued && (!family || family.id !== previous?.family?.id)) await eraseOutsideDatabase(store.userId);
   if (fetched) await writeSecret(CREDENTIALS, credentials);
   await startSession(store, credentials);
 }
@@ -132,10 +137,13 @@ export function sendCode(email: string): Promise<void> {
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
-  const tokens = await verifyCode(openApi, email, code);
+  const lapsed = await readSecret<{ id: string; email: string }>(LAPSED);
+  const formerId = lapsed?.email === email ? lapsed.id : undefined;
+  const tokens = await verifyCode(openApi, email, code, formerId);
   const headers = { Authorization: `Bearer ${tokens.accessToken}` };
   const account = await fetchAccount((request) => openApi({ ...request, headers }));
   await inTurn(() => openAccount({ userId: account.user.id, ...tokens }, account)).catch(showStartFailure);
+  if (formerId) await writeSecret(LAPSED, null);
 }
 
 /** Signs out by choice, and removes the account's data from this phone. */

@@ -2,6 +2,8 @@ import { ENTITY_NAMES, isSameValue } from '@/domain/entities';
 import type { Account } from '@/domain/protocol';
 import { readFact, writeFact } from '../db/facts';
 import type { Reader, Transaction } from '../db/store';
+import { enqueueEverything } from './outbox';
+import { noteRestoration } from './progress';
 
 export function readAccount(db: Reader): Promise<Account | undefined> {
   return readFact<Account>(db, 'account');
@@ -13,11 +15,37 @@ async function clearFamily(tx: Transaction): Promise<void> {
   tx.announce(...ENTITY_NAMES, 'outbox', 'notices', 'cursor', 'familyCleared');
 }
 
+/** The user's own family is gone because the server went back to a backup from before it, not because anyone deleted it. */
+export function lostInRestore(
+  previous: Account | undefined,
+  { user, family, restoration }: Account,
+): boolean {
+  const held = previous?.family;
+  if (!restoration || held?.ownerId !== user.id || held.id === family?.id) return false;
+  // Its entries may move only into a family that nobody else is in.
+  if (family && family.members.length > 1) return false;
+  return held.createdAt > (restoration.newestFamilyAt ?? '') && held.createdAt < restoration.restoredAt;
+}
+
+async function moveToFamily(tx: Transaction, familyId: string): Promise<void> {
+  await tx.run(
+    "UPDATE entries SET payload = json_set(payload, '$.familyId', ?) WHERE payload ->> 'familyId' IS NOT NULL",
+    familyId,
+  );
+  await enqueueEverything(tx);
+  await noteRestoration(tx);
+  tx.announce(...ENTITY_NAMES);
+}
+
 /** When the server says that the user is no longer in the family, its data leaves the phone. */
 export async function saveAccount(tx: Transaction, account: Account): Promise<void> {
   const previous = await readAccount(tx);
   if (isSameValue(previous, account)) return;
-  if (previous?.family && previous.family.id !== account.family?.id) await clearFamily(tx);
+  if (lostInRestore(previous, account)) {
+    // The phone holds the only copy, and keeps it until there is a family to send it to.
+    if (!account.family) return;
+    await moveToFamily(tx, account.family.id);
+  } else if (previous?.family && previous.family.id !== account.family?.id) await clearFamily(tx);
   await writeFact(tx, 'account', account);
   tx.announce('account');
 }

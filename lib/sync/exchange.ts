@@ -8,11 +8,11 @@ import {
   type ChangePage,
   type PushResult,
 } from '@/domain/protocol';
-import { fetchAccount, pullChanges, pushChanges } from '../api/calls';
+import { createFamily, fetchAccount, pullChanges, pushChanges } from '../api/calls';
 import { errorCodeOf, type Api } from '../api/client';
 import type { Reader, Store, Transaction } from '../db/store';
 import { takeTurns } from '../db/turns';
-import { readAccount, saveAccount } from './account';
+import { lostInRestore, readAccount, saveAccount } from './account';
 import { deleteOrphans } from './orphans';
 import { enqueueEverything, readWaiting, type LocalEntry } from './outbox';
 import { countRestorations, noteRestoration, readProgress, updateProgress, type Progress } from './progress';
@@ -57,7 +57,7 @@ export class Exchange {
   /** Calls take turns, so that an older answer can never undo a newer one. */
   refreshAccount(alongside?: (tx: Transaction, account: Account) => Promise<void>): Promise<void> {
     return this.inAccountTurn(async () => {
-      const account = await fetchAccount(this.api);
+      const account = await this.fetchAccountWithFamily();
       await this.store.write(async (tx) => {
         await saveAccount(tx, account);
         await alongside?.(tx, account);
@@ -122,6 +122,14 @@ export class Exchange {
   async syncOnce(): Promise<void> {
     do await this.catchUp();
     while (await this.pushAll());
+  }
+
+  /** Makes the family anew if the server has lost it. */
+  private async fetchAccountWithFamily(): Promise<Account> {
+    const account = await fetchAccount(this.api);
+    if (account.family || !lostInRestore(await this.store.read(readAccount), account)) return account;
+    await createFamily(this.api);
+    return fetchAccount(this.api);
   }
 
   private async pullAll(): Promise<void> {

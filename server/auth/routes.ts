@@ -1,16 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { idField } from '@/domain/entities/fields';
 import { emailSchema, plainCode } from '@/domain/input/text';
-import { instantIn } from '../db/tables';
+import { instantIn, type Database } from '../db/tables';
 import { inTransaction } from '../db/transaction';
 import { Refusal, unauthorized } from '../errors';
 import { networkOf } from '../limits';
 import type { Services } from '../services';
 
 const codeBody = z.object({ email: emailSchema });
-const verifyBody = codeBody.extend({ code: z.string().transform(plainCode) });
+const verifyBody = codeBody.extend({ code: z.string().transform(plainCode), formerId: idField.optional() });
 const refreshBody = z.object({ refreshToken: z.string() });
+
+/** An account that a restore lost gets its id back, which is what the phone keeps its data under. */
+async function unusedId(trx: Database, formerId: string | undefined): Promise<string> {
+  if (!formerId) return randomUUID();
+  const taken = await trx.selectFrom('users').select('id').where('id', '=', formerId).executeTakeFirst();
+  return taken ? randomUUID() : formerId;
+}
 
 export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void {
   app.post('/auth/code', async (request, reply) => {
@@ -19,11 +27,11 @@ export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void
   });
 
   app.post('/auth/verify', async (request) => {
-    const { email, code } = verifyBody.parse(request.body);
+    const { email, code, formerId } = verifyBody.parse(request.body);
     if (!(await signIn.acceptCode(email, code, networkOf(request))))
       throw new Refusal('wrong_code', 'The code is wrong or has expired.');
-    const newId = randomUUID();
     return inTransaction(db, async (trx) => {
+      const newId = await unusedId(trx, formerId);
       const user = await trx
         .insertInto('users')
         .values({ id: newId, email, created_at: instantIn(0) })

@@ -13,6 +13,7 @@ import { SetupProblem } from '../errors';
 import { folderStore } from '../photos/folder';
 import { objectKeyOf, type PhotoStore } from '../photos/store';
 import { openStorage, type Storage } from '../services';
+import { recordRestoration } from '../restoration';
 import { IN_MEMORY, type Settings } from '../settings';
 import { eraseDeleted } from '../upkeep';
 import { withExistingData } from './existing-data';
@@ -70,6 +71,7 @@ async function replaceRows(trx: Database, backup: Database): Promise<void> {
   }
   await copyTables(backup, trx);
   await trx.updateTable('families').set({ epoch: randomUUID() }).execute();
+  await recordRestoration(trx);
 
   await requestErasure(trx);
 

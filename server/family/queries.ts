@@ -75,6 +75,7 @@ export async function describeFamily(db: Database, family: FamilyRow): Promise<F
     id: family.id,
     ownerId: family.owner_id,
     inviteCode: family.invite_code,
+    createdAt: family.created_at,
     premium: users.some((user) => user.id === family.owner_id && membershipOf(user).isMember),
     members: users.map(({ id, email }) => ({
       userId: id,
