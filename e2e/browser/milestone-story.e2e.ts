@@ -90,7 +90,10 @@ test('the story scrolls through its pages to the birth and the pregnancy, and fo
   await owner.store([
     change('baby', { familyId: owner.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-12-01' }),
   ]);
-  const page = await openPhone({ email: owner.email, path: '/milestones' });
+  const page = await openPhone({ email: owner.email });
+  // A busy computer may never be idle, and the list must fill all the same.
+  await page.addInitScript('window.requestIdleCallback = () => 1');
+  await page.goto('/milestones');
   await button(page, 'Mia, switch baby').click();
   await expect(text(page, 'Leo’s story starts here')).toBeVisible();
   await button(page, 'Leo, switch baby').click();

@@ -1,0 +1,2 @@
+/** A phone's lists draw further rows on a timer already. */
+export function keepListsDrawing(): void {}
