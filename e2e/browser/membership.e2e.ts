@@ -37,6 +37,9 @@ test('membership holds for 7 days offline, and comes back with the server', asyn
   const page = await openPhone({ email: owner.email, time, path: '/ledger' });
   await expect(page.getByRole('group', { name: 'Expense 100.00' })).toBeVisible();
   const reconnect = await blockApi(page);
+  // An answer that is still being stored would be stamped with the moved clock.
+  await page.reload();
+  await expect(page.getByRole('group', { name: 'Expense 100.00' })).toBeVisible();
   async function addEntryAfter(hours) {
     await page.clock.setSystemTime(Date.parse(time) + hours * HOUR_MS);
     await page.goto('/ledger');
