@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { attempt } from '@/lib/actions';
 import { SIZE, SPACE } from '@/lib/theme/tokens';
@@ -30,18 +30,13 @@ export function Snackbar(): ReactElement {
     <KeyboardAvoidingView
       behavior="padding"
       pointerEvents="box-none"
-      style={[StyleSheet.absoluteFill, { justifyContent: 'flex-end' }]}
+      style={{ position: 'absolute', right: 0, bottom: 0, left: 0 }}
     >
-      <Column
-        role="status"
-        pointerEvents="box-none"
-        marginHorizontal="snug"
-        marginBottom={insets.bottom + (inTabs ? SIZE.target + SPACE.snug : 0) + footer + SPACE.tight}
-        alignItems="center"
-      >
+      <Column role="status" pointerEvents="box-none" marginHorizontal="snug" alignItems="center">
         {toast && (
           <Row
             pointerEvents={action ? 'auto' : 'none'}
+            marginBottom={insets.bottom + (inTabs ? SIZE.target + SPACE.snug : 0) + footer + SPACE.tight}
             width="100%"
             maxWidth="column"
             minHeight="target"

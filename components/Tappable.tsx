@@ -1,4 +1,4 @@
-import { useStyle, type StylePiece, type ViewStyle } from '@tamagui/core';
+import { useStyle, useThemeName, type StylePiece, type ViewStyle } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type Role, type ViewStyle as NativeStyle } from 'react-native';
 import { feel } from '@/lib/device/haptics';
@@ -25,6 +25,8 @@ export function Tappable({
   children,
   ...tokens
 }: TappableProps): ReactElement {
+  // `useStyle` alone does not draw again when the theme changes.
+  useThemeName();
   // Tamagui resolves the tokens of a plain object too, though its types name only static pieces.
   const sized = { minHeight: 'target', minWidth: 'compact', ...tokens } as unknown as StylePiece;
   const style = useStyle(sized) as NativeStyle;

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DefaultTheme } from 'expo-router';
 import { Platform } from 'react-native';
+import { palettes } from '@/lib/theme/palettes';
 import { newEmail, ownerWithBaby } from '../support/caller';
 import { DateTimePickerAndroid } from './stand-ins/@react-native-community+datetimepicker';
 import { openPhone, press, server, type } from './support/phone';
@@ -18,6 +19,15 @@ test('tokens become plain native styles, on text and on controls', async () => {
   await press('More', 'tab');
   const row = await screen.findByRole('button', { name: /^Settings/ });
   expect(row).toHaveStyle({ minHeight: 56, backgroundColor: '#FFFFFF', gap: 12 });
+});
+
+test('a control that is on screen takes the colours of a new theme', async () => {
+  const owner = await ownerWithBaby(server.url);
+  await openPhone({ email: owner.email, path: '/settings' });
+  const signOut = await screen.findByRole('button', { name: 'Sign out' });
+  expect(signOut).toHaveStyle({ borderTopColor: palettes.light.outline });
+  await press('Large text', 'switch');
+  await waitFor(() => expect(signOut).toHaveStyle({ borderTopColor: palettes.lightContrast.outline }));
 });
 
 test("nothing behind a screen has the navigator's own grey", async () => {
