@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
+const { experiments } = require('./app.json').expo;
 
 // Each file there replaces the package of its name, with `+` for the slash of a scope.
 const standIns = readdirSync('e2e/native/stand-ins').map((file) => [
@@ -9,7 +10,8 @@ const standIns = readdirSync('e2e/native/stand-ins').map((file) => [
 
 function project({ watchPlugins: _, ...preset }) {
   const [babel, options] = preset.transform['\\.[jt]sx?$'];
-  const transform = [babel, { ...options, presets: ['babel-preset-expo'] }];
+  const caller = { ...options.caller, supportsReactCompiler: experiments.reactCompiler };
+  const transform = [babel, { ...options, caller, presets: ['babel-preset-expo'] }];
   return {
     ...preset,
     roots: ['app', 'components', 'domain', 'e2e', 'lib'].map((folder) => `<rootDir>/${folder}`),

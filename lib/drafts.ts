@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { readFacts, writeFact } from './db/facts';
 import type { Transaction } from './db/store';
+import { listsCaughtUp } from './queries';
 import { currentSession, type Session } from './session/state';
 
 const PREFIX = 'family.draft.';
@@ -76,6 +77,7 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
       return save(tx);
     });
     delete drafts[key];
+    await listsCaughtUp();
     return result;
   }
 

@@ -22,15 +22,25 @@ export const queryClient = new QueryClient({
   },
 });
 
+function readAgain(changed: ReadonlySet<Topic>, { paged }: { paged: boolean }): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey: [topics, name] }) =>
+      (name === 'pages') === paged && (topics as Topic[]).some((topic) => changed.has(topic)),
+  });
+}
+
+let listsRead = Promise.resolve();
+
+/** A form waits for this before it closes, so that the list behind it is drawn once, with the new row. */
+export function listsCaughtUp(): Promise<void> {
+  return listsRead;
+}
+
 export function keepQueriesFresh({ store }: Session): () => void {
   const unsubscribe = store.subscribe((changed) => {
     // SQLite answers in order, and a list is what the user watches after a save, so the lists go first.
-    for (const paged of [true, false]) {
-      void queryClient.invalidateQueries({
-        predicate: ({ queryKey: [topics, name] }) =>
-          (name === 'pages') === paged && (topics as Topic[]).some((topic) => changed.has(topic)),
-      });
-    }
+    listsRead = readAgain(changed, { paged: true });
+    void readAgain(changed, { paged: false });
   });
   return () => {
     unsubscribe();

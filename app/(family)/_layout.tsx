@@ -1,7 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FamilyGate } from '@/components/account/FamilyGate';
+import { Coverable } from '@/components/Coverable';
 import { CrashedScreen } from '@/components/crash/CrashedScreen';
+import { SCREEN_PRESENTATION } from '@/lib/device/stacking';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 
@@ -11,10 +13,11 @@ export default function FamilyLayout(): ReactElement {
       {(standIn) => (
         <Stack
           // The navigator stays while the gate is shut; without one, the router would move to another address.
-          screenLayout={({ children }) => standIn ?? children}
+          screenLayout={({ children }) => <Coverable>{standIn ?? children}</Coverable>}
           // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
           screenOptions={({ route }) => ({
             headerShown: false,
+            presentation: SCREEN_PRESENTATION,
             animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
           })}
         />

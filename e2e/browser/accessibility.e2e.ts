@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { addSampleFamily } from '../../scripts/sample/family';
-import { button, expect, signIn, test } from '../support/browser';
+import { button, expect, signIn, tab, test } from '../support/browser';
 import { newEmail, signedInUser } from '../support/caller';
 import { everyRoute, LIST_ROUTES } from '../support/routes';
 
@@ -12,7 +12,7 @@ async function expectAccessible(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator('body')).toHaveClass(new RegExp(`t_${colorScheme}`));
-    const { violations } = await new AxeBuilder({ page })
+    const { violations, passes } = await new AxeBuilder({ page })
       .setLegacyMode()
       .options({ resultTypes: ['violations'] })
       .analyze();
@@ -20,6 +20,13 @@ async function expectAccessible(page, name) {
       nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
     );
     expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
+    // axe gives no verdict on text under another element, even a clear one.
+    expect
+      .soft(
+        passes.map(({ id }) => id),
+        `${name}, ${colorScheme}`,
+      )
+      .toContain('color-contrast');
   }
 
   const tooSmall = await page.locator(CONTROLS).evaluateAll((controls) =>
@@ -78,4 +85,27 @@ test('signing in, empty screens and a dialog are accessible', async ({ openPhone
   await button(page, 'Delete account').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await expectAccessible(page, 'the dialog');
+});
+
+test('the keyboard reaches no control of a screen that another covers', async ({ openPhone, owner }) => {
+  const page = await openPhone({ email: owner.email });
+  async function namesReached() {
+    const names = [];
+    for (let press = 0; press < 40; press++) {
+      await page.keyboard.press('Tab');
+      names.push(await page.evaluate(() => document.activeElement.ariaLabel));
+    }
+    return names;
+  }
+
+  await tab(page, 'Milestones').click();
+  const onTheTab = await namesReached();
+  expect(onTheTab).toContain('Timeline');
+  expect(onTheTab).not.toContain('Formula');
+
+  await button(page, 'Add a milestone').click();
+  await expect(button(page, 'Save')).toBeVisible();
+  const onTheForm = await namesReached();
+  expect(onTheForm).toContain('Back');
+  for (const name of ['Timeline', 'Formula', 'Add a milestone']) expect(onTheForm).not.toContain(name);
 });

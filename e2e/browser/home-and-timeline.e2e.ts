@@ -225,3 +225,19 @@ test("a feed logged on Home is not hidden by the Timeline's old filter and resul
   await tab(page, 'Timeline').click();
   await expect(rows(page, /^Breastfeeding, /)).toBeVisible();
 });
+
+test('back in front after a journey, the Timeline shows the times of the new zone', async ({
+  openPhone,
+  owner,
+}) => {
+  await owner.store([record(owner, 'formula', hoursAgo(3), { ml: 120 })]);
+  const page = await openPhone({ email: owner.email, time, timezoneId: undefined });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/London' });
+  await page.goto('/timeline');
+  await expect(rows(page, /^Formula, 07:00/)).toBeVisible();
+
+  await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Tokyo' });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(rows(page, /^Formula, 16:00/)).toBeVisible();
+});

@@ -4,7 +4,7 @@ import { onForeground } from './wakeups';
 
 const currentZone = (): string | null => getCalendars()[0].timeZone;
 
-/** Hermes keeps the zone that it started in, so after a journey only a fresh start gives the right local times. */
+/** Hermes keeps the zone that it started in, and screens keep the times that they have drawn, so a journey needs a fresh start. */
 export function followTimeZone(): void {
   const startedIn = currentZone();
   onForeground(() => {

@@ -1,2 +1,0 @@
-/** A browser follows the zone by itself. */
-export function followTimeZone(): void {}
