@@ -10,11 +10,11 @@ import {
   type TimerType,
 } from '@/domain/records/timers';
 import { attempt } from '@/lib/actions';
-import { useNow } from '@/lib/clock';
+import { useNow, useToday } from '@/lib/clock';
 import { formatStopwatch } from '@/lib/records/describe';
 import { pauseTimer, startTimer } from '@/lib/records/timers';
+import { formatMoment } from '@/lib/reminders/wording';
 import { useSession } from '@/lib/session/state';
-import { formatTime } from '@/lib/text/format';
 import { Icon } from '../Icon';
 import { Card, Column, Row } from '../Stacks';
 import { Tappable } from '../Tappable';
@@ -80,6 +80,7 @@ function StartOrPause({ babyId, type, timer, side }: TimerCardProps & { side: Si
 
 export function TimerCard({ children, ...props }: TimerCardProps): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const { type, timer } = props;
   return (
     <Card>
@@ -87,7 +88,7 @@ export function TimerCard({ children, ...props }: TimerCardProps): ReactElement 
         <Column>
           <Row justifyContent="space-between" flexWrap="wrap" gap="tight">
             <Text size="small" color="quiet">
-              {t('care.timer.since', { time: formatTime(startOf(timer)) })}
+              {t('care.timer.since', { time: formatMoment(startOf(timer), today) })}
             </Text>
             <StatusPill
               waiting={!isRunning(timer)}

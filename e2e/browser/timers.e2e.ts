@@ -41,6 +41,16 @@ test('five minutes on screen and two in the background make seven, started and s
   await expect(rows(page, /^Breastfeeding, 10:00, Left 7 min$/)).toBeVisible();
 });
 
+test('a timer that began on an earlier day says which', async ({ openPhone, owner }) => {
+  const page = await openAtTen(openPhone, owner);
+  await press(page, 'Start left side', 'Stop');
+  await expect(text(page, 'Started 10:00')).toBeVisible();
+  await setTime(page, '2024-03-07T00:10:00Z');
+  await expect(text(page, 'Started yesterday, 10:00')).toBeVisible();
+  await setTime(page, '2024-03-08T00:10:00Z');
+  await expect(text(page, 'Started 6 Mar 2024, 10:00')).toBeVisible();
+});
+
 test('a timer outlives the app, and Save stops it', async ({ openPhone, owner }) => {
   const page = await openAtTen(openPhone, owner);
   await button(page, 'Breastfeeding').click();
