@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { readFacts, writeFact } from './db/facts';
 import type { Transaction } from './db/store';
 import { currentSession, type Session } from './session/state';
@@ -8,10 +8,21 @@ const PREFIX = 'family.draft.';
 // Held in memory too, so that a form has its draft at its first render.
 let drafts: Record<string, unknown> = {};
 
+/** Fields to change, or a function that gives them from the values as they are by then. */
+export type Changes<Values> = Partial<Values> | ((current: Values) => Partial<Values>);
+
+// The form last opened on each draft has its newest values, so work that outlasts an earlier form ends there.
+const lastOpened = new Map<string, unknown>();
+
+function startFrom(stored: Record<string, unknown>): void {
+  drafts = stored;
+  lastOpened.clear();
+}
+
 export async function loadDrafts({ store }: Session): Promise<void> {
-  drafts = await store.read((db) => readFacts(db, PREFIX));
+  startFrom(await store.read((db) => readFacts(db, PREFIX)));
   store.subscribe((topics) => {
-    if (topics.has('familyCleared')) drafts = {};
+    if (topics.has('familyCleared')) startFrom({});
   });
 }
 
@@ -37,7 +48,8 @@ export interface Draft<Values> {
   values: Values;
   /** The form opened with what was typed on an earlier visit. */
   restored: boolean;
-  update(changes: Partial<Values>): void;
+  /** May be called after the form has closed, or been opened again. */
+  update(changes: Changes<Values>): void;
   /** Forgets the draft and starts again from `values`. */
   reset(values: Values): void;
   /** Runs the write that saves the form, and forgets the draft in the same transaction. */
@@ -52,14 +64,38 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
     ...(drafts[key] as Values | undefined),
   }));
   const latest = useRef(values);
+  const isOpen = useRef(false);
+  const firstRead = useRef<{ draft: unknown } | null>({ draft: drafts[key] });
 
-  const update = useCallback(
-    (changes: Partial<Values>) => {
-      drafts[key] = latest.current = { ...latest.current, ...changes };
+  const apply = useCallback(
+    (changes: Changes<Values>) => {
+      const changed = typeof changes === 'function' ? changes(latest.current) : changes;
+      drafts[key] = latest.current = { ...latest.current, ...changed };
       setValues(latest.current);
       persist(key);
     },
     [key],
+  );
+
+  useLayoutEffect(() => {
+    // An earlier form may have written between this one's first render and now.
+    if (firstRead.current && key in drafts && drafts[key] !== firstRead.current.draft)
+      apply(drafts[key] as Values);
+    firstRead.current = null;
+    lastOpened.set(key, apply);
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, [key, apply]);
+
+  const update = useCallback(
+    (changes: Changes<Values>) => {
+      // A child's effect may call this before the one above has run.
+      if (isOpen.current || firstRead.current) apply(changes);
+      else (lastOpened.get(key) as typeof apply | undefined)?.(changes);
+    },
+    [key, apply],
   );
 
   function reset(fresh: Values): void {

@@ -50,6 +50,11 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     clear({ ...changes, text: '' });
   }
 
+  function changePhotos(edit: (photoIds: string[]) => string[]): void {
+    draft.update(({ photoIds }) => ({ photoIds: edit(photoIds) }));
+    clear({ text: '' });
+  }
+
   function startOver(): void {
     draft.reset(fresh());
     clear(values);
@@ -92,11 +97,7 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         problem={tooLong ?? problems.text}
         onChangeText={(text) => update({ text })}
       />
-      <DiaryPhotosField
-        photoIds={values.photoIds}
-        onChange={(photoIds) => update({ photoIds })}
-        onBusy={setPreparing}
-      />
+      <DiaryPhotosField photoIds={values.photoIds} onChange={changePhotos} onBusy={setPreparing} />
       <ChipGroup
         label={t('diary.mood')}
         options={MOODS.map((mood) => ({

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_DIARY_PHOTOS } from '@/domain/entities/diary';
 import type { PhotoSource } from '@/lib/device/photo-picker';
@@ -12,27 +12,18 @@ import { Column } from '../Stacks';
 
 interface DiaryPhotosFieldProps {
   photoIds: string[];
-  onChange(photoIds: string[]): void;
+  /** Photos arrive one by one, also after the form was left, so `edit` is given the list as it is by then. */
+  onChange(edit: (photoIds: string[]) => string[]): void;
   onBusy(busy: boolean): void;
 }
 
 export function DiaryPhotosField({ photoIds, onChange, onBusy }: DiaryPhotosFieldProps): ReactElement {
   const { t } = useTranslation();
-  // Photos arrive one by one, also after the form was left, and each must join those before it.
-  const gathered = useRef(photoIds);
-  useEffect(() => {
-    gathered.current = photoIds;
-  }, [photoIds]);
-
-  function change(ids: string[]): void {
-    gathered.current = ids;
-    onChange(ids);
-  }
-
   const picking = usePicking({
     onBusy,
-    onPicked: ({ id }) => change([...gathered.current, id]),
-    onLeftOut: () => passGate('diaryPhotos', gathered.current.length),
+    onPicked: ({ id }) => onChange((ids) => [...ids, id]),
+    // Without premium, it was the free limit that left them out.
+    onLeftOut: () => passGate('diaryPhotos', MOST_DIARY_PHOTOS),
   });
   const room = MOST_DIARY_PHOTOS - photoIds.length;
 
@@ -48,7 +39,7 @@ export function DiaryPhotosField({ photoIds, onChange, onBusy }: DiaryPhotosFiel
       aspectRatio={1}
       label={t('photos.numbered', { number: index + 1 })}
       removeLabel={t('photos.removeNumbered', { number: index + 1 })}
-      onRemove={() => change(gathered.current.filter((other) => other !== id))}
+      onRemove={() => onChange((ids) => ids.filter((other) => other !== id))}
     />
   ));
   return (

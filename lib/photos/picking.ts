@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { create } from 'zustand';
 import type { CalendarDate } from '@/domain/calendar';
 import type { Problem } from '@/domain/input/parsed';
 import { dayOfExifTime } from '@/domain/photos';
@@ -15,6 +16,14 @@ export const CAMERA_DENIED = 'photos.problems.cameraDenied';
 
 // So that a photo taken while Android ended the app returns to its own form, and to no other.
 const lastPickingForm = definePreference<string | null>('lastPickingForm', null);
+
+// By the form's address, since resizing goes on when a form is closed and opened again.
+const useBatches = create<Record<string, number>>(() => ({}));
+const useLastProblem = create<Record<string, Problem | undefined>>(() => ({}));
+
+function countBatch(form: string, step: 1 | -1): void {
+  useBatches.setState((batches) => ({ [form]: (batches[form] ?? 0) + step }));
+}
 
 export interface PickedPhoto {
   id: string;
@@ -50,28 +59,31 @@ async function keepImage(photos: PhotoService, image: ChosenImage): Promise<Pick
 export function usePicking(options: PickingOptions): Picking {
   const photos = photosOf(useSession());
   const [form] = useState(usePathname());
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<Problem>();
+  const busy = useBatches((batches) => Boolean(batches[form]));
+  const problem = useLastProblem((problems) => problems[form]);
+  const setProblem = useCallback((found?: Problem) => useLastProblem.setState({ [form]: found }), [form]);
   // The form goes on changing while pictures are resized.
   const latest = useRef(options);
   useEffect(() => {
     latest.current = options;
   });
+  useLayoutEffect(() => {
+    latest.current.onBusy?.(busy);
+  }, [busy]);
+  useEffect(() => () => setProblem(undefined), [setProblem]);
 
   const keepAll = useCallback(
     async (images: ChosenImage[]) => {
       if (images.length === 0) return;
-      setBusy(true);
-      latest.current.onBusy?.(true);
+      countBatch(form, 1);
       for (const image of images) {
         const kept = await keepImage(photos, image);
         if ('id' in kept) latest.current.onPicked(kept);
         else setProblem(kept);
       }
-      setBusy(false);
-      latest.current.onBusy?.(false);
+      countBatch(form, -1);
     },
-    [photos],
+    [photos, form, setProblem],
   );
 
   useEffect(() => {
