@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountActions } from '@/components/account/AccountActions';
 import { BabyFields } from '@/components/account/BabyFields';
+import { LostPlaceNotice } from '@/components/account/LostPlaceNotice';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/Chips';
 import { ProblemText } from '@/components/FieldFrame';
@@ -15,14 +16,16 @@ import { callProblem } from '@/lib/api/problems';
 import { today } from '@/lib/clock';
 import { enterFamily, startFamily } from '@/lib/family';
 import { useProblems } from '@/lib/problems';
-import { useSession } from '@/lib/session/state';
+import { useAccount, useSession } from '@/lib/session/state';
 
 const WAYS = ['create', 'join'] as const;
 
 export default function FamilySetup(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const [way, setWay] = useState<(typeof WAYS)[number]>('create');
+  const { waitingFor } = useAccount();
+  const [chosenWay, setWay] = useState<(typeof WAYS)[number]>('create');
+  const way = waitingFor ? 'join' : chosenWay;
   const [baby, setBaby] = useState(BLANK_BABY);
   const [inviteCode, setInviteCode] = useState('');
   const [showsAccount, setShowsAccount] = useState(false);
@@ -37,6 +40,7 @@ export default function FamilySetup(): ReactElement {
   async function join(): Promise<void> {
     const { value, problem } = parseCode(inviteCode);
     if (problem) return show({ inviteCode: problem });
+    if (waitingFor?.otherFamily) return show({ inviteCode: { code: 'account.lostPlace.leaveFirst' } });
     await enterFamily(session, value).catch((error) => show({ inviteCode: callProblem(error) }));
   }
 
@@ -44,7 +48,7 @@ export default function FamilySetup(): ReactElement {
 
   return (
     <Page
-      title={t('account.setup.title')}
+      title={t(waitingFor ? 'account.lostPlace.title' : 'account.setup.title')}
       footer={
         <>
           {problems.call && <ProblemText problem={problems.call} />}
@@ -52,12 +56,16 @@ export default function FamilySetup(): ReactElement {
         </>
       }
     >
-      <ChipGroup
-        label={t('account.setup.how')}
-        options={WAYS.map((value) => ({ value, label: t(`account.setup.${value}`) }))}
-        value={way}
-        onChange={setWay}
-      />
+      {waitingFor ? (
+        <LostPlaceNotice family={waitingFor.family} otherFamily={waitingFor.otherFamily} />
+      ) : (
+        <ChipGroup
+          label={t('account.setup.how')}
+          options={WAYS.map((value) => ({ value, label: t(`account.setup.${value}`) }))}
+          value={way}
+          onChange={setWay}
+        />
+      )}
       {way === 'create' ? (
         <BabyFields
           baby={baby}
@@ -84,7 +92,7 @@ export default function FamilySetup(): ReactElement {
           />
         </Card>
       )}
-      {showsAccount ? (
+      {showsAccount || waitingFor?.otherFamily ? (
         <AccountActions />
       ) : (
         <Button kind="plain" label={t('account.setup.account')} onPress={() => setShowsAccount(true)} />

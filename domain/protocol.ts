@@ -78,6 +78,8 @@ export interface Restoration {
 export interface Account {
   user: Membership & { id: string; email: string };
   family: Family | null;
+  /** When the user entered `family`. Release 0.1.0 neither sent nor stored it. */
+  joinedAt?: string;
   restoration?: Restoration;
 }
 

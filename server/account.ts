@@ -42,9 +42,15 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(unauthorized);
     const family = await findFamily(db, userId);
+    const member = await db
+      .selectFrom('members')
+      .select('joined_at')
+      .where('user_id', '=', userId)
+      .executeTakeFirst();
     return {
       user: { id: user.id, email: user.email, ...membershipOf(user) },
       family: family ? await describeFamily(db, family) : null,
+      joinedAt: member?.joined_at,
       restoration: await lastRestoration(db),
     };
   });

@@ -3,6 +3,7 @@ import { HOUR_MS } from '@/domain/calendar';
 import { eraseScraps } from './db/erasure';
 import { instantIn } from './db/tables';
 import { loggable } from './errors';
+import { forgetOldDepartures } from './family/departures';
 import { removeLongDeletedPhotos } from './photos/rows';
 import type { Storage } from './services';
 
@@ -27,6 +28,7 @@ async function tidy(storage: Storage): Promise<void> {
   for (const table of ['codes', 'sign_ins', 'deleted_sign_ins', 'tallies'] as const) {
     await db.deleteFrom(table).where('expires_at', '<', instantIn(0)).execute();
   }
+  await forgetOldDepartures(db);
   await eraseDeleted(storage);
 }
 

@@ -18,11 +18,14 @@ import { SignOutButton } from './SignOutButton';
 export function AccountActions(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const { user, family } = useAccount();
+  const { user, waitingFor, ...account } = useAccount();
+  const family = waitingFor?.otherFamily ?? account.family;
   const role = family ? (family.ownerId === user.id ? 'owner' : 'caregiver') : 'alone';
 
   const [leave, leaving] = useCall(async () => {
-    const message = [t('account.leave.body'), await warnOfUnsent(session)].filter(Boolean).join(' ');
+    const message = waitingFor
+      ? t('account.lostPlace.leaveOther')
+      : [t('account.leave.body'), await warnOfUnsent(session)].filter(Boolean).join(' ');
     if (await confirmDestroying(t('account.leave.title'), message, t('account.leave.action'))) {
       await changeFamily(session, (api) => deleteMember(api, user.id));
     }

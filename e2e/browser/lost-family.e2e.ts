@@ -1,5 +1,5 @@
-import { button, expect, field, signIn, test, text } from '../support/browser';
-import { ownerWithBaby, signedInUser } from '../support/caller';
+import { blockApi, button, expect, field, signIn, test, text } from '../support/browser';
+import { coCaregiver, ownerWithBaby, signedInUser } from '../support/caller';
 import { freshData } from '../support/fresh-data';
 import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
@@ -31,6 +31,62 @@ test('an owner who signed up after the backup signs in again, and the family com
 
     const owner = await signedInUser(url, email);
     await expect.poll(async () => (await owner.send('GET', '/account')).body.family).not.toBeNull();
+    await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
+    const [{ photoId }] = await owner.entries('milestone');
+    await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
+  } finally {
+    await server.stop();
+    await data.remove();
+  }
+});
+
+test('a co-caregiver who signed up after the backup is told to join again, and their unsent photo then arrives', async ({
+  openPhone,
+}) => {
+  const data = await freshData();
+  let server = await startServerProcess(data.env);
+  try {
+    const { url } = server;
+    const owner = await ownerWithBaby(url);
+    const backup = data.newFolder();
+    expect(runCommand(['backup', backup], data.env).status).toBe(0);
+    const { email } = await coCaregiver(url, owner.family);
+    const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
+    await field(page, 'Title').fill('First smile');
+    await pickPhotos(page, [await jpeg()]);
+    await page.locator('img[src^="blob:"]').waitFor();
+    const unblock = await blockApi(page);
+    await button(page, 'Save').click();
+    await expect(page.getByRole('tab', { name: 'Milestones' })).toBeVisible();
+
+    await server.stop();
+    expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
+    server = await startServerProcess({ ...data.env, PORT: new URL(url).port });
+    await unblock();
+    await signIn(page, email);
+    const advice = text(page, `Ask ${owner.email} for a new invite code`);
+    await expect(advice).toBeVisible();
+    await page.reload();
+    await expect(advice).toBeVisible();
+    await button(page, 'Go on without these entries').click();
+    await button(page, 'Cancel').click();
+
+    const stranger = await ownerWithBaby(url);
+    await field(page, 'Invite code').fill(stranger.family.inviteCode);
+    await button(page, 'Join family').click();
+    await expect(text(page, `a different family, that of ${stranger.email}`)).toBeVisible();
+    await button(page, 'Leave family').click();
+    await page
+      .getByRole('alertdialog')
+      .or(page.getByRole('dialog'))
+      .getByRole('button', { name: 'Leave family' })
+      .click();
+    await expect(text(page, 'a different family')).toBeHidden();
+
+    await field(page, 'Invite code').fill(owner.family.inviteCode);
+    await button(page, 'Join family').click();
+    await page.getByRole('tab', { name: 'Milestones' }).click();
+    await expect(text(page, 'First smile')).toBeVisible();
     await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
     const [{ photoId }] = await owner.entries('milestone');
     await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Account, Change, ChangePage, PushedChange, PushResult, Tokens } from '@/domain/protocol';
-import { CALL_TIMEOUT_MS, tokensAnswer, type Api } from './client';
+import { CALL_TIMEOUT_MS, errorCodeOf, tokensAnswer, type Api } from './client';
 
 // Answers are checked for their outline, because a hotel's Wi-Fi answers 200 to anything.
 const accountAnswer = z.object({
@@ -14,6 +14,7 @@ const pageAnswer = z.object({
   progress: z.number(),
   familyChanged: z.boolean(),
 });
+const departureAnswer = z.object({ departed: z.boolean() });
 const isNoContent = (status: number): boolean => status === 204;
 
 export async function requestCode(api: Api, email: string): Promise<void> {
@@ -36,8 +37,20 @@ export async function fetchAccount(api: Api): Promise<Account> {
   return answer;
 }
 
-export async function createFamily(api: Api): Promise<void> {
-  await api({ method: 'POST', url: '/family', data: {} });
+export async function createFamily(api: Api, formerId?: string): Promise<void> {
+  await api({ method: 'POST', url: '/family', data: { formerId } });
+}
+
+/** Whether the user left that family or was removed, or it was deleted, since then. */
+export async function fetchDeparted(api: Api, familyId: string, since: string): Promise<boolean> {
+  try {
+    return departureAnswer.parse(await api({ url: '/family/departure', params: { familyId, since } }))
+      .departed;
+  } catch (error) {
+    // A server of release 0.1.0 keeps no record.
+    if (errorCodeOf(error) === 'not_found') return false;
+    throw error;
+  }
 }
 
 export async function joinFamily(api: Api, inviteCode: string): Promise<void> {

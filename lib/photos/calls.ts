@@ -9,13 +9,21 @@ const TRANSFER_TIMEOUT_MS = 120_000;
 const uploadAnswer = z.object({ objectKey: z.string() });
 
 /** Returns the server's key for the photo. */
-export async function sendPhoto(api: Api, id: string, file: Blob, signal: AbortSignal): Promise<string> {
+export async function sendPhoto(
+  api: Api,
+  familyId: string,
+  id: string,
+  file: Blob,
+  signal: AbortSignal,
+): Promise<string> {
   const data = new FormData();
   data.append('id', id);
   data.append('file', file);
   const answer = await api({
     method: 'POST',
     url: '/photos',
+    // The user may be in another family by now, which must not get this one's photo.
+    params: { familyId },
     data,
     timeout: TRANSFER_TIMEOUT_MS,
     signal,

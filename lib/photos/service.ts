@@ -1,5 +1,6 @@
 import { writeFact } from '../db/facts';
 import type { Session } from '../session/state';
+import { readAccount } from '../sync/account';
 import { RetryingJob } from '../sync/retrying';
 import { Downloads } from './downloads';
 import { PICKED } from './entries';
@@ -30,7 +31,7 @@ export class PhotoService {
   start(): void {
     this.unsubscribe = this.session.store.subscribe((topics) => {
       if (topics.has('familyCleared')) this.downloads.cancelAll();
-      if (topics.has('serverRestored')) this.upkeep.request();
+      if (topics.has('serverRestored')) this.wake();
       if (topics.has('photo')) {
         this.uploads.refresh().catch(() => this.uploads.retry());
         this.downloads.retry();
@@ -63,6 +64,8 @@ export class PhotoService {
   }
 
   private async keepUp(): Promise<void> {
+    // Both jobs rely on having just synced.
+    if ((await this.session.store.read(readAccount))?.waitingFor) return;
     await resendAfterRestore(this.session, this.folder, this.stopping.signal);
     await sweepDaily(this.session, this.folder);
   }

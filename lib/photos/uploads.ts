@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Api } from '../api/client';
 import type { Reader, Store } from '../db/store';
+import { readAccount } from '../sync/account';
 import { RetryingJob } from '../sync/retrying';
 import { sendPhoto } from './calls';
 import { notePhotoState } from './entries';
@@ -62,16 +63,17 @@ export class Uploads {
   private async sendAll(): Promise<void> {
     let failures = 0;
     for (const id of await this.findUnsent()) {
-      if (this.stopping.aborted) return;
-      if (!(await this.send(id))) failures += 1;
+      const family = (await this.store.read(readAccount))?.family;
+      if (this.stopping.aborted || !family) return;
+      if (!(await this.send(family.id, id))) failures += 1;
     }
     if (failures > 0) throw new Error(`${failures} photos did not get through.`);
   }
 
-  private async send(id: string): Promise<boolean> {
+  private async send(familyId: string, id: string): Promise<boolean> {
     const objectKey = await this.folder
       .formPart(keyOf(id, 'full'))
-      .then((file) => sendPhoto(this.api, id, file, this.stopping))
+      .then((file) => sendPhoto(this.api, familyId, id, file, this.stopping))
       .catch(() => null);
     if (this.stopping.aborted) return false;
     await this.store.write((tx) =>

@@ -12,6 +12,7 @@ import { useQuestion } from '../questions';
 import { lostInRestore, readAccount, saveAccount } from '../sync/account';
 import { SyncEngine } from '../sync/engine';
 import { Exchange } from '../sync/exchange';
+import { findLostPlace } from '../sync/lost-place';
 import { t } from '../text/i18n';
 import { hideToast, showToast } from '../toasts';
 import { currentSession, useSessionState, type Session } from './state';
@@ -106,11 +107,16 @@ async function openAccount(credentials: Credentials, fetched?: Account): Promise
     await writeSecret(CREDENTIALS, null);
     return useSessionState.setState({ phase: 'signedOut' });
   }
-  if (fetched) await store.write((tx) => saveAccount(tx, fetched));
-  // Without a family, this finishes an erasing that the app's end may have cut short.
-  const family = (fetched ?? previous)?.family;
-  const rescued = fetched && lostInRestore(previous, fetched);
-  if (!rescued && (!family || family.id !== previous?.family?.id)) await eraseOutsideDatabase(store.userId);
+  // Syncing, which starts next, settles what becomes of data that a restore may have cut off from its family.
+  const inDoubt = fetched
+    ? lostInRestore(previous, fetched) || findLostPlace(previous, fetched)
+    : previous?.waitingFor;
+  if (!inDoubt) {
+    if (fetched) await store.write((tx) => saveAccount(tx, fetched));
+    // Without a family, this finishes an erasing that the app's end may have cut short.
+    const family = (fetched ?? previous)?.family;
+    if (!family || family.id !== previous?.family?.id) await eraseOutsideDatabase(store.userId);
+  }
   if (fetched) await writeSecret(CREDENTIALS, credentials);
   await startSession(store, credentials);
 }

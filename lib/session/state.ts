@@ -1,9 +1,10 @@
 import { create } from 'zustand';
-import type { Account, Family } from '@/domain/protocol';
+import type { Family } from '@/domain/protocol';
 import type { Api } from '../api/client';
 import type { Store } from '../db/store';
 import type { SyncEngine } from '../sync/engine';
 import type { Exchange } from '../sync/exchange';
+import type { StoredAccount } from '../sync/lost-place';
 
 /** All that belongs to the signed-in account. */
 export interface Session {
@@ -17,7 +18,7 @@ interface SessionState {
   phase: 'starting' | 'signedOut' | 'signedIn' | 'newerDatabase' | 'storageFailed';
   // These three keep their last value after signing out or leaving, for screens that are still closing.
   session?: Session;
-  account?: Account;
+  account?: StoredAccount;
   family?: Family;
 }
 
@@ -36,7 +37,7 @@ export function useSession(): Session {
   return required(useSessionState((state) => state.session));
 }
 
-export function useAccount(): Account {
+export function useAccount(): StoredAccount {
   return required(useSessionState((state) => state.account));
 }
 

@@ -8,11 +8,12 @@ import {
   type ChangePage,
   type PushResult,
 } from '@/domain/protocol';
-import { createFamily, fetchAccount, pullChanges, pushChanges } from '../api/calls';
+import { createFamily, fetchAccount, fetchDeparted, pullChanges, pushChanges } from '../api/calls';
 import { errorCodeOf, type Api } from '../api/client';
 import type { Reader, Store, Transaction } from '../db/store';
 import { takeTurns } from '../db/turns';
-import { lostInRestore, readAccount, saveAccount } from './account';
+import { lostInRestore, readAccount, saveAccount, saveAccountKeeping, stopWaiting } from './account';
+import { findLostPlace, type LostPlace } from './lost-place';
 import { deleteOrphans } from './orphans';
 import { enqueueEverything, readWaiting, type LocalEntry } from './outbox';
 import { countRestorations, noteRestoration, readProgress, updateProgress, type Progress } from './progress';
@@ -58,11 +59,17 @@ export class Exchange {
   refreshAccount(alongside?: (tx: Transaction, account: Account) => Promise<void>): Promise<void> {
     return this.inAccountTurn(async () => {
       const account = await this.fetchAccountWithFamily();
+      const lost = await this.confirmLostPlace(account);
       await this.store.write(async (tx) => {
-        await saveAccount(tx, account);
+        await (lost ? saveAccountKeeping(tx, account, lost) : saveAccount(tx, account));
         await alongside?.(tx, account);
       });
     });
+  }
+
+  /** Clears the family whose data the phone kept after a restore. */
+  giveUpLostPlace(): Promise<void> {
+    return this.inAccountTurn(() => this.store.write(stopWaiting));
   }
 
   /** Takes in one page. Returns whether there is more to pull. */
@@ -103,7 +110,7 @@ export class Exchange {
       Promise.all([readStanding(db), readWaiting(db, this.batchSize)]),
     );
     // Without a cursor, the phone could not tell later that the server has lost what it accepted.
-    if (sent.cursor === '' || waiting.length === 0) return false;
+    if (!sent.familyId || sent.cursor === '' || waiting.length === 0) return false;
     const results = await this.send(waiting);
     if (!results) return true;
     // A server that was just restored refuses entries whose baby it lost. Pulling finds that out.
@@ -127,9 +134,15 @@ export class Exchange {
   /** Makes the family anew if the server has lost it. */
   private async fetchAccountWithFamily(): Promise<Account> {
     const account = await fetchAccount(this.api);
-    if (account.family || !lostInRestore(await this.store.read(readAccount), account)) return account;
-    await createFamily(this.api);
+    const previous = await this.store.read(readAccount);
+    if (account.family || !lostInRestore(previous, account)) return account;
+    await createFamily(this.api, previous?.family?.id);
     return fetchAccount(this.api);
+  }
+
+  private async confirmLostPlace(account: Account): Promise<LostPlace | undefined> {
+    const place = findLostPlace(await this.store.read(readAccount), account);
+    return place && !(await fetchDeparted(this.api, place.family.id, place.since)) ? place : undefined;
   }
 
   private async pullAll(): Promise<void> {

@@ -66,7 +66,8 @@ async function replaceRows(trx: Database, backup: Database): Promise<void> {
   const familiesBefore = await trx.selectFrom('families').select('id').execute();
   const photosBefore = await trx.selectFrom('photos').selectAll().execute();
   // The facts stay, so that a real server's database never opens to local mode again.
-  for (const table of TABLE_NAMES.filter((name) => name !== 'facts').reverse()) {
+  // So do the departures, which some phones have yet to hear of.
+  for (const table of TABLE_NAMES.filter((name) => name !== 'facts' && name !== 'departures').reverse()) {
     await trx.deleteFrom(table).execute();
   }
   await copyTables(backup, trx);

@@ -10,6 +10,7 @@ const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = 
   entries: ['id', 'entity'],
   photos: ['id'],
   departed_families: ['id'],
+  departures: ['key_hash', 'departed_at'],
   codes: ['email_hash'],
   sign_ins: ['secret_hash'],
   deleted_sign_ins: ['secret_hash'],

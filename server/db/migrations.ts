@@ -120,4 +120,15 @@ export const migrations: Record<string, Migration> = {
         .execute();
     },
   },
+
+  '004-departures': {
+    async up(db) {
+      await db.schema
+        .createTable('departures')
+        .addColumn('key_hash', 'text', (column) => column.notNull())
+        .addColumn('departed_at', 'text', (column) => column.notNull())
+        .addPrimaryKeyConstraint('departures_key', ['key_hash', 'departed_at'])
+        .execute();
+    },
+  },
 };

@@ -33,6 +33,8 @@ export interface Tables {
   photos: { id: string; family_id: string; content_type: string; deleted_at: string | null };
   /** Deleted families whose photo files are still to be removed. */
   departed_families: { id: string };
+  /** Each time that a member went or a family was deleted, so that a phone can tell this from a loss in a restore. */
+  departures: { key_hash: string; departed_at: string };
   codes: { email_hash: string; code_hash: string; tries: number; expires_at: string };
   sign_ins: {
     secret_hash: string;

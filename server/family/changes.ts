@@ -3,7 +3,9 @@ import { MOST_CO_CAREGIVERS } from '@/domain/protocol';
 import { requestErasure } from '../db/erasure';
 import { instantIn, type Database, type FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
+import { lastRestoration } from '../restoration';
 import { lockUser } from '../users';
+import { hasDeparted, recordDeparture } from './departures';
 import { newInviteCode } from './invite-code';
 import { findFamily, touchProfile } from './queries';
 
@@ -14,12 +16,23 @@ async function addMember(trx: Database, userId: string, familyId: string): Promi
     .execute();
 }
 
-export async function createFamily(trx: Database, userId: string): Promise<FamilyRow> {
+/** A family that a restore lost gets its id back, by which its other phones know it. */
+async function unusedId(trx: Database, userId: string, formerId: string | undefined): Promise<string> {
+  if (!formerId || !(await lastRestoration(trx)) || (await hasDeparted(trx, formerId, userId)))
+    return randomUUID();
+  for (const table of ['families', 'departed_families'] as const) {
+    if (await trx.selectFrom(table).select('id').where('id', '=', formerId).executeTakeFirst())
+      return randomUUID();
+  }
+  return formerId;
+}
+
+export async function createFamily(trx: Database, userId: string, formerId?: string): Promise<FamilyRow> {
   await lockUser(trx, userId);
   const existing = await findFamily(trx, userId);
   if (existing) return existing;
   const family: FamilyRow = {
-    id: randomUUID(),
+    id: await unusedId(trx, userId, formerId),
     owner_id: userId,
     invite_code: newInviteCode(),
     created_at: instantIn(0),
@@ -81,6 +94,7 @@ export async function removeMember(trx: Database, family: FamilyRow, userId: str
     .where('family_id', '=', family.id)
     .where('author_id', '=', userId)
     .execute();
+  await recordDeparture(trx, family.id, userId);
   await touchProfile(trx, family.id);
 }
 
@@ -88,5 +102,6 @@ export async function removeMember(trx: Database, family: FamilyRow, userId: str
 export async function deleteFamily(trx: Database, { id }: FamilyRow): Promise<void> {
   await trx.deleteFrom('families').where('id', '=', id).execute();
   await trx.insertInto('departed_families').values({ id }).execute();
+  await recordDeparture(trx, id);
   await requestErasure(trx);
 }

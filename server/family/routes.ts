@@ -10,14 +10,17 @@ import { countTry, forgiveTry, networkOf } from '../limits';
 import type { Services } from '../services';
 import { finishDeletion } from '../upkeep';
 import { createFamily, deleteFamily, joinFamily, removeMember, renewInviteCode } from './changes';
+import { hasDeparted } from './departures';
 import { describeFamily, lockFamily, requireOwner } from './queries';
 
+const createBody = z.object({ formerId: idField.optional() });
 const joinBody = z.object({
   inviteCode: z
     .string()
     .transform(plainCode)
     .refine((code) => !code.includes('\0'), 'must be letters and digits'),
 });
+const departureQuery = z.object({ familyId: idField, since: z.iso.datetime({ precision: 3 }) });
 const memberParams = z.object({ userId: idField });
 
 export function familyRoutes(app: FastifyInstance, services: Services): void {
@@ -29,7 +32,15 @@ export function familyRoutes(app: FastifyInstance, services: Services): void {
     return family;
   }
 
-  app.post('/family', ({ userId }) => changeFamily((trx) => createFamily(trx, userId)));
+  app.post('/family', ({ userId, body }) => {
+    const { formerId } = createBody.parse(body ?? {});
+    return changeFamily((trx) => createFamily(trx, userId, formerId));
+  });
+
+  app.get('/family/departure', async ({ userId, query }) => {
+    const { familyId, since } = departureQuery.parse(query);
+    return { departed: await hasDeparted(db, familyId, userId, since) };
+  });
 
   app.post('/family/join', async (request) => {
     const { inviteCode } = joinBody.parse(request.body);

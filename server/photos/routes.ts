@@ -13,6 +13,7 @@ import { fileOf, objectKeyOf, thumbnailKeyOf, type PhotoFile } from './store';
 import { makeThumbnail } from './thumbnail';
 import { readUpload } from './upload';
 
+const uploadQuery = z.object({ familyId: idField.optional() });
 const photoQuery = z.object({ size: z.literal('thumb').optional() });
 
 const noSuchPhoto = (): Refusal => new Refusal('not_found', 'Your family has no such photo.');
@@ -47,7 +48,8 @@ export function photoRoutes(app: FastifyInstance, { db, photos }: Services): voi
     await uploads.register(multipart);
     uploads.post('/photos', async (request): Promise<StoredPhoto> => {
       const upload = await readUpload(request);
-      return { id: upload.id, objectKey: await savePhoto(db, photos, request.userId, upload) };
+      const { familyId } = uploadQuery.parse(request.query);
+      return { id: upload.id, objectKey: await savePhoto(db, photos, request.userId, upload, familyId) };
     });
   });
 

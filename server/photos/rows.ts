@@ -20,6 +20,7 @@ export async function savePhoto(
   photos: PhotoStore,
   userId: string,
   { id, contentType, bytes }: Upload,
+  meantFor?: string,
 ): Promise<string> {
   const staged = await photos.stage(bytes);
   return inTransaction(db, async (trx) => {
@@ -31,7 +32,7 @@ export async function savePhoto(
       .where('id', '=', id)
       .where('entity', '=', 'photo')
       .executeTakeFirst();
-    if ([stored, entry].some((row) => row && row.family_id !== family.id)) {
+    if ([stored?.family_id, entry?.family_id, meantFor].some((other) => other && other !== family.id)) {
       throw new Refusal('not_your_family', "This photo is not your family's.");
     }
 
