@@ -23,7 +23,7 @@ const WAYS = ['create', 'join'] as const;
 export default function FamilySetup(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  const { waitingFor } = useAccount();
+  const { user, waitingFor } = useAccount();
   const [chosenWay, setWay] = useState<(typeof WAYS)[number]>('create');
   const way = waitingFor ? 'join' : chosenWay;
   const [baby, setBaby] = useState(BLANK_BABY);
@@ -45,6 +45,15 @@ export default function FamilySetup(): ReactElement {
   }
 
   const [submit, busy] = useAction(way === 'create' ? create : join);
+
+  if (waitingFor?.family.ownerId === user.id) {
+    return (
+      <Page title={t('account.lostPlace.ownerTitle')}>
+        <LostPlaceNotice family={waitingFor.family} otherFamily={waitingFor.otherFamily} />
+        <AccountActions />
+      </Page>
+    );
+  }
 
   return (
     <Page

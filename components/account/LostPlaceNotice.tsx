@@ -14,7 +14,7 @@ interface LostPlaceNoticeProps {
   otherFamily: Family | null;
 }
 
-/** Tells a co-caregiver whom a restore put out of `family` how to get back in. */
+/** Tells a user whom a restore put out of `family` how to get back in. */
 export function LostPlaceNotice({ family, otherFamily }: LostPlaceNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { user } = useAccount();
@@ -31,7 +31,11 @@ export function LostPlaceNotice({ family, otherFamily }: LostPlaceNoticeProps): 
   return (
     <Card paddingBottom="tight">
       <Text bold>{t('account.lostPlace.safe')}</Text>
-      <Text>{t('account.lostPlace.body', { owner: ownerEmailOf(family) })}</Text>
+      <Text>
+        {family.ownerId === user.id
+          ? t('account.lostPlace.ownerBody')
+          : t('account.lostPlace.body', { owner: ownerEmailOf(family) })}
+      </Text>
       {otherFamily && (
         <Text>
           {t(`account.lostPlace.${otherFamily.ownerId === user.id ? 'inOwnFamily' : 'inOtherFamily'}`, {

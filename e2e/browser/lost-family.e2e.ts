@@ -1,5 +1,5 @@
 import { blockApi, button, expect, field, signIn, test, text } from '../support/browser';
-import { coCaregiver, ownerWithBaby, signedInUser } from '../support/caller';
+import { change, coCaregiver, ownerWithBaby, signedInUser } from '../support/caller';
 import { freshData } from '../support/fresh-data';
 import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
@@ -90,6 +90,41 @@ test('a co-caregiver who signed up after the backup is told to join again, and t
     await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
     const [{ photoId }] = await owner.entries('milestone');
     await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
+  } finally {
+    await server.stop();
+    await data.remove();
+  }
+});
+
+test('an owner whom the backup puts in an earlier family leaves it, and their own comes back', async ({
+  openPhone,
+}) => {
+  const data = await freshData();
+  let server = await startServerProcess(data.env);
+  try {
+    const { url } = server;
+    const earlier = await ownerWithBaby(url, { name: 'Noah' });
+    const owner = await coCaregiver(url, earlier.family);
+    const backup = data.newFolder();
+    expect(runCommand(['backup', backup], data.env).status).toBe(0);
+    await owner.send('DELETE', `/family/members/${owner.userId}`);
+    const { body: family } = await owner.send('POST', '/family', {});
+    await owner.store([
+      change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' }),
+    ]);
+    const page = await openPhone({ baseURL: url, email: owner.email });
+
+    await server.stop();
+    expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
+    server = await startServerProcess({ ...data.env, PORT: new URL(url).port });
+    await expect(text(page, 'Bring your family back')).toBeVisible();
+    await button(page, 'Leave family').click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Leave/ })
+      .click();
+    await expect(text(page, 'Mia')).toBeVisible();
+    await expect.poll(() => owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
   } finally {
     await server.stop();
     await data.remove();

@@ -2,7 +2,7 @@ import { ENTITY_NAMES, isSameValue } from '@/domain/entities';
 import type { Account } from '@/domain/protocol';
 import { readFact, writeFact } from '../db/facts';
 import type { Reader, Transaction } from '../db/store';
-import { mayTakeOver, type LostPlace, type StoredAccount } from './lost-place';
+import { lostInRestore, mayTakeOver, type LostPlace, type StoredAccount } from './lost-place';
 import { enqueueEverything } from './outbox';
 import { noteRestoration } from './progress';
 
@@ -14,18 +14,6 @@ async function clearFamily(tx: Transaction): Promise<void> {
   for (const table of ['entries', 'outbox', 'notices']) await tx.run(`DELETE FROM ${table}`);
   await tx.run("DELETE FROM facts WHERE name GLOB 'family.*'");
   tx.announce(...ENTITY_NAMES, 'outbox', 'notices', 'cursor', 'familyCleared');
-}
-
-/** The user's own family is gone because the server went back to a backup from before it, not because anyone deleted it. */
-export function lostInRestore(
-  previous: Account | undefined,
-  { user, family, restoration }: Account,
-): boolean {
-  const held = previous?.family;
-  if (!restoration || held?.ownerId !== user.id || held.id === family?.id) return false;
-  // Its entries may move only into a family that nobody else is in.
-  if (family && family.members.length > 1) return false;
-  return held.createdAt > (restoration.newestFamilyAt ?? '') && held.createdAt < restoration.restoredAt;
 }
 
 async function moveToFamily(tx: Transaction, familyId: string): Promise<void> {
@@ -57,7 +45,7 @@ export async function saveAccount(tx: Transaction, account: Account): Promise<vo
   await writeAccount(tx, account);
 }
 
-/** Keeps the data of a co-caregiver whose place was lost, and sends it all once they are back in that family. */
+/** Keeps the data of a user whose place was lost, and sends it all once they are back in that family. */
 export async function saveAccountKeeping(
   tx: Transaction,
   account: Account,

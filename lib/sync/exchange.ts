@@ -12,8 +12,8 @@ import { createFamily, fetchAccount, fetchDeparted, pullChanges, pushChanges } f
 import { errorCodeOf, type Api } from '../api/client';
 import type { Reader, Store, Transaction } from '../db/store';
 import { takeTurns } from '../db/turns';
-import { lostInRestore, readAccount, saveAccount, saveAccountKeeping, stopWaiting } from './account';
-import { findLostPlace, type LostPlace } from './lost-place';
+import { readAccount, saveAccount, saveAccountKeeping, stopWaiting } from './account';
+import { familyToRemake, findLostPlace, type LostPlace } from './lost-place';
 import { deleteOrphans } from './orphans';
 import { enqueueEverything, readWaiting, type LocalEntry } from './outbox';
 import { countRestorations, noteRestoration, readProgress, updateProgress, type Progress } from './progress';
@@ -134,9 +134,9 @@ export class Exchange {
   /** Makes the family anew if the server has lost it. */
   private async fetchAccountWithFamily(): Promise<Account> {
     const account = await fetchAccount(this.api);
-    const previous = await this.store.read(readAccount);
-    if (account.family || !lostInRestore(previous, account)) return account;
-    await createFamily(this.api, previous?.family?.id);
+    const lost = familyToRemake(await this.store.read(readAccount), account);
+    if (!lost) return account;
+    await createFamily(this.api, lost.id);
     return fetchAccount(this.api);
   }
 

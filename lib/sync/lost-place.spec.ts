@@ -188,6 +188,39 @@ test('an earlier family that the backup brings back gets no entry and no photo',
   await eventually(() => servedPhoto(server.url, owner, photoId)).not.toBeNull();
 });
 
+/** The backup has the user in an earlier family, and none of the one that they then started. */
+async function ownerPutBackInEarlierFamily() {
+  const earlier = await ownerWithBaby(server.url, { name: 'Noah' });
+  const owner = await coCaregiver(server.url, earlier.family);
+  const backup = await server.backUp();
+  await remove(owner, owner);
+  const { body: family } = await owner.send('POST', '/family', {});
+  const baby = change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' });
+  await owner.store([baby]);
+  const phone = await joinAndLog(owner, { family, babyId: baby.id });
+  return { earlier, owner, family, backup, phone };
+}
+
+test('an owner whom the backup puts in an earlier family gets their own back on leaving it', async () => {
+  const { earlier, owner, family, backup, phone } = await ownerPutBackInEarlierFamily();
+  await restore(backup);
+  await expectWaiting(phone);
+  expect(await earlier.entries('baby')).toMatchObject([{ name: 'Noah' }]);
+
+  await remove(owner, owner);
+  await expectDelivered(phone, owner);
+  expect(await familyOf(owner)).toMatchObject({ id: family.id, ownerId: owner.userId });
+  expect(await earlier.entries('milestone')).toEqual([]);
+});
+
+test('a family that its owner deleted before the restore does not wait to come back', async () => {
+  const { owner, backup, phone } = await ownerPutBackInEarlierFamily();
+  await owner.send('DELETE', '/family');
+  await restore(backup);
+  await open(phone);
+  expect(await phone.list('baby')).toMatchObject([{ name: 'Noah' }]);
+});
+
 test('giving up the entries opens the family that the user is in instead', async () => {
   const { relative, backup, phone } = await joinedAfterBackup();
   await restore(backup);

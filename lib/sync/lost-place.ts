@@ -1,6 +1,6 @@
 import type { Account, Family } from '@/domain/protocol';
 
-/** A co-caregiver's place in a family, which went missing over a restore of the server. */
+/** The user's place in a family, which went missing over a restore of the server. */
 export interface LostPlace {
   family: Family;
   /** By the server's clock. A departure before this says nothing of the place, which the user had afterwards. */
@@ -15,11 +15,34 @@ export interface StoredAccount extends Account {
   };
 }
 
+/** The user's own family is gone because the server went back to a backup from before it, not because anyone deleted it. */
+function ownFamilyLost(previous: Account | undefined, { user, family, restoration }: Account): boolean {
+  const held = previous?.family;
+  if (!restoration || held?.ownerId !== user.id || held.id === family?.id) return false;
+  return held.createdAt > (restoration.newestFamilyAt ?? '') && held.createdAt < restoration.restoredAt;
+}
+
+/** The user's own family was lost and can come back at once: its entries move only where nobody else is. */
+export function lostInRestore(previous: Account | undefined, account: Account): boolean {
+  return ownFamilyLost(previous, account) && (account.family?.members.length ?? 0) <= 1;
+}
+
+/** The owner's lost family, if the server should now make it anew. */
+export function familyToRemake(previous: StoredAccount | undefined, account: Account): Family | undefined {
+  if (account.family) return undefined;
+  const held = lostInRestore(previous, account) ? previous?.family : previous?.waitingFor?.family;
+  return held?.ownerId === account.user.id ? held : undefined;
+}
+
 /** The place that a restore may have taken. Only the server can say whether the user departed instead. */
 export function findLostPlace(previous: StoredAccount | undefined, account: Account): LostPlace | undefined {
   if (previous?.waitingFor) return previous.waitingFor;
   const family = previous?.family;
-  if (!family || family.ownerId === account.user.id || family.id === account.family?.id) return undefined;
+  if (!family || family.id === account.family?.id) return undefined;
+  if (family.ownerId === account.user.id) {
+    const mustWait = ownFamilyLost(previous, account) && !lostInRestore(previous, account);
+    return mustWait ? { family, since: family.createdAt } : undefined;
+  }
   const knownRestore = previous.restoration?.restoredAt ?? '';
   if (!account.restoration || account.restoration.restoredAt === knownRestore) return undefined;
   const joinedAt = previous.joinedAt ?? family.createdAt;

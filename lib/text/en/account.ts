@@ -25,14 +25,17 @@ export const account = {
     title: 'Join your family again',
     safe: 'Your entries and photos are safe on this phone.',
     body: 'The server went back to a backup from before you joined. Ask {{owner}} for a new invite code. Once you have joined again, this phone sends everything that the family is missing.',
+    ownerTitle: 'Bring your family back',
+    ownerBody:
+      'The server went back to a backup from before you started your family. It comes back from this phone as soon as you are in no other.',
     inOtherFamily:
-      'For now you are in a different family, that of {{owner}}, which gets none of these entries. Leave it below before you join.',
+      'For now you are in a different family, that of {{owner}}, which gets none of these entries. Leave it below first.',
     inOwnFamily:
-      'For now you have a family of your own, which gets none of these entries. Delete it below before you join.',
+      'For now you own a different family, which gets none of these entries. Delete it below first.',
     leaveFirst: 'You can be in one family at a time. Leave or delete the other one first.',
     leaveOther: 'You leave the family that you are in now. The entries that wait on this phone stay.',
     signOut:
-      'Entries and photos that only this phone has would be lost. To avoid that, cancel and join your family again first.',
+      'Entries and photos that only this phone has would be lost. To avoid that, cancel and get back into your family first.',
     giveUp: 'Go on without these entries',
     giveUpTitle: 'Remove the entries from this phone?',
     giveUpBody: 'Entries and photos that only this phone has are lost. This cannot be undone.',
