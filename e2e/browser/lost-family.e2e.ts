@@ -1,132 +1,125 @@
-import { blockApi, button, expect, field, signIn, test, text } from '../support/browser';
+import { blockApi, button, expect, field, signIn, test as browserTest, text } from '../support/browser';
 import { change, coCaregiver, ownerWithBaby, signedInUser } from '../support/caller';
 import { freshData } from '../support/fresh-data';
 import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
 import { runCommand, startServerProcess } from '../support/server-process';
 
-test('an owner who signed up after the backup signs in again, and the family comes back with its photos', async ({
-  openPhone,
-}) => {
-  const data = await freshData();
-  let server = await startServerProcess(data.env);
-  try {
-    const { url } = server;
+const test = browserTest.extend<{ restorable: { url: string; backUp(): void; restore(): Promise<void> } }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
+  restorable: async ({}, use) => {
+    const data = await freshData();
     const backup = data.newFolder();
-    expect(runCommand(['backup', backup], data.env).status).toBe(0);
-    const { email, entries } = await ownerWithBaby(url);
-    const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
-    await field(page, 'Title').fill('First smile');
-    await pickPhotos(page, [await jpeg()]);
-    await page.locator('img[src^="blob:"]').waitFor();
-    await button(page, 'Save').click();
-    await expect.poll(() => entries('photo')).toMatchObject([{ uploadState: 'uploaded' }]);
-
-    await server.stop();
-    expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
-    server = await startServerProcess({ ...data.env, PORT: new URL(url).port });
-    await signIn(page, email);
-    await page.getByRole('tab', { name: 'Milestones' }).click();
-    await expect(text(page, 'First smile')).toBeVisible();
-
-    const owner = await signedInUser(url, email);
-    await expect.poll(async () => (await owner.send('GET', '/account')).body.family).not.toBeNull();
-    await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
-    const [{ photoId }] = await owner.entries('milestone');
-    await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
-  } finally {
+    let server = await startServerProcess(data.env);
+    await use({
+      url: server.url,
+      backUp: () => expect(runCommand(['backup', backup], data.env).status).toBe(0),
+      async restore() {
+        await server.stop();
+        expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
+        server = await startServerProcess({ ...data.env, PORT: new URL(server.url).port });
+      },
+    });
     await server.stop();
     await data.remove();
-  }
+  },
+});
+
+test('an owner who signed up after the backup signs in again, and the family comes back with its photos', async ({
+  openPhone,
+  restorable,
+}) => {
+  const { url } = restorable;
+  restorable.backUp();
+  const { email, entries } = await ownerWithBaby(url);
+  const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
+  await field(page, 'Title').fill('First smile');
+  await pickPhotos(page, [await jpeg()]);
+  await page.locator('img[src^="blob:"]').waitFor();
+  await button(page, 'Save').click();
+  await expect.poll(() => entries('photo')).toMatchObject([{ uploadState: 'uploaded' }]);
+
+  await restorable.restore();
+  await signIn(page, email);
+  await page.getByRole('tab', { name: 'Milestones' }).click();
+  await expect(text(page, 'First smile')).toBeVisible();
+
+  const owner = await signedInUser(url, email);
+  await expect.poll(async () => (await owner.send('GET', '/account')).body.family).not.toBeNull();
+  await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
+  const [{ photoId }] = await owner.entries('milestone');
+  await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
 });
 
 test('a co-caregiver who signed up after the backup is told to join again, and their unsent photo then arrives', async ({
   openPhone,
+  restorable,
 }) => {
-  const data = await freshData();
-  let server = await startServerProcess(data.env);
-  try {
-    const { url } = server;
-    const owner = await ownerWithBaby(url);
-    const backup = data.newFolder();
-    expect(runCommand(['backup', backup], data.env).status).toBe(0);
-    const { email } = await coCaregiver(url, owner.family);
-    const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
-    await field(page, 'Title').fill('First smile');
-    await pickPhotos(page, [await jpeg()]);
-    await page.locator('img[src^="blob:"]').waitFor();
-    const unblock = await blockApi(page);
-    await button(page, 'Save').click();
-    await expect(page.getByRole('tab', { name: 'Milestones' })).toBeVisible();
+  const { url } = restorable;
+  const owner = await ownerWithBaby(url);
+  restorable.backUp();
+  const { email } = await coCaregiver(url, owner.family);
+  const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
+  await field(page, 'Title').fill('First smile');
+  await pickPhotos(page, [await jpeg()]);
+  await page.locator('img[src^="blob:"]').waitFor();
+  const unblock = await blockApi(page);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('tab', { name: 'Milestones' })).toBeVisible();
 
-    await server.stop();
-    expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
-    server = await startServerProcess({ ...data.env, PORT: new URL(url).port });
-    await unblock();
-    await signIn(page, email);
-    const advice = text(page, `Ask ${owner.email} for a new invite code`);
-    await expect(advice).toBeVisible();
-    await page.reload();
-    await expect(advice).toBeVisible();
-    await button(page, 'Go on without these entries').click();
-    await button(page, 'Cancel').click();
+  await restorable.restore();
+  await unblock();
+  await signIn(page, email);
+  const advice = text(page, `Ask ${owner.email} for a new invite code`);
+  await expect(advice).toBeVisible();
+  await page.reload();
+  await expect(advice).toBeVisible();
+  await button(page, 'Go on without these entries').click();
+  await button(page, 'Cancel').click();
 
-    const stranger = await ownerWithBaby(url);
-    await field(page, 'Invite code').fill(stranger.family.inviteCode);
-    await button(page, 'Join family').click();
-    await expect(text(page, `a different family, that of ${stranger.email}`)).toBeVisible();
-    await button(page, 'Leave family').click();
-    await page
-      .getByRole('alertdialog')
-      .or(page.getByRole('dialog'))
-      .getByRole('button', { name: 'Leave family' })
-      .click();
-    await expect(text(page, 'a different family')).toBeHidden();
+  const stranger = await ownerWithBaby(url);
+  await field(page, 'Invite code').fill(stranger.family.inviteCode);
+  await button(page, 'Join family').click();
+  await expect(text(page, `a different family, that of ${stranger.email}`)).toBeVisible();
+  await button(page, 'Leave family').click();
+  await page
+    .getByRole('alertdialog')
+    .or(page.getByRole('dialog'))
+    .getByRole('button', { name: 'Leave family' })
+    .click();
+  await expect(text(page, 'a different family')).toBeHidden();
 
-    await field(page, 'Invite code').fill(owner.family.inviteCode);
-    await button(page, 'Join family').click();
-    await page.getByRole('tab', { name: 'Milestones' }).click();
-    await expect(text(page, 'First smile')).toBeVisible();
-    await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
-    const [{ photoId }] = await owner.entries('milestone');
-    await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
-  } finally {
-    await server.stop();
-    await data.remove();
-  }
+  await field(page, 'Invite code').fill(owner.family.inviteCode);
+  await button(page, 'Join family').click();
+  await page.getByRole('tab', { name: 'Milestones' }).click();
+  await expect(text(page, 'First smile')).toBeVisible();
+  await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
+  const [{ photoId }] = await owner.entries('milestone');
+  await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
 });
 
 test('an owner whom the backup puts in an earlier family leaves it, and their own comes back', async ({
   openPhone,
+  restorable,
 }) => {
-  const data = await freshData();
-  let server = await startServerProcess(data.env);
-  try {
-    const { url } = server;
-    const earlier = await ownerWithBaby(url, { name: 'Noah' });
-    const owner = await coCaregiver(url, earlier.family);
-    const backup = data.newFolder();
-    expect(runCommand(['backup', backup], data.env).status).toBe(0);
-    await owner.send('DELETE', `/family/members/${owner.userId}`);
-    const { body: family } = await owner.send('POST', '/family', {});
-    await owner.store([
-      change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' }),
-    ]);
-    const page = await openPhone({ baseURL: url, email: owner.email });
+  const { url } = restorable;
+  const earlier = await ownerWithBaby(url, { name: 'Noah' });
+  const owner = await coCaregiver(url, earlier.family);
+  restorable.backUp();
+  await owner.send('DELETE', `/family/members/${owner.userId}`);
+  const { body: family } = await owner.send('POST', '/family', {});
+  await owner.store([
+    change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' }),
+  ]);
+  const page = await openPhone({ baseURL: url, email: owner.email });
 
-    await server.stop();
-    expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
-    server = await startServerProcess({ ...data.env, PORT: new URL(url).port });
-    await expect(text(page, 'Bring your family back')).toBeVisible();
-    await button(page, 'Leave family').click();
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /^Leave/ })
-      .click();
-    await expect(text(page, 'Mia')).toBeVisible();
-    await expect.poll(() => owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
-  } finally {
-    await server.stop();
-    await data.remove();
-  }
+  await restorable.restore();
+  await expect(text(page, 'Bring your family back')).toBeVisible();
+  await button(page, 'Leave family').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Leave/ })
+    .click();
+  await expect(text(page, 'Mia')).toBeVisible();
+  await expect.poll(() => owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
 });
