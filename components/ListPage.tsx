@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { FlatList } from 'react-native';
 import { SPACE } from '@/lib/theme/tokens';
 import { PAGE_PADDING, PageFrame, type PageProps } from './Page';
+import { Column } from './Stacks';
 
 interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
   /** Undefined until the first page is read. */
@@ -12,6 +13,11 @@ interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
   top?: ReactElement;
   empty: ReactElement;
   listRef?: Ref<FlatList<Item>>;
+}
+
+// The list estimates where its undrawn rows are from the drawn ones' heights, which a `gap` is no part of.
+function RowGap(): ReactElement {
+  return <Column height={SPACE.snug} />;
 }
 
 /** A screen around a list that draws only the rows near the viewport. */
@@ -31,13 +37,15 @@ export function ListPage<Item extends { id: string }>({
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderItem(item, index)}
+        ItemSeparatorComponent={RowGap}
         ListHeaderComponent={top}
+        ListHeaderComponentStyle={{ marginBottom: SPACE.snug }}
         ListEmptyComponent={items && empty}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...PAGE_PADDING, gap: SPACE.snug }}
+        contentContainerStyle={PAGE_PADDING}
       />
     </PageFrame>
   );

@@ -241,3 +241,23 @@ test('back in front after a journey, the Timeline shows the times of the new zon
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect(rows(page, /^Formula, 16:00/)).toBeVisible();
 });
+
+test("far down the Timeline, another phone's entry does not move the rows being read", async ({
+  openPhone,
+  owner,
+}) => {
+  const feed = (ml) => record(owner, 'formula', hoursAgo(ml / 10), { ml });
+  await owner.store(Array.from({ length: 200 }, (_, index) => feed(index + 2)));
+  const page = await openPhone({ email: owner.email, time, path: '/timeline' });
+  const read = rows(page, /, 150 ml$/);
+  for (let ml = 5; ml <= 150; ml += 5) {
+    await rows(page, new RegExp(`, ${ml} ml$`)).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  }
+  await expect(read).toBeInViewport();
+
+  await owner.store([feed(1)]);
+  await tab(page, 'Home').click();
+  await expect(text(page, /^1 ml$/)).toBeVisible();
+  await tab(page, 'Timeline').click();
+  await expect(read).toBeInViewport();
+});
