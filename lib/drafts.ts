@@ -53,7 +53,10 @@ export interface Draft<Values> {
   update(changes: Changes<Values>): void;
   /** Forgets the draft and starts again from `values`. */
   reset(values: Values): void;
-  /** Runs the write that saves the form, and forgets the draft in the same transaction. */
+  /**
+   * Runs the write that saves the form, and forgets the draft in the same transaction.
+   * Unless it fails, the form takes no more changes until `reset`.
+   */
   commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result>;
 }
 
@@ -66,10 +69,13 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
   }));
   const latest = useRef(values);
   const isOpen = useRef(false);
+  const committed = useRef(false);
   const firstRead = useRef<{ draft: unknown } | null>({ draft: drafts[key] });
 
   const apply = useCallback(
     (changes: Changes<Values>) => {
+      // A late key would bring the draft back with the saved entry's id, and the next entry would replace that one.
+      if (committed.current) return;
       const changed = typeof changes === 'function' ? changes(latest.current) : changes;
       drafts[key] = latest.current = { ...latest.current, ...changed };
       setValues(latest.current);
@@ -100,6 +106,7 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
   );
 
   function reset(fresh: Values): void {
+    committed.current = false;
     latest.current = fresh;
     setValues(fresh);
     setRestored(false);
@@ -108,10 +115,16 @@ export function useDraft<Values extends object>(key: string, initial: () => Valu
   }
 
   async function commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    const result = await currentSession().store.write(async (tx) => {
-      if (key in drafts) await writeFact(tx, PREFIX + key, undefined);
-      return save(tx);
-    });
+    committed.current = true;
+    const result = await currentSession()
+      .store.write(async (tx) => {
+        if (key in drafts) await writeFact(tx, PREFIX + key, undefined);
+        return save(tx);
+      })
+      .catch((error: unknown) => {
+        committed.current = false;
+        throw error;
+      });
     delete drafts[key];
     await listsCaughtUp();
     return result;

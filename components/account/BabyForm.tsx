@@ -8,7 +8,7 @@ import { createEntry, editEntry } from '@/lib/db/edits';
 import { newId } from '@/lib/device/ids';
 import { useDraft } from '@/lib/drafts';
 import { passGate } from '@/lib/membership/gate';
-import { goBack } from '@/lib/navigation';
+import { useExit } from '@/lib/navigation';
 import { useProblems } from '@/lib/problems';
 import { useFamily } from '@/lib/session/state';
 import { showToast } from '@/lib/toasts';
@@ -24,6 +24,7 @@ interface BabyFormProps {
 
 export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const family = useFamily();
   const babies = useBabies();
   const [id] = useState(() => baby?.id ?? newId());
@@ -42,7 +43,7 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
         : createEntry(tx, 'baby', id, { ...values, familyId: family.id }),
     );
     showToast({ message: t('account.baby.saved', { name: values.name }) });
-    if (backTo) goBack(backTo);
+    if (backTo) exit.back(backTo);
   }
 
   return (

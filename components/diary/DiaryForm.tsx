@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
@@ -9,6 +8,7 @@ import { useToday } from '@/lib/clock';
 import { deleteEntry } from '@/lib/db/edits';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
 import { useDraft } from '@/lib/drafts';
+import { useExit } from '@/lib/navigation';
 import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
 import { formatAge, formatDate } from '@/lib/text/format';
@@ -32,6 +32,7 @@ interface DiaryDraft extends TypedDiary {
 /** Edits `entry`, or writes a new one. */
 export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const today = useToday();
   const baby = useBaby(entry?.babyId);
   const fresh = (): DiaryDraft =>
@@ -68,13 +69,13 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
       opened ? changeDiaryEntry(tx, opened, parsed.values) : addDiaryEntry(tx, id, baby, parsed.values),
     );
     showToast({ message: t('diary.saved') });
-    router.dismissTo('/diary');
+    exit.to('/diary');
   }
 
   async function remove(deleted: DiaryEntry): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
     offerUndo(t('diary.deleted'), 'diary', deleted);
-    router.dismissTo('/diary');
+    exit.to('/diary');
   }
 
   return (

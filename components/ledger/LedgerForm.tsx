@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '@/domain/entities';
@@ -10,7 +9,7 @@ import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { newId } from '@/lib/device/ids';
 import { useDraft } from '@/lib/drafts';
 import { passLedgerGate } from '@/lib/ledger/limit';
-import { goBack } from '@/lib/navigation';
+import { useExit } from '@/lib/navigation';
 import { useProblems } from '@/lib/problems';
 import { confirmDestroying } from '@/lib/questions';
 import { useFamily, useSession } from '@/lib/session/state';
@@ -30,6 +29,7 @@ interface LedgerFormProps {
 
 export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const { store } = useSession();
   const familyId = useFamily().id;
   const today = useToday();
@@ -61,14 +61,14 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
     );
     setSaved(true);
     showToast({ message: t('ledger.form.saved') });
-    router.dismissTo({ pathname: '/ledger', params: { month } });
+    exit.to({ pathname: '/ledger', params: { month } });
   }
 
   async function remove(deleted: Entry<'ledger'>): Promise<void> {
     if (!(await confirmDestroying(t('ledger.form.confirmDelete')))) return;
     await draft.commit((tx) => deleteEntry(tx, 'ledger', id));
     offerUndo(t('ledger.form.deleted'), 'ledger', deleted);
-    goBack('/ledger');
+    exit.back('/ledger');
   }
 
   return (

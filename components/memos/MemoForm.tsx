@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MEMO_TEXT } from '@/domain/entities/memo';
@@ -7,6 +6,7 @@ import { useNow } from '@/lib/clock';
 import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
 import { useDraft } from '@/lib/drafts';
 import type { Memo } from '@/lib/memos/memos';
+import { useExit } from '@/lib/navigation';
 import { newOrderedId } from '@/lib/ordered-id';
 import { useProblems } from '@/lib/problems';
 import { askForPermission } from '@/lib/reminders/permission';
@@ -28,6 +28,7 @@ interface MemoDraft extends TypedMemo {
 /** Adds a memo, or edits the one given. */
 export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const family = useFamily();
   const now = useNow();
   const form = useProblems<MemoField>();
@@ -53,13 +54,13 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
         ? editEntry(tx, 'memo', opened, details)
         : createEntry(tx, 'memo', opened.id, { familyId: family.id, done: false, ...details }),
     );
-    router.dismissTo('/memos');
+    exit.to('/memos');
     if (details.dueAt && Date.parse(details.dueAt) > now) void askForPermission();
   }
 
   async function remove(shown: Memo): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'memo', shown.id));
-    router.dismissTo('/memos');
+    exit.to('/memos');
     offerUndo(t('memos.deleted'), 'memo', shown);
   }
 

@@ -8,7 +8,7 @@ import { useBabies, type Baby } from '@/lib/babies';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { useMilestoneForm } from '@/lib/milestones/form';
 import { milestoneHref } from '@/lib/milestones/links';
-import { goBack } from '@/lib/navigation';
+import { useExit } from '@/lib/navigation';
 import { formatDate } from '@/lib/text/format';
 import { showToast } from '@/lib/toasts';
 import { Button } from '../Button';
@@ -23,11 +23,13 @@ import { WhenField } from './WhenField';
 /** Adds a milestone, or edits `edited`. */
 export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone }): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const form = useMilestoneForm(baby, edited);
   const { values, problems, today, change } = form;
   const { photoTakenOn } = values;
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leaving = useRef(false);
+  const justAdded = useRef(false);
   const hasSiblings = useBabies().length > 1;
   const backTo = edited ? milestoneHref(edited.id) : '/milestones';
   const date = parseDateOrAge(values.date, baby.birthDate).value ?? today;
@@ -38,12 +40,18 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
   async function save(then: AfterSaving): Promise<void> {
     // The form stays under the thumb while it slides away.
     if (leaving.current) return;
+    // The second half of a double tap lands on the next, empty form, which has done nothing wrong.
+    const isEcho =
+      justAdded.current && then === 'addAnother' && !values.title && !values.note && !values.photoId;
+    justAdded.current = false;
+    if (isEcho) return;
     const saved = await form.save();
     if (!saved) return;
     leaving.current = then === 'leave';
+    justAdded.current = then === 'addAnother';
     if (then === 'addAnother') form.continueFrom(saved.date);
-    else if (edited) goBack(backTo);
-    else router.dismissTo(backTo);
+    else if (edited) exit.back(backTo);
+    else exit.to(backTo);
     // A backdated milestone may be far down the story.
     const open = { label: t('milestones.open'), run: () => router.push(milestoneHref(values.id)) };
     showToast({

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readingOf } from '@/domain/records/comparison';
 import { useBaby } from '@/lib/babies';
 import { findEntry } from '@/lib/db/entries';
-import { goBack } from '@/lib/navigation';
+import { useExit } from '@/lib/navigation';
 import { useStored } from '@/lib/queries';
 import { deleteAfterAsking } from '@/lib/records/actions';
 import { recordName } from '@/lib/records/describe';
@@ -23,9 +22,10 @@ interface Found {
 
 function EditForm({ record, withDiaper }: Found): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const baby = useBaby(record.babyId);
   const remove = async (): Promise<void> => {
-    if (await deleteAfterAsking(record)) goBack('/timeline');
+    if (await deleteAfterAsking(record)) exit.back('/timeline');
   };
   return (
     <RecordForm
@@ -39,7 +39,7 @@ function EditForm({ record, withDiaper }: Found): ReactElement {
       save={(tx, values, diaperWanted) => changeRecord(tx, record, values, diaperWanted)}
       onSaved={() => {
         if (readingOf(record)) useTimelineView.setState({ savedId: record.id });
-        router.dismissTo('/timeline');
+        exit.to('/timeline');
         showToast({ message: t('care.saved', { name: recordName(record.type) }) });
       }}
     />

@@ -5,6 +5,7 @@ import { attempt } from '@/lib/actions';
 import type { Baby } from '@/lib/babies';
 import { newId } from '@/lib/device/ids';
 import { moveDrafts } from '@/lib/drafts';
+import { useExit } from '@/lib/navigation';
 import { useStored } from '@/lib/queries';
 import { announceAdded, showNewRecord } from '@/lib/records/actions';
 import { addRecord } from '@/lib/records/edits';
@@ -21,6 +22,7 @@ interface NewRecordProps {
 }
 
 function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRecord | null }): ReactElement {
+  const exit = useExit();
   const [id] = useState(newId);
   const [opened] = useState(() => {
     const now = new Date().toISOString();
@@ -48,7 +50,7 @@ function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRe
         addRecord(tx, { id, babyId: baby.id, type }, values, withDiaper)
       }
       onSaved={(ids) => {
-        showNewRecord(id);
+        showNewRecord(exit, id);
         announceAdded(type, ids);
         if (recordDefinition(type).soils) void attempt(() => withDiaperChoice.set(ids.length > 1));
       }}

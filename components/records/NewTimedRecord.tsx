@@ -10,7 +10,7 @@ import {
 import { useAction } from '@/lib/actions';
 import type { Baby } from '@/lib/babies';
 import { useNow } from '@/lib/clock';
-import { goBack } from '@/lib/navigation';
+import { useExit, type Exit } from '@/lib/navigation';
 import { announceAdded, discardAfterAsking, showNewRecord, stopAndAnnounce } from '@/lib/records/actions';
 import { formatDuration, recordName } from '@/lib/records/describe';
 import { useOpenTimer } from '@/lib/records/hooks';
@@ -30,13 +30,14 @@ interface TimerProps {
   baby: Baby;
 }
 
-async function discard(timer: Timer): Promise<void> {
-  if (await discardAfterAsking(timer)) goBack();
+async function discard(exit: Exit, timer: Timer): Promise<void> {
+  if (await discardAfterAsking(timer)) exit.back();
 }
 
 /** Stops a timer through the form. A forgotten timer's lengths start empty. */
 function TypedTimer({ timer, baby }: TimerProps): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const [now] = useState(Date.now);
   const [shown] = useState(() => recordOfTimer(timer, now));
   const forgotten = isForgotten(timer, now);
@@ -46,7 +47,7 @@ function TypedTimer({ timer, baby }: TimerProps): ReactElement {
       baby={baby}
       draftKey={`timer.${timer.id}`}
       opened={forgotten ? { time: shown.time } : shown}
-      removal={{ label: t('care.timer.discard'), run: () => discard(timer) }}
+      removal={{ label: t('care.timer.discard'), run: () => discard(exit, timer) }}
       above={
         forgotten && (
           <Column backgroundColor="warmWash" borderRadius="field" padding="cozy">
@@ -58,7 +59,7 @@ function TypedTimer({ timer, baby }: TimerProps): ReactElement {
       }
       save={(tx, values) => stopTimerAs(tx, timer.id, shown, values)}
       onSaved={() => {
-        showNewRecord(timer.id);
+        showNewRecord(exit, timer.id);
         announceAdded(timer.type, [timer.id]);
       }}
     />
@@ -67,15 +68,16 @@ function TypedTimer({ timer, baby }: TimerProps): ReactElement {
 
 function RunningTimer({ timer, baby, onAdjust }: TimerProps & { onAdjust(): void }): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const [stop] = useAction(async () => {
     if ((await stopAndAnnounce(timer)) === 'forgotten') onAdjust();
-    else showNewRecord(timer.id);
+    else showNewRecord(exit, timer.id);
   });
   return (
     <Page
       title={recordName(timer.type)}
       backTo="/"
-      actions={<RemoveButton label={t('care.timer.discard')} run={() => discard(timer)} />}
+      actions={<RemoveButton label={t('care.timer.discard')} run={() => discard(exit, timer)} />}
       footer={<Button icon="checkmark" label={t('common.save')} onPress={stop} />}
     >
       <BabySwitcher />

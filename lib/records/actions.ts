@@ -5,6 +5,7 @@ import type { Timer } from '@/domain/records/timers';
 import { deleteEntry } from '../db/edits';
 import type { Transaction } from '../db/store';
 import { newId } from '../device/ids';
+import type { Exit } from '../navigation';
 import { ask, confirmDestroying } from '../questions';
 import { currentSession } from '../session/state';
 import { formatTime } from '../text/format';
@@ -38,9 +39,9 @@ export function announceAdded(type: RecordType, ids: string[]): void {
 }
 
 /** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
-export function showNewRecord(savedId: string): void {
+export function showNewRecord(exit: Exit, savedId: string): void {
   viewTimeline({ savedId });
-  router.dismissTo('/timeline');
+  exit.to('/timeline');
 }
 
 export async function repeatRecord(last: CareRecord): Promise<void> {

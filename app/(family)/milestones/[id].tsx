@@ -14,15 +14,16 @@ import type { Baby } from '@/lib/babies';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { deleteWithUndo } from '@/lib/milestones/edits';
 import { editHref } from '@/lib/milestones/links';
-import { goBack } from '@/lib/navigation';
+import { useExit } from '@/lib/navigation';
 
 function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
   const { t } = useTranslation();
+  const exit = useExit();
   const { id, title, photoId } = milestone;
   const edit = (): void => router.push(editHref(id));
   const [remove] = useAction(async () => {
     await deleteWithUndo(milestone);
-    goBack('/milestones');
+    exit.back('/milestones');
   });
   return (
     <Page
