@@ -77,15 +77,18 @@ test('the other phone shows a placeholder, then the photo, and keeps it for when
   const sender = await openPhone({ email: owner.email, path: '/diary/new' });
   const partner = await coCaregiver(server.url, owner.family);
   const other = await openPhone({ email: partner.email, path: '/diary' });
-  await sender.route(/\/photos$/, (route) => route.abort());
+  const isUpload = ({ pathname }) => pathname === '/photos';
+  await sender.route(isUpload, (route) => route.abort());
   await pickPhotos(sender, [await jpeg({ width: 1600, height: 1200 })]);
   await expect(photo(sender, 'Photo 1')).toBeVisible();
   await button(sender, 'Save').click();
+  await openAlbum(sender);
+  await expect(button(sender, 'Retry upload')).toBeVisible();
 
   await openAlbum(other);
   await expect(photo(other, 'Photo on its way')).toBeVisible();
   await expect(button(other, 'Retry upload')).toBeHidden();
-  await sender.unroute(/\/photos$/);
+  await sender.unroute(isUpload);
   await expect.poll(() => decodedWidths(photo(other))).toEqual([640]);
   expect(await photoFiles(other, partner.userId)).toEqual([expect.stringMatching(/thumb/)]);
 
