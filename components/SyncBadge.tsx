@@ -19,13 +19,15 @@ export function SyncBadge(): ReactElement {
       label={[t(`sync.state.${state}`), notices].filter(Boolean).join(', ')}
       onPress={() => router.push('/sync-status')}
       minWidth="target"
+      // With large text the words wrap, so that the title beside them need not.
+      maxWidth="33%"
       paddingHorizontal="tight"
       alignItems="center"
       justifyContent="center"
     >
       <Icon name={SYNC_ICONS[state]} color={words ? 'warm' : 'quiet'} />
       {words && (
-        <Text size="small" bold color="warm">
+        <Text size="small" bold color="warm" textAlign="center">
           {words}
         </Text>
       )}

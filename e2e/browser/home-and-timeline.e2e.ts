@@ -261,3 +261,26 @@ test("far down the Timeline, another phone's entry does not move the rows being 
   await tab(page, 'Timeline').click();
   await expect(read).toBeInViewport();
 });
+
+test('with large text on a small phone, the pending badge leaves the title on one line', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone({
+    email: owner.email,
+    path: '/settings',
+    viewport: { width: 360, height: 740 },
+  });
+  await page.getByRole('switch', { name: 'Large text' }).click();
+  await button(page, 'Back').click();
+  await tab(page, 'Timeline').click();
+  const title = page.getByRole('heading', { name: 'Timeline' });
+  const { height } = await title.boundingBox();
+
+  await blockApi(page);
+  await tab(page, 'Home').click();
+  await button(page, 'Diaper').click();
+  await save(page);
+  await expect(text(page, 'pending sync')).toBeVisible();
+  expect((await title.boundingBox()).height).toBe(height);
+});
