@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 // Imports point one way: app → components → lib → domain ← server.
 const mayNotImport = {
@@ -10,6 +11,42 @@ const mayNotImport = {
   server: ['app', 'components', 'lib'],
 };
 
+const inFolder = (folder, names) => names.split(' ').map((name) => `./${folder}/${name}`);
+
+// Each folder of lib/ may use only those after it. docs/architecture.md has the picture.
+const SUBJECTS = inFolder(
+  'lib',
+  'startup sync-status reminders ledger memos diary keepsakes milestones doctor growth care photos membership family',
+);
+const LIB_ORDER = [
+  ...SUBJECTS,
+  ...inFolder('lib/kit', 'documents forms feedback theme text live'),
+  ...inFolder('lib/core', 'session sync api db device'),
+];
+
+const contentsOf = (folder) => readdirSync(folder).map((name) => `./${folder}/${name}`);
+const unplaced = ['lib', 'lib/kit', 'lib/core']
+  .flatMap(contentsOf)
+  .filter((path) => !/\/(kit|core|\..*)$/.test(path) && !LIB_ORDER.includes(path));
+if (unplaced.length > 0) throw new Error(`Give ${unplaced.join(', ')} a place in LIB_ORDER.`);
+
+const zones = [
+  ...Object.entries(mayNotImport).map(([target, folders]) => ({
+    target: `./${target}`,
+    from: folders.map((folder) => `./${folder}`),
+  })),
+  ...LIB_ORDER.slice(1).map((target, index) => ({
+    target,
+    from: LIB_ORDER.slice(0, index + 1),
+    message: 'A folder of lib/ may use only those after it in LIB_ORDER.',
+  })),
+  {
+    target: './components/kit',
+    from: [...SUBJECTS, ...contentsOf('components').filter((path) => path !== './components/kit')],
+    message: 'The kit knows no subject.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', '.data', 'android', 'ios', 'test-results']),
   expo,
@@ -17,15 +54,7 @@ module.exports = defineConfig([
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
-      'import/no-restricted-paths': [
-        'error',
-        {
-          zones: Object.entries(mayNotImport).map(([target, folders]) => ({
-            target: `./${target}`,
-            from: folders.map((folder) => `./${folder}`),
-          })),
-        },
-      ],
+      'import/no-restricted-paths': ['error', { zones }],
     },
   },
   {

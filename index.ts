@@ -1,9 +1,9 @@
-import './lib/sync/background';
+import './lib/startup/background-sync';
 import 'expo-router/entry';
-import { startCrashReports } from './lib/device/crash-reports';
-import { keepListsDrawing } from './lib/device/list-drawing';
-import { followTimeZone } from './lib/device/time-zone';
-import { resumeSession } from './lib/session/lifecycle';
+import { startCrashReports } from './lib/core/device/crash-reports';
+import { keepListsDrawing } from './lib/core/device/list-drawing';
+import { followTimeZone } from './lib/core/device/time-zone';
+import { resumeSession } from './lib/startup/lifecycle';
 
 startCrashReports();
 followTimeZone();

@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'e2e/browser',
   testMatch: '*.e2e.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

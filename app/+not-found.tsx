@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Missing } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
+import { Missing } from '@/components/kit/EmptyState';
+import { Page } from '@/components/kit/Page';
 
 export default function NotFound(): ReactElement {
   const { t } = useTranslation();

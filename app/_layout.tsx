@@ -1,17 +1,17 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/EmptyState';
-import { Providers } from '@/components/Providers';
-import { Column } from '@/components/Stacks';
-import { resumeSession } from '@/lib/session/lifecycle';
-import { useSessionState } from '@/lib/session/state';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { Providers } from '@/components/kit/Providers';
+import { Column } from '@/components/kit/Stacks';
+import { useSessionState } from '@/lib/core/session/state';
+import { resumeSession } from '@/lib/startup/lifecycle';
 
-export { CrashedApp as ErrorBoundary } from '@/components/crash/CrashedScreen';
+export { CrashedApp as ErrorBoundary } from '@/components/kit/CrashedScreen';
 
 void SplashScreen.preventAutoHideAsync();
 

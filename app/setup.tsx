@@ -1,22 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountActions } from '@/components/account/AccountActions';
-import { BabyFields } from '@/components/account/BabyFields';
-import { LostPlaceNotice } from '@/components/account/LostPlaceNotice';
-import { Button } from '@/components/Button';
-import { ChipGroup } from '@/components/Chips';
-import { ProblemText } from '@/components/FieldFrame';
-import { Page } from '@/components/Page';
-import { Card } from '@/components/Stacks';
-import { TextField } from '@/components/TextField';
-import { BLANK_BABY, parseBaby, type TypedBaby } from '@/domain/baby-form';
+import { AccountActions } from '@/components/family/AccountActions';
+import { BabyFields } from '@/components/family/BabyFields';
+import { LostPlaceNotice } from '@/components/family/LostPlaceNotice';
+import { Button } from '@/components/kit/Button';
+import { ChipGroup } from '@/components/kit/Chips';
+import { ProblemText } from '@/components/kit/FieldFrame';
+import { Page } from '@/components/kit/Page';
+import { Card } from '@/components/kit/Stacks';
+import { TextField } from '@/components/kit/TextField';
+import { BLANK_BABY, parseBaby, type TypedBaby } from '@/domain/family/baby-form';
 import { parseCode } from '@/domain/input/text';
-import { useAction } from '@/lib/actions';
-import { callProblem } from '@/lib/api/problems';
-import { today } from '@/lib/clock';
-import { enterFamily, startFamily } from '@/lib/family';
-import { useProblems } from '@/lib/problems';
-import { useAccount, useSession } from '@/lib/session/state';
+import { callProblem } from '@/lib/core/api/trouble';
+import { useAccount, useSession } from '@/lib/core/session/state';
+import { enterFamily, startFamily } from '@/lib/family/changes';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { today } from '@/lib/kit/live/clock';
 
 const WAYS = ['create', 'join'] as const;
 
@@ -40,7 +40,7 @@ export default function FamilySetup(): ReactElement {
   async function join(): Promise<void> {
     const { value, problem } = parseCode(inviteCode);
     if (problem) return show({ inviteCode: problem });
-    if (waitingFor?.otherFamily) return show({ inviteCode: { code: 'account.lostPlace.leaveFirst' } });
+    if (waitingFor?.otherFamily) return show({ inviteCode: { code: 'family.lostPlace.leaveFirst' } });
     await enterFamily(session, value).catch((error) => show({ inviteCode: callProblem(error) }));
   }
 
@@ -48,7 +48,7 @@ export default function FamilySetup(): ReactElement {
 
   if (waitingFor?.family.ownerId === user.id) {
     return (
-      <Page title={t('account.lostPlace.ownerTitle')}>
+      <Page title={t('family.lostPlace.ownerTitle')}>
         <LostPlaceNotice family={waitingFor.family} otherFamily={waitingFor.otherFamily} />
         <AccountActions />
       </Page>
@@ -57,11 +57,11 @@ export default function FamilySetup(): ReactElement {
 
   return (
     <Page
-      title={t(waitingFor ? 'account.lostPlace.title' : 'account.setup.title')}
+      title={t(waitingFor ? 'family.lostPlace.title' : 'family.setup.title')}
       footer={
         <>
           {problems.call && <ProblemText problem={problems.call} />}
-          <Button label={t(`account.setup.${way}Action`)} busy={busy} onPress={submit} />
+          <Button label={t(`family.setup.${way}Action`)} busy={busy} onPress={submit} />
         </>
       }
     >
@@ -69,8 +69,8 @@ export default function FamilySetup(): ReactElement {
         <LostPlaceNotice family={waitingFor.family} otherFamily={waitingFor.otherFamily} />
       ) : (
         <ChipGroup
-          label={t('account.setup.how')}
-          options={WAYS.map((value) => ({ value, label: t(`account.setup.${value}`) }))}
+          label={t('family.setup.how')}
+          options={WAYS.map((value) => ({ value, label: t(`family.setup.${value}`) }))}
           value={way}
           onChange={setWay}
         />
@@ -87,8 +87,8 @@ export default function FamilySetup(): ReactElement {
       ) : (
         <Card>
           <TextField
-            label={t('account.setup.inviteCode')}
-            hint={t('account.setup.inviteHint')}
+            label={t('family.setup.inviteCode')}
+            hint={t('family.setup.inviteHint')}
             value={inviteCode}
             problem={problems.inviteCode}
             autoCapitalize="characters"
@@ -104,7 +104,7 @@ export default function FamilySetup(): ReactElement {
       {showsAccount || waitingFor?.otherFamily ? (
         <AccountActions />
       ) : (
-        <Button kind="plain" label={t('account.setup.account')} onPress={() => setShowsAccount(true)} />
+        <Button kind="plain" label={t('family.setup.account')} onPress={() => setShowsAccount(true)} />
       )}
     </Page>
   );

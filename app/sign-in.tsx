@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Logo } from '@/components/Logo';
-import { Page } from '@/components/Page';
-import { Card, Column, Row } from '@/components/Stacks';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { Button } from '@/components/kit/Button';
+import { Logo } from '@/components/kit/Logo';
+import { Page } from '@/components/kit/Page';
+import { Card, Column, Row } from '@/components/kit/Stacks';
+import { Text } from '@/components/kit/Text';
+import { TextField } from '@/components/kit/TextField';
 import { parseCode, parseEmail } from '@/domain/input/text';
-import { useAction } from '@/lib/actions';
-import { callProblem } from '@/lib/api/problems';
-import { useProblems } from '@/lib/problems';
-import { sendCode, signIn } from '@/lib/session/lifecycle';
-import { showToast } from '@/lib/toasts';
+import { callProblem } from '@/lib/core/api/trouble';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { sendCode, signIn } from '@/lib/startup/lifecycle';
 
 export default function SignIn(): ReactElement {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export default function SignIn(): ReactElement {
     } catch (error) {
       return show({ email: callProblem(error) });
     }
-    if (sentTo) showToast({ message: t('account.signIn.sentAgain') });
+    if (sentTo) showSnackbar({ message: t('family.signIn.sentAgain') });
     clear({ email, code });
     setSentTo(address);
   });
@@ -49,25 +49,25 @@ export default function SignIn(): ReactElement {
               {t('common.appName')}
             </Text>
             <Text size="small" color="quiet">
-              {t('account.signIn.tagline')}
+              {t('family.signIn.tagline')}
             </Text>
           </Column>
         </Row>
       }
       footer={
         sentTo ? (
-          <Button label={t('account.signIn.submit')} busy={submitting} onPress={submit} />
+          <Button label={t('family.signIn.submit')} busy={submitting} onPress={submit} />
         ) : (
-          <Button label={t('account.signIn.send')} busy={sending} onPress={send} />
+          <Button label={t('family.signIn.send')} busy={sending} onPress={send} />
         )
       }
     >
       <Text color="quiet" paddingTop="snug">
-        {t('account.signIn.intro')}
+        {t('family.signIn.intro')}
       </Text>
       <Card gap="cozy">
         <TextField
-          label={t('account.signIn.email')}
+          label={t('family.signIn.email')}
           value={email}
           problem={problems.email}
           inputMode="email"
@@ -84,10 +84,10 @@ export default function SignIn(): ReactElement {
         />
         {sentTo && (
           <TextField
-            label={t('account.signIn.code')}
+            label={t('family.signIn.code')}
             value={code}
             problem={problems.code}
-            hint={t('account.signIn.codeHint', { email: sentTo })}
+            hint={t('family.signIn.codeHint', { email: sentTo })}
             inputMode="numeric"
             autoComplete="one-time-code"
             autoFocus
@@ -99,7 +99,7 @@ export default function SignIn(): ReactElement {
           />
         )}
       </Card>
-      {sentTo && <Button kind="plain" label={t('account.signIn.sendAgain')} busy={sending} onPress={send} />}
+      {sentTo && <Button kind="plain" label={t('family.signIn.sendAgain')} busy={sending} onPress={send} />}
     </Page>
   );
 }

@@ -2,6 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const NAMES = [
+  // The same engine without the browser's own window, at little over half the cost of a test.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { MARK } from '@/lib/theme/mark';
-import { palettes } from '@/lib/theme/palettes';
+import { MARK } from '@/lib/kit/theme/mark';
+import { palettes } from '@/lib/kit/theme/palettes';
 
 interface Drawing {
   pixels: number;

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ERROR_STATUS } from '@/domain/protocol';
 import { change, ownerWithBaby } from '@/e2e/support/caller';

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/calendar';
 import { instantIn, type Database } from './db/tables';
 import { Refusal } from './errors';

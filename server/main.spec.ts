@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { call, change, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
-import { startMailbox } from '@/e2e/support/mailbox';
 import { freshData } from '@/e2e/support/fresh-data';
+import { startMailbox } from '@/e2e/support/mailbox';
 import { runCommand, startServerProcess } from '@/e2e/support/server-process';
 import { withDatabase } from '@/e2e/support/stored-data';
 import { noisyJpeg, uploadPhoto } from '@/e2e/support/uploads';

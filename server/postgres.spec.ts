@@ -1,9 +1,9 @@
 import { Client } from 'pg';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { call, change, newEmail } from '@/e2e/support/caller';
+import { freshData, ON_POSTGRES, queryPostgres } from '@/e2e/support/fresh-data';
 import { holdSync } from '@/e2e/support/held-call';
 import { startMailbox } from '@/e2e/support/mailbox';
-import { freshData, ON_POSTGRES, queryPostgres } from '@/e2e/support/fresh-data';
 import { startServer } from '@/e2e/support/server';
 import { runCommand, startServerProcess } from '@/e2e/support/server-process';
 import { downloadPhoto, noisyJpeg, uploadPhoto } from '@/e2e/support/uploads';

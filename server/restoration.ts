@@ -1,7 +1,7 @@
 import type { Restoration } from '@/domain/protocol';
 import { instantIn, type Database } from './db/tables';
 
-const FACT = 'restoration';
+const NAME = 'restoration';
 
 /** Records, just after a backup is put in place, which families it cannot have held. */
 export async function recordRestoration(trx: Database): Promise<void> {
@@ -12,12 +12,12 @@ export async function recordRestoration(trx: Database): Promise<void> {
   const value = JSON.stringify({ newestFamilyAt: newest, restoredAt: instantIn(0) } satisfies Restoration);
   await trx
     .insertInto('facts')
-    .values({ name: FACT, value })
+    .values({ name: NAME, value })
     .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
     .execute();
 }
 
 export async function lastRestoration(db: Database): Promise<Restoration | undefined> {
-  const fact = await db.selectFrom('facts').select('value').where('name', '=', FACT).executeTakeFirst();
-  return fact && JSON.parse(fact.value);
+  const row = await db.selectFrom('facts').select('value').where('name', '=', NAME).executeTakeFirst();
+  return row && JSON.parse(row.value);
 }

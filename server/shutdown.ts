@@ -1,5 +1,5 @@
-import { EventEmitter, once } from 'node:events';
 import type { FastifyInstance } from 'fastify';
+import { EventEmitter, once } from 'node:events';
 import { Refusal } from './errors';
 import type { Wakeups } from './sync/wakeups';
 

@@ -1,6 +1,6 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { HOUR_MS } from '@/domain/calendar';
-import { eraseScraps } from './db/erasure';
+import { vacuumIfDue } from './db/erasure';
 import { instantIn } from './db/tables';
 import { loggable } from './errors';
 import { forgetOldDepartures } from './family/departures';
@@ -13,7 +13,7 @@ export async function eraseDeleted({ db, photos, settings }: Storage): Promise<v
     await photos.remove(id);
     await db.deleteFrom('departed_families').where('id', '=', id).execute();
   }
-  await eraseScraps(db, settings);
+  await vacuumIfDue(db, settings);
 }
 
 /** The deletion itself already stands, so a failure here is left for the upkeep to make good. */

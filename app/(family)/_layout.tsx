@@ -1,9 +1,9 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FamilyGate } from '@/components/account/FamilyGate';
-import { Coverable } from '@/components/Coverable';
-import { CrashedScreen } from '@/components/crash/CrashedScreen';
-import { SCREEN_PRESENTATION } from '@/lib/device/stacking';
+import { FamilyGate } from '@/components/family/FamilyGate';
+import { CrashedScreen } from '@/components/kit/CrashedScreen';
+import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
+import { SCREEN_PRESENTATION } from '@/lib/core/device/stacking';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 
@@ -13,7 +13,7 @@ export default function FamilyLayout(): ReactElement {
       {(standIn) => (
         <Stack
           // The navigator stays while the gate is shut; without one, the router would move to another address.
-          screenLayout={({ children }) => <Coverable>{standIn ?? children}</Coverable>}
+          screenLayout={({ children }) => <HiddenWhenUnfocused>{standIn ?? children}</HiddenWhenUnfocused>}
           // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
           screenOptions={({ route }) => ({
             headerShown: false,

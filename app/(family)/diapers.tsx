@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabySwitcher } from '@/components/BabySwitcher';
-import { EmptyState } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
-import { DiaperTable } from '@/components/records/DiaperTable';
-import { Text } from '@/components/Text';
-import { DIAPER_PERIODS } from '@/domain/records/diaper-use';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
-import { useStored } from '@/lib/queries';
-import { openRecordForm } from '@/lib/records/actions';
-import { recentDiapers } from '@/lib/records/queries';
+import { DiaperTable } from '@/components/care/DiaperTable';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { Page } from '@/components/kit/Page';
+import { Text } from '@/components/kit/Text';
+import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
+import { openRecordForm } from '@/lib/care/actions';
+import { recentDiapers } from '@/lib/care/queries';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
 
 export default function Diapers(): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabySwitcher } from '@/components/BabySwitcher';
 import { ExportButtons } from '@/components/doctor/ExportButtons';
 import { PeriodContents } from '@/components/doctor/PeriodContents';
 import { PeriodFields } from '@/components/doctor/PeriodFields';
-import { Page } from '@/components/Page';
-import { Text } from '@/components/Text';
-import { useBaby } from '@/lib/babies';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { Page } from '@/components/kit/Page';
+import { Text } from '@/components/kit/Text';
 import { useChosenPeriod } from '@/lib/doctor/choosing';
 import { countByType } from '@/lib/doctor/queries';
-import { useStored } from '@/lib/queries';
+import { useBaby } from '@/lib/family/babies';
+import { useStored } from '@/lib/kit/live/queries';
 
 export default function Doctor(): ReactElement {
   const { t } = useTranslation();

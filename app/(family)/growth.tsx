@@ -1,20 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabySwitcher } from '@/components/BabySwitcher';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { CurveCard } from '@/components/growth/CurveCard';
 import { ExportButton } from '@/components/growth/ExportButton';
 import { MeasurementRow } from '@/components/growth/MeasurementRow';
 import { MeasureTabs } from '@/components/growth/MeasureTabs';
-import { ListPage } from '@/components/ListPage';
-import { Column } from '@/components/Stacks';
-import { Overline } from '@/components/Text';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
+import { Overline } from '@/components/kit/Text';
 import { GROWTH_MEASURES } from '@/domain/growth/measurements';
-import { useBaby } from '@/lib/babies';
-import { useMeasurements } from '@/lib/growth/paging';
-import { useUnits } from '@/lib/units';
+import { useBaby } from '@/lib/family/babies';
+import { useMeasurements } from '@/lib/growth/queries';
+import { useUnits } from '@/lib/kit/text/units';
 
 export default function Growth(): ReactElement {
   const { t } = useTranslation();

@@ -1,26 +1,26 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/kit/Button';
+import { Page } from '@/components/kit/Page';
+import { Column } from '@/components/kit/Stacks';
+import { Text } from '@/components/kit/Text';
 import { BillingPanel } from '@/components/membership/BillingPanel';
 import { StatusCard } from '@/components/membership/StatusCard';
-import { Page } from '@/components/Page';
-import { Column } from '@/components/Stacks';
-import { Text } from '@/components/Text';
 import { FREE_LIMITS, LIMITS } from '@/domain/membership/limits';
 import { isPremium } from '@/domain/membership/status';
+import { useFamily, useSession } from '@/lib/core/session/state';
+import { goBack } from '@/lib/kit/forms/navigation';
 import { serverBilling } from '@/lib/membership/billing';
-import { useStanding } from '@/lib/membership/status';
-import { goBack } from '@/lib/navigation';
-import { useFamily, useSession } from '@/lib/session/state';
+import { useMembershipState } from '@/lib/membership/status';
 
 export default function Membership(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const session = useSession();
   const owner = useFamily().members.find(({ role }) => role === 'owner');
-  const standing = useStanding();
-  const premium = isPremium(standing);
+  const state = useMembershipState();
+  const premium = isPremium(state);
   const limit = LIMITS.find((name) => name === params.limit);
   useEffect(() => void serverBilling(session).getStatus(), [session]);
 
@@ -36,12 +36,12 @@ export default function Membership(): ReactElement {
           {limit !== 'growthExports' && <Text size="small">{t('membership.draftKept')}</Text>}
         </Column>
       )}
-      <StatusCard standing={standing} />
+      <StatusCard state={state} />
       {owner?.userId === session.store.userId ? (
-        <BillingPanel key={standing} isMember={premium} />
+        <BillingPanel key={state} isMember={premium} />
       ) : (
         !premium &&
-        standing !== 'unconfirmed' && <Text>{t('membership.askOwner', { email: owner?.email ?? '' })}</Text>
+        state !== 'unconfirmed' && <Text>{t('membership.askOwner', { email: owner?.email ?? '' })}</Text>
       )}
     </Page>
   );

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
+import { Page } from '@/components/kit/Page';
+import { Column } from '@/components/kit/Stacks';
+import { Overline } from '@/components/kit/Text';
 import { DayReminderCard } from '@/components/reminders/DayReminderCard';
 import { DeliveryNotice } from '@/components/reminders/DeliveryNotice';
 import { FeedReminderCard } from '@/components/reminders/FeedReminderCard';
-import { Column } from '@/components/Stacks';
-import { Overline } from '@/components/Text';
-import { useBabies } from '@/lib/babies';
-import { usePreference } from '@/lib/preferences';
+import { useBabies } from '@/lib/family/babies';
+import { usePreference } from '@/lib/kit/live/preferences';
 import { daySetting } from '@/lib/reminders/days';
 import { useAnyFeedReminder } from '@/lib/reminders/feeds';
 import { usePermission } from '@/lib/reminders/permission';

@@ -1,17 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { ListPage } from '@/components/ListPage';
-import { Column } from '@/components/Stacks';
-import { NoticeCard } from '@/components/sync/NoticeCard';
-import { SyncSummary } from '@/components/sync/SyncSummary';
-import { Overline, Text } from '@/components/Text';
-import { useCall } from '@/lib/api/useCall';
+import { Button } from '@/components/kit/Button';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
+import { Overline, Text } from '@/components/kit/Text';
+import { NoticeCard } from '@/components/sync-status/NoticeCard';
+import { SyncSummary } from '@/components/sync-status/SyncSummary';
+import { useSession } from '@/lib/core/session/state';
+import { listNotices } from '@/lib/core/sync/notices';
+import { useCall } from '@/lib/kit/feedback/actions';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useStored } from '@/lib/kit/live/queries';
 import { retryUploads } from '@/lib/photos/stored';
-import { useStored } from '@/lib/queries';
-import { useSession } from '@/lib/session/state';
-import { listNotices } from '@/lib/sync/notices';
-import { showToast } from '@/lib/toasts';
 
 export default function SyncStatus(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export default function SyncStatus(): ReactElement {
     sync.syncNow();
     retryUploads();
     await exchange.catchUp();
-    showToast({ message: t('sync.checked') });
+    showSnackbar({ message: t('sync.checked') });
   });
 
   return (

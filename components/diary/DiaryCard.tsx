@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
-import { excerptOf } from '@/domain/diary/excerpt';
-import type { DiaryEntry } from '@/domain/diary/form';
-import { formatAge, formatDate } from '@/lib/text/format';
-import { Icon } from '../Icon';
+import { excerptOf, type DiaryEntry } from '@/domain/diary/form';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { Icon } from '../kit/Icon';
+import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
-import { CARD_SURFACE, Column, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { MOOD_ICONS } from './moods';
 
 interface DiaryCardProps {

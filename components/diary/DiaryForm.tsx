@@ -3,22 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
 import { DIARY_TEXT, MOODS, SUBJECTS } from '@/domain/entities/diary';
 import { parseText } from '@/domain/input/text';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
-import { deleteEntry } from '@/lib/db/edits';
+import { deleteEntry, editEntry } from '@/lib/core/db/edits';
+import { newOrderedId } from '@/lib/core/device/ids';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
-import { useDraft } from '@/lib/drafts';
-import { useExit } from '@/lib/navigation';
-import { newOrderedId } from '@/lib/ordered-id';
-import { useProblems } from '@/lib/problems';
-import { formatAge, formatDate } from '@/lib/text/format';
-import { showToast } from '@/lib/toasts';
-import { offerUndo } from '@/lib/undo';
-import { ChipGroup } from '../Chips';
-import { DateField } from '../DateField';
-import { Icon } from '../Icon';
-import { FormPage } from '../FormPage';
-import { TextField } from '../TextField';
+import { useBaby } from '@/lib/family/babies';
+import { showSnackbar, offerUndo } from '@/lib/kit/feedback/snackbar';
+import { useDraft } from '@/lib/kit/forms/drafts';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useExit } from '@/lib/kit/forms/navigation';
+import { useToday } from '@/lib/kit/live/clock';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { ChipGroup } from '../kit/Chips';
+import { DateField } from '../kit/DateField';
+import { FormPage } from '../kit/FormPage';
+import { Icon } from '../kit/Icon';
+import { TextField } from '../kit/TextField';
 import { DiaryPhotosField } from './DiaryPhotosField';
 import { MOOD_ICONS } from './moods';
 import { PlaceField } from './PlaceField';
@@ -68,13 +67,13 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     await draft.commit((tx) =>
       opened ? changeDiaryEntry(tx, opened, parsed.values) : addDiaryEntry(tx, id, baby, parsed.values),
     );
-    showToast({ message: t('diary.saved') });
+    showSnackbar({ message: t('diary.saved') });
     exit.to('/diary');
   }
 
   async function remove(deleted: DiaryEntry): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
-    offerUndo(t('diary.deleted'), 'diary', deleted);
+    offerUndo(t('diary.deleted'), (tx) => editEntry(tx, 'diary', deleted));
     exit.to('/diary');
   }
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOST_DIARY_PHOTOS } from '@/domain/entities/diary';
-import type { PhotoSource } from '@/lib/device/photo-picker';
+import type { PhotoSource } from '@/lib/core/device/photo-picker';
 import { passGate, roomFor } from '@/lib/membership/gate';
 import { usePicking } from '@/lib/photos/picking';
-import { FieldFrame } from '../FieldFrame';
+import { FieldFrame } from '../kit/FieldFrame';
+import { Column } from '../kit/Stacks';
 import { inRows, PhotoRow } from '../photos/PhotoGrid';
 import { RemovablePhoto } from '../photos/RemovablePhoto';
 import { SourceButtons } from '../photos/SourceButtons';
-import { Column } from '../Stacks';
 
 interface DiaryPhotosFieldProps {
   photoIds: string[];

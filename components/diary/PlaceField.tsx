@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import type { TypedDiary } from '@/domain/diary/form';
 import type { Place } from '@/domain/diary/places';
 import type { Problem } from '@/domain/input/parsed';
-import { currentPosition } from '@/lib/device/location';
+import { currentPosition } from '@/lib/core/device/location';
 import { usePlaceSearch, type PlaceQuery } from '@/lib/diary/places';
-import { IconButton } from '../Button';
-import { Chip } from '../Chips';
-import { RevealContext } from '../FieldFrame';
-import { Row } from '../Stacks';
-import { TextField } from '../TextField';
+import { IconButton } from '../kit/Button';
+import { Chip } from '../kit/Chips';
+import { RevealContext } from '../kit/FieldFrame';
+import { Row } from '../kit/Stacks';
+import { TextField } from '../kit/TextField';
 
 interface PlaceFieldProps {
   placeName: string;

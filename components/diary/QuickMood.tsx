@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOODS, type Mood } from '@/domain/entities/diary';
-import { useAction } from '@/lib/actions';
-import { useBaby } from '@/lib/babies';
-import { deleteEntry } from '@/lib/db/edits';
-import { newId } from '@/lib/device/ids';
+import { deleteEntry } from '@/lib/core/db/edits';
+import { newId } from '@/lib/core/device/ids';
+import { useSession } from '@/lib/core/session/state';
 import { addQuickMood } from '@/lib/diary/entries';
-import { useSession } from '@/lib/session/state';
-import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { Row } from '../Stacks';
+import { useBaby } from '@/lib/family/babies';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { Button } from '../kit/Button';
+import { Sheet } from '../kit/Sheet';
+import { Row } from '../kit/Stacks';
 import { MOOD_ICONS } from './moods';
 
 /** Saves a mood alone, in two taps. */
@@ -25,7 +25,7 @@ export function QuickMood(): ReactElement {
     setOpen(false);
     await store.write((tx) => addQuickMood(tx, id, baby, mood));
     const undo = (): Promise<void> => store.write((tx) => deleteEntry(tx, 'diary', id));
-    showToast({ message: t('diary.moodSaved'), action: { label: t('common.undo'), run: undo } });
+    showSnackbar({ message: t('diary.moodSaved'), action: { label: t('common.undo'), run: undo } });
   });
 
   return (

@@ -1,5 +1,5 @@
 import type { Mood } from '@/domain/entities/diary';
-import type { IconName } from '../Icon';
+import type { IconName } from '../kit/Icon';
 
 export const MOOD_ICONS: Record<Mood, IconName> = {
   happy: 'happy-outline',

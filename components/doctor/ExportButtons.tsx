@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Baby } from '@/lib/babies';
+import { useSession } from '@/lib/core/session/state';
 import type { Days } from '@/lib/doctor/period';
 import { shareSpreadsheet, shareSummary } from '@/lib/doctor/sharing';
-import { useExport } from '@/lib/documents/exporting';
-import { useSession } from '@/lib/session/state';
-import { useUnits } from '@/lib/units';
-import { Button } from '../Button';
+import type { Baby } from '@/lib/family/babies';
+import { useExport } from '@/lib/kit/documents/exporting';
+import { useUnits } from '@/lib/kit/text/units';
+import { Button } from '../kit/Button';
 
 const SHARERS = { pdf: shareSummary, csv: shareSpreadsheet };
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { recordName } from '@/lib/care/describe';
 import { formatDays, type Days } from '@/lib/doctor/period';
 import type { TypeCount } from '@/lib/doctor/queries';
-import { recordName } from '@/lib/records/describe';
-import { EmptyState } from '../EmptyState';
-import { Card, Column, Row } from '../Stacks';
-import { Overline, Text } from '../Text';
+import { EmptyState } from '../kit/EmptyState';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Overline, Text } from '../kit/Text';
 
 /** What an export of these days would hold. */
 export function PeriodContents({ days, counts }: { days: Days; counts: TypeCount[] }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '@/lib/clock';
 import type { ChosenPeriod } from '@/lib/doctor/choosing';
 import { PERIODS } from '@/lib/doctor/period';
-import { ChipGroup } from '../Chips';
-import { DateField } from '../DateField';
-import { Card } from '../Stacks';
+import { useToday } from '@/lib/kit/live/clock';
+import { ChipGroup } from '../kit/Chips';
+import { DateField } from '../kit/DateField';
+import { Card } from '../kit/Stacks';
 
 export function PeriodFields({ period }: { period: ChosenPeriod }): ReactElement {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { daysBetween } from '@/domain/calendar';
 import type { Measurement } from '@/domain/growth/measurements';
 import { CHART_SPANS, spanFor, type ChartSpan } from '@/domain/growth/spans';
-import { useToday } from '@/lib/clock';
 import { chartCaption, describeMeasurement, type Curve } from '@/lib/growth/describe';
 import { readMeasurements } from '@/lib/growth/queries';
-import { useStored } from '@/lib/queries';
-import { IconButton } from '../Button';
-import { Card, Column, Row } from '../Stacks';
-import { Text } from '../Text';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
+import { IconButton } from '../kit/Button';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 import { GrowthChart } from './GrowthChart';
 
 /** The latest value with its percentile, over the chart and its range. */

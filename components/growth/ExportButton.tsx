@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBaby } from '@/lib/babies';
-import { today } from '@/lib/clock';
-import { sharePdf } from '@/lib/device/share';
-import { useExport } from '@/lib/documents/exporting';
+import { useSession } from '@/lib/core/session/state';
+import { useBaby } from '@/lib/family/babies';
 import { growthDocument } from '@/lib/growth/document';
+import { useExport, shareDocument } from '@/lib/kit/documents/exporting';
+import { today } from '@/lib/kit/live/clock';
+import { useUnits } from '@/lib/kit/text/units';
 import { passGate } from '@/lib/membership/gate';
-import { useSession } from '@/lib/session/state';
-import { useUnits } from '@/lib/units';
-import { IconButton } from '../Button';
+import { IconButton } from '../kit/Button';
 
 export function ExportButton(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function ExportButton(): ReactElement {
   const units = useUnits();
   const [exportCurves, busy] = useExport(async () => {
     if (!passGate('growthExports')) return;
-    await sharePdf(await store.read((db) => growthDocument(db, baby, units, today())));
+    await shareDocument(await store.read((db) => growthDocument(db, baby, units, today())));
   });
   return (
     <IconButton icon="share-outline" label={t('growth.export')} disabled={busy} onPress={exportCurves} />

@@ -7,9 +7,9 @@ import { layOutChart } from '@/domain/growth/chart';
 import type { Measurement } from '@/domain/growth/measurements';
 import type { ChartSpan } from '@/domain/growth/spans';
 import { chartCaption, labelText, referenceOf, type Curve } from '@/lib/growth/describe';
-import { useLook } from '@/lib/theme/look';
-import { FACES, SPACE, TYPE } from '@/lib/theme/tokens';
-import { Column } from '../Stacks';
+import { useLook } from '@/lib/kit/theme/look';
+import { FACES, SPACE, TYPE } from '@/lib/kit/theme/tokens';
+import { Column } from '../kit/Stacks';
 
 // The drawing scales to its card. At this width its labels keep their size on a small phone.
 const WIDTH = 288;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GROWTH_MEASURES, type GrowthMeasure } from '@/domain/growth/measurements';
-import { Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 
 interface MeasureTabsProps {
   value: GrowthMeasure;

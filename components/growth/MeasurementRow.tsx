@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Measurement } from '@/domain/growth/measurements';
 import { describeMeasurement, type Curve } from '@/lib/growth/describe';
-import { LinkRow } from '../LinkRow';
+import { LinkRow } from '../kit/LinkRow';
 
 export function MeasurementRow({
   curve,

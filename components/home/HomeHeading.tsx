@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { dayNumberOn, notBeforeBirth } from '@/domain/age';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
-import { formatAge } from '@/lib/text/format';
-import { Logo } from '../Logo';
-import { Column, Row } from '../Stacks';
-import { Text } from '../Text';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
+import { formatAgeToday } from '@/lib/kit/text/format';
+import { Logo } from '../kit/Logo';
+import { Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 export function HomeHeading(): ReactElement {
-  const { t } = useTranslation();
   const { name, birthDate } = useBaby();
-  const day = notBeforeBirth(birthDate, useToday());
+  const today = useToday();
   return (
     <Row gap="snug">
       <Logo />
@@ -20,7 +17,7 @@ export function HomeHeading(): ReactElement {
           {name}
         </Text>
         <Text size="small" color="quiet">
-          {t('common.ageAndDay', { age: formatAge(birthDate, day), day: dayNumberOn(birthDate, day) })}
+          {formatAgeToday(birthDate, today)}
         </Text>
       </Column>
     </Row>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { last24Hours, periodOfDays, type Totals } from '@/domain/records/totals';
-import { useNow, useToday } from '@/lib/clock';
-import { useStored } from '@/lib/queries';
-import { formatDuration, formatMinutes } from '@/lib/records/describe';
-import { readTotals } from '@/lib/records/queries';
-import { formatMeasure, useUnits } from '@/lib/units';
-import { FigureTable } from '../records/FigureTable';
+import { last24Hours, periodOfDays, type Totals } from '@/domain/care/totals';
+import { formatDuration, formatMinutes } from '@/lib/care/describe';
+import { readTotals } from '@/lib/care/queries';
+import { useNow, useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
+import { formatMeasure, useUnits } from '@/lib/kit/text/units';
+import { FigureTable } from '../care/FigureTable';
 
 export function HomeTotals({ babyId }: { babyId: string }): ReactElement | null {
   const { t } = useTranslation();

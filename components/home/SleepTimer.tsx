@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isRunning } from '@/domain/records/timers';
-import { useAction } from '@/lib/actions';
-import { openRecordForm, stopFromHome } from '@/lib/records/actions';
-import { useOpenTimer } from '@/lib/records/hooks';
-import { Button } from '../Button';
-import { RecordEmblem } from '../records/Pictogram';
-import { Stopwatch } from '../records/TimerCard';
-import { CARD_SURFACE, Column, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { isRunning } from '@/domain/care/timers';
+import { openRecordForm, stopFromHome } from '@/lib/care/actions';
+import { useOpenTimer } from '@/lib/care/hooks';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { RecordEmblem } from '../care/Pictogram';
+import { Stopwatch } from '../care/TimerCard';
+import { Button } from '../kit/Button';
+import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 
 /** A sleep lasts hours, so its timer takes one row and leaves the grid in reach. */
 export function SleepTimer({ babyId }: { babyId: string }): ReactElement | null {

@@ -1,21 +1,32 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBaby } from '@/lib/babies';
-import { countEntries } from '@/lib/db/entries';
-import { useExport } from '@/lib/documents/exporting';
+import { countEntries } from '@/lib/core/db/entries';
+import { useSession } from '@/lib/core/session/state';
+import { useBaby } from '@/lib/family/babies';
 import { shareBook, type BookProgress } from '@/lib/keepsakes/book';
 import { FLOURISH } from '@/lib/keepsakes/ornaments';
-import { useStored } from '@/lib/queries';
-import { useSession } from '@/lib/session/state';
-import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { Column } from '../Stacks';
-import { Text } from '../Text';
+import { useExport } from '@/lib/kit/documents/exporting';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useStored } from '@/lib/kit/live/queries';
+import { Button, IconButton } from '../kit/Button';
+import { Sheet } from '../kit/Sheet';
+import { Column } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 import { Ornament } from './Ornament';
 
+export function BookButton(): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="book-outline" label={t('keepsakes.book.open')} onPress={() => setOpen(true)} />
+      {open && <BookSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 /** Closing it stops a book that is being made. */
-export function BookSheet({ onClose }: { onClose(): void }): ReactElement {
+function BookSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const baby = useBaby();
@@ -32,7 +43,7 @@ export function BookSheet({ onClose }: { onClose(): void }): ReactElement {
     try {
       const missing = await shareBook(store, baby, signal, setProgress);
       if (missing > 0)
-        showToast({ message: t('keepsakes.book.photosMissing', { count: missing }), failed: true });
+        showSnackbar({ message: t('keepsakes.book.photosMissing', { count: missing }), failed: true });
     } finally {
       if (!signal.aborted) onClose();
     }

@@ -1,11 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { Image, StyleSheet, Text, View, type TextStyle } from 'react-native';
-import { INKS } from '@/lib/documents/page';
 import { CARD, type CardWords } from '@/lib/keepsakes/card';
 import { frameFor, typeSizeFor } from '@/lib/keepsakes/fit';
 import { BACKDROP, LOVE, WREATH } from '@/lib/keepsakes/ornaments';
 import type { Picture } from '@/lib/keepsakes/pictures';
-import { FACES } from '@/lib/theme/tokens';
+import { INKS } from '@/lib/kit/documents/page';
+import { FACES } from '@/lib/kit/theme/tokens';
 import { Ornament } from './Ornament';
 
 // All in the card's own pixels.

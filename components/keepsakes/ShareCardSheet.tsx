@@ -2,18 +2,41 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, type View } from 'react-native';
 import type { Entry } from '@/domain/entities';
-import { useBaby } from '@/lib/babies';
-import { sharePicture } from '@/lib/device/share';
-import { pointsPerPixel, snapshot } from '@/lib/device/snapshot';
-import { useExport } from '@/lib/documents/exporting';
+import { sharePicture } from '@/lib/core/device/share';
+import { pointsPerPixel, snapshot } from '@/lib/core/device/snapshot';
+import { useBaby } from '@/lib/family/babies';
 import { CARD, CARD_QUALITY, cardWords } from '@/lib/keepsakes/card';
-import type { Picture } from '@/lib/keepsakes/pictures';
-import { SIZE, SPACE } from '@/lib/theme/tokens';
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { Column } from '../Stacks';
-import { Text } from '../Text';
+import { type Picture, pictureOf } from '@/lib/keepsakes/pictures';
+import { useExport } from '@/lib/kit/documents/exporting';
+import { useEntry } from '@/lib/kit/live/queries';
+import { SIZE, SPACE } from '@/lib/kit/theme/tokens';
+import { usePhotoUri } from '@/lib/photos/stored';
+import { Button } from '../kit/Button';
+import { Sheet } from '../kit/Sheet';
+import { Column } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 import { ShareCard } from './ShareCard';
+
+export function ShareCardButton({ milestone }: { milestone: Entry<'milestone'> }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  // Looked up before the sheet opens, so that the card has its photo at once. Offline, a thumbnail may be all there is.
+  const photo = useEntry('photo', milestone.photoId ?? '');
+  const full = usePhotoUri(milestone.photoId, 'full');
+  const thumbnail = usePhotoUri(milestone.photoId, 'thumb');
+  return (
+    <>
+      <Button icon="share-outline" label={t('keepsakes.card.open')} onPress={() => setOpen(true)} />
+      {open && (
+        <ShareCardSheet
+          milestone={milestone}
+          picture={pictureOf(photo, full ?? thumbnail)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 // Leaves room for the sheet's title and buttons on a small phone.
 const SHARE_OF_HEIGHT = 0.52;
@@ -24,7 +47,7 @@ interface ShareCardSheetProps {
   onClose(): void;
 }
 
-export function ShareCardSheet({ milestone, picture, onClose }: ShareCardSheetProps): ReactElement {
+function ShareCardSheet({ milestone, picture, onClose }: ShareCardSheetProps): ReactElement {
   const { t } = useTranslation();
   const baby = useBaby(milestone.babyId);
   const screen = useWindowDimensions();

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { LEDGER_KINDS, type LedgerKind } from '@/domain/entities/ledger';
 import { slicesOf, type CategoryTotal, type Slice } from '@/domain/ledger/month';
-import { formatMoney } from '@/lib/ledger/money';
-import { useLook } from '@/lib/theme/look';
-import { SLICE_COLORS } from '@/lib/theme/slices';
-import { Button } from '../Button';
-import { Card, Column, Row } from '../Stacks';
-import { Overline, Text } from '../Text';
+import { useLook } from '@/lib/kit/theme/look';
+import { SLICE_COLORS } from '@/lib/kit/theme/palettes';
+import { formatMoney } from '@/lib/ledger/ledger';
+import { Button } from '../kit/Button';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Overline, Text } from '../kit/Text';
 
 const RADIUS = 70;
 

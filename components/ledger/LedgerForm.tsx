@@ -4,22 +4,21 @@ import type { Entry } from '@/domain/entities';
 import { LEDGER_CATEGORIES, LEDGER_KINDS, LEDGER_NOTE } from '@/domain/entities/ledger';
 import { parseLedger, type TypedLedger } from '@/domain/ledger/form';
 import { monthOf } from '@/domain/ledger/month';
-import { useToday } from '@/lib/clock';
-import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
-import { newId } from '@/lib/device/ids';
-import { useDraft } from '@/lib/drafts';
-import { passLedgerGate } from '@/lib/ledger/limit';
-import { useExit } from '@/lib/navigation';
-import { useProblems } from '@/lib/problems';
-import { confirmDestroying } from '@/lib/questions';
-import { useFamily, useSession } from '@/lib/session/state';
-import { showToast } from '@/lib/toasts';
-import { offerUndo } from '@/lib/undo';
-import { ChipGroup } from '../Chips';
-import { DateField } from '../DateField';
-import { FormPage } from '../FormPage';
-import { Card } from '../Stacks';
-import { TextField } from '../TextField';
+import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
+import { newId } from '@/lib/core/device/ids';
+import { useFamily, useSession } from '@/lib/core/session/state';
+import { confirmDestroying } from '@/lib/kit/feedback/dialog';
+import { showSnackbar, offerUndo } from '@/lib/kit/feedback/snackbar';
+import { useDraft } from '@/lib/kit/forms/drafts';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useExit } from '@/lib/kit/forms/navigation';
+import { useToday } from '@/lib/kit/live/clock';
+import { passLedgerGate } from '@/lib/ledger/ledger';
+import { ChipGroup } from '../kit/Chips';
+import { DateField } from '../kit/DateField';
+import { FormPage } from '../kit/FormPage';
+import { Card } from '../kit/Stacks';
+import { TextField } from '../kit/TextField';
 
 interface LedgerFormProps {
   initial: TypedLedger;
@@ -60,14 +59,14 @@ export function LedgerForm({ initial, entry }: LedgerFormProps): ReactElement {
         : createEntry(tx, 'ledger', id, { ...values, familyId }),
     );
     setSaved(true);
-    showToast({ message: t('ledger.form.saved') });
+    showSnackbar({ message: t('ledger.form.saved') });
     exit.to({ pathname: '/ledger', params: { month } });
   }
 
   async function remove(deleted: Entry<'ledger'>): Promise<void> {
     if (!(await confirmDestroying(t('ledger.form.confirmDelete')))) return;
     await draft.commit((tx) => deleteEntry(tx, 'ledger', id));
-    offerUndo(t('ledger.form.deleted'), 'ledger', deleted);
+    offerUndo(t('ledger.form.deleted'), (tx) => editEntry(tx, 'ledger', deleted));
     exit.back('/ledger');
   }
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Entry } from '@/domain/entities';
 import { centsOf } from '@/domain/ledger/amount';
-import { formatMoney } from '@/lib/ledger/money';
-import { formatDate } from '@/lib/text/format';
-import { CARD_SURFACE, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { formatDate } from '@/lib/kit/text/format';
+import { formatMoney } from '@/lib/ledger/ledger';
+import { CARD_SURFACE, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 
 export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addMonths, type CalendarDate } from '@/domain/calendar';
-import { useToday } from '@/lib/clock';
-import { useEntries } from '@/lib/queries';
-import { formatDate } from '@/lib/text/format';
-import { IconButton } from '../Button';
-import { Row } from '../Stacks';
-import { Text } from '../Text';
+import { useToday } from '@/lib/kit/live/clock';
+import { useEntries } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
+import { IconButton } from '../kit/Button';
+import { Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 interface MonthSwitcherProps {
   month: CalendarDate;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthTotals } from '@/domain/ledger/month';
-import { formatMoney } from '@/lib/ledger/money';
-import { Card, Column, Row } from '../Stacks';
-import { Text } from '../Text';
+import { formatMoney } from '@/lib/ledger/ledger';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 function Total({ name, totals }: { name: keyof MonthTotals; totals: MonthTotals }): ReactElement {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan } from '@/domain/protocol';
-import { useAction } from '@/lib/actions';
-import { errorCodeOf } from '@/lib/api/client';
-import { callProblem } from '@/lib/api/problems';
+import { errorCodeOf } from '@/lib/core/api/client';
+import { callProblem } from '@/lib/core/api/trouble';
+import { useSession } from '@/lib/core/session/state';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useProblems } from '@/lib/kit/forms/field-problems';
 import { serverBilling } from '@/lib/membership/billing';
-import { useProblems } from '@/lib/problems';
-import { useSession } from '@/lib/session/state';
-import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
-import { ProblemText } from '../FieldFrame';
-import { Column } from '../Stacks';
-import { Text } from '../Text';
+import { Button } from '../kit/Button';
+import { ProblemText } from '../kit/FieldFrame';
+import { Column } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 type Request = Plan | 'restore';
 
@@ -28,7 +28,7 @@ export function BillingPanel({ isMember }: { isMember: boolean }): ReactElement 
     try {
       const status = await (request === 'restore' ? billing.restore() : billing.purchase(request));
       if (!status.isMember) return show({ billing: { code: 'membership.problems.nothingToRestore' } });
-      showToast({ message: t(request === 'restore' ? 'membership.restored' : 'membership.bought') });
+      showSnackbar({ message: t(request === 'restore' ? 'membership.restored' : 'membership.bought') });
     } catch (error) {
       const off = errorCodeOf(error) === 'purchases_off';
       show({ billing: off ? { code: 'membership.problems.purchasesOff' } : callProblem(error) });

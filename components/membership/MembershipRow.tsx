@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStanding } from '@/lib/membership/status';
-import { LinkRow } from '../LinkRow';
+import { useMembershipState } from '@/lib/membership/status';
+import { LinkRow } from '../kit/LinkRow';
 
 export function MembershipRow(): ReactElement {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function MembershipRow(): ReactElement {
     <LinkRow
       icon="ribbon-outline"
       title={t('membership.title')}
-      detail={t(`membership.standing.${useStanding()}`)}
+      detail={t(`membership.state.${useMembershipState()}`)}
       onPress={() => router.push('/membership')}
     />
   );

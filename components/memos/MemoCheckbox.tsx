@@ -1,9 +1,9 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { useLook } from '@/lib/theme/look';
-import { SIZE } from '@/lib/theme/tokens';
-import { Column } from '../Stacks';
-import { Tappable } from '../Tappable';
+import { useLook } from '@/lib/kit/theme/look';
+import { SIZE } from '@/lib/kit/theme/tokens';
+import { Column } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
 
 export interface MemoCheckboxProps {
   label: string;

@@ -1,7 +1,7 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
-import { useLook } from '@/lib/theme/look';
-import { SIZE } from '@/lib/theme/tokens';
+import { useLook } from '@/lib/kit/theme/look';
+import { SIZE } from '@/lib/kit/theme/tokens';
 import type { MemoCheckboxProps } from './MemoCheckbox';
 
 /** The label widens the target. The name is set on the input, since expo-checkbox would give it to a wrapper. */

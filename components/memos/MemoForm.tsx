@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MEMO_TEXT } from '@/domain/entities/memo';
-import { parseMemo, typedMemo, type MemoField, type TypedMemo } from '@/domain/memo-form';
-import { useNow } from '@/lib/clock';
-import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
-import { useDraft } from '@/lib/drafts';
+import { parseMemo, typedMemo, type MemoField, type TypedMemo } from '@/domain/memos/form';
+import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
+import { newOrderedId } from '@/lib/core/device/ids';
+import { useFamily } from '@/lib/core/session/state';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
+import { useDraft } from '@/lib/kit/forms/drafts';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useExit } from '@/lib/kit/forms/navigation';
+import { useNow } from '@/lib/kit/live/clock';
+import { TWELVE_HOUR_CLOCK } from '@/lib/kit/text/format';
 import type { Memo } from '@/lib/memos/memos';
-import { useExit } from '@/lib/navigation';
-import { newOrderedId } from '@/lib/ordered-id';
-import { useProblems } from '@/lib/problems';
 import { askForPermission } from '@/lib/reminders/permission';
-import { useFamily } from '@/lib/session/state';
-import { TWELVE_HOUR_CLOCK } from '@/lib/text/format';
-import { offerUndo } from '@/lib/undo';
-import { DateField } from '../DateField';
-import { FormPage } from '../FormPage';
-import { Card } from '../Stacks';
-import { TextField } from '../TextField';
-import { TimeField } from '../TimeField';
-import { Toggle } from '../Toggle';
+import { DateField } from '../kit/DateField';
+import { FormPage } from '../kit/FormPage';
+import { Card } from '../kit/Stacks';
+import { TextField } from '../kit/TextField';
+import { TimeField } from '../kit/TimeField';
+import { Toggle } from '../kit/Toggle';
 
 interface MemoDraft extends TypedMemo {
   /** The memo as it was when typing began, so that only what the user changed is saved over it. */
@@ -61,7 +61,7 @@ export function MemoForm({ memo }: { memo?: Memo }): ReactElement {
   async function remove(shown: Memo): Promise<void> {
     await draft.commit((tx) => deleteEntry(tx, 'memo', shown.id));
     exit.to('/memos');
-    offerUndo(t('memos.deleted'), 'memo', shown);
+    offerUndo(t('memos.deleted'), (tx) => editEntry(tx, 'memo', shown));
   }
 
   return (

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
-import { attempt } from '@/lib/actions';
-import { useNow } from '@/lib/clock';
-import { editEntry } from '@/lib/db/edits';
+import { editEntry } from '@/lib/core/db/edits';
+import { useSession } from '@/lib/core/session/state';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useNow } from '@/lib/kit/live/clock';
 import type { Memo } from '@/lib/memos/memos';
 import { formatMoment } from '@/lib/reminders/wording';
-import { useSession } from '@/lib/session/state';
-import { showToast } from '@/lib/toasts';
-import { CARD_SURFACE, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { CARD_SURFACE, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { MemoCheckbox } from './MemoCheckbox';
 
 export function MemoRow({ memo }: { memo: Memo }): ReactElement {
@@ -31,7 +31,7 @@ export function MemoRow({ memo }: { memo: Memo }): ReactElement {
     // The row moves to the end of the list, perhaps out of sight.
     const undo = (): Promise<void> =>
       store.write((tx) => editEntry(tx, 'memo', { ...memo, done: true }, { done: false }));
-    showToast({ message: t('memos.ticked'), action: { label: t('common.undo'), run: undo } });
+    showSnackbar({ message: t('memos.ticked'), action: { label: t('common.undo'), run: undo } });
   }
 
   return (

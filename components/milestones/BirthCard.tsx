@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
-import type { Baby } from '@/lib/babies';
-import { formatSince, joinFacts } from '@/lib/milestones/words';
-import { formatDate } from '@/lib/text/format';
-import { Text } from '../Text';
+import type { Baby } from '@/lib/family/babies';
+import { formatDate } from '@/lib/kit/text/format';
+import { formatSince, joinDetails } from '@/lib/milestones/words';
+import { Text } from '../kit/Text';
 import { Celebration } from './Celebration';
 
 export function BirthCard({
@@ -21,7 +21,7 @@ export function BirthCard({
         {t('milestones.story.born', { name })}
       </Text>
       <Text size="small" color="warm" textAlign="center">
-        {joinFacts(formatDate(birthDate), formatSince(birthDate, today))}
+        {joinDetails(formatDate(birthDate), formatSince(birthDate, today))}
       </Text>
     </Celebration>
   );

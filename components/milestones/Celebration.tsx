@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Column } from '../Stacks';
+import { Column } from '../kit/Stacks';
 import { Confetti } from './Confetti';
 import type { EmblemLook } from './icons';
 

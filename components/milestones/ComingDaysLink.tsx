@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
-import type { Baby } from '@/lib/babies';
+import type { Baby } from '@/lib/family/babies';
 import { ownDaysAhead } from '@/lib/milestones/countdown';
 import { dayTitle, formatDistance } from '@/lib/milestones/words';
-import { LinkRow } from '../LinkRow';
+import { LinkRow } from '../kit/LinkRow';
 
 /** Leads from the story to Coming days, and names the baby's next own day. */
 export function ComingDaysLink({ baby, today }: { baby: Baby; today: CalendarDate }): ReactElement {

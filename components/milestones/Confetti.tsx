@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
-import { useLook } from '@/lib/theme/look';
-import { Icon } from '../Icon';
-import { Column } from '../Stacks';
+import { useLook } from '@/lib/kit/theme/look';
+import { Icon } from '../kit/Icon';
+import { Column } from '../kit/Stacks';
 import type { EmblemLook } from './icons';
 
 const WIDTH = 280;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { attempt } from '@/lib/actions';
+import { attempt } from '@/lib/kit/feedback/actions';
 import type { ComingDay } from '@/lib/milestones/coming-days';
 import { saveDay } from '@/lib/milestones/day-actions';
 import { milestoneHref } from '@/lib/milestones/links';
-import { Button } from '../Button';
+import { Button } from '../kit/Button';
 
 /** The main button for a day that has come: it saves the day, and then leads to it. */
 export function DayAction({ babyId, day }: { babyId: string; day: ComingDay }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
+import { formatDate } from '@/lib/kit/text/format';
 import type { ComingDay } from '@/lib/milestones/coming-days';
 import { formatDistance } from '@/lib/milestones/words';
-import { formatDate } from '@/lib/text/format';
-import { Text } from '../Text';
+import { Text } from '../kit/Text';
 import { Celebration } from './Celebration';
 import { emblemOfDay } from './icons';
 

@@ -3,17 +3,17 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
 import { isSameValue } from '@/domain/entities';
-import { attempt } from '@/lib/actions';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { formatDate } from '@/lib/kit/text/format';
 import type { ComingDay } from '@/lib/milestones/coming-days';
 import { dismissDays, saveDay } from '@/lib/milestones/day-actions';
 import { milestoneHref } from '@/lib/milestones/links';
-import { formatDistance, joinFacts, anniversaryName } from '@/lib/milestones/words';
-import { formatDate } from '@/lib/text/format';
-import { Button, IconButton } from '../Button';
-import { Icon } from '../Icon';
-import { Column, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { formatDistance, joinDetails, anniversaryName } from '@/lib/milestones/words';
+import { Button, IconButton } from '../kit/Button';
+import { Icon } from '../kit/Icon';
+import { Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { emblemOf, emblemOfDay } from './icons';
 
 interface DayRowProps {
@@ -37,7 +37,7 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
       backgroundColor={milestone || hasPassed ? 'card' : 'warmWash'}
     >
       <Tappable
-        label={joinFacts(day.title, date, distance)}
+        label={joinDetails(day.title, date, distance)}
         onPress={() => router.push(day.savedId ? milestoneHref(day.savedId) : day.href)}
         flex={1}
         flexDirection="row"
@@ -60,7 +60,7 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
             )}
           </Row>
           <Text size="small" color="quiet">
-            {joinFacts(milestone && anniversaryName(day.count), date)}
+            {joinDetails(milestone && anniversaryName(day.count), date)}
           </Text>
         </Column>
       </Tappable>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { First } from '@/domain/milestones/firsts';
+import { useLook } from '@/lib/kit/theme/look';
 import { firstTitle } from '@/lib/milestones/suggestions';
-import { useLook } from '@/lib/theme/look';
-import { Icon, type IconName } from '../Icon';
-import { Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Icon, type IconName } from '../kit/Icon';
+import { Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { FIRST_ICONS } from './icons';
 
 interface TileProps {

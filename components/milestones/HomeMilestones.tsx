@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addMonths, type CalendarDate } from '@/domain/calendar';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
+import { useLook } from '@/lib/kit/theme/look';
 import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
-import { anniversaryName, formatDistance, joinFacts } from '@/lib/milestones/words';
-import { useStored } from '@/lib/queries';
-import { formatDate } from '@/lib/text/format';
-import { useLook } from '@/lib/theme/look';
-import { Emblem, Icon } from '../Icon';
+import { anniversaryName, formatDistance, joinDetails } from '@/lib/milestones/words';
+import { Emblem, Icon } from '../kit/Icon';
+import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
-import { CARD_SURFACE, Column, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
 import { emblemOf, emblemOfDay } from './icons';
 
 function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
@@ -27,7 +27,7 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
   const distance = formatDistance(day.date, today);
   const coming = milestone
     ? t('milestones.coming.next', { title: anniversaryName(day.count), distance })
-    : joinFacts(distance, formatDate(day.date, 'short'));
+    : joinDetails(distance, formatDate(day.date, 'short'));
   const detail = memory ? t('milestones.coming.yearsAgoToday', { count: day.count }) : coming;
   const href = memory ? milestoneHref(memory.id) : isToday ? day.href : '/milestones/upcoming';
   const picture = memory?.photoId ? (
@@ -37,7 +37,7 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
   );
   return (
     <Tappable
-      label={joinFacts(title, detail)}
+      label={joinDetails(title, detail)}
       onPress={() => router.push(href)}
       flexDirection="row"
       alignItems="center"

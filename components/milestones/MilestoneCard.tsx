@@ -1,17 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
-import { formatSince, joinFacts } from '@/lib/milestones/words';
-import { formatAge, formatDate } from '@/lib/text/format';
-import { Emblem } from '../Icon';
+import { formatSince, joinDetails } from '@/lib/milestones/words';
+import { Emblem } from '../kit/Icon';
+import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
-import { CARD_SURFACE, Column, Row } from '../Stacks';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
-import { AgePill } from './AgePill';
 import { emblemOf } from './icons';
+
+function AgePill({ age, tone }: { age: string; tone: 'accent' | 'warm' }): ReactElement {
+  return (
+    <Column
+      flexShrink={1}
+      paddingHorizontal="snug"
+      paddingVertical="hair"
+      borderRadius="small"
+      backgroundColor={`${tone}Wash`}
+    >
+      <Text size="small" bold color={tone}>
+        {age}
+      </Text>
+    </Column>
+  );
+}
 
 interface MilestoneCardProps {
   milestone: Milestone;
@@ -27,7 +42,7 @@ export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProp
   return (
     <Tappable
       {...CARD_SURFACE}
-      label={joinFacts(title, age, ...when)}
+      label={joinDetails(title, age, ...when)}
       onPress={() => router.push(milestoneHref(id))}
     >
       {photoId && (

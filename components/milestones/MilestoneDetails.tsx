@@ -4,21 +4,21 @@ import { dayNumberOn } from '@/domain/age';
 import { nextAnniversary } from '@/domain/milestones/days';
 import { isMotor } from '@/domain/milestones/motor';
 import { isComputedDay } from '@/domain/milestones/source-keys';
-import { attempt } from '@/lib/actions';
-import type { Baby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
-import { editEntry } from '@/lib/db/edits';
+import { editEntry } from '@/lib/core/db/edits';
+import { useAccount, useFamily, useSession } from '@/lib/core/session/state';
+import type { Baby } from '@/lib/family/babies';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { useToday } from '@/lib/kit/live/clock';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { firstOf } from '@/lib/milestones/suggestions';
 import { anniversaryName, formatDistance, formatSince } from '@/lib/milestones/words';
-import { useAccount, useFamily, useSession } from '@/lib/session/state';
-import { formatAge, formatDate } from '@/lib/text/format';
-import { Card, Column, Row } from '../Stacks';
-import { Text } from '../Text';
-import { Toggle } from '../Toggle';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
+import { Toggle } from '../kit/Toggle';
 import { MotorWindow } from './MotorWindow';
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
+function Detail({ label, value }: { label: string; value: string }): ReactElement {
   return (
     <Column accessible flexGrow={1} flexShrink={1}>
       <Text size="small" color="quiet">
@@ -86,14 +86,14 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
       </Column>
       <Card>
         <Row flexWrap="wrap" alignItems="flex-start" gap="snug">
-          <Fact label={t('milestones.one.age')} value={formatAge(baby.birthDate, date)} />
+          <Detail label={t('milestones.one.age')} value={formatAge(baby.birthDate, date)} />
           {isBorn && (
-            <Fact
+            <Detail
               label={t('milestones.one.dayOfLife')}
               value={t('milestones.days.dayNumber', { day: dayNumberOn(baby.birthDate, date) })}
             />
           )}
-          <Fact label={t('milestones.one.since')} value={formatSince(date, today)} />
+          <Detail label={t('milestones.one.since')} value={formatSince(date, today)} />
         </Row>
         {note ? (
           <Column paddingTop="snug" borderTopWidth={1} borderColor="rule">

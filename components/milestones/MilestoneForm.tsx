@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { MILESTONE_NOTE } from '@/domain/entities/milestone';
 import { monthsOld } from '@/domain/milestones/firsts';
 import { parseDateOrAge } from '@/domain/milestones/form';
-import { useBabies, type Baby } from '@/lib/babies';
+import { useBabies, type Baby } from '@/lib/family/babies';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { useExit } from '@/lib/kit/forms/navigation';
+import { formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { useMilestoneForm } from '@/lib/milestones/form';
 import { milestoneHref } from '@/lib/milestones/links';
-import { useExit } from '@/lib/navigation';
-import { formatDate } from '@/lib/text/format';
-import { showToast } from '@/lib/toasts';
-import { Button } from '../Button';
-import { DraftNotice } from '../DraftNotice';
-import { Page } from '../Page';
+import { Button } from '../kit/Button';
+import { DraftNotice } from '../kit/DraftNotice';
+import { Page } from '../kit/Page';
+import { TextField } from '../kit/TextField';
 import { PhotoField } from '../photos/PhotoField';
-import { TextField } from '../TextField';
 import { SaveButtons, type AfterSaving } from './SaveButtons';
 import { TitleField } from './TitleField';
 import { WhenField } from './WhenField';
@@ -54,7 +54,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
     else exit.to(backTo);
     // A backdated milestone may be far down the story.
     const open = { label: t('milestones.open'), run: () => router.push(milestoneHref(values.id)) };
-    showToast({
+    showSnackbar({
       message: t('milestones.saved', { title: saved.title }),
       action: then === 'leave' && !edited ? open : undefined,
     });

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
 import { monthsOld } from '@/domain/milestones/firsts';
 import { motorBar, type MotorFirst } from '@/domain/milestones/motor';
-import type { Baby } from '@/lib/babies';
-import { formatAge } from '@/lib/text/format';
-import { SIZE } from '@/lib/theme/tokens';
-import { Card, Column, Row } from '../Stacks';
-import { Text } from '../Text';
+import type { Baby } from '@/lib/family/babies';
+import { formatAge } from '@/lib/kit/text/format';
+import { SIZE } from '@/lib/kit/theme/tokens';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 interface MotorWindowProps {
   first: MotorFirst;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/lib/actions';
-import { Button } from '../Button';
-import { Row } from '../Stacks';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { Button } from '../kit/Button';
+import { Row } from '../kit/Stacks';
 
 export type AfterSaving = 'leave' | 'addAnother';
 

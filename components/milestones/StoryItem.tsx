@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
 import { isSameValue } from '@/domain/entities';
 import type { StoryRow } from '@/domain/milestones/story';
-import type { Baby } from '@/lib/babies';
+import type { Baby } from '@/lib/family/babies';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { chapterHeading } from '@/lib/milestones/words';
-import { Column, Row } from '../Stacks';
-import { Overline } from '../Text';
+import { Column, Row } from '../kit/Stacks';
+import { Overline } from '../kit/Text';
 import { BirthCard } from './BirthCard';
 import { MilestoneCard } from './MilestoneCard';
 

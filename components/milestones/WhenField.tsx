@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { addDays, type CalendarDate } from '@/domain/calendar';
 import type { Problem } from '@/domain/input/parsed';
 import { parseDateOrAge } from '@/domain/milestones/form';
-import type { Baby } from '@/lib/babies';
-import { joinFacts } from '@/lib/milestones/words';
-import { formatAge, formatDate } from '@/lib/text/format';
-import { Chip } from '../Chips';
-import { DateField } from '../DateField';
-import { Column, Row } from '../Stacks';
+import type { Baby } from '@/lib/family/babies';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { joinDetails } from '@/lib/milestones/words';
+import { Chip } from '../kit/Chips';
+import { DateField } from '../kit/DateField';
+import { Column, Row } from '../kit/Stacks';
 import { AgeSheet } from './AgeSheet';
 
 interface WhenFieldProps {
@@ -34,7 +34,7 @@ export function WhenField({ baby, today, value, problem, onChange }: WhenFieldPr
         problem={problem}
         latest={today}
         read={(typed) => parseDateOrAge(typed, baby.birthDate).value}
-        describe={(date) => joinFacts(formatDate(date, 'full'), formatAge(baby.birthDate, date))}
+        describe={(date) => joinDetails(formatDate(date, 'full'), formatAge(baby.birthDate, date))}
         onChangeText={onChange}
       />
       <Row flexWrap="wrap" gap="tight">

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBabies, type Baby } from '@/lib/babies';
+import { useBabies, type Baby } from '@/lib/family/babies';
+import { useEntry } from '@/lib/kit/live/queries';
 import type { Milestone } from '@/lib/milestones/coming-days';
-import { useEntry } from '@/lib/queries';
-import { Missing } from '../EmptyState';
-import { Page } from '../Page';
+import { Missing } from '../kit/EmptyState';
+import { Page } from '../kit/Page';
 
 interface WithMilestoneProps {
   /** Keeps the screen when a relative deletes the milestone, so that an edit under way can still be saved. */

@@ -2,7 +2,7 @@ import { parseDayKey, type ComputedDay } from '@/domain/milestones/days';
 import type { First } from '@/domain/milestones/firsts';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { firstOf } from '@/lib/milestones/suggestions';
-import type { IconName } from '../Icon';
+import type { IconName } from '../kit/Icon';
 
 export const FIRST_ICONS: Record<First, IconName> = {
   heartbeat: 'pulse',

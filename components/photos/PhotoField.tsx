@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePicking, type PickingOptions } from '@/lib/photos/picking';
-import { FieldFrame } from '../FieldFrame';
+import { FieldFrame } from '../kit/FieldFrame';
 import { RemovablePhoto } from './RemovablePhoto';
 import { SourceButtons } from './SourceButtons';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Column, Row } from '../Stacks';
+import { Column, Row } from '../kit/Stacks';
 
 const COLUMNS = 3;
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Icon } from '../Icon';
-import { Column } from '../Stacks';
-import { Tappable } from '../Tappable';
+import { Icon } from '../kit/Icon';
+import { Column } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
 import { StoredPhoto } from './StoredPhoto';
 
 interface RemovablePhotoProps extends ComponentProps<typeof StoredPhoto> {

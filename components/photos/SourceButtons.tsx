@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import type { PhotoSource } from '@/lib/device/photo-picker';
+import type { PhotoSource } from '@/lib/core/device/photo-picker';
 import { CAMERA_DENIED, type Picking } from '@/lib/photos/picking';
-import { Button } from '../Button';
-import { Row } from '../Stacks';
+import { Button } from '../kit/Button';
+import { Row } from '../kit/Stacks';
 
 const SOURCES = [
   ['camera', 'camera-outline'],

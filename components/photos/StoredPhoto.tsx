@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { PhotoSize } from '@/domain/photos';
 import { usePhotoUri } from '@/lib/photos/stored';
-import { Icon } from '../Icon';
-import { Column } from '../Stacks';
+import { Icon } from '../kit/Icon';
+import { Column } from '../kit/Stacks';
 import { UploadBadge } from './UploadBadge';
 
 interface StoredPhotoProps extends Omit<GetProps<typeof Column>, 'children'> {

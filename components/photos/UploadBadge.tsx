@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { retryUploads, useUnsentState } from '@/lib/photos/stored';
-import { showToast } from '@/lib/toasts';
-import { Icon } from '../Icon';
-import { Column } from '../Stacks';
-import { Tappable } from '../Tappable';
+import { Icon } from '../kit/Icon';
+import { Column } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
 
 const CORNER = { position: 'absolute', right: 0, bottom: 0, padding: 'tight' } as const;
 
@@ -33,7 +33,7 @@ export function UploadBadge({ id, retry }: UploadBadgeProps): ReactElement | nul
         label={t('photos.retry')}
         onPress={() => {
           retryUploads();
-          showToast({ message: t('photos.retrying') });
+          showSnackbar({ message: t('photos.retrying') });
         }}
       >
         {mark}

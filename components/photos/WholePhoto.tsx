@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useEntry } from '@/lib/queries';
+import { useEntry } from '@/lib/kit/live/queries';
 import { StoredPhoto } from './StoredPhoto';
 
 const TALLEST = 3 / 4;

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAY_HOURS, DAYS_AHEAD_CHOICES, type DaySetting } from '@/domain/reminders/days';
-import { attempt } from '@/lib/actions';
-import { useToday } from '@/lib/clock';
-import { usePreference } from '@/lib/preferences';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { useToday } from '@/lib/kit/live/clock';
+import { usePreference } from '@/lib/kit/live/preferences';
+import { formatTime } from '@/lib/kit/text/format';
 import { daySetting, useNextDayReminder } from '@/lib/reminders/days';
 import { askForPermission } from '@/lib/reminders/permission';
 import { formatMoment } from '@/lib/reminders/wording';
-import { formatTime } from '@/lib/text/format';
-import { Chip } from '../Chips';
-import { FieldFrame } from '../FieldFrame';
-import { Card, Column, Row } from '../Stacks';
-import { Text } from '../Text';
-import { Toggle } from '../Toggle';
+import { Chip } from '../kit/Chips';
+import { FieldFrame } from '../kit/FieldFrame';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
+import { Toggle } from '../kit/Toggle';
 import { Stepper } from './Stepper';
 
 function change(changes: Partial<DaySetting>): void {

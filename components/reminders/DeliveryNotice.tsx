@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '@/lib/actions';
-import { openNotificationSettings } from '@/lib/device/notifications';
+import { openNotificationSettings } from '@/lib/core/device/notifications';
+import { useAction } from '@/lib/kit/feedback/actions';
 import { allowExactAlarms, useRemindersMayBeLate } from '@/lib/reminders/exact-alarms';
 import { askForPermission, usePermission } from '@/lib/reminders/permission';
-import { Button } from '../Button';
-import { Icon, type IconName } from '../Icon';
-import { Column, Row } from '../Stacks';
-import { Text } from '../Text';
+import { Button } from '../kit/Button';
+import { Icon, type IconName } from '../kit/Icon';
+import { Column, Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 interface BannerProps {
   icon: IconName;

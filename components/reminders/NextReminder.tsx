@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBaby } from '@/lib/babies';
-import { useNow } from '@/lib/clock';
-import { usePreference } from '@/lib/preferences';
+import { useBaby } from '@/lib/family/babies';
+import { useNow } from '@/lib/kit/live/clock';
+import { usePreference } from '@/lib/kit/live/preferences';
 import { daySetting } from '@/lib/reminders/days';
 import { useFeedReminder } from '@/lib/reminders/feeds';
 import { describeFeedReminder, isDue } from '@/lib/reminders/wording';
-import { Icon } from '../Icon';
-import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
 import { PermissionBanner } from './DeliveryNotice';
 
 /** Home's line on the shown baby's feeding reminder, which leads to its settings. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { IconButton } from '../Button';
-import { FieldFrame } from '../FieldFrame';
-import { Row } from '../Stacks';
-import { Text } from '../Text';
+import { IconButton } from '../kit/Button';
+import { FieldFrame } from '../kit/FieldFrame';
+import { Row } from '../kit/Stacks';
+import { Text } from '../kit/Text';
 
 interface StepperProps {
   label: string;

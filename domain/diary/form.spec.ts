@@ -1,7 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { localDateOf } from '../calendar';
-import { excerptOf } from './excerpt';
-import { blankDiary, parseDiary } from './form';
+import { excerptOf, blankDiary, parseDiary } from './form';
 
 const NOW = Date.parse('2024-06-10T08:00:00Z');
 const typed = (fields) => ({ ...blankDiary(localDateOf(NOW)), ...fields });

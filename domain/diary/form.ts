@@ -5,6 +5,14 @@ import { parsePastDate } from '../input/date';
 import { parseForm, refuse, type Parsed, type ParsedForm } from '../input/parsed';
 import { parseText } from '../input/text';
 
+const EXCERPT_LENGTH = 160;
+
+/** The start of a text on one line, never cut inside a character. */
+export function excerptOf(text: string): string {
+  const characters = Array.from(text.replace(/\s+/g, ' '));
+  return characters.slice(0, EXCERPT_LENGTH).join('') + (characters.length > EXCERPT_LENGTH ? '…' : '');
+}
+
 export type DiaryEntry = Entry<'diary'>;
 export type DiaryFields = Omit<DiaryEntry, 'id' | 'familyId' | 'babyId' | 'authorId'>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS } from '../calendar';
-import { choice, flag, measured, minutes, type Field } from '../records/fields';
+import { choice, flag, measured, minutes, type Field } from '../care/fields';
 import { defineEntity } from './definition';
 import { authorField, idField, instantField, optional, textField } from './fields';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ledger } from '../entities/ledger';
-import { centsOf, parseAmount } from './amount';
+import { centsOf, parseMoney } from './amount';
 
 test.each([
   ['1,234.50', 1234.5],
@@ -22,7 +22,7 @@ test.each([
   ['0.01', 0.01],
   ['999,999.99', 999999.99],
 ])('%s is %d', (typed, value) => {
-  expect(parseAmount(typed)).toEqual({ value });
+  expect(parseMoney(typed)).toEqual({ value });
 });
 
 test.each([
@@ -48,11 +48,11 @@ test.each([
   ['$', 'amount'],
   ['.', 'amount'],
 ])('%s is refused as %s', (typed, cause) => {
-  expect(parseAmount(typed).problem?.code.split('.').pop()).toBe(cause);
+  expect(parseMoney(typed).problem?.code.split('.').pop()).toBe(cause);
 });
 
 test('an ambiguous amount is answered with both readings', () => {
-  expect(parseAmount('1,200').problem.values).toEqual({ whole: '1200', decimal: '1,20' });
+  expect(parseMoney('1,200').problem.values).toEqual({ whole: '1200', decimal: '1,20' });
 });
 
 test('every amount, as eight countries write it, is read to the cent and may be stored', () => {
@@ -63,7 +63,7 @@ test('every amount, as eight countries write it, is read to the cent and may be 
   const entry = { familyId: crypto.randomUUID(), kind: 'expense', category: 'food', date: '2024-03-06' };
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 99_999_999 }), fc.constantFrom(...formats), (cents, format) => {
-      const { value } = parseAmount(format.format(cents / 100));
+      const { value } = parseMoney(format.format(cents / 100));
       expect(centsOf(ledger.schema.parse({ ...entry, amount: value }).amount)).toBe(cents);
     }),
     { seed: 1, numRuns: 1000 },

@@ -9,7 +9,7 @@ const OUTER_CURRENCY = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'g');
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3})$/;
 
 /** Reads `1,234.50`, `1.234,50`, `12,5` and `€ 1 234` alike. */
-export function parseAmount(typed: string): Parsed<number> {
+export function parseMoney(typed: string): Parsed<number> {
   const plain = plainText(typed);
   if (plain === '') return refuse('required');
   const text = plain.replace(OUTER_CURRENCY, '');

@@ -4,7 +4,7 @@ import { LEDGER_NOTE, type LedgerCategory, type LedgerKind } from '../entities/l
 import { parsePastDate } from '../input/date';
 import { parseChoice, parseForm, type ParsedForm } from '../input/parsed';
 import { parseText } from '../input/text';
-import { parseAmount } from './amount';
+import { parseMoney } from './amount';
 
 export type LedgerDetails = Omit<PayloadOf<'ledger'>, 'familyId' | 'authorId'>;
 
@@ -34,7 +34,7 @@ export function parseLedger(
 ): ParsedForm<LedgerDetails> {
   return parseForm<LedgerDetails>({
     kind: { value: typed.kind },
-    amount: parseAmount(typed.amount),
+    amount: parseMoney(typed.amount),
     category: parseChoice(typed.category),
     date: typed.date === storedDate ? { value: storedDate } : parsePastDate(typed.date, today),
     note: parseText(typed.note, LEDGER_NOTE),

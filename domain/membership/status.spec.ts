@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../calendar';
 import { roomLeft } from './limits';
-import { standingOf, statusOf } from './status';
+import { membershipStateOf, statusOf } from './status';
 
 const NOW = Date.parse('2024-03-06T10:00:00Z');
 const inDays = (days) => NOW + days * DAY_MS;
@@ -14,28 +14,28 @@ function heard({ endsInDays = null, isMember = endsInDays > 0, ownerId = 'me', p
 
 test('a membership holds for exactly 7 days without the server', () => {
   const status = heard({ endsInDays: 30 });
-  expect(standingOf(status, inDays(7))).toBe('member');
-  expect(standingOf(status, inDays(7) + 1)).toBe('unconfirmed');
-  expect(standingOf(status, inDays(-8))).toBe('unconfirmed');
+  expect(membershipStateOf(status, inDays(7))).toBe('member');
+  expect(membershipStateOf(status, inDays(7) + 1)).toBe('unconfirmed');
+  expect(membershipStateOf(status, inDays(-8))).toBe('unconfirmed');
 });
 
 test('a membership that ends within those days ends on time', () => {
   const status = heard({ endsInDays: 2 });
-  expect(standingOf(status, inDays(2) - 1)).toBe('member');
-  expect(standingOf(status, inDays(2))).toBe('lapsed');
+  expect(membershipStateOf(status, inDays(2) - 1)).toBe('member');
+  expect(membershipStateOf(status, inDays(2))).toBe('lapsed');
 });
 
 test("the server's word counts over a phone's clock that is ahead", () => {
-  expect(standingOf(heard({ endsInDays: -40, isMember: true }), NOW)).toBe('member');
-  expect(standingOf(heard({ endsInDays: -40 }), NOW)).toBe('lapsed');
+  expect(membershipStateOf(heard({ endsInDays: -40, isMember: true }), NOW)).toBe('member');
+  expect(membershipStateOf(heard({ endsInDays: -40 }), NOW)).toBe('lapsed');
 });
 
 test("a co-caregiver has premium through the owner's membership or their own", () => {
   const covered = heard({ ownerId: 'other', premium: true });
-  expect(standingOf(covered, inDays(7))).toBe('throughOwner');
-  expect(standingOf(covered, inDays(8))).toBe('unconfirmed');
-  expect(standingOf(heard({ ownerId: 'other', premium: false, endsInDays: 30 }), NOW)).toBe('member');
-  expect(standingOf(heard({ ownerId: 'other' }), NOW)).toBe('free');
+  expect(membershipStateOf(covered, inDays(7))).toBe('throughOwner');
+  expect(membershipStateOf(covered, inDays(8))).toBe('unconfirmed');
+  expect(membershipStateOf(heard({ ownerId: 'other', premium: false, endsInDays: 30 }), NOW)).toBe('member');
+  expect(membershipStateOf(heard({ ownerId: 'other' }), NOW)).toBe('free');
 });
 
 test.each([

@@ -12,7 +12,7 @@ export interface MembershipStatus extends Membership {
 }
 
 /** `unconfirmed` is a membership that the server has not vouched for within `OFFLINE_DAYS`. */
-export type Standing = 'member' | 'throughOwner' | 'unconfirmed' | 'lapsed' | 'free';
+export type MembershipState = 'member' | 'throughOwner' | 'unconfirmed' | 'lapsed' | 'free';
 
 export function statusOf({ user, family }: Account, now: number): MembershipStatus {
   return {
@@ -29,7 +29,7 @@ function isStillMember({ isMember, memberUntil, checkedAt }: MembershipStatus, n
   return isMember && (now < end || end <= checkedAt);
 }
 
-export function standingOf(status: MembershipStatus | null, now: number): Standing {
+export function membershipStateOf(status: MembershipStatus | null, now: number): MembershipState {
   if (!status) return 'free';
   const member = isStillMember(status, now);
   if (!member && !status.throughOwner) return status.memberUntil === null ? 'free' : 'lapsed';
@@ -37,6 +37,6 @@ export function standingOf(status: MembershipStatus | null, now: number): Standi
   return member ? 'member' : 'throughOwner';
 }
 
-export function isPremium(standing: Standing): boolean {
-  return standing === 'member' || standing === 'throughOwner';
+export function isPremium(state: MembershipState): boolean {
+  return state === 'member' || state === 'throughOwner';
 }

@@ -51,8 +51,14 @@ async function visit(page, routes) {
 
 test.describe.configure({ timeout: 600_000 });
 
-for (const largeText of [false, true]) {
-  test(`every screen is accessible${largeText ? ' with large text' : ''}`, async ({ openPhone, server }) => {
+const SHARDS = 3;
+
+for (let run = 0; run < 2 * SHARDS; run++) {
+  const [largeText, shard] = [run >= SHARDS, run % SHARDS];
+  test(`every screen is accessible${largeText ? ' with large text' : ''}, part ${shard + 1}`, async ({
+    openPhone,
+    server,
+  }) => {
     const size = {
       ageDays: 363,
       records: 60,
@@ -67,8 +73,12 @@ for (const largeText of [false, true]) {
     const page = await openPhone({ email, viewport: { width: 360, height: 740 }, path: '/settings' });
     if (largeText) await page.getByRole('switch', { name: 'Large text' }).click();
     await page.getByRole('switch', { name: 'Large text', checked: largeText }).waitFor();
-    await expectAccessible(page, '/settings');
-    await visit(page, await everyRoute(await signedInUser(server.url, email)));
+    if (shard === 0) await expectAccessible(page, '/settings');
+    const routes = await everyRoute(await signedInUser(server.url, email));
+    await visit(
+      page,
+      routes.filter((_, index) => index % SHARDS === shard),
+    );
   });
 }
 

@@ -3,7 +3,7 @@ import { call, change, coCaregiver } from '../support/caller';
 import { becomeMember, lapseMembership } from '../support/membership';
 
 const dialog = (page) => page.getByRole('dialog');
-const toast = (page) => page.getByRole('status');
+const snackbar = (page) => page.getByRole('status');
 
 async function fillBaby(page, name) {
   await field(page, "Baby's name").fill(name);
@@ -63,7 +63,7 @@ test('deleting a baby deletes its entries, and after the last one the app asks f
     await button(page, new RegExp(`^${name}, Born`)).click();
     await button(page, `Delete ${name}`).click();
     await button(dialog(page), 'Delete').click();
-    await expect(toast(page)).toContainText(`${name} was deleted.`);
+    await expect(snackbar(page)).toContainText(`${name} was deleted.`);
   }
   await expect.poll(() => owner.entries('milestone')).toEqual([]);
   await expect(page.getByRole('heading', { name: 'Add a baby' })).toBeVisible();
@@ -81,7 +81,7 @@ test('the owner shares and renews the code, sees who joins, and removes them', a
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await openPhone({ email: owner.email, path: '/settings', permissions });
   await button(page, 'Share the code').click();
-  await expect(toast(page)).toContainText('copied');
+  await expect(snackbar(page)).toContainText('copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(owner.family.inviteCode);
 
   const partner = await coCaregiver(server.url, owner.family);
@@ -114,7 +114,7 @@ test("a co-caregiver has none of the owner's controls, and can leave once online
   };
   const reconnect = await blockApi(page);
   await leave();
-  await expect(toast(page)).toContainText("Can't reach server, try again");
+  await expect(snackbar(page)).toContainText("Can't reach server, try again");
   await reconnect();
   await leave();
   await expect(page).toHaveURL('/setup');
@@ -175,7 +175,7 @@ test('large text is kept across a restart', async ({ openPhone, owner }) => {
   // Writes take turns, so once this one shows, the choice before it is stored.
   await button(page, /^Mia, Born/).click();
   await button(page, 'Save').click();
-  await expect(toast(page)).toContainText('Mia is saved.');
+  await expect(snackbar(page)).toContainText('Mia is saved.');
   await expect(page).toHaveURL('/settings');
   await page.reload();
   await expect(text(page, 'Large text')).toHaveCSS('font-size', '21px');

@@ -15,7 +15,7 @@ import { openPhone, press, server, setClock, type } from './support/phone';
 // The entry file would otherwise mount the app.
 jest.mock('expo-router/entry', () => ({}));
 
-const sessionState = () => jest.requireActual('@/lib/session/state').useSessionState;
+const sessionState = () => jest.requireActual('@/lib/core/session/state').useSessionState;
 const databaseOf = ({ userId }) => path.join(folder, `${userId}.db`);
 
 /** Leaves on the phone what an earlier run of the app would have, with no session open. */

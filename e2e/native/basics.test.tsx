@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DefaultTheme } from 'expo-router';
 import { Platform } from 'react-native';
-import { palettes } from '@/lib/theme/palettes';
+import { palettes } from '@/lib/kit/theme/palettes';
 import { newEmail, ownerWithBaby } from '../support/caller';
 import { DateTimePickerAndroid } from './stand-ins/@react-native-community+datetimepicker';
 import { openPhone, press, server, type } from './support/phone';

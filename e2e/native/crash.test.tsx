@@ -1,3 +1,4 @@
+import RedeliveryLoop from '@bugsnag/delivery-expo/redelivery';
 import { screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { once } from 'node:events';
@@ -37,6 +38,8 @@ beforeAll(() => once(bugsnag.listen(0, '127.0.0.1'), 'listening'));
 beforeEach(() => {
   jest.spyOn(console, 'error').mockImplementation();
 });
+// Bugsnag looks for undelivered reports for ever, which would keep the process alive.
+jest.spyOn(RedeliveryLoop.prototype, 'start').mockImplementation();
 afterAll(() => void bugsnag.close());
 
 async function crashAndReturn() {
@@ -56,7 +59,7 @@ test('a report names the user and the place, holds nothing that was typed, and b
   const address = `http://127.0.0.1:${(bugsnag.address() as AddressInfo).port}`;
   const apiKey = 'a'.repeat(32);
   Constants.expoConfig.extra = { bugsnag: { apiKey, endpoints: { notify: address, sessions: address } } };
-  jest.requireActual('@/lib/device/crash-reports').startCrashReports();
+  jest.requireActual('@/lib/core/device/crash-reports').startCrashReports();
   const owner = await ownerWithBaby(server.url);
   await openPhone({ email: owner.email });
   await crashAndReturn();

@@ -51,7 +51,7 @@ test("the doctor's PDF and spreadsheet reach the share sheet, and leave the phon
   expect(csv.options).toMatchObject({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   expect(await csv.file.text()).toContain(`2024-03-05,09:00,Temperature,38.0 °C,"'=1+1"`);
 
-  await act(jest.requireActual('@/lib/session/lifecycle').signOut);
+  await act(jest.requireActual('@/lib/startup/lifecycle').signOut);
   expect([pdf.file.exists, csv.file.exists]).toEqual([false, false]);
 });
 

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, ScrollView, TextInput, View } from 'react-native';
-import { Scroller } from '@/components/Scroller';
+import { Scroller } from '@/components/kit/Scroller';
 
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 afterEach(() => jest.clearAllMocks());

@@ -103,7 +103,7 @@ test("another phone's photo is shown from the app's folder, which signing out er
     uri: `${owner.folder.uri}/${id}.thumb.jpg`,
   });
 
-  await act(jest.requireActual('@/lib/session/lifecycle').signOut);
+  await act(jest.requireActual('@/lib/startup/lifecycle').signOut);
   expect(owner.folder.exists).toBe(false);
 });
 

@@ -253,7 +253,7 @@ test('signing out removes what waits and what shows', async () => {
   await waitFor(() => expect(system.pending.size).toBe(2));
   setClock(at('10:46'));
   system.deliver();
-  await act(jest.requireActual('@/lib/session/lifecycle').signOut);
+  await act(jest.requireActual('@/lib/startup/lifecycle').signOut);
   await reschedule();
   expect([system.pending.size, system.shown.size]).toEqual([0, 0]);
 });

@@ -1,5 +1,5 @@
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { ownerWithBaby } from './caller';
+import { call, ownerWithBaby } from './caller';
 import { startServerProcess } from './server-process';
 
 export { expect };
@@ -27,6 +27,15 @@ export async function blockApi(page: Page) {
   return () => page.context().unroute(API_PATHS);
 }
 
+/** The storage of a phone that was closed just after its code was accepted, and so finishes signing in as it starts. */
+async function verifiedStorage(origin, email) {
+  const { body: tokens } = await call(origin, 'POST', '/auth/verify', { email, code: '000000' });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: 'verified', value: JSON.stringify(tokens) }] }],
+  };
+}
+
 type PhoneOptions = BrowserContextOptions & { email?: string; time?: string; path?: string };
 
 export const test = base.extend<
@@ -45,22 +54,22 @@ export const test = base.extend<
 
   owner: async ({ server }, use) => use(await ownerWithBaby(server.url)),
 
-  // Each phone is a browser context of its own. With `email` it signs in; with `time` its clock is controlled.
+  // Each phone is a browser context of its own. With `email` it starts signed in; with `time` its clock is controlled.
   openPhone: async ({ browser, server }, use) => {
     const contexts = [];
     const crashes = [];
-    await use(async ({ email, time, path, ...options } = {}) => {
-      const context = await browser.newContext({ baseURL: server.url, ...options });
+    await use(async ({ email, time, path = '/', baseURL = server.url, ...options } = {}) => {
+      const storageState = email && (await verifiedStorage(baseURL, email));
+      const context = await browser.newContext({ baseURL, storageState, ...options });
       contexts.push(context);
       if (time) await context.clock.install({ time: new Date(time) });
       const page = await context.newPage();
       page.on('pageerror', (error) => crashes.push(error.stack));
-      await page.goto('/');
-      if (email) {
-        await signIn(page, email);
-        await expect(tab(page, 'Home')).toBeVisible();
-      }
-      if (path) await page.goto(path);
+      // A phone holds a call open only once it has the family's history.
+      const hasHistory = email && page.waitForRequest(/\/sync\?.*wait=[1-9]/, { timeout: 60_000 });
+      await Promise.all([page.goto(path), hasHistory]);
+      // A tab that opens while the history arrives is left with Home's address, which a reload would follow.
+      if (email && path !== '/' && new URL(page.url()).pathname === '/') await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

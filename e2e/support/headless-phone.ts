@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { globalAgent } from 'node:http';
-import { createOpenApi, createSignedInApi } from '@/lib/api/client';
-import { createEntry, deleteEntry, editEntry } from '@/lib/db/edits';
-import { findEntry, listEntries } from '@/lib/db/entries';
-import { migrate } from '@/lib/db/migrations';
-import { Store } from '@/lib/db/store';
-import { Exchange } from '@/lib/sync/exchange';
-import { listNotices } from '@/lib/sync/notices';
-import { countWaiting } from '@/lib/sync/outbox';
+import { createOpenApi, createSignedInApi } from '@/lib/core/api/client';
+import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
+import { findEntry, listEntries } from '@/lib/core/db/entries';
+import { migrate } from '@/lib/core/db/migrations';
+import { countWaiting } from '@/lib/core/db/outbox';
+import { Store } from '@/lib/core/db/store';
+import { Exchange } from '@/lib/core/sync/exchange';
+import { listNotices } from '@/lib/core/sync/notices';
 import { connect } from './sqlite';
 
 /** The app's storage and sync code without its screens, signed in as `user`. */

@@ -1,8 +1,8 @@
 import { ENTITY_NAMES } from '@/domain/entities';
-import { listEntries } from '@/lib/db/entries';
-import { readFacts } from '@/lib/db/facts';
-import { listNotices } from '@/lib/sync/notices';
-import { readWaiting } from '@/lib/sync/outbox';
+import { listEntries } from '@/lib/core/db/entries';
+import { readValues } from '@/lib/core/db/key-values';
+import { readWaiting } from '@/lib/core/db/outbox';
+import { listNotices } from '@/lib/core/sync/notices';
 
 /** All that the app can read from a phone's database, through its own queries. */
 export function contentsOf(store) {
@@ -19,7 +19,7 @@ export function contentsOf(store) {
       entries,
       waiting: await readWaiting(db, 100),
       notices: await listNotices(db),
-      facts: await readFacts(db, ''),
+      facts: await readValues(db, ''),
     };
   });
 }

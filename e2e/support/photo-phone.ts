@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
 import { DAY_MS } from '@/domain/calendar';
-import { createEntry } from '@/lib/db/edits';
+import { createEntry } from '@/lib/core/db/edits';
 import { attachPhotos } from '@/lib/photos/entries';
 import { PhotoService } from '@/lib/photos/service';
 import { sweepDaily } from '@/lib/photos/sweep';

@@ -1,10 +1,10 @@
 import { localDateOf } from '@/domain/calendar';
 import { blankDiary, type DiaryEntry, type DiaryFields } from '@/domain/diary/form';
 import type { Mood } from '@/domain/entities/diary';
-import type { Baby } from '../babies';
-import { createEntry, editEntry } from '../db/edits';
-import type { Transaction } from '../db/store';
-import { attachPhotos } from '../photos/entries';
+import { createEntry, editEntry } from '@/lib/core/db/edits';
+import type { Transaction } from '@/lib/core/db/store';
+import type { Baby } from '@/lib/family/babies';
+import { attachPhotos } from '@/lib/photos/entries';
 
 export async function addDiaryEntry(
   tx: Transaction,

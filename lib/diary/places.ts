@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { placeSchema, type Place, type Position } from '@/domain/diary/places';
-import { useSession } from '../session/state';
+import { useSession } from '@/lib/core/session/state';
 
 const TYPING_PAUSE_MS = 200;
 

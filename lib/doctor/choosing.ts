@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { ParsedForm, Problems } from '@/domain/input/parsed';
-import type { Baby } from '../babies';
-import { useToday } from '../clock';
-import { useProblems } from '../problems';
-import { useStored } from '../queries';
+import type { Baby } from '@/lib/family/babies';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
 import { daysOf, parseDays, type Days, type PeriodChoice } from './period';
 import { logStart } from './queries';
 

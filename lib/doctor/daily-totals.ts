@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@/domain/calendar';
-import { NO_TOTALS, type Totals } from '@/domain/records/totals';
+import { NO_TOTALS, type Totals } from '@/domain/care/totals';
 import { rounded, type Units } from '@/domain/units';
-import { markup, type Html } from '../documents/html';
-import { formatDuration, formatMinutes } from '../records/describe';
-import { formatDate } from '../text/format';
-import { t } from '../text/i18n';
-import { formatMeasure } from '../units';
+import { formatDuration, formatMinutes } from '@/lib/care/describe';
+import { markup, type Html } from '@/lib/kit/documents/html';
+import { formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { formatMeasure } from '@/lib/kit/text/units';
 import { section, type TableColumn } from './tables';
 
 type Day = [date: CalendarDate, totals: Totals];

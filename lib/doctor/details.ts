@@ -1,12 +1,12 @@
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
+import { jaundiceAverage } from '@/domain/care/comparison';
 import type { RecordType } from '@/domain/entities/record';
-import { jaundiceAverage } from '@/domain/records/comparison';
 import { numberText, symbolOf, type Units } from '@/domain/units';
-import { markup, type Html } from '../documents/html';
-import { describeRecord, recordName } from '../records/describe';
-import type { CareRecord } from '../records/queries';
-import { formatAge, formatDate, formatTime } from '../text/format';
-import { t } from '../text/i18n';
+import { describeRecord, recordName } from '@/lib/care/describe';
+import type { CareRecord } from '@/lib/care/queries';
+import { markup, type Html } from '@/lib/kit/documents/html';
+import { formatAge, formatDate, formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import { GROWTH_TYPES } from './queries';
 import { section, type TableColumn } from './tables';
 

@@ -1,8 +1,8 @@
 import { addDays, type CalendarDate } from '@/domain/calendar';
 import { parsePastDate } from '@/domain/input/date';
 import { parseForm, type ParsedForm } from '@/domain/input/parsed';
-import { formatDate } from '../text/format';
-import { t } from '../text/i18n';
+import { formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 
 /** Calendar days on this phone, both included. */
 export interface Days {

@@ -1,10 +1,10 @@
 import { addDays, localDateOf, type CalendarDate } from '@/domain/calendar';
+import { periodOfDays } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
 import { RECORD_TYPES, type RecordType } from '@/domain/entities/record';
-import { periodOfDays } from '@/domain/records/totals';
-import { countEntries, listEntries } from '../db/entries';
-import type { Reader, Store } from '../db/store';
-import { latestRecord, type CareRecord } from '../records/queries';
+import { latestRecord, type CareRecord } from '@/lib/care/queries';
+import { countEntries, listEntries } from '@/lib/core/db/entries';
+import type { Reader, Store } from '@/lib/core/db/store';
 import type { Days } from './period';
 
 const DAYS_PER_READ = 60;

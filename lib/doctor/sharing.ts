@@ -1,17 +1,18 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import type { Units } from '@/domain/units';
-import type { Baby } from '../babies';
-import { today } from '../clock';
-import type { Store } from '../db/store';
-import { shareCsv, sharePdf } from '../device/share';
-import { t } from '../text/i18n';
+import type { Store } from '@/lib/core/db/store';
+import { shareCsv } from '@/lib/core/device/share';
+import type { Baby } from '@/lib/family/babies';
+import { shareDocument } from '@/lib/kit/documents/exporting';
+import { today } from '@/lib/kit/live/clock';
+import { t } from '@/lib/kit/text/i18n';
 import type { Days } from './period';
 import { spreadsheetOf } from './spreadsheet';
 import { exportTitle, summaryOf } from './summary';
 
 export async function shareSummary(store: Store, baby: Baby, days: Days, units: Units): Promise<void> {
   const zone = getCalendars()[0].timeZone?.replaceAll('_', ' ') ?? t('doctor.summary.localZone');
-  await sharePdf(await summaryOf(store, baby, days, units, { today: today(), zone }));
+  await shareDocument(await summaryOf(store, baby, days, units, { today: today(), zone }));
 }
 
 export async function shareSpreadsheet(store: Store, baby: Baby, days: Days, units: Units): Promise<void> {

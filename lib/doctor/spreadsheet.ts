@@ -1,13 +1,13 @@
 import { unparse } from 'papaparse';
 import { localDateOf } from '@/domain/calendar';
+import { jaundiceAverage } from '@/domain/care/comparison';
+import { sleepSeconds } from '@/domain/care/totals';
 import type { RecordOf, RecordPayload, RecordType } from '@/domain/entities/record';
 import { timeText } from '@/domain/input/time';
-import { jaundiceAverage } from '@/domain/records/comparison';
-import { sleepSeconds } from '@/domain/records/totals';
 import { rounded, shownValue, symbolOf, type Unit, type Units } from '@/domain/units';
-import type { Store } from '../db/store';
-import { describeRecord, recordName } from '../records/describe';
-import { t } from '../text/i18n';
+import { describeRecord, recordName } from '@/lib/care/describe';
+import type { Store } from '@/lib/core/db/store';
+import { t } from '@/lib/kit/text/i18n';
 import type { Days } from './period';
 import { readInStretches } from './queries';
 

@@ -1,4 +1,4 @@
-import { markup, type Html } from '../documents/html';
+import { markup, type Html } from '@/lib/kit/documents/html';
 
 export interface TableColumn<Row> {
   heading: string;

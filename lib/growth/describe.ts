@@ -2,10 +2,10 @@ import type { ChartInput, ChartLabel } from '@/domain/growth/chart';
 import { rankOf } from '@/domain/growth/lms';
 import { MEASURED_AS, type GrowthMeasure, type Measurement } from '@/domain/growth/measurements';
 import { symbolOf, type Units } from '@/domain/units';
-import type { Baby } from '../babies';
-import { formatAge, formatDate } from '../text/format';
-import { t } from '../text/i18n';
-import { formatMeasure } from '../units';
+import type { Baby } from '@/lib/family/babies';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { formatMeasure } from '@/lib/kit/text/units';
 import { growthTable } from './tables';
 
 /** Whose curve it is, of what, and in which units. */

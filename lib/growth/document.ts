@@ -3,12 +3,12 @@ import { layOutChart } from '@/domain/growth/chart';
 import { GROWTH_MEASURES, type Measurement } from '@/domain/growth/measurements';
 import { spanFor, type ChartSpan } from '@/domain/growth/spans';
 import type { Units } from '@/domain/units';
-import type { Baby } from '../babies';
-import type { Reader } from '../db/store';
-import { markup, type Html } from '../documents/html';
-import { INKS, type Printable } from '../documents/page';
-import { formatDate } from '../text/format';
-import { t } from '../text/i18n';
+import type { Reader } from '@/lib/core/db/store';
+import type { Baby } from '@/lib/family/babies';
+import { markup, type Html } from '@/lib/kit/documents/html';
+import { INKS, type Printable } from '@/lib/kit/documents/page';
+import { formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import { chartCaption, describeMeasurement, labelText, referenceOf, type Curve } from './describe';
 import { readMeasurements } from './queries';
 

@@ -1,10 +1,25 @@
+import { useMemo } from 'react';
 import { addDays, localInstantOf } from '@/domain/calendar';
 import { measurementOf, type GrowthMeasure, type Measurement } from '@/domain/growth/measurements';
 import { lastDayOf, type ChartSpan } from '@/domain/growth/spans';
-import type { Baby } from '../babies';
-import { listEntries } from '../db/entries';
-import type { Reader } from '../db/store';
-import type { CareRecord } from '../records/queries';
+import type { CareRecord } from '@/lib/care/queries';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader } from '@/lib/core/db/store';
+import type { Baby } from '@/lib/family/babies';
+import { usePagedEntries, type Paged } from '@/lib/kit/live/queries';
+
+/** Newest first. */
+export function useMeasurements({ id, birthDate }: Baby, measure: GrowthMeasure): Paged<Measurement> {
+  const { items: records, ...paging } = usePagedEntries('record', { babyId: id, kind: measure });
+  const items = useMemo(() => {
+    // The last tab's list lingers until this one's is read, and its centimetres must not be ranked as kilograms.
+    if (records?.some((record) => record.type !== measure || record.babyId !== id)) return undefined;
+    return (records as CareRecord<GrowthMeasure>[] | undefined)?.map((record) =>
+      measurementOf(record, birthDate),
+    );
+  }, [records, id, birthDate, measure]);
+  return { ...paging, items };
+}
 
 /** Oldest first, up to the end of `span`; without one, all of them. */
 export async function readMeasurements(

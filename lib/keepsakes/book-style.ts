@@ -1,4 +1,4 @@
-import { INKS } from '../documents/page';
+import { INKS } from '@/lib/kit/documents/page';
 
 /** In points. Two entries with photos fit a page of A4 or Letter, with room for iOS, which prints a little larger. */
 export const PHOTO_ROOM = { width: 290, height: 250 };

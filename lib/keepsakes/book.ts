@@ -1,9 +1,9 @@
-import type { Baby } from '../babies';
-import { listEntries } from '../db/entries';
-import type { Store } from '../db/store';
-import { sharePdf } from '../device/share';
-import { shrinkPicture } from '../device/shrink';
-import { photoDataUri } from '../photos/stored';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Store } from '@/lib/core/db/store';
+import { shrinkPicture } from '@/lib/core/device/shrink';
+import type { Baby } from '@/lib/family/babies';
+import { shareDocument } from '@/lib/kit/documents/exporting';
+import { photoDataUri } from '@/lib/photos/stored';
 import { bookOf } from './book-pages';
 import {
   BOOK_ALLOWANCE,
@@ -53,6 +53,6 @@ export async function shareBook(
     ? pictureOf(photos.get(newest), await photoWithin(source, newest, PHOTO_ALLOWANCE))
     : null;
   if (signal.aborted) return 0;
-  await sharePdf(bookOf(baby, moments, cover));
+  await shareDocument(bookOf(baby, moments, cover));
   return ids.length - moments.filter(({ picture }) => picture).length;
 }

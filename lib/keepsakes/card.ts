@@ -1,7 +1,7 @@
 import { ageOn, dayNumberOn } from '@/domain/age';
 import type { Entry } from '@/domain/entities';
-import { formatDate } from '../text/format';
-import { t } from '../text/i18n';
+import { formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import { ageInWords } from './words';
 
 /** In pixels. */

@@ -1,5 +1,5 @@
 import type { Dimensions } from '@/domain/photos';
-import { INKS } from '../documents/page';
+import { INKS } from '@/lib/kit/documents/page';
 
 /** A filled SVG path. The card draws these with react-native-svg, and the book as inline SVG. */
 export interface Shape {

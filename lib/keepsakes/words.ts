@@ -1,7 +1,7 @@
 import { ageOn } from '@/domain/age';
 import type { CalendarDate } from '@/domain/calendar';
-import { formatAge } from '../text/format';
-import { t } from '../text/i18n';
+import { formatAge } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 
 /** "2 months, 5 days old": spelt out, for readers who do not know the app's "2m 5d". */
 export function ageInWords(birthDate: CalendarDate, date: CalendarDate): string {

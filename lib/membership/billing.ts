@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { statusOf, type MembershipStatus } from '@/domain/membership/status';
 import type { Membership, Plan } from '@/domain/protocol';
-import type { Store } from '../db/store';
-import type { Session } from '../session/state';
-import { readAccount } from '../sync/account';
+import type { Store } from '@/lib/core/db/store';
+import type { Session } from '@/lib/core/session/state';
+import { readAccount } from '@/lib/core/sync/account';
 import { cachedStatus, cacheStatus } from './status';
 
 /** What a store's billing would have to provide. A call that rejects leaves the status as it was. */

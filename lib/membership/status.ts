@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { standingOf, type MembershipStatus, type Standing } from '@/domain/membership/status';
-import { useNow } from '../clock';
-import { readSecret, writeSecret } from '../device/secrets';
+import { membershipStateOf, type MembershipStatus, type MembershipState } from '@/domain/membership/status';
+import { readSecret, writeSecret } from '@/lib/core/device/secrets';
+import { useNow } from '@/lib/kit/live/clock';
 
 const secretName = (userId: string): string => `membership.${userId}`;
 
@@ -25,6 +25,6 @@ export function useMembershipStatus(): MembershipStatus | null {
   return useCache(({ status }) => status);
 }
 
-export function useStanding(): Standing {
-  return standingOf(useMembershipStatus(), useNow());
+export function useMembershipState(): MembershipState {
+  return membershipStateOf(useMembershipStatus(), useNow());
 }

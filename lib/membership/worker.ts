@@ -1,6 +1,5 @@
-import { onForeground, onNetworkReturn } from '../device/wakeups';
-import type { Session } from '../session/state';
-import type { SessionWorker } from '../session/workers';
+import { onForeground, onNetworkReturn } from '@/lib/core/device/wakeups';
+import type { Session, SessionWorker } from '@/lib/core/session/state';
 import { confirmStatus, serverBilling } from './billing';
 import { cachedStatus, cacheStatus, loadStatus } from './status';
 

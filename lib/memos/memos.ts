@@ -1,8 +1,8 @@
 import type { Entry } from '@/domain/entities';
 import { UNDATED } from '@/domain/entities/memo';
-import { listEntries } from '../db/entries';
-import type { Reader } from '../db/store';
-import { usePagedEntries, type Paged } from '../queries';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader } from '@/lib/core/db/store';
+import { usePagedEntries, type Paged } from '@/lib/kit/live/queries';
 
 export type Memo = Entry<'memo'>;
 type DueMemo = Memo & { dueAt: string };

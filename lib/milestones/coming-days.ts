@@ -8,7 +8,7 @@ import {
   type ComputedDay,
   type DateRange,
 } from '@/domain/milestones/days';
-import type { Reader } from '../db/store';
+import type { Reader } from '@/lib/core/db/store';
 import { dayHref } from './links';
 import { dayTitle } from './words';
 

@@ -9,8 +9,8 @@ import {
   type ComputedDay,
   type OwnDay,
 } from '@/domain/milestones/days';
-import { findEntry } from '../db/entries';
-import type { Reader } from '../db/store';
+import { findEntry } from '@/lib/core/db/entries';
+import type { Reader } from '@/lib/core/db/store';
 import {
   describeDays,
   readAnniversaries,

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { newOrderedId } from '../ordered-id';
-import { definePreference, usePreference } from '../preferences';
-import { currentSession } from '../session/state';
-import { t } from '../text/i18n';
-import { showToast } from '../toasts';
+import { newOrderedId } from '@/lib/core/device/ids';
+import { currentSession } from '@/lib/core/session/state';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { definePreference, usePreference } from '@/lib/kit/live/preferences';
+import { t } from '@/lib/kit/text/i18n';
 import { readSavedSources, type ComingDay } from './coming-days';
 import { addMilestone } from './edits';
 import { editHref } from './links';
@@ -25,7 +25,7 @@ export async function saveDay(babyId: string, day: ComingDay): Promise<void> {
     });
     return added;
   });
-  showToast({
+  showSnackbar({
     message: t('milestones.saved', { title }),
     action: { label: t('milestones.addPhoto'), run: () => router.push(editHref(id)) },
   });
@@ -45,7 +45,7 @@ function changeDismissed(babyId: string, change: (keys: string[]) => string[]): 
 
 export async function dismissDays(babyId: string, days: ComingDay[]): Promise<void> {
   const keys = days.map(({ key }) => key);
-  showToast({
+  showSnackbar({
     message: t('milestones.passed.dismissed'),
     action: {
       label: t('common.undo'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
-import { useStored } from '../queries';
+import { useStored } from '@/lib/kit/live/queries';
 import type { BabyDates, ComingDay } from './coming-days';
 import { readCountdown, readPassedDays, type Countdown } from './countdown';
 import { useDismissedDays } from './day-actions';

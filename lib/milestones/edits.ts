@@ -1,10 +1,10 @@
 import type { PayloadOf } from '@/domain/entities';
-import { createEntry, deleteEntry, editEntry } from '../db/edits';
-import type { Transaction } from '../db/store';
-import { attachPhotos } from '../photos/entries';
-import { currentSession } from '../session/state';
-import { t } from '../text/i18n';
-import { showToast } from '../toasts';
+import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
+import type { Transaction } from '@/lib/core/db/store';
+import { currentSession } from '@/lib/core/session/state';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
+import { t } from '@/lib/kit/text/i18n';
+import { attachPhotos } from '@/lib/photos/entries';
 import type { Milestone } from './coming-days';
 import { sourceFor } from './suggestions';
 
@@ -38,11 +38,7 @@ export async function changeMilestone(
 export async function deleteWithUndo(milestone: Milestone): Promise<void> {
   const { store } = currentSession();
   await store.write((tx) => deleteEntry(tx, 'milestone', milestone.id));
-  showToast({
-    message: t('milestones.deleted', { title: milestone.title }),
-    action: {
-      label: t('common.undo'),
-      run: () => store.write((tx) => editEntry(tx, 'milestone', milestone)),
-    },
-  });
+  offerUndo(t('milestones.deleted', { title: milestone.title }), (tx) =>
+    editEntry(tx, 'milestone', milestone),
+  );
 }

@@ -1,15 +1,15 @@
-import type { CalendarDate } from '@/domain/calendar';
 import { notBeforeBirth } from '@/domain/age';
+import type { CalendarDate } from '@/domain/calendar';
 import type { Problems } from '@/domain/input/parsed';
 import { isBeforePregnancy, parseMilestone, type TypedMilestone } from '@/domain/milestones/form';
-import type { Baby } from '../babies';
-import { useToday } from '../clock';
-import { newOrderedId } from '../ordered-id';
-import { useDraft } from '../drafts';
-import { useProblems } from '../problems';
-import { ask } from '../questions';
-import { formatAge, formatDate } from '../text/format';
-import { t } from '../text/i18n';
+import { newOrderedId } from '@/lib/core/device/ids';
+import type { Baby } from '@/lib/family/babies';
+import { ask } from '@/lib/kit/feedback/dialog';
+import { useDraft } from '@/lib/kit/forms/drafts';
+import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useToday } from '@/lib/kit/live/clock';
+import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import type { Milestone } from './coming-days';
 import { addMilestone, changeMilestone, type MilestoneFields } from './edits';
 

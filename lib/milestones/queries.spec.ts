@@ -3,18 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { addDays } from '@/domain/calendar';
 import { anniversaryOf } from '@/domain/milestones/days';
-import { anyDate, SEEDED } from '../../e2e/support/dates';
-import { connect } from '../../e2e/support/sqlite';
-import { createEntry, deleteEntry } from '../db/edits';
-import { listEntries } from '../db/entries';
-import { migrate } from '../db/migrations';
-import { Store } from '../db/store';
+import { searchIn } from '@/domain/milestones/search';
+import { anyDate, SEEDED } from '@/e2e/support/dates';
+import { connect } from '@/e2e/support/sqlite';
+import { createEntry, deleteEntry } from '@/lib/core/db/edits';
+import { listEntries } from '@/lib/core/db/entries';
+import { migrate } from '@/lib/core/db/migrations';
+import { Store } from '@/lib/core/db/store';
 import { readAnniversaries, readComingDays } from './coming-days';
 import { readCountdown, readDay, readPassedDays } from './countdown';
-import { storyFilter } from './search';
 import { firstsMatching, readUnsavedFirsts, sourceFor } from './suggestions';
 
-vi.mock('expo-localization', () => import('../../e2e/native/stand-ins/expo-localization'));
+vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
 
 const baby = { id: randomUUID(), birthDate: '2024-01-01' };
 const titles = (items) => items.map(({ title }) => title);
@@ -140,7 +140,7 @@ describe('coming days', () => {
 
 describe('search', () => {
   const search = async (store, query) =>
-    titles(await store.read((db) => listEntries(db, 'milestone', storyFilter(baby.id, query))));
+    titles(searchIn(await store.read((db) => listEntries(db, 'milestone', { babyId: baby.id })))(query));
 
   it.each([
     ['SMILE', 'First smile'],
@@ -174,7 +174,7 @@ describe('search', () => {
 
   it('takes a pasted page as a query', async () => {
     const note = 'é e '.repeat(400).trim();
-    expect(await search(await storeWith([{ note }]), note.repeat(20))).toEqual(['A day']);
+    expect(await search(await storeWith([{ note }]), `${note} `.repeat(20))).toEqual(['A day']);
   });
 
   it('finds any title by itself', async () => {

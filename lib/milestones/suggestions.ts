@@ -1,9 +1,9 @@
 import { FIRSTS, firstOfKey, keyOfFirst, type First } from '@/domain/milestones/firsts';
 import { wordsOf } from '@/domain/milestones/search';
 import { isComputedDay } from '@/domain/milestones/source-keys';
-import { listEntries } from '../db/entries';
-import type { Reader } from '../db/store';
-import { t } from '../text/i18n';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader } from '@/lib/core/db/store';
+import { t } from '@/lib/kit/text/i18n';
 import { readSavedSources, type Milestone } from './coming-days';
 
 export function firstTitle(first: First): string {

@@ -1,11 +1,11 @@
 import { expect, it, vi } from 'vitest';
 import { chapterOn } from '@/domain/milestones/chapters';
 import { anniversaryOf, ownDay } from '@/domain/milestones/days';
-import { inEveryZone } from '../../e2e/support/dates';
-import { formatDate } from '../text/format';
-import { chapterHeading, dayTitle, fittedDayTitle, formatAgeAndDay, formatDistance } from './words';
+import { inEveryZone } from '@/e2e/support/dates';
+import { formatAge, formatAgeToday, formatDate } from '@/lib/kit/text/format';
+import { chapterHeading, dayTitle, fittedDayTitle, formatDistance } from './words';
 
-vi.mock('expo-localization', () => import('../../e2e/native/stand-ins/expo-localization'));
+vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
 
 inEveryZone(() => {
   it.each([
@@ -25,12 +25,18 @@ inEveryZone(() => {
     ['2020-02-29', '2024-02-28', '3y 11m 30d · Day 1,461'],
     ['2020-02-29', '2024-02-29', '4y · Day 1,462'],
     ['2023-12-31', '2024-01-01', '1d · Day 2'],
+    ['2024-06-15', '2024-06-14', '0d · Day 1'],
+  ])('born %s, on %s Home reads %s', (birth, today, label) => {
+    expect(formatAgeToday(birth, today)).toBe(label);
+  });
+
+  it.each([
     ['2024-06-15', '2024-06-14', 'pregnancy week 40'],
     ['2024-06-15', '2024-06-01', 'pregnancy week 38'],
     ['2024-06-15', '2023-09-09', 'pregnancy week 0'],
     ['2024-06-15', '2023-04-15', '1y 2m before birth'],
   ])('born %s, on %s the age is %s', (birth, date, label) => {
-    expect(formatAgeAndDay(birth, date)).toBe(label);
+    expect(formatAge(birth, date)).toBe(label);
   });
 
   it('shows 6 March as 6 March', () => {

@@ -1,11 +1,9 @@
-import { dayNumberOn } from '@/domain/age';
 import { daysBetween, type CalendarDate } from '@/domain/calendar';
 import { MILESTONE_TITLE } from '@/domain/entities/milestone';
 import { characterCount } from '@/domain/input/text';
 import type { Chapter } from '@/domain/milestones/chapters';
 import type { ComputedDay, Dated } from '@/domain/milestones/days';
-import { formatAge } from '../text/format';
-import { t } from '../text/i18n';
+import { t } from '@/lib/kit/text/i18n';
 
 export function chapterHeading(chapter: Chapter): string {
   if (chapter.stage !== 'born') return t(`milestones.chapters.${chapter.stage}`);
@@ -31,14 +29,8 @@ export function formatSince(date: CalendarDate, today: CalendarDate): string {
   return formatDistance(date, date > today ? date : today);
 }
 
-/** "2m 5d · Day 66", or before birth the age alone. */
-export function formatAgeAndDay(birthDate: CalendarDate, date: CalendarDate): string {
-  const age = formatAge(birthDate, date);
-  return date < birthDate ? age : t('common.ageAndDay', { age, day: dayNumberOn(birthDate, date) });
-}
-
-export function joinFacts(...facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join(t('milestones.separator'));
+export function joinDetails(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(t('milestones.separator'));
 }
 
 export function anniversaryName(years: number): string {

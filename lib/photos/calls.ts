@@ -1,7 +1,7 @@
 import { isAxiosError } from 'axios';
 import { z } from 'zod';
 import { startsLikeImage, type PhotoSize } from '@/domain/photos';
-import { CALL_TIMEOUT_MS, type Api } from '../api/client';
+import { CALL_TIMEOUT_MS, type Api } from '@/lib/core/api/client';
 
 // Enough for a megabyte on a poor mobile connection.
 const TRANSFER_TIMEOUT_MS = 120_000;

@@ -1,8 +1,9 @@
 import type { PhotoSize } from '@/domain/photos';
-import type { Api } from '../api/client';
-import { RetryingJob } from '../sync/retrying';
+import type { Api } from '@/lib/core/api/client';
+import type { OpenedFile, PhotoFolder } from '@/lib/core/device/photo-files';
+import { RetryingJob } from '@/lib/core/sync/retrying';
 import { fetchPhoto } from './calls';
-import { keyOf, type OpenedFile, type PhotoFolder } from './folder';
+import { fileNameOf } from './file-names';
 
 const LONGEST_RETRY_MS = 30_000;
 // A phone opens about five connections to a host, and syncing must not wait behind a screen of thumbnails.
@@ -24,7 +25,7 @@ export class Downloads {
     let wanted = true;
     let file: OpenedFile | null = null;
     const job: RetryingJob = new RetryingJob(async () => {
-      const key = keyOf(id, size);
+      const key = fileNameOf(id, size);
       file = await this.folder.open(key);
       if (!file) {
         await this.fetch(id, size, () => wanted);
@@ -47,9 +48,9 @@ export class Downloads {
 
   /** The photo, or its other size when only that is to be had, or null. */
   async dataUri(id: string, size: PhotoSize, mayFetch: boolean): Promise<string | null> {
-    if (mayFetch && !(await this.folder.has(keyOf(id, size))))
+    if (mayFetch && !(await this.folder.has(fileNameOf(id, size))))
       await this.fetch(id, size, () => true).catch(() => undefined);
-    for (const key of [keyOf(id, size), keyOf(id, size === 'full' ? 'thumb' : 'full')]) {
+    for (const key of [fileNameOf(id, size), fileNameOf(id, size === 'full' ? 'thumb' : 'full')]) {
       if (await this.folder.has(key)) return `data:image/jpeg;base64,${await this.folder.readBase64(key)}`;
     }
     return null;
@@ -73,7 +74,7 @@ export class Downloads {
   }
 
   private async fetch(id: string, size: PhotoSize, isWanted: () => boolean): Promise<void> {
-    const key = keyOf(id, size);
+    const key = fileNameOf(id, size);
     const { signal } = this.fetching;
     while (this.underWay.size >= MOST_AT_ONCE && !this.underWay.has(key)) {
       await Promise.race(this.underWay.values()).catch(() => undefined);

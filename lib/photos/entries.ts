@@ -1,10 +1,10 @@
 import type { PayloadOf } from '@/domain/entities';
 import type { Dimensions } from '@/domain/photos';
-import { createEntry, editEntry } from '../db/edits';
-import { findEntry } from '../db/entries';
-import { readFact, writeFact } from '../db/facts';
-import type { Transaction } from '../db/store';
-import { readAccount } from '../sync/account';
+import { createEntry, editEntry } from '@/lib/core/db/edits';
+import { findEntry } from '@/lib/core/db/entries';
+import { readValue, writeValue } from '@/lib/core/db/key-values';
+import type { Transaction } from '@/lib/core/db/store';
+import { readAccount } from '@/lib/core/sync/account';
 
 /** The size of each photo that was picked on this phone and has no entry yet. */
 export const PICKED = 'family.photos.picked.';
@@ -23,13 +23,13 @@ export async function addPhotoEntry(
     objectKey: '',
     uploadState: 'pending',
   });
-  await writeFact(tx, PICKED + id, undefined);
+  await writeValue(tx, PICKED + id, undefined);
 }
 
 /** Call it in the transaction that saves an entry, with all its photos. Those that were just picked start to upload. */
 export async function attachPhotos(tx: Transaction, ids: (string | null)[]): Promise<void> {
   for (const id of ids) {
-    const picked = id && (await readFact<Dimensions>(tx, PICKED + id));
+    const picked = id && (await readValue<Dimensions>(tx, PICKED + id));
     if (picked) await addPhotoEntry(tx, id, picked);
   }
 }

@@ -4,11 +4,16 @@ import { create } from 'zustand';
 import type { CalendarDate } from '@/domain/calendar';
 import type { Problem } from '@/domain/input/parsed';
 import { dayOfExifTime } from '@/domain/photos';
-import { newId } from '../device/ids';
-import { chooseImages, interruptedImages, type ChosenImage, type PhotoSource } from '../device/photo-picker';
-import { prepareImage } from '../device/photo-resizer';
-import { definePreference } from '../preferences';
-import { useSession } from '../session/state';
+import { newId } from '@/lib/core/device/ids';
+import {
+  chooseImages,
+  interruptedImages,
+  type ChosenImage,
+  type PhotoSource,
+} from '@/lib/core/device/photo-picker';
+import { prepareImage } from '@/lib/core/device/photo-resizer';
+import { useSession } from '@/lib/core/session/state';
+import { definePreference } from '@/lib/kit/live/preferences';
 import type { PhotoService } from './service';
 import { photosOf } from './worker';
 

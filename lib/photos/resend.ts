@@ -1,9 +1,9 @@
-import { readFact, writeFact } from '../db/facts';
-import type { Session } from '../session/state';
-import { countRestorations } from '../sync/progress';
+import { readValue, writeValue } from '@/lib/core/db/key-values';
+import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import type { Session } from '@/lib/core/session/state';
+import { countRestorations } from '@/lib/core/sync/progress';
 import { serverLacksPhoto } from './calls';
 import { notePhotoState } from './entries';
-import type { PhotoFolder } from './folder';
 import { idsHeld, idsUploaded } from './usage';
 
 const CHECKED = 'family.photos.checked';
@@ -24,7 +24,7 @@ export async function resendAfterRestore(
 ): Promise<void> {
   const restorations = await store.read(countRestorations);
   if (restorations === 0) return;
-  const checked = await store.read((db) => readFact<Checked>(db, CHECKED));
+  const checked = await store.read((db) => readValue<Checked>(db, CHECKED));
   const from = checked?.restorations === restorations ? checked.through : '';
   if (from === AFTER_EVERY_ID) return;
 
@@ -35,8 +35,8 @@ export async function resendAfterRestore(
     const lacking = await serverLacksPhoto(api, id, signal);
     await store.write(async (tx) => {
       if (lacking) await notePhotoState(tx, id, { uploadState: 'pending' });
-      await writeFact(tx, CHECKED, { restorations, through: id });
+      await writeValue(tx, CHECKED, { restorations, through: id });
     });
   }
-  await store.write((tx) => writeFact(tx, CHECKED, { restorations, through: AFTER_EVERY_ID }));
+  await store.write((tx) => writeValue(tx, CHECKED, { restorations, through: AFTER_EVERY_ID }));
 }

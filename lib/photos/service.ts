@@ -1,11 +1,12 @@
-import { writeFact } from '../db/facts';
-import type { Session } from '../session/state';
-import { readAccount } from '../sync/account';
-import { RetryingJob } from '../sync/retrying';
+import { writeValue } from '@/lib/core/db/key-values';
+import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import type { PreparedImage } from '@/lib/core/device/photo-resizer';
+import type { Session } from '@/lib/core/session/state';
+import { readAccount } from '@/lib/core/sync/account';
+import { RetryingJob } from '@/lib/core/sync/retrying';
 import { Downloads } from './downloads';
 import { PICKED } from './entries';
-import { keyOf, type PhotoFolder } from './folder';
-import type { PreparedImage } from './prepared';
+import { fileNameOf } from './file-names';
 import { resendAfterRestore } from './resend';
 import { sweepDaily } from './sweep';
 import { Uploads } from './uploads';
@@ -56,10 +57,10 @@ export class PhotoService {
 
   /** Puts a picked picture in the phone's folder. It stays on the phone until `attachPhotos`. */
   async keep(id: string, { full, thumb }: PreparedImage['versions']): Promise<void> {
-    await this.folder.write(keyOf(id, 'full'), full.bytes);
-    await this.folder.write(keyOf(id, 'thumb'), thumb.bytes);
+    await this.folder.write(fileNameOf(id, 'full'), full.bytes);
+    await this.folder.write(fileNameOf(id, 'thumb'), thumb.bytes);
     await this.session.store.write((tx) =>
-      writeFact(tx, PICKED + id, { width: full.width, height: full.height }),
+      writeValue(tx, PICKED + id, { width: full.width, height: full.height }),
     );
   }
 

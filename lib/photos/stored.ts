@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { PhotoSize } from '@/domain/photos';
-import { currentSession, useSession } from '../session/state';
+import { currentSession, useSession } from '@/lib/core/session/state';
 import type { UnsentState } from './uploads';
 import { countUnsent } from './usage';
 import { photosOf } from './worker';

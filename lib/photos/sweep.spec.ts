@@ -4,10 +4,10 @@ import { syncAll } from '@/e2e/support/headless-phone';
 import { eventually, photoPhone } from '@/e2e/support/photo-phone';
 import { servedPhoto } from '@/e2e/support/pictures';
 import { startServer } from '@/e2e/support/server';
-import { editEntry } from '../db/edits';
-import { writeFact } from '../db/facts';
-import { addDiaryEntry, changeDiaryEntry } from '../diary/entries';
-import { deleteBaby } from '../sync/orphans';
+import { editEntry } from '@/lib/core/db/edits';
+import { writeValue } from '@/lib/core/db/key-values';
+import { deleteBaby } from '@/lib/core/sync/orphans';
+import { attachPhotos } from './entries';
 
 let server;
 beforeAll(async () => {
@@ -57,7 +57,7 @@ test('a photo that was picked and abandoned goes; those of an entry and a draft 
   const { ann, photoId, served, bytes } = await family();
   const inDraft = await ann.pick();
   await ann.pick();
-  await ann.store.write((tx) => writeFact(tx, 'family.draft.any', { pictures: [inDraft] }));
+  await ann.store.write((tx) => writeValue(tx, 'family.draft.any', { pictures: [inDraft] }));
   expect(await ann.unsent()).toBe(1);
 
   await sweepForAWeek(ann);
@@ -133,16 +133,20 @@ test.each([
   ['with the form open', (ann, ben) => syncAll(ann, ben)],
 ])('a photo added to a diary entry %s joins the one that the other phone added', async (_, meanwhile) => {
   const { owner, ann, ben } = await family();
-  const id = crypto.randomUUID();
-  const baby = await ann.find('baby', owner.babyId);
-  await ann.store.write((tx) =>
-    addDiaryEntry(tx, id, baby, { date: '2024-03-06T12:00:00Z', text: 'Out', photoIds: [] }),
-  );
+  const id = await ann.create('diary', {
+    familyId: owner.family.id,
+    babyId: owner.babyId,
+    date: '2024-03-06T12:00:00Z',
+    text: 'Out',
+  });
   await syncAll(ann, ben);
   const opened = await ben.find('diary', id);
   async function addPhoto(phone) {
     const photoId = await phone.pick();
-    await phone.store.write((tx) => changeDiaryEntry(tx, opened, { ...opened, photoIds: [photoId] }));
+    await phone.store.write(async (tx) => {
+      await attachPhotos(tx, [photoId]);
+      await editEntry(tx, 'diary', opened, { photoIds: [photoId] });
+    });
     return photoId;
   }
 

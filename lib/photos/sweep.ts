@@ -1,11 +1,12 @@
 import { DAY_MS } from '@/domain/calendar';
 import type { Dimensions } from '@/domain/photos';
-import { deleteEntry } from '../db/edits';
-import { readFact, writeFact } from '../db/facts';
-import type { Reader, Transaction } from '../db/store';
-import type { Session } from '../session/state';
+import { deleteEntry } from '@/lib/core/db/edits';
+import { readValue, writeValue } from '@/lib/core/db/key-values';
+import type { Reader, Transaction } from '@/lib/core/db/store';
+import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import type { Session } from '@/lib/core/session/state';
 import { addPhotoEntry, PICKED } from './entries';
-import { idOfKey, keyOf, type PhotoFolder } from './folder';
+import { idOfFile, fileNameOf } from './file-names';
 import { idsInEntries, idsInUnsavedWork } from './usage';
 
 /** Time for Undo, and for a phone that is offline to show that it still uses a photo. */
@@ -29,8 +30,8 @@ async function survey(db: Reader, keys: Set<string>, now: number): Promise<Findi
   );
   const live = new Set(entries.flatMap(({ id, deleted }) => (deleted ? [] : [id])));
   const [saved, unsaved] = [await idsInEntries(db), await idsInUnsavedWork(db)];
-  const before = (await readFact<Findings['unusedSince']>(db, UNUSED_SINCE)) ?? {};
-  const onPhone = [...keys].map(idOfKey);
+  const before = (await readValue<Findings['unusedSince']>(db, UNUSED_SINCE)) ?? {};
+  const onPhone = [...keys].map(idOfFile);
 
   const findings: Findings = { unusedSince: {}, expired: [], missed: [] };
   for (const id of new Set([...live, ...onPhone])) {
@@ -45,7 +46,7 @@ async function survey(db: Reader, keys: Set<string>, now: number): Promise<Findi
 }
 
 async function bringBack(tx: Transaction, id: string, keys: Set<string>, folder: PhotoFolder): Promise<void> {
-  const key = [keyOf(id, 'full'), keyOf(id, 'thumb')].find((candidate) => keys.has(candidate));
+  const key = [fileNameOf(id, 'full'), fileNameOf(id, 'thumb')].find((candidate) => keys.has(candidate));
   // As a pending photo it is sent again by any phone that holds it, in case the server has let go of the bytes.
   await addPhotoEntry(tx, id, key ? await folder.measure(key) : UNKNOWN_SHAPE);
 }
@@ -55,7 +56,7 @@ export async function sweepDaily(
   { store, exchange }: Pick<Session, 'store' | 'exchange'>,
   folder: PhotoFolder,
 ): Promise<void> {
-  const sweptAt = (await store.read((db) => readFact<number>(db, SWEPT_AT))) ?? 0;
+  const sweptAt = (await store.read((db) => readValue<number>(db, SWEPT_AT))) ?? 0;
   if (Math.abs(store.now() - sweptAt) < DAY_MS) return;
 
   const keys = new Set(await folder.keys());
@@ -69,13 +70,13 @@ export async function sweepDaily(
     for (const id of findings.missed) await bringBack(tx, id, keys, folder);
     for (const id of findings.expired) {
       await deleteEntry(tx, 'photo', id);
-      await writeFact(tx, PICKED + id, undefined);
+      await writeValue(tx, PICKED + id, undefined);
     }
-    await writeFact(tx, UNUSED_SINCE, findings.unusedSince);
-    await writeFact(tx, SWEPT_AT, tx.now);
+    await writeValue(tx, UNUSED_SINCE, findings.unusedSince);
+    await writeValue(tx, SWEPT_AT, tx.now);
     return new Set(findings.expired);
   });
   for (const key of keys) {
-    if (expired.has(idOfKey(key))) await folder.remove(key);
+    if (expired.has(idOfFile(key))) await folder.remove(key);
   }
 }

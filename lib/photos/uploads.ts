@@ -1,11 +1,12 @@
 import { createStore } from 'zustand';
-import type { Api } from '../api/client';
-import type { Reader, Store } from '../db/store';
-import { readAccount } from '../sync/account';
-import { RetryingJob } from '../sync/retrying';
+import type { Api } from '@/lib/core/api/client';
+import type { Reader, Store } from '@/lib/core/db/store';
+import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import { readAccount } from '@/lib/core/sync/account';
+import { RetryingJob } from '@/lib/core/sync/retrying';
 import { sendPhoto } from './calls';
 import { notePhotoState } from './entries';
-import { keyOf, type PhotoFolder } from './folder';
+import { fileNameOf } from './file-names';
 
 const LONGEST_RETRY_MS = 60_000;
 
@@ -52,7 +53,7 @@ export class Uploads {
     const waiting = await this.store.read(listWaiting);
     const known = this.unsent.getState();
     const isHeld = await Promise.all(
-      waiting.map(({ id }) => id in known || this.folder.has(keyOf(id, 'full'))),
+      waiting.map(({ id }) => id in known || this.folder.has(fileNameOf(id, 'full'))),
     );
     const held = waiting.filter((_, index) => isHeld[index]);
     if (look === this.looks)
@@ -72,7 +73,7 @@ export class Uploads {
 
   private async send(familyId: string, id: string): Promise<boolean> {
     const objectKey = await this.folder
-      .formPart(keyOf(id, 'full'))
+      .formPart(fileNameOf(id, 'full'))
       .then((file) => sendPhoto(this.api, familyId, id, file, this.stopping))
       .catch(() => null);
     if (this.stopping.aborted) return false;

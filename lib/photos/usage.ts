@@ -1,5 +1,6 @@
-import type { Reader } from '../db/store';
-import { idOfKey, keyOf, type PhotoFolder } from './folder';
+import type { Reader } from '@/lib/core/db/store';
+import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import { idOfFile, fileNameOf } from './file-names';
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -23,7 +24,7 @@ export async function idsInUnsavedWork(db: Reader): Promise<Set<string>> {
 
 /** The photos of which this phone has the full size. */
 export async function idsHeld(folder: PhotoFolder): Promise<string[]> {
-  return (await folder.keys()).filter((key) => key === keyOf(idOfKey(key), 'full')).map(idOfKey);
+  return (await folder.keys()).filter((key) => key === fileNameOf(idOfFile(key), 'full')).map(idOfFile);
 }
 
 export async function idsUploaded(db: Reader): Promise<Set<string>> {

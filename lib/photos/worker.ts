@@ -1,7 +1,6 @@
-import { openPhotoFolder } from '../device/photo-files';
-import { onForeground, onNetworkReturn } from '../device/wakeups';
-import type { Session } from '../session/state';
-import type { SessionWorker } from '../session/workers';
+import { openPhotoFolder } from '@/lib/core/device/photo-files';
+import { onForeground, onNetworkReturn } from '@/lib/core/device/wakeups';
+import type { Session, SessionWorker } from '@/lib/core/session/state';
 import { PhotoService } from './service';
 
 const services = new WeakMap<Session, PhotoService>();

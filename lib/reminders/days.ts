@@ -1,15 +1,15 @@
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar';
 import { announcementsOf, DEFAULT_DAY_SETTING, type DaySetting } from '@/domain/reminders/days';
 import { MOST_PENDING, soonest } from '@/domain/reminders/limit';
-import { useNow, useToday } from '../clock';
-import { listEntries } from '../db/entries';
-import type { Reader, Topic } from '../db/store';
-import { readComingDays, type ComingDay } from '../milestones/coming-days';
-import { definePreference, usePreference } from '../preferences';
-import { useStored } from '../queries';
-import { formatDate } from '../text/format';
-import { t } from '../text/i18n';
-import type { PlannedNotification } from './notification';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader, Topic } from '@/lib/core/db/store';
+import type { PlannedNotification } from '@/lib/core/device/notifications';
+import { useNow, useToday } from '@/lib/kit/live/clock';
+import { definePreference, usePreference } from '@/lib/kit/live/preferences';
+import { useStored } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
 
 export const DAY_TOPICS: Topic[] = ['baby', 'milestone'];
 

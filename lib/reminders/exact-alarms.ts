@@ -1,5 +1,5 @@
-import { askForExactAlarms, exactAlarmsAreWithheld } from '../device/exact-alarms';
-import { definePreference, usePreference } from '../preferences';
+import { askForExactAlarms, exactAlarmsAreWithheld } from '@/lib/core/device/exact-alarms';
+import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { rescheduleReminders } from './scheduler';
 
 // No library here can read the setting, so the answer of the system's screen is remembered.

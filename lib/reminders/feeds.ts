@@ -1,12 +1,12 @@
 import type { Entry } from '@/domain/entities';
 import { DEFAULT_FEED_SETTING, feedDueAt, reminderIdOf, type FeedSetting } from '@/domain/reminders/feeds';
-import { useBabies } from '../babies';
-import { useNow } from '../clock';
-import { createEntry, editEntry } from '../db/edits';
-import { listEntries } from '../db/entries';
-import type { Reader, Topic, Transaction } from '../db/store';
-import { useStored } from '../queries';
-import { latestFeed } from '../records/queries';
+import { latestFeed } from '@/lib/care/queries';
+import { createEntry, editEntry } from '@/lib/core/db/edits';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader, Topic, Transaction } from '@/lib/core/db/store';
+import { useBabies } from '@/lib/family/babies';
+import { useNow } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
 
 export const FEED_TOPICS: Topic[] = ['reminder', 'record', 'timer'];
 

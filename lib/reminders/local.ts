@@ -1,10 +1,9 @@
-import { findEntry } from '../db/entries';
-import type { Store } from '../db/store';
-import { dismissNotification, readPermission } from '../device/notifications';
-import { latestFeed } from '../records/queries';
-import { formatTime } from '../text/format';
-import { t } from '../text/i18n';
-import type { Permission } from './notification';
+import { latestFeed } from '@/lib/care/queries';
+import { findEntry } from '@/lib/core/db/entries';
+import type { Store } from '@/lib/core/db/store';
+import { dismissNotification, readPermission, type Permission } from '@/lib/core/device/notifications';
+import { formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import type { PendingNotifications } from './pending';
 
 /** Delivers feeding reminders. A baby has one at most, so scheduling replaces the one before. */

@@ -1,6 +1,10 @@
 import { isSameValue } from '@/domain/entities';
-import { cancelNotification, listScheduled, scheduleNotification } from '../device/notifications';
-import type { PlannedNotification } from './notification';
+import {
+  cancelNotification,
+  listScheduled,
+  scheduleNotification,
+  type PlannedNotification,
+} from '@/lib/core/device/notifications';
 
 /** The notifications that wait on the phone. It makes only the calls that change something. */
 export class PendingNotifications {

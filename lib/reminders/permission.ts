@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { promptForPermission, readPermission } from '../device/notifications';
-import type { Permission } from './notification';
+import { promptForPermission, readPermission, type Permission } from '@/lib/core/device/notifications';
 
 /** As last read; the scheduler reads it on each pass. */
 export const usePermission = create<{ permission?: Permission }>(() => ({}));

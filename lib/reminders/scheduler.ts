@@ -1,21 +1,54 @@
+import { Mutex } from 'async-mutex';
 import { localDateOf } from '@/domain/calendar';
-import { justPassed, MOST_PENDING, soonest } from '@/domain/reminders/limit';
-import { listEntries } from '../db/entries';
-import type { Reader, Store } from '../db/store';
-import { clearNotifications, prepareNotifications, SHOWS_WITHOUT_PERMISSION } from '../device/notifications';
+import { justPassed, MOST_PENDING, soonest, LONGEST_DELAY_MS } from '@/domain/reminders/limit';
+import { listEntries } from '@/lib/core/db/entries';
+import type { Reader, Store } from '@/lib/core/db/store';
+import {
+  clearNotifications,
+  prepareNotifications,
+  SHOWS_WITHOUT_PERMISSION,
+  type NotificationSetup,
+  type PlannedNotification,
+} from '@/lib/core/device/notifications';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { listDueMemos } from '@/lib/memos/memos';
 import { daySetting, planDays } from './days';
 import { readFeedReminder } from './feeds';
 import { feedNotificationId, localReminders } from './local';
-import { planMemos } from './memos';
-import type { PlannedNotification } from './notification';
 import { PendingNotifications } from './pending';
 import { usePermission } from './permission';
+
+/** One for each open memo that is still to come, or has only just passed. */
+async function planMemos(db: Reader, now: number): Promise<PlannedNotification[]> {
+  const passed = await listDueMemos(db, MOST_PENDING, now - LONGEST_DELAY_MS, now);
+  const coming = await listDueMemos(db, MOST_PENDING, now);
+  return [...passed, ...coming].map(({ id, text, dueAt }) => ({
+    id: `memo:${id}`,
+    channel: 'memos',
+    fireAt: Date.parse(dueAt),
+    title: text,
+    body: t('reminders.notification.memoBody', { time: formatTime(dueAt) }),
+    destination: { path: '/memos' },
+  }));
+}
 
 interface Plan {
   /** Each baby's feeding reminder, or null where there is none. */
   feeds: { babyId: string; dueAt: number | null }[];
   others: PlannedNotification[];
 }
+
+const NOTIFICATION_SETUP: NotificationSetup = {
+  channels: {
+    feeds: { name: t('reminders.channels.feeds'), urgent: true },
+    days: { name: t('reminders.channels.days'), urgent: false },
+    memos: { name: t('reminders.channels.memos'), urgent: true },
+  },
+  showInApp: (message, run) =>
+    showSnackbar({ message, action: { label: t('reminders.notification.open'), run } }),
+};
 
 const NOTHING: Plan = { feeds: [], others: [] };
 
@@ -25,7 +58,7 @@ class Scheduler {
   private pending?: PendingNotifications;
   /** Wording the days is the costly part of a pass, and logging a feed does not change them. */
   private days?: { key: string; planned: PlannedNotification[] };
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Mutex();
 
   /** Without a store, passes do nothing. */
   follow(store: Store | undefined): void {
@@ -39,14 +72,14 @@ class Scheduler {
 
   /** Changes only what differs, or with `everything` sets each notification again. */
   update({ everything = false } = {}): Promise<void> {
-    return this.inTurn(async () => {
+    return this.turns.runExclusive(async () => {
       if (everything) this.forget();
       if (this.store) await this.pass(this.store);
     });
   }
 
   clear(): Promise<void> {
-    return this.inTurn(() => {
+    return this.turns.runExclusive(() => {
       this.forget();
       return clearNotifications();
     });
@@ -58,7 +91,7 @@ class Scheduler {
   }
 
   private async pass(store: Store): Promise<void> {
-    if (!this.pending) await prepareNotifications();
+    if (!this.pending) await prepareNotifications(NOTIFICATION_SETUP);
     const pending = (this.pending ??= await PendingNotifications.read());
     const reminders = localReminders(store, pending);
     const permission = await reminders.permission();
@@ -93,12 +126,6 @@ class Scheduler {
     const key = JSON.stringify([today, new Date(now).getTimezoneOffset(), setting]);
     if (this.days?.key !== key) this.days = { key, planned: await planDays(db, today, setting) };
     return this.days.planned;
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const result = this.turn.then(work);
-    this.turn = result.catch(() => undefined);
-    return result;
   }
 }
 

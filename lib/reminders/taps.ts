@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { attempt } from '../actions';
-import { chosenBaby } from '../babies';
-import { onNotificationTap } from '../device/notifications';
-import { goHome } from '../navigation';
+import { onNotificationTap } from '@/lib/core/device/notifications';
+import { chosenBaby } from '@/lib/family/babies';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { goHome } from '@/lib/kit/forms/navigation';
 
 /** Opens what a tapped notification is about. A tap that launched the app waits for `screensReady`. */
 export function useNotificationTaps(screensReady: boolean): void {

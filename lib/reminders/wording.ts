@@ -1,6 +1,6 @@
 import { daysBetween, localDateOf, MINUTE_MS, type CalendarDate } from '@/domain/calendar';
-import { formatDate, formatTime } from '../text/format';
-import { t } from '../text/i18n';
+import { formatDate, formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
 import type { FeedReminder } from './feeds';
 
 /** "12:00" today, and otherwise with its day: "tomorrow, 02:30". */

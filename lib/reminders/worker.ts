@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@/domain/calendar';
-import type { Topic } from '../db/store';
-import { lull } from '../device/lull';
-import { onForeground } from '../device/wakeups';
-import { onPreferenceChange } from '../preferences';
-import type { SessionWorker } from '../session/workers';
-import { RetryingJob } from '../sync/retrying';
+import type { Topic } from '@/lib/core/db/store';
+import { onForeground } from '@/lib/core/device/wakeups';
+import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
+import type { SessionWorker } from '@/lib/core/session/state';
+import { RetryingJob } from '@/lib/core/sync/retrying';
+import { onPreferenceChange } from '@/lib/kit/live/preferences';
 import { DAY_TOPICS } from './days';
 import { FEED_TOPICS } from './feeds';
 import { usePermission } from './permission';
@@ -15,7 +15,7 @@ const TOPICS: Topic[] = [...FEED_TOPICS, ...DAY_TOPICS, 'memo'];
 export const reminderWorker: SessionWorker = {
   start({ store }) {
     // Nothing waits for this job, and it lets the screens read first, so it never slows a Save.
-    const job = new RetryingJob(() => lull().then(() => scheduler.update()), MINUTE_MS);
+    const job = new RetryingJob(() => yieldToScreen().then(() => scheduler.update()), MINUTE_MS);
     const request = (): void => job.request();
     // Catches midnight, a new zone, and the room that a delivered notification leaves.
     const ticker = setInterval(request, MINUTE_MS);

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { idField } from '@/domain/entities/fields';
 import { emailSchema, plainCode } from '@/domain/input/text';

@@ -1,6 +1,6 @@
+import Sqlite from 'better-sqlite3';
 import { readdirSync, rmSync, truncateSync } from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { change, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
 import { freshData } from '@/e2e/support/fresh-data';

@@ -20,7 +20,7 @@ export async function requestErasure(trx: Database): Promise<void> {
  * SQLite overwrites deleted rows, but not the copies that it left when it moved them between pages,
  * nor those in its log. PostgreSQL's own vacuum sees to its files.
  */
-export async function eraseScraps(db: Database, { databaseUrl }: Settings): Promise<void> {
+export async function vacuumIfDue(db: Database, { databaseUrl }: Settings): Promise<void> {
   if (databaseUrl) return;
   await db.connection().execute(async (alone) => {
     const due = await alone

@@ -1,6 +1,6 @@
+import { sql } from 'kysely';
 import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { signedInUser } from '@/e2e/support/caller';
 import { freshData } from '@/e2e/support/fresh-data';

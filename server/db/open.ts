@@ -1,7 +1,7 @@
-import { mkdirSync } from 'node:fs';
-import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
 import { Pool, type ClientConfig } from 'pg';
 import { SetupProblem, systemCodeOf } from '../errors';
 import { IN_MEMORY, type Settings } from '../settings';

@@ -5,13 +5,13 @@ import { sha256 } from '../limits';
 const DEPARTURE_LIFE_MS = 365 * DAY_MS;
 
 // Hashed, because nothing readable may remain of a deleted account or family.
-const keyOf = (familyId: string, userId = 'everyone'): string => sha256(`${familyId}/${userId}`);
+const hashOf = (familyId: string, userId = 'everyone'): string => sha256(`${familyId}/${userId}`);
 
 /** Without a user, the family itself was deleted. */
 export async function recordDeparture(trx: Database, familyId: string, userId?: string): Promise<void> {
   await trx
     .insertInto('departures')
-    .values({ key_hash: keyOf(familyId, userId), departed_at: instantIn(0) })
+    .values({ key_hash: hashOf(familyId, userId), departed_at: instantIn(0) })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
@@ -26,7 +26,7 @@ export async function hasDeparted(
   const found = await db
     .selectFrom('departures')
     .select('key_hash')
-    .where('key_hash', 'in', [keyOf(familyId), keyOf(familyId, userId)])
+    .where('key_hash', 'in', [hashOf(familyId), hashOf(familyId, userId)])
     .where('departed_at', '>=', since)
     .executeTakeFirst();
   return found !== undefined;

@@ -14,7 +14,7 @@ interface Sender {
 
 type Known = Map<string, EntryRow>;
 
-const keyOf = ({ entity, id }: Pick<EntryRow, 'entity' | 'id'>): string => `${entity}/${id}`;
+const entryKeyOf = ({ entity, id }: Pick<EntryRow, 'entity' | 'id'>): string => `${entity}/${id}`;
 
 /** The stored rows that these changes replace or point to. */
 async function loadKnown(trx: Database, changes: PushedChange[]): Promise<Known> {
@@ -25,17 +25,18 @@ async function loadKnown(trx: Database, changes: PushedChange[]): Promise<Known>
     .selectAll()
     .where('id', 'in', [...ids])
     .execute();
-  return new Map(rows.map((row) => [keyOf(row), row]));
+  return new Map(rows.map((row) => [entryKeyOf(row), row]));
 }
 
 function belongsToSender(change: PushedChange, known: Known, { userId, familyId }: Sender): boolean {
-  const stored = known.get(keyOf(change));
+  const stored = known.get(entryKeyOf(change));
   if (stored && (stored.family_id !== familyId || (stored.private_to ?? userId) !== userId)) return false;
   const { payload } = change;
   if (!payload) return true;
   return (
     (payload.familyId ?? familyId) === familyId &&
-    (!payload.babyId || known.get(keyOf({ entity: 'baby', id: payload.babyId }))?.family_id === familyId) &&
+    (!payload.babyId ||
+      known.get(entryKeyOf({ entity: 'baby', id: payload.babyId }))?.family_id === familyId) &&
     (definitionOf(change.entity).privateTo?.(payload) ?? userId) === userId
   );
 }
@@ -93,7 +94,7 @@ export async function applyChanges(
           error: { code: 'not_your_family', message: "This entry is not your family's." },
         };
       }
-      const stored = known.get(keyOf(change));
+      const stored = known.get(entryKeyOf(change));
       const json = change.deleted ? null : JSON.stringify({ ...payload, authorId: undefined });
       if (stored?.updated_at === updatedAt && stored.payload === json) return { id, status: 200 };
       if (stored && !supersedes(change, stored)) return { id, status: 409, current: changeOf(stored) };
@@ -108,8 +109,8 @@ export async function applyChanges(
         author_id: stored ? stored.author_id : userId,
         private_to: stored?.private_to ?? (definitionOf(entity).privateTo ? userId : null),
       };
-      known.set(keyOf(row), row);
-      written.set(keyOf(row), row);
+      known.set(entryKeyOf(row), row);
+      written.set(entryKeyOf(row), row);
       return { id, status: 200 };
     });
 

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { postgresConnection } from '../db/open';
 import type { Database } from '../db/tables';

@@ -1,13 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { Coverable } from '@/components/Coverable';
-import { TabBar } from '@/components/TabBar';
+import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
+import { TabBar } from '@/components/kit/TabBar';
 
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <Coverable>{children}</Coverable>}
+      screenLayout={({ children }) => <HiddenWhenUnfocused>{children}</HiddenWhenUnfocused>}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="index" />

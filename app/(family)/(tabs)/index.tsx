@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { BabySwitcher } from '@/components/BabySwitcher';
+import { RecordGrid } from '@/components/care/RecordGrid';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { FeedSection } from '@/components/home/FeedSection';
 import { HomeHeading } from '@/components/home/HomeHeading';
 import { HomeTotals } from '@/components/home/HomeTotals';
 import { SleepTimer } from '@/components/home/SleepTimer';
+import { Page } from '@/components/kit/Page';
 import { HomeMilestones } from '@/components/milestones/HomeMilestones';
-import { Page } from '@/components/Page';
-import { RecordGrid } from '@/components/records/RecordGrid';
-import { SyncBadge } from '@/components/SyncBadge';
-import { useBaby } from '@/lib/babies';
-import { openRecordForm } from '@/lib/records/actions';
+import { SyncBadge } from '@/components/sync-status/SyncBadge';
+import { openRecordForm } from '@/lib/care/actions';
+import { useBaby } from '@/lib/family/babies';
 
 export default function Home(): ReactElement {
   const { id } = useBaby();

@@ -2,19 +2,19 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { BabySwitcher } from '@/components/BabySwitcher';
-import { Button, IconButton } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { BookButton } from '@/components/keepsakes/BookButton';
-import { ListPage } from '@/components/ListPage';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { BookButton } from '@/components/keepsakes/BookSheet';
+import { Button, IconButton } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
+import { TextField } from '@/components/kit/TextField';
 import { BirthCard } from '@/components/milestones/BirthCard';
 import { ComingDaysLink } from '@/components/milestones/ComingDaysLink';
 import { StoryItem } from '@/components/milestones/StoryItem';
-import { Column } from '@/components/Stacks';
-import { TextField } from '@/components/TextField';
 import type { StoryRow } from '@/domain/milestones/story';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { useStory } from '@/lib/milestones/story';
 
@@ -24,7 +24,7 @@ export default function Story(): ReactElement {
   const today = useToday();
   /** Null while the search is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const { rows, loadMore } = useStory(baby, query ?? '');
+  const { rows, loadMore } = useStory(baby, query);
   const searching = query !== null;
 
   const list = useRef<FlatList<StoryRow<Milestone>>>(null);

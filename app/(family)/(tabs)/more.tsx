@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LinkRow } from '@/components/LinkRow';
-import { Page } from '@/components/Page';
-import { Column } from '@/components/Stacks';
-import { SyncBadge } from '@/components/SyncBadge';
+import { LinkRow } from '@/components/kit/LinkRow';
+import { Page } from '@/components/kit/Page';
+import { Column } from '@/components/kit/Stacks';
+import { SyncBadge } from '@/components/sync-status/SyncBadge';
 
 const DESTINATIONS = [
   ['growth', 'trending-up-outline'],

@@ -1,18 +1,18 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
-import { CalendarButton } from '@/components/CalendarButton';
-import { ListPage } from '@/components/ListPage';
-import { DayHeading } from '@/components/records/DayHeading';
-import { EmptyTimeline } from '@/components/records/EmptyTimeline';
-import { RecordRow } from '@/components/records/RecordRow';
-import { TimelineControls } from '@/components/records/TimelineControls';
-import { SyncBadge } from '@/components/SyncBadge';
-import { periodOfDays } from '@/domain/records/totals';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
-import { usePagedEntries } from '@/lib/queries';
-import { timelineRows, useTimelineView, viewTimeline, type TimelineRow } from '@/lib/records/timeline';
+import { DayHeading } from '@/components/care/DayHeading';
+import { EmptyTimeline } from '@/components/care/EmptyTimeline';
+import { RecordRow } from '@/components/care/RecordRow';
+import { TimelineControls } from '@/components/care/TimelineControls';
+import { CalendarButton } from '@/components/kit/CalendarButton';
+import { ListPage } from '@/components/kit/ListPage';
+import { SyncBadge } from '@/components/sync-status/SyncBadge';
+import { periodOfDays } from '@/domain/care/totals';
+import { timelineRows, useTimelineView, viewTimeline, type TimelineRow } from '@/lib/care/timeline';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
+import { usePagedEntries } from '@/lib/kit/live/queries';
 
 export default function Timeline(): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabySwitcher } from '@/components/BabySwitcher';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chips';
 import { Album, EntryList } from '@/components/diary/DiaryLists';
 import { QuickMood } from '@/components/diary/QuickMood';
-import { EmptyState } from '@/components/EmptyState';
-import { Row } from '@/components/Stacks';
-import { useBaby } from '@/lib/babies';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { Button } from '@/components/kit/Button';
+import { Chip } from '@/components/kit/Chips';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { Row } from '@/components/kit/Stacks';
+import { useBaby } from '@/lib/family/babies';
 
 const VIEWS = ['entries', 'album'] as const;
 

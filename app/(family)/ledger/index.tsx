@@ -1,23 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
+import { Overline } from '@/components/kit/Text';
 import { CategoryPie } from '@/components/ledger/CategoryPie';
 import { LedgerRow } from '@/components/ledger/LedgerRow';
 import { MonthSwitcher } from '@/components/ledger/MonthSwitcher';
 import { TotalsCard } from '@/components/ledger/TotalsCard';
-import { ListPage } from '@/components/ListPage';
-import { Column } from '@/components/Stacks';
-import { Overline } from '@/components/Text';
 import { daysOfMonth, linkedMonth, totalsOf } from '@/domain/ledger/month';
-import { useAction } from '@/lib/actions';
-import { useToday } from '@/lib/clock';
-import { passLedgerGate } from '@/lib/ledger/limit';
-import { readCategoryTotals } from '@/lib/ledger/totals';
-import { usePagedEntries, useStored } from '@/lib/queries';
-import { useSession } from '@/lib/session/state';
-import { formatDate } from '@/lib/text/format';
+import { useSession } from '@/lib/core/session/state';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { useToday } from '@/lib/kit/live/clock';
+import { usePagedEntries, useStored } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
+import { passLedgerGate, readCategoryTotals } from '@/lib/ledger/ledger';
 
 export default function Ledger(): ReactElement {
   const { t } = useTranslation();

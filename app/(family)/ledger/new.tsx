@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { LedgerForm } from '@/components/ledger/LedgerForm';
 import { blankLedger } from '@/domain/ledger/form';
 import { linkedMonth } from '@/domain/ledger/month';
-import { useToday } from '@/lib/clock';
+import { useToday } from '@/lib/kit/live/clock';
 
 export default function NewLedgerEntry(): ReactElement {
   const today = useToday();

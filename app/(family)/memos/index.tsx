@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ListPage } from '@/components/ListPage';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
+import { Overline } from '@/components/kit/Text';
 import { MemoRow } from '@/components/memos/MemoRow';
 import { DeliveryNotice } from '@/components/reminders/DeliveryNotice';
-import { Column } from '@/components/Stacks';
-import { SyncBadge } from '@/components/SyncBadge';
-import { Overline } from '@/components/Text';
-import { useNow } from '@/lib/clock';
+import { SyncBadge } from '@/components/sync-status/SyncBadge';
+import { useNow } from '@/lib/kit/live/clock';
 import { useMemos } from '@/lib/memos/memos';
 
 export default function Memos(): ReactElement {

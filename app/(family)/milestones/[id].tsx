@@ -1,20 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/Button';
-import { ShareCardButton } from '@/components/keepsakes/ShareCardButton';
+import { ShareCardButton } from '@/components/keepsakes/ShareCardSheet';
+import { Button, IconButton } from '@/components/kit/Button';
+import { Page } from '@/components/kit/Page';
 import { Celebration } from '@/components/milestones/Celebration';
 import { emblemOf } from '@/components/milestones/icons';
 import { MilestoneDetails } from '@/components/milestones/MilestoneDetails';
 import { WithMilestone } from '@/components/milestones/WithMilestone';
-import { Page } from '@/components/Page';
 import { WholePhoto } from '@/components/photos/WholePhoto';
-import { useAction } from '@/lib/actions';
-import type { Baby } from '@/lib/babies';
+import type { Baby } from '@/lib/family/babies';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { useExit } from '@/lib/kit/forms/navigation';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { deleteWithUndo } from '@/lib/milestones/edits';
 import { editHref } from '@/lib/milestones/links';
-import { useExit } from '@/lib/navigation';
 
 function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
   const { t } = useTranslation();

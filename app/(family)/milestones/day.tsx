@@ -1,16 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Missing } from '@/components/EmptyState';
+import { Missing } from '@/components/kit/EmptyState';
+import { Page } from '@/components/kit/Page';
+import { Text } from '@/components/kit/Text';
 import { DayAction } from '@/components/milestones/DayAction';
 import { DayHero } from '@/components/milestones/DayHero';
 import { MilestoneCard } from '@/components/milestones/MilestoneCard';
-import { Page } from '@/components/Page';
-import { Text } from '@/components/Text';
-import { useBabies } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
+import { useBabies } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
 import { readDay } from '@/lib/milestones/countdown';
-import { useStored } from '@/lib/queries';
 
 export default function OneDay(): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MilestoneForm } from '@/components/milestones/MilestoneForm';
-import { useBaby } from '@/lib/babies';
+import { useBaby } from '@/lib/family/babies';
 
 export default function NewMilestone(): ReactElement {
   const baby = useBaby();

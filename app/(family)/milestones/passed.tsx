@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { ListPage } from '@/components/ListPage';
+import { Button } from '@/components/kit/Button';
+import { EmptyState } from '@/components/kit/EmptyState';
+import { ListPage } from '@/components/kit/ListPage';
+import { Text } from '@/components/kit/Text';
 import { DayRow } from '@/components/milestones/DayRow';
-import { Text } from '@/components/Text';
-import { attempt } from '@/lib/actions';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
+import { useBaby } from '@/lib/family/babies';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { useToday } from '@/lib/kit/live/clock';
 import { dismissDays } from '@/lib/milestones/day-actions';
 import { usePassedDays } from '@/lib/milestones/day-lists';
 

@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabySwitcher } from '@/components/BabySwitcher';
-import { IconButton } from '@/components/Button';
-import { Chip } from '@/components/Chips';
-import { LinkRow } from '@/components/LinkRow';
-import { ListPage } from '@/components/ListPage';
+import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { IconButton } from '@/components/kit/Button';
+import { Chip } from '@/components/kit/Chips';
+import { LinkRow } from '@/components/kit/LinkRow';
+import { ListPage } from '@/components/kit/ListPage';
+import { Column, Row } from '@/components/kit/Stacks';
 import { DayAction } from '@/components/milestones/DayAction';
 import { DayHero } from '@/components/milestones/DayHero';
 import { DayRow } from '@/components/milestones/DayRow';
-import { Column, Row } from '@/components/Stacks';
-import { useBaby } from '@/lib/babies';
-import { useToday } from '@/lib/clock';
+import { useBaby } from '@/lib/family/babies';
+import { useToday } from '@/lib/kit/live/clock';
 import { useCountdown, usePassedDays } from '@/lib/milestones/day-lists';
 
 const LISTS = ['all', 'own'] as const;

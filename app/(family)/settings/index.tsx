@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccountActions } from '@/components/account/AccountActions';
+import { UnitChoices } from '@/components/care/UnitChoices';
+import { AccountActions } from '@/components/family/AccountActions';
+import { BabyList } from '@/components/family/BabyList';
+import { InviteCard } from '@/components/family/InviteCard';
+import { MemberList } from '@/components/family/MemberList';
+import { Page } from '@/components/kit/Page';
+import { Section } from '@/components/kit/Section';
+import { Card } from '@/components/kit/Stacks';
+import { Toggle } from '@/components/kit/Toggle';
 import { MembershipRow } from '@/components/membership/MembershipRow';
-import { Page } from '@/components/Page';
-import { UnitChoices } from '@/components/records/UnitChoices';
-import { BabyList } from '@/components/settings/BabyList';
-import { InviteCard } from '@/components/settings/InviteCard';
-import { MemberList } from '@/components/settings/MemberList';
-import { Section } from '@/components/settings/Section';
-import { Card } from '@/components/Stacks';
-import { SyncBadge } from '@/components/SyncBadge';
-import { Toggle } from '@/components/Toggle';
-import { attempt } from '@/lib/actions';
-import { usePreference } from '@/lib/preferences';
-import { largeTextChoice } from '@/lib/theme/look';
+import { SyncBadge } from '@/components/sync-status/SyncBadge';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { usePreference } from '@/lib/kit/live/preferences';
+import { largeTextChoice } from '@/lib/kit/theme/look';
 
 export default function Settings(): ReactElement {
   const { t } = useTranslation();

@@ -11,8 +11,8 @@ let stopServer;
 const app = () => ({
   ...jest.requireActual('expo-router/testing-library'),
   ...jest.requireActual('expo-router'),
-  ...jest.requireActual('@/lib/session/lifecycle'),
-  ...jest.requireActual('@/lib/session/state'),
+  ...jest.requireActual('@/lib/startup/lifecycle'),
+  ...jest.requireActual('@/lib/core/session/state'),
 });
 
 beforeAll(async () => {
@@ -63,21 +63,18 @@ export const press = async (name, role = 'button') =>
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const go = (path) => act(async () => app().router.push(path));
 
-/** Renders the whole app. With `email` it signs in and waits for Home; with `path` it goes on from there. */
+/** Renders the whole app. With `email` it starts signed in and waits for Home; with `path` it goes on from there. */
 export async function openPhone({
   email,
   time,
   path,
 }: { email?: string; time?: string; path?: string } = {}) {
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  const { ExpoRoot, getMockContext } = app();
+  const { ExpoRoot, getMockContext, signIn } = app();
   if (time) setClock(time);
+  if (email) await signIn(email, '000000');
   render(<ExpoRoot context={getMockContext('./app')} location="/" />);
   if (!email) return;
-  await type('E-mail', email);
-  await press('Send code');
-  await type('Code', '000000');
-  await press('Sign in');
   await screen.findByRole('tab', { name: 'Home' });
   if (path) await go(path);
 }

@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // The server's port is known only once it runs, so the address is read at each call.
-jest.mock('@/lib/device/server-address', () => ({ serverAddress: () => process.env.TEST_SERVER_URL }));
+jest.mock('@/lib/core/device/server-address', () => ({ serverAddress: () => process.env.TEST_SERVER_URL }));
 
 configure({ asyncUtilTimeout: 30_000 });
 

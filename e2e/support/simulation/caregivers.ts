@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { editEntry } from '@/lib/db/edits';
+import { editEntry } from '@/lib/core/db/edits';
 
 /** Per entity: a new entry, and the text fields that caregivers edit. */
 export const KINDS = {

@@ -1,5 +1,5 @@
-import { setImmediate as settle } from 'node:timers/promises';
 import { isAxiosError } from 'axios';
+import { setImmediate as settle } from 'node:timers/promises';
 import { DAY_MS } from '@/domain/calendar';
 import { MOST_CO_CAREGIVERS } from '@/domain/protocol';
 import { coCaregiver, ownerWithBaby } from '../caller';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiaryForm } from '@/components/diary/DiaryForm';
-import { EntryToEdit } from '@/components/EntryToEdit';
+import { EntryToEdit } from '@/components/kit/EntryToEdit';
 
 export default function EditDiaryEntry(): ReactElement {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Missing } from '@/components/EmptyState';
-import { Page, PageFrame } from '@/components/Page';
+import { Button } from '@/components/kit/Button';
+import { Missing } from '@/components/kit/EmptyState';
+import { Page, PageFrame } from '@/components/kit/Page';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { localDateOf } from '@/domain/calendar';
-import { useEntry } from '@/lib/queries';
-import { formatDate } from '@/lib/text/format';
+import { useEntry } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
 
 export default function DiaryPhoto(): ReactElement {
   const { t } = useTranslation();

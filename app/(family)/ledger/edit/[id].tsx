@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EntryToEdit } from '@/components/kit/EntryToEdit';
 import { LedgerForm } from '@/components/ledger/LedgerForm';
-import { EntryToEdit } from '@/components/EntryToEdit';
 import { typedLedger } from '@/domain/ledger/form';
 
 export default function EditLedgerEntry(): ReactElement {

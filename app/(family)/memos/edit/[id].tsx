@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EntryToEdit } from '@/components/kit/EntryToEdit';
 import { MemoForm } from '@/components/memos/MemoForm';
-import { EntryToEdit } from '@/components/EntryToEdit';
 
 export default function EditMemo(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { MissingRecord } from '@/components/records/MissingRecord';
-import { NewRecord } from '@/components/records/NewRecord';
-import { NewTimedRecord } from '@/components/records/NewTimedRecord';
+import { MissingRecord } from '@/components/care/MissingRecord';
+import { NewRecord } from '@/components/care/NewRecord';
+import { NewTimedRecord } from '@/components/care/NewTimedRecord';
+import { isTimed } from '@/domain/care/timers';
 import { RECORD_TYPES } from '@/domain/entities/record';
-import { isTimed } from '@/domain/records/timers';
-import { useBaby } from '@/lib/babies';
+import { useBaby } from '@/lib/family/babies';
 
 export default function NewRecordScreen(): ReactElement {
   const params = useLocalSearchParams<{ type: string }>();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BabyForm } from '@/components/account/BabyForm';
+import { BabyForm } from '@/components/family/BabyForm';
 
 export default function NewBaby(): ReactElement {
   return <BabyForm backTo="/settings" />;

@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BabyForm } from '@/components/account/BabyForm';
-import { Button } from '@/components/Button';
-import { Missing } from '@/components/EmptyState';
-import { Page } from '@/components/Page';
-import { useAction } from '@/lib/actions';
-import { useBabies } from '@/lib/babies';
-import { goBack } from '@/lib/navigation';
-import { confirmDestroying } from '@/lib/questions';
-import { useSession } from '@/lib/session/state';
-import { deleteBaby } from '@/lib/sync/orphans';
-import { showToast } from '@/lib/toasts';
+import { BabyForm } from '@/components/family/BabyForm';
+import { Button } from '@/components/kit/Button';
+import { Missing } from '@/components/kit/EmptyState';
+import { Page } from '@/components/kit/Page';
+import { useSession } from '@/lib/core/session/state';
+import { deleteBaby } from '@/lib/core/sync/orphans';
+import { useBabies } from '@/lib/family/babies';
+import { useAction } from '@/lib/kit/feedback/actions';
+import { confirmDestroying } from '@/lib/kit/feedback/dialog';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { goBack } from '@/lib/kit/forms/navigation';
 
 export default function EditBaby(): ReactElement {
   const { t } = useTranslation();
@@ -20,17 +20,17 @@ export default function EditBaby(): ReactElement {
   const baby = useBabies().find((candidate) => candidate.id === id);
 
   const [remove] = useAction(async (name: string) => {
-    const title = t('account.baby.deleteTitle', { name });
-    if (!(await confirmDestroying(title, t('account.baby.deleteBody', { name })))) return;
+    const title = t('family.baby.deleteTitle', { name });
+    if (!(await confirmDestroying(title, t('family.baby.deleteBody', { name })))) return;
     // Leaving comes first: without a baby there are no screens to go back through.
     goBack('/settings');
     await store.write((tx) => deleteBaby(tx, id));
-    showToast({ message: t('account.baby.deleted', { name }) });
+    showSnackbar({ message: t('family.baby.deleted', { name }) });
   });
 
   if (!baby) {
     return (
-      <Page title={t('account.baby.edit')} backTo="/settings">
+      <Page title={t('family.baby.edit')} backTo="/settings">
         <Missing />
       </Page>
     );
@@ -39,7 +39,7 @@ export default function EditBaby(): ReactElement {
     <BabyForm baby={baby} backTo="/settings">
       <Button
         kind="plainDestructive"
-        label={t('account.baby.delete', { name: baby.name })}
+        label={t('family.baby.delete', { name: baby.name })}
         onPress={() => remove(baby.name)}
       />
     </BabyForm>

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Overline, Text } from '../kit/Text';
+
+interface FigureTableProps {
+  title: string;
+  columns: string[];
+  cellWidth: `${number}%`;
+  rows: { name: string; cells: string[] }[];
+}
+
+/** A labelled card of figures. A screen reader hears each row as one sentence. */
+export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProps): ReactElement {
+  return (
+    <Column role="region" aria-label={title} gap="snug">
+      <Overline>{title}</Overline>
+      <Card gap="tight">
+        <Row alignItems="flex-end" aria-hidden>
+          <Column flex={1} />
+          {columns.map((column) => (
+            <Text key={column} width={cellWidth} size="small" color="quiet" textAlign="right">
+              {column}
+            </Text>
+          ))}
+        </Row>
+        {rows.map(({ name, cells }) => (
+          <Row
+            key={name}
+            accessible
+            role="group"
+            aria-label={`${name}. ${cells.map((cell, index) => `${columns[index]}: ${cell}`).join('. ')}`}
+            paddingTop="tight"
+            borderTopWidth={1}
+            borderColor="rule"
+          >
+            <Text flex={1}>{name}</Text>
+            {cells.map((cell, index) => (
+              <Text key={index} width={cellWidth} bold textAlign="right">
+                {cell}
+              </Text>
+            ))}
+          </Row>
+        ))}
+      </Card>
+    </Column>
+  );
+}

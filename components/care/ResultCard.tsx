@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { localDateOf } from '@/domain/calendar';
+import { readingOf, type Reading } from '@/domain/care/comparison';
+import { describeDifference, recordName } from '@/lib/care/describe';
+import { earlierRecords, type CareRecord } from '@/lib/care/queries';
+import { useStored } from '@/lib/kit/live/queries';
+import { formatDate } from '@/lib/kit/text/format';
+import { formatMeasure, useUnits } from '@/lib/kit/text/units';
+import { IconButton } from '../kit/Button';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Overline, Text } from '../kit/Text';
+import { Figure } from './Figure';
+
+interface ComparisonProps {
+  label: string;
+  reading: Reading;
+  earlier: CareRecord | null;
+  /** Shown when there is nothing to compare with. */
+  otherwise: string;
+}
+
+function Comparison({ label, reading, earlier, otherwise }: ComparisonProps): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const before = earlier && readingOf(earlier);
+  return (
+    <Column role="group" aria-label={label} paddingTop="snug" borderTopWidth={1} borderColor="rule">
+      <Row justifyContent="space-between" flexWrap="wrap" columnGap="snug">
+        <Text color="quiet">{label}</Text>
+        <Text bold>{before ? describeDifference(reading, before, units) : otherwise}</Text>
+      </Row>
+      {before && (
+        <Text size="small" color="quiet">
+          {t('care.result.was', {
+            amount: formatMeasure(before.measure, before.value, units),
+            date: formatDate(localDateOf(earlier.time), 'short'),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+interface ResultCardProps {
+  record: CareRecord;
+  onClose?(): void;
+}
+
+function Result({ record, reading, onClose }: ResultCardProps & { reading: Reading }): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const earlier = useStored(['record'], ['earlier', record.id, record.time], (db) =>
+    earlierRecords(db, record),
+  );
+  return (
+    <Card>
+      <Row alignItems="flex-start">
+        <Column flex={1}>
+          <Overline>
+            {record.type === 'jaundice' ? t('care.result.average') : recordName(record.type)}
+          </Overline>
+          <Figure text={formatMeasure(reading.measure, reading.value, units)} />
+        </Column>
+        {onClose && (
+          <IconButton icon="close" color="quiet" label={t('care.result.close')} onPress={onClose} />
+        )}
+      </Row>
+      {earlier && (
+        <Comparison
+          label={t('care.result.previous')}
+          reading={reading}
+          earlier={earlier.previous}
+          otherwise={t('care.result.first')}
+        />
+      )}
+      {earlier && reading.monthly && (
+        <Comparison
+          label={t('care.result.previousMonth')}
+          reading={reading}
+          earlier={earlier.previousMonth}
+          otherwise={t('care.result.none')}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** A reading beside the earlier ones. Other types of record have no card. */
+export function ResultCard(props: ResultCardProps): ReactElement | null {
+  const reading = readingOf(props.record);
+  return reading && <Result key={props.record.id} {...props} reading={reading} />;
+}

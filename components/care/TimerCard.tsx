@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  elapsedSeconds,
+  isRunning,
+  latestSide,
+  startOf,
+  type Timer,
+  type TimerType,
+} from '@/domain/care/timers';
+import { SIDES, type Side } from '@/domain/entities/record';
+import { formatStopwatch } from '@/lib/care/describe';
+import { pauseTimer, startTimer } from '@/lib/care/timers';
+import { useSession } from '@/lib/core/session/state';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { useNow, useToday } from '@/lib/kit/live/clock';
+import { formatMoment } from '@/lib/reminders/wording';
+import { Icon } from '../kit/Icon';
+import { Card, Column, Row } from '../kit/Stacks';
+import { Tappable } from '../kit/Tappable';
+import { Text, type TextProps } from '../kit/Text';
+import { StatusPill } from './StatusPill';
+
+/** Only this text is drawn again each second. */
+export function Stopwatch({
+  timer,
+  side,
+  ...text
+}: { timer: Timer | null; side?: Side } & TextProps): ReactElement {
+  const now = useNow(1000);
+  return (
+    <Text role="timer" fontVariant={['tabular-nums']} {...text}>
+      {formatStopwatch(timer ? elapsedSeconds(timer, now, side) : 0)}
+    </Text>
+  );
+}
+
+interface TimerCardProps {
+  babyId: string;
+  type: TimerType;
+  timer: Timer | null;
+  children?: ReactNode;
+}
+
+function StartOrPause({ babyId, type, timer, side }: TimerCardProps & { side: Side | null }): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const running = timer !== null && isRunning(timer) && latestSide(timer) === side;
+  const label =
+    timer && !running && !side
+      ? t('care.timer.resume')
+      : t(`care.timer.${running ? 'pause' : 'start'}.${side ?? 'whole'}`);
+  return (
+    <Tappable
+      label={label}
+      onPress={() =>
+        attempt(() =>
+          store.write((tx) => (running ? pauseTimer(tx, babyId, type) : startTimer(tx, babyId, type, side))),
+        )
+      }
+      flex={1}
+      alignItems="center"
+      justifyContent="center"
+      padding="tight"
+      borderRadius="field"
+      borderWidth={1.5}
+      borderColor={running ? 'accent' : 'accentWash'}
+      backgroundColor="accentWash"
+    >
+      <Row gap="tight">
+        <Icon name={running ? 'pause' : 'play'} />
+        {side && timer && <Stopwatch timer={timer} side={side} />}
+      </Row>
+      <Text bold color="accent" textAlign="center">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TimerCard({ children, ...props }: TimerCardProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { type, timer } = props;
+  return (
+    <Card>
+      {timer && (
+        <Column>
+          <Row justifyContent="space-between" flexWrap="wrap" gap="tight">
+            <Text size="small" color="quiet">
+              {t('care.timer.since', { time: formatMoment(startOf(timer), today) })}
+            </Text>
+            <StatusPill
+              waiting={!isRunning(timer)}
+              text={t(isRunning(timer) ? 'care.timer.running' : 'care.timer.paused')}
+            />
+          </Row>
+          <Stopwatch timer={timer} size="giant" bold maxFontSizeMultiplier={1} />
+        </Column>
+      )}
+      <Row gap="snug" alignItems="stretch">
+        {(type === 'breast' ? SIDES : [null]).map((side) => (
+          <StartOrPause key={side} {...props} side={side} />
+        ))}
+      </Row>
+      {!timer && (
+        <Text size="small" color="quiet">
+          {t('care.timer.idle')}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+import { BabiesContext, useStoredBabies } from '@/lib/family/babies';
+import { useNotificationTaps } from '@/lib/reminders/taps';
+import { Restoring } from '../sync-status/Restoring';
+import { AccountActions } from './AccountActions';
+import { BabyForm } from './BabyForm';
+
+interface FamilyGateProps {
+  /** `standIn` takes each screen's place while the gate is shut. */
+  children(standIn: ReactElement | null): ReactElement;
+}
+
+/** Holds the family's screens back until its history is on the phone and it has a baby. */
+export function FamilyGate({ children }: FamilyGateProps): ReactElement {
+  const [skipped, setSkipped] = useState(false);
+  const { babies, restored } = useStoredBabies();
+  const hasBaby = babies.length > 0;
+  const open = hasBaby && (restored || skipped);
+  useNotificationTaps(open);
+
+  const standIn = restored ? (
+    <BabyForm>
+      <AccountActions />
+    </BabyForm>
+  ) : (
+    <Restoring onSkip={hasBaby ? () => setSkipped(true) : undefined} />
+  );
+  return <BabiesContext value={babies}>{children(open ? null : standIn)}</BabiesContext>;
+}

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countNotices } from '@/lib/core/sync/notices';
+import { useStored } from '@/lib/kit/live/queries';
+import { SYNC_ICONS, useSyncState } from '@/lib/sync-status/summary';
+import { Icon } from '../kit/Icon';
+import { Tappable } from '../kit/Tappable';
+import { Text } from '../kit/Text';
+
+export function SyncBadge(): ReactElement {
+  const { t } = useTranslation();
+  const state = useSyncState();
+  const count = useStored(['notices'], ['noticeCount'], countNotices) ?? 0;
+  const notices = count > 0 && t('sync.notices.badge', { count });
+  const words = state === 'pending' ? t('sync.state.pending') : notices;
+  return (
+    <Tappable
+      label={[t(`sync.state.${state}`), notices].filter(Boolean).join(', ')}
+      onPress={() => router.push('/sync-status')}
+      minWidth="target"
+      // With large text the words wrap, so that the title beside them need not.
+      maxWidth="33%"
+      paddingHorizontal="tight"
+      alignItems="center"
+      justifyContent="center"
+    >
+      <Icon name={SYNC_ICONS[state]} color={words ? 'warm' : 'quiet'} />
+      {words && (
+        <Text size="small" bold color="warm" textAlign="center">
+          {words}
+        </Text>
+      )}
+    </Tappable>
+  );
+}

@@ -1,0 +1,30 @@
+import type { CalendarDate } from '../calendar';
+import { BABY_NAME, type Sex } from '../entities/baby';
+import { parsePastDate } from '../input/date';
+import { parseChoice, parseForm, type ParsedForm } from '../input/parsed';
+import { parseText } from '../input/text';
+
+export interface TypedBaby {
+  name: string;
+  sex: Sex | null;
+  birthDate: string;
+}
+
+export interface BabyDetails extends TypedBaby {
+  sex: Sex;
+}
+
+export const BLANK_BABY: TypedBaby = { name: '', sex: null, birthDate: '' };
+
+/** The `stored` birth date is always allowed: for a relative far to the west it may still be tomorrow. */
+export function parseBaby(
+  typed: TypedBaby,
+  today: CalendarDate,
+  stored?: CalendarDate,
+): ParsedForm<BabyDetails> {
+  return parseForm({
+    name: parseText(typed.name, BABY_NAME),
+    sex: parseChoice(typed.sex),
+    birthDate: parsePastDate(typed.birthDate, stored && stored > today ? stored : today),
+  });
+}

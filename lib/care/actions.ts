@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { startingValues } from '@/domain/care/form';
+import type { Timer } from '@/domain/care/timers';
+import type { RecordType } from '@/domain/entities/record';
+import { deleteEntry } from '@/lib/core/db/edits';
+import { newId } from '@/lib/core/device/ids';
+import { currentSession } from '@/lib/core/session/state';
+import { ask, confirmDestroying } from '@/lib/kit/feedback/dialog';
+import { hideSnackbar, offerUndo } from '@/lib/kit/feedback/snackbar';
+import type { Exit } from '@/lib/kit/forms/navigation';
+import { formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { unitsChoice } from '@/lib/kit/text/units';
+import { describeRecord, recordName } from './describe';
+import { addRecord, deleteRecords, restoreRecords } from './edits';
+import { linkedDiaper, type CareRecord } from './queries';
+import { viewTimeline } from './timeline';
+import { resumeTimer, stopTimer, type Stop } from './timers';
+
+export function openRecordForm(type: RecordType): void {
+  // An earlier Undo would cover part of the form.
+  hideSnackbar();
+  router.navigate(`/record/new/${type}`);
+}
+
+export function openRecord(id: string): void {
+  // An earlier Undo could delete the record from under its form.
+  hideSnackbar();
+  router.navigate(`/record/edit/${id}`);
+}
+
+export function announceAdded(type: RecordType, ids: string[]): void {
+  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteRecords(tx, ids));
+}
+
+/** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
+export function showNewRecord(exit: Exit, savedId: string): void {
+  viewTimeline({ savedId });
+  exit.to('/timeline');
+}
+
+export async function repeatRecord(last: CareRecord): Promise<void> {
+  const { babyId, type } = last;
+  const ids = await currentSession().store.write((tx) => {
+    const values = { ...startingValues(type, last), time: new Date(tx.now).toISOString(), note: '' };
+    return addRecord(tx, { id: newId(), babyId, type }, values);
+  });
+  viewTimeline({});
+  announceAdded(type, ids);
+}
+
+/** Asks first, and about a linked diaper too. Returns whether the record was deleted. */
+export async function deleteAfterAsking(record: CareRecord): Promise<boolean> {
+  const { store } = currentSession();
+  const diaper = await store.read((db) => linkedDiaper(db, record));
+  const name = recordName(record.type);
+  const summary = `${name}, ${formatTime(record.time)}: ${describeRecord(record, unitsChoice.get())}`;
+  const doomed = await ask<CareRecord[]>({
+    title: t('care.delete.title'),
+    message: diaper ? t('care.delete.linked', { summary }) : summary,
+    choices: diaper
+      ? [
+          { label: t('care.delete.both'), answer: [record, diaper], destructive: true },
+          { label: t('care.delete.keepDiaper'), answer: [record] },
+        ]
+      : [{ label: t('common.delete'), answer: [record], destructive: true }],
+  });
+  if (!doomed) return false;
+  await store.write((tx) =>
+    deleteRecords(
+      tx,
+      doomed.map(({ id }) => id),
+    ),
+  );
+  offerUndo(t('care.delete.done', { name }), (tx) => restoreRecords(tx, doomed));
+  return true;
+}
+
+export async function stopAndAnnounce(timer: Timer): Promise<Stop['outcome']> {
+  const stop = await currentSession().store.write((tx) => stopTimer(tx, timer));
+  if (stop.outcome === 'saved') {
+    const summary = describeRecord({ ...stop.record, note: '' }, unitsChoice.get());
+    offerUndo(t('care.timer.saved', { summary }), (tx) => resumeTimer(tx, stop.timer));
+  }
+  return stop.outcome;
+}
+
+/** A forgotten timer opens its form, which asks for the real length. */
+export async function stopFromHome(timer: Timer): Promise<void> {
+  if ((await stopAndAnnounce(timer)) === 'forgotten') openRecordForm(timer.type);
+  else viewTimeline({});
+}
+
+/** Returns whether the timer was discarded. */
+export async function discardAfterAsking({ id }: Timer): Promise<boolean> {
+  const sure = await confirmDestroying(
+    t('care.timer.discardTitle'),
+    t('care.timer.discardBody'),
+    t('care.timer.discard'),
+  );
+  if (sure) await currentSession().store.write((tx) => deleteEntry(tx, 'timer', id));
+  return sure;
+}

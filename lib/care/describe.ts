@@ -1,0 +1,125 @@
+import { DAY_MS, padded } from '@/domain/calendar';
+import { jaundiceAverage, type Reading } from '@/domain/care/comparison';
+import { sleepSeconds, wholeMinutes, type Totals } from '@/domain/care/totals';
+import type { RecordPayload, RecordType } from '@/domain/entities/record';
+import type { Account } from '@/domain/protocol';
+import { rounded, type Units } from '@/domain/units';
+import { formatTime } from '@/lib/kit/text/format';
+import { t } from '@/lib/kit/text/i18n';
+import { formatMeasure } from '@/lib/kit/text/units';
+
+export function recordName(type: RecordType): string {
+  return t(`care.types.${type}`);
+}
+
+/** "95 min", as breastfeeding is counted. */
+export function formatMinutes(seconds: number): string {
+  return t('care.duration.minutes', { minutes: wholeMinutes(seconds) });
+}
+
+/** "45 min", "9 h" or "1 h 35 min". */
+export function formatDuration(seconds: number): string {
+  const [hours, minutes] = [Math.floor(wholeMinutes(seconds) / 60), wholeMinutes(seconds) % 60];
+  if (hours === 0) return formatMinutes(seconds);
+  return t(minutes === 0 ? 'care.duration.hours' : 'care.duration.hoursAndMinutes', { hours, minutes });
+}
+
+/** "7:05" or "1:07:05". */
+export function formatStopwatch(seconds: number): string {
+  const [hours, minutes] = [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60];
+  return `${hours > 0 ? `${hours}:${padded(minutes)}` : minutes}:${padded(seconds % 60)}`;
+}
+
+export function formatAgo(seconds: number): string {
+  const days = Math.floor((seconds * 1000) / DAY_MS);
+  if (days >= 2) return t('care.home.daysAgo', { days });
+  return wholeMinutes(seconds) > 0
+    ? t('care.home.ago', { length: formatDuration(seconds) })
+    : t('care.home.justNow');
+}
+
+function briefOr(format: (seconds: number) => string, seconds: number): string {
+  return seconds < 60 ? t('care.duration.seconds', { seconds: Math.round(seconds) }) : format(seconds);
+}
+
+function sides(left: number, right: number, format: (amount: number) => string): (string | false)[] {
+  return [
+    left > 0 && t('care.onSide.left', { amount: format(left) }),
+    right > 0 && t('care.onSide.right', { amount: format(right) }),
+  ];
+}
+
+function partsOf(record: RecordPayload, units: Units): (string | false)[] {
+  switch (record.type) {
+    case 'breast':
+      return sides(record.leftSec, record.rightSec, (seconds) => briefOr(formatMinutes, seconds));
+    case 'formula':
+      return [formatMeasure('volume', record.ml, units)];
+    case 'pump':
+      return sides(record.leftMl, record.rightMl, (ml) => formatMeasure('volume', ml, units));
+    case 'sleep':
+      return [
+        briefOr(formatDuration, sleepSeconds(record)),
+        t('care.until', { time: formatTime(record.endTime) }),
+      ];
+    case 'diaper':
+      return [
+        record.wet && t('care.fields.wet'),
+        record.dirty && t('care.fields.dirty'),
+        !record.wet && !record.dirty && t('care.dry'),
+        t(`care.options.${record.kind}`),
+      ];
+    case 'urine':
+      return [t(`care.options.${record.amount}`)];
+    case 'stool':
+      return [
+        ...[record.color, record.amount, record.form].map((option) => t(`care.options.${option}`)),
+        record.curds && t('care.fields.curds'),
+      ];
+    case 'temp':
+      return [formatMeasure('temperature', record.celsius, units)];
+    case 'weight':
+      return [formatMeasure('weight', record.kg, units)];
+    case 'height':
+    case 'head':
+      return [formatMeasure('length', record.cm, units)];
+    case 'jaundice':
+      return [t('care.average', { amount: formatMeasure('bilirubin', jaundiceAverage(record), units) })];
+  }
+}
+
+function joined(parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** A record's values on one line, without its name, time and note. */
+export function describeRecord(record: RecordPayload, units: Units): string {
+  return joined(partsOf(record, units));
+}
+
+/** The totals that are not zero, on one line. */
+export function describeTotals(totals: Totals, units: Units): string {
+  const volume = (ml: number): string => formatMeasure('volume', ml, units);
+  return joined([
+    totals.breastSeconds > 0 && t('care.totals.breastOf', { amount: formatMinutes(totals.breastSeconds) }),
+    totals.formulaMl > 0 && t('care.totals.formulaOf', { amount: volume(totals.formulaMl) }),
+    totals.pumpMl > 0 && t('care.totals.pumpOf', { amount: volume(totals.pumpMl) }),
+    totals.diapers > 0 && t('care.totals.diapersOf', { count: totals.diapers }),
+    totals.sleepSeconds > 0 && t('care.totals.sleepOf', { amount: formatDuration(totals.sleepSeconds) }),
+  ]);
+}
+
+/** "up 0.25 kg", "down 2.0 mg/dL" or "no change". */
+export function describeDifference({ measure, value }: Reading, earlier: Reading, units: Units): string {
+  const amount = formatMeasure(measure, rounded(Math.abs(value - earlier.value), 6), units);
+  if (amount === formatMeasure(measure, 0, units)) return t('care.result.same');
+  return t(value > earlier.value ? 'care.result.up' : 'care.result.down', { amount });
+}
+
+/** Who logged a record. Someone who logs alone is not told that it was them. */
+export function describeAuthor({ authorId }: RecordPayload, { user, family }: Account): string | undefined {
+  const members = family?.members ?? [];
+  if (authorId === user.id) return members.length > 1 ? t('care.timeline.byYou') : undefined;
+  const email = members.find(({ userId }) => userId === authorId)?.email;
+  return email ? t('care.timeline.by', { name: email.replace(/@.*/, '') }) : t('care.timeline.byFormer');
+}

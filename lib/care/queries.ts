@@ -1,0 +1,101 @@
+import { addDays, localDateOf, type CalendarDate } from '@/domain/calendar';
+import { previousMonthOf } from '@/domain/care/comparison';
+import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
+import { feedHorizon } from '@/domain/care/feeds';
+import { startOf, type Timer, type TimerType } from '@/domain/care/timers';
+import { periodOfDays, totalsOf, type Period, type Totals } from '@/domain/care/totals';
+import type { Entry } from '@/domain/entities';
+import { recordDefinition, type RecordType } from '@/domain/entities/record';
+import { listEntries, type EntryFilter } from '@/lib/core/db/entries';
+import type { Reader } from '@/lib/core/db/store';
+
+export type CareRecord<Type extends RecordType = RecordType> = Extract<Entry<'record'>, { type: Type }>;
+
+export async function latestRecord<Type extends RecordType>(
+  db: Reader,
+  babyId: string,
+  type: Type,
+  filter: EntryFilter = {},
+): Promise<CareRecord<Type> | null> {
+  const [record] = await listEntries(db, 'record', { ...filter, babyId, kind: type, limit: 1 });
+  return (record as CareRecord<Type> | undefined) ?? null;
+}
+
+/** The diaper that was logged along with a urine or stool record. */
+export async function linkedDiaper(
+  db: Reader,
+  { id, babyId, type }: CareRecord,
+): Promise<CareRecord<'diaper'> | null> {
+  if (!recordDefinition(type).soils) return null;
+  return latestRecord(db, babyId, 'diaper', { where: ["payload ->> 'linkedRecordId' = ?", id] });
+}
+
+// A late edit from an offline phone can bring a stopped timer back. Its record, even a deleted one, outranks it.
+const NOT_STOPPED =
+  "NOT EXISTS (SELECT 1 FROM entries AS saved WHERE saved.entity = 'record' AND saved.id = entries.id)";
+
+/** If two offline phones each started one, the second shows once the first is stopped. */
+export async function openTimer(db: Reader, babyId: string, type: TimerType): Promise<Timer | null> {
+  const filter: EntryFilter = { babyId, kind: type, where: [NOT_STOPPED], oldestFirst: true, limit: 1 };
+  return (await listEntries(db, 'timer', filter))[0] ?? null;
+}
+
+export interface LatestFeed {
+  /** When the feed started. */
+  time: string;
+  /** Null while the feed is still being timed. */
+  record: CareRecord<'breast' | 'formula'> | null;
+}
+
+/** Depends on the topics `record` and `timer`. */
+export async function latestFeed(db: Reader, babyId: string, now: number): Promise<LatestFeed | null> {
+  const before = feedHorizon(now);
+  const [breast, formula, timers] = await Promise.all([
+    latestRecord(db, babyId, 'breast', { before }),
+    latestRecord(db, babyId, 'formula', { before }),
+    listEntries(db, 'timer', { babyId, kind: 'breast', before, where: [NOT_STOPPED], limit: 1 }),
+  ]);
+  const feeds: LatestFeed[] = [
+    ...[breast, formula].flatMap((record) => (record ? [{ time: record.time, record }] : [])),
+    ...timers.map((timer) => ({ time: startOf(timer), record: null })),
+  ];
+  return feeds.sort((a, b) => Date.parse(b.time) - Date.parse(a.time))[0] ?? null;
+}
+
+export async function readTotals(db: Reader, babyId: string, period: Period): Promise<Totals> {
+  return totalsOf(await listEntries(db, 'record', { babyId, ...period }));
+}
+
+export interface EarlierRecords {
+  previous: CareRecord | null;
+  previousMonth: CareRecord | null;
+}
+
+export async function earlierRecords(
+  db: Reader,
+  { babyId, type, time, id }: CareRecord,
+): Promise<EarlierRecords> {
+  const [previous, previousMonth] = await Promise.all([
+    latestRecord(db, babyId, type, { after: { sortKey: time, id } }),
+    latestRecord(db, babyId, type, previousMonthOf(time)),
+  ]);
+  return { previous, previousMonth };
+}
+
+export interface RecentDiapers {
+  diapers: CareRecord<'diaper'>[];
+  /** The day of the first diaper ever logged. */
+  firstDay: CalendarDate;
+}
+
+export async function recentDiapers(
+  db: Reader,
+  babyId: string,
+  today: CalendarDate,
+): Promise<RecentDiapers | null> {
+  const [first] = await listEntries(db, 'record', { babyId, kind: 'diaper', oldestFirst: true, limit: 1 });
+  if (!first) return null;
+  const period = periodOfDays(addDays(today, 1 - Math.max(...DIAPER_PERIODS)), today);
+  const diapers = await listEntries(db, 'record', { babyId, kind: 'diaper', ...period });
+  return { diapers: diapers as CareRecord<'diaper'>[], firstDay: localDateOf(first.time) };
+}

@@ -1,0 +1,96 @@
+import type { EntityName } from '@/domain/entities';
+import type { Change } from '@/domain/protocol';
+import type { Queued } from './merge';
+import type { Reader, Transaction } from './store';
+
+export interface EntryKey {
+  entity: EntityName;
+  id: string;
+}
+
+export const entryKeyOf = ({ entity, id }: EntryKey): string => `${entity}/${id}`;
+
+export interface LocalEntry {
+  version: Change;
+  queued: Queued | null;
+}
+
+interface LocalRow extends EntryKey {
+  updated_at: string;
+  deleted: number;
+  payload: string | null;
+  base: string | null;
+  touched: string | null;
+}
+
+const COLUMNS = 'entity, id, updated_at, deleted, payload, base, touched';
+const IS_LISTED = '(entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
+
+const listOf = (keys: EntryKey[]): string => JSON.stringify(keys.map(({ entity, id }) => [entity, id]));
+
+function localOf({ entity, id, updated_at, deleted, payload, base, touched }: LocalRow): LocalEntry {
+  return {
+    version: {
+      entity,
+      id,
+      updatedAt: updated_at,
+      deleted: deleted === 1,
+      payload: JSON.parse(payload ?? 'null'),
+    },
+    queued: touched === null ? null : { base: JSON.parse(base ?? 'null'), touched: JSON.parse(touched) },
+  };
+}
+
+/** This phone's version of these entries, tombstones included. */
+export async function readLocal(db: Reader, keys: EntryKey[]): Promise<LocalEntry[]> {
+  const statement = `SELECT ${COLUMNS} FROM entries LEFT JOIN outbox USING (entity, id) WHERE ${IS_LISTED}`;
+  return (await db.all<LocalRow>(statement, listOf(keys))).map(localOf);
+}
+
+/**
+ * The oldest waiting changes. An entry waits once, however often it is edited, and keeps its place.
+ * Babies go first, since the server refuses an entry whose baby it lacks.
+ */
+export async function readWaiting(db: Reader, limit: number): Promise<LocalEntry[]> {
+  const statement = `SELECT ${COLUMNS} FROM outbox CROSS JOIN entries USING (entity, id)
+    ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
+  return (await db.all<LocalRow>(statement, limit)).map(localOf);
+}
+
+export async function countWaiting(db: Reader): Promise<number> {
+  const [row] = await db.all<{ count: number }>('SELECT count(*) AS count FROM outbox');
+  return row?.count ?? 0;
+}
+
+export function countWaitingByEntity(db: Reader): Promise<{ entity: EntityName; count: number }[]> {
+  return db.all('SELECT entity, count(*) AS count FROM outbox GROUP BY entity');
+}
+
+export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Promise<void> {
+  if (items.length === 0) return;
+  await tx.run(
+    `INSERT INTO outbox (entity, id, base, touched)
+     SELECT value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched' FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched`,
+    JSON.stringify(items),
+  );
+  tx.announce('outbox');
+}
+
+export async function dequeue(tx: Transaction, keys: EntryKey[]): Promise<void> {
+  if (keys.length === 0) return;
+  await tx.run(`DELETE FROM outbox WHERE ${IS_LISTED}`, listOf(keys));
+  tx.announce('outbox');
+}
+
+/** Queues all that this phone holds. Pulling from the start then takes out what the server still has. */
+export async function enqueueEverything(tx: Transaction): Promise<void> {
+  await tx.run(
+    `INSERT OR IGNORE INTO outbox (entity, id, base, touched)
+     SELECT entity, id,
+       json_object('updatedAt', updated_at, 'deleted', json(iif(deleted, 'true', 'false')), 'payload', json(payload)),
+       '{}'
+     FROM entries`,
+  );
+  tx.announce('outbox', 'queued');
+}

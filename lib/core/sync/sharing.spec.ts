@@ -1,0 +1,292 @@
+import { AxiosError } from 'axios';
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { DAY_MS } from '@/domain/calendar';
+import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
+import { dropConnections, headlessPhone, isPush, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
+import { startDurableServer } from '@/e2e/support/server';
+import { editEntry } from '@/lib/core/db/edits';
+import { readAccount } from './account';
+import { deleteBaby } from './orphans';
+import { readProgress } from './progress';
+
+let server;
+beforeAll(async () => void (server = await startDurableServer()));
+afterAll(() => server.stop());
+
+const direct = (request, send) => send(request);
+
+/** Two caregivers' phones, which share one milestone and one diary entry. */
+async function couple() {
+  const owner = await ownerWithBaby(server.url);
+  const partner = await coCaregiver(server.url, owner.family);
+  const [mum, dad] = [await syncedPhone(server.url, owner), await syncedPhone(server.url, partner)];
+  // One clock that moves on at each look, so that "later" never depends on the machine's speed.
+  let time = Date.now();
+  mum.now = dad.now = () => (time += 10);
+  const { babyId, family } = owner;
+  const milestone = (title) => ({ babyId, title, date: '2024-02-12' });
+  const id = await mum.create('milestone', milestone('First smile'));
+  const page = await mum.create('diary', {
+    babyId,
+    familyId: family.id,
+    date: '2024-02-12T10:00:00Z',
+    text: 'Park',
+  });
+  await syncAll(mum, dad);
+  return { owner, partner, mum, dad, babyId, milestone, id, page };
+}
+
+/** Does `work` after the server has stored the phone's next push, and before the phone hears so. */
+function duringPush(phone, work) {
+  phone.network = async (request, send) => {
+    const answer = await send(request);
+    if (!isPush(request)) return answer;
+    phone.network = direct;
+    await work();
+    return answer;
+  };
+}
+
+const loseAnswer = (phone) => duringPush(phone, () => Promise.reject(new AxiosError('lost')));
+
+async function expectEverywhere(phones, entity, id, fields) {
+  await syncAll(...phones);
+  for (const phone of phones) {
+    const entry = await phone.find(entity, id);
+    if (fields) expect(entry).toMatchObject(fields);
+    else expect(entry).toBeNull();
+    expect(await phone.waiting()).toBe(0);
+  }
+}
+
+describe('edits', () => {
+  test('text edited from "A" to "AB" while "A" is being sent is "AB" everywhere', async () => {
+    const { mum, dad, milestone } = await couple();
+    const id = await mum.create('milestone', milestone('A'));
+    duringPush(mum, () => mum.edit('milestone', id, { title: 'AB' }));
+    await expectEverywhere([mum, dad], 'milestone', id, { title: 'AB' });
+    expect(await mum.notices()).toEqual([]);
+  });
+
+  test("a photo added on one phone survives another's later, offline edit of the note", async () => {
+    const { mum, dad, id } = await couple();
+    const photoId = randomUUID();
+    await mum.edit('milestone', id, { photoId });
+    await mum.sync();
+    await dad.edit('milestone', id, { note: 'At breakfast' });
+    await expectEverywhere([dad, mum], 'milestone', id, { photoId, note: 'At breakfast' });
+  });
+
+  test('a change whose answer is lost makes one entry, and leaves the queue on the retry', async () => {
+    const { mum, owner, milestone } = await couple();
+    await mum.create('milestone', milestone('Rolled over'));
+    loseAnswer(mum);
+    await expect(mum.sync()).rejects.toThrow('lost');
+    expect(await mum.waiting()).toBe(1);
+    await mum.sync();
+    expect(await mum.waiting()).toBe(0);
+    expect(await mum.notices()).toEqual([]);
+    expect((await owner.entries('milestone')).map(({ title }) => title)).toEqual([
+      'First smile',
+      'Rolled over',
+    ]);
+  });
+
+  test('entries made offline three days ago reach a phone that synced meanwhile', async () => {
+    const { mum, dad, milestone } = await couple();
+    dad.now = () => Date.now() - 3 * DAY_MS;
+    const id = await dad.create('milestone', milestone('At the cabin'));
+    await mum.create('milestone', milestone('At home'));
+    await mum.sync();
+    await expectEverywhere([dad, mum], 'milestone', id, { title: 'At the cabin' });
+  });
+
+  test('an edit of an entry from a phone whose clock is a day fast stands, and the author stays the first', async () => {
+    const { mum, dad, owner, milestone } = await couple();
+    mum.now = () => Date.now() + DAY_MS;
+    const id = await mum.create('milestone', milestone('Frist tooth'));
+    await syncAll(mum, dad);
+    await dad.edit('milestone', id, { title: 'First tooth' });
+    await expectEverywhere([dad, mum], 'milestone', id, { title: 'First tooth', authorId: owner.userId });
+  });
+
+  test('of two edits of one field the later stands, and the other can still be read', async () => {
+    const { mum, dad, id } = await couple();
+    await dad.edit('milestone', id, { title: 'A grin', note: 'For me' });
+    await mum.edit('milestone', id, { title: 'A laugh' });
+    await expectEverywhere([mum, dad], 'milestone', id, { title: 'A laugh', note: 'For me' });
+    expect(await dad.notices()).toMatchObject([{ reason: 'lost', change: { payload: { title: 'A grin' } } }]);
+    expect(await mum.notices()).toEqual([]);
+  });
+
+  test('an edit brings back an entry deleted before it, and gives way to a deletion after it', async () => {
+    const { mum, dad, id } = await couple();
+    await mum.remove('milestone', id);
+    await dad.edit('milestone', id, { note: 'Keep this' });
+    await expectEverywhere([mum, dad], 'milestone', id, { note: 'Keep this' });
+
+    await dad.edit('milestone', id, { note: 'Too early' });
+    await mum.remove('milestone', id);
+    await expectEverywhere([mum, dad], 'milestone', id, null);
+    expect(await dad.notices()).toMatchObject([{ change: { payload: { note: 'Too early' } } }]);
+  });
+
+  test('a refused change leaves the queue, can still be read, and holds up no other', async () => {
+    const { mum, dad, id, milestone } = await couple();
+    await mum.edit('milestone', id, { date: '2999-01-01', note: 'Typed with care' });
+    const next = await mum.create('milestone', milestone('Sat up'));
+    await expectEverywhere([mum, dad], 'milestone', next, { title: 'Sat up' });
+    expect(await mum.find('milestone', id)).toMatchObject({ date: '2024-02-12', note: '' });
+    expect(await mum.notices()).toMatchObject([
+      {
+        reason: 'refused',
+        message: expect.stringContaining('future'),
+        change: { payload: { note: 'Typed with care' } },
+      },
+    ]);
+  });
+});
+
+describe("a diary entry's photos", () => {
+  const [a, b, c] = [randomUUID(), randomUUID(), randomUUID()];
+
+  test('that two phones add and remove at once all count', async () => {
+    const { mum, dad, page } = await couple();
+    await mum.edit('diary', page, { photoIds: [a] });
+    await syncAll(mum, dad);
+    await dad.edit('diary', page, { photoIds: [c] });
+    await mum.edit('diary', page, { photoIds: [a, b] });
+    await expectEverywhere([mum, dad], 'diary', page, { photoIds: [b, c] });
+    expect(await dad.notices()).toEqual([]);
+  });
+
+  test('that arrive while the form is open survive its Save', async () => {
+    const { mum, dad, page } = await couple();
+    const opened = await dad.find('diary', page);
+    await mum.edit('diary', page, { photoIds: [a] });
+    await syncAll(mum, dad);
+    await dad.store.write((tx) => editEntry(tx, 'diary', opened, { photoIds: [b] }));
+    await expectEverywhere([dad, mum], 'diary', page, { photoIds: [a, b] });
+  });
+
+  test('stay removed when that happens while they are being sent', async () => {
+    const { mum, dad, page } = await couple();
+    await mum.edit('diary', page, { photoIds: [a, b] });
+    duringPush(mum, () => mum.edit('diary', page, { photoIds: [a] }));
+    await expectEverywhere([mum, dad], 'diary', page, { photoIds: [a] });
+  });
+});
+
+describe('leaving', () => {
+  test("when the owner deletes the account, the family leaves the co-caregiver's phone", async () => {
+    const { owner, dad, milestone } = await couple();
+    await dad.create('milestone', milestone('Unsent'));
+    await owner.send('DELETE', '/account');
+    await dad.sync();
+    expect((await dad.store.read(readAccount)).family).toBeNull();
+    expect(dad.connection.database.prepare('SELECT * FROM entries').all()).toEqual([]);
+    expect(await dad.waiting()).toBe(0);
+  });
+
+  test('a phone that missed a move to another family sends it nothing of the first', async () => {
+    const { partner, dad, milestone, id } = await couple();
+    await dad.create('milestone', milestone('Unsent'));
+    await dad.remove('milestone', id);
+    const other = await ownerWithBaby(server.url, { name: 'Leo' });
+    await partner.send('DELETE', `/family/members/${partner.userId}`);
+    await partner.send('POST', '/family/join', { inviteCode: other.family.inviteCode });
+    await dad.sync();
+    expect(await dad.list('baby')).toMatchObject([{ name: 'Leo' }]);
+    expect((await other.send('GET', '/sync')).body.changes).toMatchObject([{ entity: 'baby' }]);
+  });
+
+  test("a deleted baby's entries go too, also those that the deleting phone never saw", async () => {
+    const { owner, partner, mum, dad, babyId, milestone } = await couple();
+    const twin = await mum.create('baby', {
+      familyId: owner.family.id,
+      name: 'Leo',
+      sex: 'boy',
+      birthDate: '2024-01-01',
+    });
+    await mum.create('milestone', { ...milestone('Stays'), babyId: twin });
+    await dad.create('reminder', { babyId, userId: partner.userId, intervalMin: 120, enabled: true });
+    await dad.sync();
+    await dad.create('milestone', milestone('Unsent'));
+    await mum.store.write((tx) => deleteBaby(tx, babyId));
+    await syncAll(mum, dad);
+
+    const { changes } = (await partner.send('GET', '/sync')).body;
+    const left = changes
+      .filter(({ deleted }) => !deleted)
+      .map(({ payload }) => payload.name ?? payload.title);
+    expect(left).toEqual(['Leo', 'Stays']);
+    expect(await dad.notices()).toMatchObject([{ change: { payload: { title: 'Unsent' } } }]);
+    expect(await mum.notices()).toEqual([]);
+  });
+});
+
+describe('a new phone', () => {
+  test('restores page by page, carries on where it was killed, and fetches no page twice', async () => {
+    const owner = await ownerWithBaby(server.url);
+    const feed = { babyId: owner.babyId, type: 'formula', time: '2024-03-06T09:00:00.000Z', ml: 90 };
+    await owner.store(Array.from({ length: 4500 }, () => change('record', feed)));
+    const phone = await headlessPhone(server.url, owner);
+    let received = 0;
+    phone.network = async (request, send) => {
+      const answer = await send(request);
+      received += answer.changes?.length ?? 0;
+      return answer;
+    };
+
+    expect(await phone.exchange.pull()).toBe(true);
+    expect((await phone.store.read(readProgress)).fetched).toBeCloseTo(received / 4501, 2);
+    phone.launch();
+    await Promise.all([phone.sync(), phone.exchange.catchUp()]);
+    expect(received).toBe(4501);
+    expect(await phone.list('record', owner.babyId)).toHaveLength(4500);
+    expect((await phone.store.read(readProgress)).fetched).toBe(1);
+  });
+});
+
+describe('a server that goes back to a backup', () => {
+  const restore = (backup) => server.restore(backup).then(dropConnections);
+
+  test('gets again what it lacks: new entries, edits and deletions', async () => {
+    const { mum, dad, owner, id, page, milestone } = await couple();
+    const backup = await server.backUp();
+    await dad.create('milestone', milestone('After the backup'));
+    await dad.edit('milestone', id, { note: 'Edited' });
+    await dad.remove('diary', page);
+    await dad.sync();
+    await restore(backup);
+    await expectEverywhere([mum, dad], 'milestone', id, { note: 'Edited' });
+    expect(await owner.entries('milestone')).toHaveLength(2);
+    expect(await mum.find('diary', page)).toBeNull();
+  });
+
+  test('gets an entry again whose acceptance reached the phone only after the restore', async () => {
+    const { mum, dad, milestone } = await couple();
+    const backup = await server.backUp();
+    const id = await mum.create('milestone', milestone('In the gap'));
+    duringPush(mum, () => restore(backup).then(() => mum.exchange.catchUp()));
+    await expectEverywhere([mum, dad], 'milestone', id, { title: 'In the gap' });
+  });
+
+  test('does not cost an entry whose baby it lost between a pull and the push', async () => {
+    const { mum, dad, owner, milestone } = await couple();
+    const backup = await server.backUp();
+    const twin = await mum.create('baby', {
+      familyId: owner.family.id,
+      name: 'Leo',
+      sex: 'boy',
+      birthDate: '2024-01-01',
+    });
+    await mum.sync();
+    const id = await mum.create('milestone', { ...milestone('Born'), babyId: twin });
+    await restore(backup);
+    await mum.exchange.push();
+    await expectEverywhere([mum, dad], 'milestone', id, { title: 'Born' });
+    expect(await mum.notices()).toEqual([]);
+  });
+});

@@ -1,2 +1,0 @@
-/** A browser has no haptics. */
-export function feel(): void {}

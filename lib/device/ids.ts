@@ -1,1 +1,0 @@
-export { randomUUID as newId } from 'expo-crypto';

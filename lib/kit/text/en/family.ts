@@ -1,0 +1,92 @@
+export const family = {
+  signIn: {
+    tagline: 'The first years, kept together',
+    intro: 'Sign in or start with your e-mail. There is no password to remember.',
+    email: 'E-mail',
+    code: 'Code',
+    codeHint: 'Type the 6-digit code for {{email}}.',
+    send: 'Send code',
+    sendAgain: 'Send a new code',
+    sentAgain: 'A new code is on its way.',
+    submit: 'Sign in',
+  },
+  setup: {
+    title: 'Family setup',
+    how: 'How are you starting?',
+    create: 'New family',
+    join: 'I have a code',
+    createAction: 'Create family',
+    joinAction: 'Join family',
+    account: 'Sign out or delete this account',
+    inviteCode: 'Invite code',
+    inviteHint: 'Someone in the family finds it under More, then Settings.',
+  },
+  lostPlace: {
+    title: 'Join your family again',
+    safe: 'Your entries and photos are safe on this phone.',
+    body: 'The server went back to a backup from before you joined. Ask {{owner}} for a new invite code. Once you have joined again, this phone sends everything that the family is missing.',
+    ownerTitle: 'Bring your family back',
+    ownerBody:
+      'The server went back to a backup from before you started your family. It comes back from this phone as soon as you are in no other.',
+    inOtherFamily:
+      'For now you are in a different family, that of {{owner}}, which gets none of these entries. Leave it below first.',
+    inOwnFamily:
+      'For now you own a different family, which gets none of these entries. Delete it below first.',
+    leaveFirst: 'You can be in one family at a time. Leave or delete the other one first.',
+    leaveOther: 'You leave the family that you are in now. The entries that wait on this phone stay.',
+    signOut:
+      'Entries and photos that only this phone has would be lost. To avoid that, cancel and get back into your family first.',
+    giveUp: 'Go on without these entries',
+    giveUpTitle: 'Remove the entries from this phone?',
+    giveUpBody: 'Entries and photos that only this phone has are lost. This cannot be undone.',
+    giveUpAction: 'Remove entries',
+  },
+  baby: {
+    name: "Baby's name",
+    sex: 'Sex',
+    girl: 'Girl',
+    boy: 'Boy',
+    birthDate: 'Birth date',
+    add: 'Add a baby',
+    edit: 'Edit baby',
+    saved: '{{name}} is saved.',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete {{name}}?',
+    deleteBody:
+      'Every record, milestone, diary entry and photo of {{name}} is deleted for the whole family. This cannot be undone.',
+    deleted: '{{name}} was deleted.',
+  },
+  title: 'Account',
+  signedInAs: 'Signed in as {{email}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your entries leave this phone, and come back when you sign in. Unsaved drafts do not.',
+    anyway: 'Sign out anyway',
+  },
+  leave: {
+    action: 'Leave family',
+    title: 'Leave the family?',
+    body: 'Its babies and entries leave your phones. The entries you added stay with the family.',
+  },
+  deleting: {
+    family: 'Delete family',
+    familyBody:
+      'Every baby, entry and photo is deleted, on the server and on the phones of everyone in the family. Your account stays. This cannot be undone.',
+    account: 'Delete account',
+    accountBody: {
+      owner:
+        'Your account is deleted, and with it the family: every baby, entry and photo, for everyone in it. This cannot be undone.',
+      caregiver:
+        'Your account is deleted. The entries you added stay with the family, without your name. This cannot be undone.',
+      alone: 'Your account is deleted. This cannot be undone.',
+    },
+    type: 'Type {{word}} to confirm',
+    hint: 'In capital letters.',
+    action: 'Delete for good',
+  },
+  ended: {
+    refresh_refused: 'Sign in again to keep syncing. Nothing on this phone is lost.',
+    account_deleted: 'Your account has been deleted.',
+  },
+} as const;

@@ -1,0 +1,39 @@
+import { care } from './care';
+import { common } from './common';
+import { crash } from './crash';
+import { diary } from './diary';
+import { doctor } from './doctor';
+import { family } from './family';
+import { growth } from './growth';
+import { keepsakes } from './keepsakes';
+import { ledger } from './ledger';
+import { membership } from './membership';
+import { memos } from './memos';
+import { milestones } from './milestones';
+import { more } from './more';
+import { photos } from './photos';
+import { problems } from './problems';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { sync } from './sync';
+
+export const en = {
+  family,
+  care,
+  common,
+  crash,
+  diary,
+  doctor,
+  growth,
+  keepsakes,
+  ledger,
+  membership,
+  memos,
+  milestones,
+  more,
+  photos,
+  problems,
+  reminders,
+  settings,
+  sync,
+};

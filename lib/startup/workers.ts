@@ -1,0 +1,32 @@
+import { setCrashReportUser } from '@/lib/core/device/crash-reports';
+import { eraseSharedFiles } from '@/lib/core/device/share';
+import type { SessionWorker } from '@/lib/core/session/state';
+import { preloadBabies } from '@/lib/family/babies';
+import { loadDrafts } from '@/lib/kit/forms/drafts';
+import { loadPreferences } from '@/lib/kit/live/preferences';
+import { keepQueriesFresh } from '@/lib/kit/live/queries';
+import { membershipWorker } from '@/lib/membership/worker';
+import { photoWorker } from '@/lib/photos/worker';
+import { reminderWorker } from '@/lib/reminders/worker';
+import { keepSyncing, tellOfLosses } from './sync-triggers';
+
+const crashWorker: SessionWorker = {
+  start({ store }) {
+    setCrashReportUser(store.userId);
+    return () => setCrashReportUser(undefined);
+  },
+};
+
+export const sessionWorkers: SessionWorker[] = [
+  { start: loadPreferences },
+  { start: loadDrafts },
+  { start: preloadBabies },
+  { start: keepQueriesFresh },
+  { start: tellOfLosses },
+  { start: keepSyncing },
+  { erase: eraseSharedFiles },
+  crashWorker,
+  membershipWorker,
+  photoWorker,
+  reminderWorker,
+];
