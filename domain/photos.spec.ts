@@ -29,6 +29,9 @@ test.each([
   ['0000:00:00 00:00:00', null],
   ['    :  :     :  :  ', null],
   ['2023:02:29 10:00:00', null],
+  ['1970:01:01 00:00:12', null],
+  ['1980:01:04 09:00:00', null],
+  ['2000:01:01 00:03:00', null],
   [undefined, null],
 ])('the EXIF time %j is the day %j', (time, day) => {
   expect(dayOfExifTime(time)).toBe(day);

@@ -19,10 +19,14 @@ export function fittedWithin({ width, height }: Dimensions, longestSide: number)
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
+/** A clock that was never set runs from 1970 or 1980, before there were digital cameras, or starts again at 2000. */
+const isUnsetClock = (day: CalendarDate): boolean => day < '1990' || day === '2000-01-01';
+
 /** The day in an EXIF time such as `2024:05:04 23:30:00`. That is the camera's own clock, so no zone applies. */
 export function dayOfExifTime(time: unknown): CalendarDate | null {
   if (typeof time !== 'string') return null;
-  return parseDate(time.trim().slice(0, 10).replace(/:/g, '-')).value ?? null;
+  const day = parseDate(time.trim().slice(0, 10).replace(/:/g, '-')).value;
+  return day && !isUnsetClock(day) ? day : null;
 }
 
 const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/;

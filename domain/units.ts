@@ -46,11 +46,11 @@ export const OUNCES_PER_POUND = 16;
 export const OUNCE_NAMES = ['oz', 'ounce', 'ounces'] as const;
 
 export const SCALES: Record<Unit, Scale> = {
-  kg: { names: ['kg', 'kgs', 'kilos'], size: 1, decimals: 3, storedDecimals: 3 },
-  lb: { names: ['lb', 'lbs', 'pounds'], size: 0.45359237, decimals: 2, storedDecimals: 3 },
+  kg: { names: ['kg', 'kgs', 'kilo', 'kilos', 'kilograms'], size: 1, decimals: 3, storedDecimals: 3 },
+  lb: { names: ['lb', 'lbs', 'pound', 'pounds'], size: 0.45359237, decimals: 2, storedDecimals: 3 },
   cm: { names: ['cm'], size: 1, decimals: 2, storedDecimals: 2 },
   in: {
-    names: ['in', 'inch', 'inches', '"', '”'],
+    names: ['in', 'inch', 'inches', '"', '”', '″', "''"],
     size: 2.54,
     decimals: 1,
     storedDecimals: 2,
@@ -58,7 +58,7 @@ export const SCALES: Record<Unit, Scale> = {
   },
   ml: { names: ['ml', 'cc'], size: 1, decimals: 0, storedDecimals: 0 },
   floz: {
-    names: ['fl oz', 'floz', ...OUNCE_NAMES],
+    names: ['fl oz', ...OUNCE_NAMES],
     size: 29.5735295625,
     decimals: 1,
     storedDecimals: 0,
@@ -97,32 +97,48 @@ export function toStored(value: number, unit: Unit): number {
   return size === 1 ? value : rounded((value - zero) * size, storedDecimals);
 }
 
-/** A stored value in `unit`, rounded as it is shown. */
-export function shownValue(stored: number, unit: Unit): number {
+/** Rounds a value that is in `unit` to the digits that the unit shows. Pounds go by tenths of an ounce. */
+export function roundedIn(value: number, unit: Unit): number {
+  if (unit === 'lb') return rounded(value * OUNCES_PER_POUND, 1) / OUNCES_PER_POUND;
   const { decimals, quarters } = SCALES[unit];
-  const value = fromStored(stored, unit);
-  const quarter = Math.round(value * 4) / 4;
-  return quarters && toStored(quarter, unit) === stored ? quarter : rounded(value, decimals);
+  return rounded(value, quarters && Number.isInteger(rounded(value * 4, 6)) ? 2 : decimals);
 }
 
-export function poundsAndOunces(kg: number): { pounds: number; ounces: number } {
-  const allOunces = rounded(fromStored(kg, 'lb') * OUNCES_PER_POUND, 1);
+/** A stored value in `unit`, rounded as it is shown. Totals, averages and differences start from these. */
+export function shownValue(stored: number, unit: Unit): number {
+  const value = fromStored(stored, unit);
+  const quarter = Math.round(value * 4) / 4;
+  return SCALES[unit].quarters && toStored(quarter, unit) === stored ? quarter : roundedIn(value, unit);
+}
+
+/** As a form shows it: in the stored unit, with every digit that was typed. */
+export function typedValueIn(stored: number, unit: Unit): number {
+  return SCALES[unit].size === 1 ? stored : shownValue(stored, unit);
+}
+
+export function poundsAndOunces(allPounds: number): { pounds: number; ounces: number } {
+  const allOunces = rounded(allPounds * OUNCES_PER_POUND, 1);
   return {
     pounds: Math.floor(allOunces / OUNCES_PER_POUND),
     ounces: rounded(allOunces % OUNCES_PER_POUND, 1),
   };
 }
 
-export function numberText(stored: number, unit: Unit): string {
+/** A value that is in `unit` already, without the dust that adding binary fractions leaves. */
+export function numberText(value: number, unit: Unit): string {
   const { keepsZeros, decimals } = SCALES[unit];
-  const value = shownValue(stored, unit);
-  return keepsZeros ? value.toFixed(decimals) : String(value);
+  const clean = rounded(value, 6);
+  return keepsZeros && Number.isInteger(clean) ? clean.toFixed(decimals) : String(clean);
 }
 
-/** "3.45 kg", "7 lb 8 oz" or "38.0 °C". */
-export function measureText(stored: number, unit: Unit): string {
-  if (unit !== 'lb') return `${numberText(stored, unit)} ${symbolOf(unit)}`;
-  const { pounds, ounces } = poundsAndOunces(stored);
+/** "3.45 kg", "7 lb 8 oz" or "38.0 °C", for a value that is in `unit` already. */
+export function quantityText(value: number, unit: Unit): string {
+  if (unit !== 'lb') return `${numberText(value, unit)} ${symbolOf(unit)}`;
+  const { pounds, ounces } = poundsAndOunces(value);
   const parts = [pounds > 0 && `${pounds} lb`, (ounces > 0 || pounds === 0) && `${ounces} oz`];
   return parts.filter(Boolean).join(' ');
+}
+
+export function measureText(stored: number, unit: Unit): string {
+  return quantityText(shownValue(stored, unit), unit);
 }

@@ -44,6 +44,18 @@ test.each([
   ['Paris, TX, United States', 'Paris, TX, United States'],
   ['new yor', 'New York City, NY, United States'],
   ['york', 'York, United Kingdom'],
+  ['Austin, Texas', 'Austin, TX, United States'],
+  ['London, UK', 'London, United Kingdom'],
+  ['Toronto, Ontario', 'Toronto, Canada'],
+  ['Boston USA', 'Boston, MA, United States'],
+  ['London, Ontario', 'London, Canada'],
+  ['Perth, Scotland', 'Perth, United Kingdom'],
+  ['Richmond, Victoria', 'Richmond, Australia'],
+  ['Portland, Maine', 'Portland, ME, United States'],
+  ['Jackson, MI', 'Jackson, MI, United States'],
+  ['New York, New York', 'New York City, NY, United States'],
+  ['Pune, Maharashtra', 'Pune, India'],
+  ['Cordoba, Andalusia, Spain', 'Córdoba, Spain'],
 ])('%j finds %s first', async (q, name) => {
   expect((await names({ q }))[0]).toBe(name);
 });

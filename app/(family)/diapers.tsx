@@ -23,7 +23,7 @@ export default function Diapers(): ReactElement {
       {recent && (
         <>
           {DIAPER_PERIODS.map((days) => (
-            <DiaperTable key={days} {...recent} days={days} today={today} />
+            <DiaperTable key={days} diapers={recent} days={days} today={today} />
           ))}
           <Text size="small" color="quiet">
             {t('care.diapers.hint')}

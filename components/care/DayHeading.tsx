@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
-import { periodOfDays } from '@/domain/care/totals';
+import { periodOfDays, totalsOf } from '@/domain/care/totals';
 import { describeTotals } from '@/lib/care/describe';
-import { readTotals } from '@/lib/care/queries';
+import { recordsIn } from '@/lib/care/queries';
 import { useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDay } from '@/lib/kit/text/format';
@@ -20,12 +20,12 @@ export const DayHeading = memo(function DayHeading({
 }): ReactElement {
   const units = useUnits();
   const period = periodOfDays(day);
-  const totals = useStored(['record'], ['totals', babyId, period], (db) => readTotals(db, babyId, period));
+  const records = useStored(['record'], ['recordsIn', babyId, period], (db) => recordsIn(db, babyId, period));
   return (
     <Column paddingTop="tight" gap="hair">
       <Overline>{formatDay(day, useToday(), 'full')}</Overline>
       <Text size="small" color="quiet">
-        {totals ? describeTotals(totals, units) : ' '}
+        {records ? describeTotals(totalsOf(records, units), units) : ' '}
       </Text>
     </Column>
   );

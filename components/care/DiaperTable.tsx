@@ -3,22 +3,20 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
 import { diaperUse } from '@/domain/care/diaper-use';
 import { DIAPER_KINDS } from '@/domain/entities/record';
-import type { RecentDiapers } from '@/lib/care/queries';
+import type { CareRecord } from '@/lib/care/queries';
 import { FigureTable } from './FigureTable';
 
-interface DiaperTableProps extends RecentDiapers {
+interface DiaperTableProps {
+  diapers: CareRecord<'diaper'>[];
   days: number;
   today: CalendarDate;
 }
 
 /** Use over some days, of each kind that the family has used lately and of all together. */
-export function DiaperTable({ diapers, firstDay, days, today }: DiaperTableProps): ReactElement {
+export function DiaperTable({ diapers, days, today }: DiaperTableProps): ReactElement {
   const { t } = useTranslation();
-  const kinds = DIAPER_KINDS.map((kind) => ({
-    name: t(`care.options.${kind}`),
-    used: diapers.filter((diaper) => diaper.kind === kind),
-  })).filter(({ used }) => used.length > 0);
-  const groups = kinds.length === 1 ? kinds : [...kinds, { name: t('care.diapers.all'), used: diapers }];
+  const kinds = DIAPER_KINDS.filter((kind) => diapers.some((diaper) => diaper.kind === kind));
+  const groups = kinds.length === 1 ? kinds : [...kinds, undefined];
   const averaged = days > 1;
 
   return (
@@ -26,8 +24,9 @@ export function DiaperTable({ diapers, firstDay, days, today }: DiaperTableProps
       title={averaged ? t('care.diapers.lastDays', { days }) : t('common.today')}
       cellWidth="28%"
       columns={averaged ? [t('care.diapers.used'), t('care.diapers.perDay')] : [t('care.diapers.used')]}
-      rows={groups.map(({ name, used }) => {
-        const { count, perDay } = diaperUse(used, days, today, firstDay);
+      rows={groups.map((kind) => {
+        const name = kind ? t(`care.options.${kind}`) : t('care.diapers.all');
+        const { count, perDay } = diaperUse(diapers, days, today, kind);
         return { name, cells: averaged ? [String(count), perDay.toFixed(1)] : [String(count)] };
       })}
     />

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
 import { readingOf, type Reading } from '@/domain/care/comparison';
-import { describeDifference, recordName } from '@/lib/care/describe';
+import { describeDifference, describeReading, recordName } from '@/lib/care/describe';
 import { earlierRecords, type CareRecord } from '@/lib/care/queries';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
-import { formatMeasure, useUnits } from '@/lib/kit/text/units';
+import { useUnits } from '@/lib/kit/text/units';
 import { IconButton } from '../kit/Button';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
@@ -33,7 +33,7 @@ function Comparison({ label, reading, earlier, otherwise }: ComparisonProps): Re
       {before && (
         <Text size="small" color="quiet">
           {t('care.result.was', {
-            amount: formatMeasure(before.measure, before.value, units),
+            amount: describeReading(before, units),
             date: formatDate(localDateOf(earlier.time), 'short'),
           })}
         </Text>
@@ -60,7 +60,7 @@ function Result({ record, reading, onClose }: ResultCardProps & { reading: Readi
           <Overline>
             {record.type === 'jaundice' ? t('care.result.average') : recordName(record.type)}
           </Overline>
-          <Figure text={formatMeasure(reading.measure, reading.value, units)} />
+          <Figure text={describeReading(reading, units)} />
         </Column>
         {onClose && (
           <IconButton icon="close" color="quiet" label={t('care.result.close')} onPress={onClose} />

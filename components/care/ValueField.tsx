@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { typedAmount, type TypedAmount } from '@/domain/care/amounts';
+import { isWholeWeight, parseAmount, typedAmount, type TypedAmount } from '@/domain/care/amounts';
 import type { TypedValue } from '@/domain/care/form';
 import type { RecordField } from '@/domain/entities/record';
 import type { Problem } from '@/domain/input/parsed';
-import { OUNCE_NAMES, symbolOf } from '@/domain/units';
+import { parseQuantity } from '@/domain/input/quantity';
+import { measureText, OUNCE_NAMES, symbolOf } from '@/domain/units';
 import { useUnits } from '@/lib/kit/text/units';
-import { Button } from '../kit/Button';
 import { ChipGroup } from '../kit/Chips';
 import { Column } from '../kit/Stacks';
 import { TextField } from '../kit/TextField';
@@ -38,6 +38,8 @@ function swatchOf(option: string): ReactElement | undefined {
   );
 }
 
+const KEYPAD = { inputMode: 'decimal', selectTextOnFocus: true } as const;
+
 interface ValueFieldProps<Field = RecordField> {
   field: Field;
   value: TypedValue;
@@ -47,44 +49,47 @@ interface ValueFieldProps<Field = RecordField> {
   onChange(value: TypedValue): void;
 }
 
-function AmountField({
+function MeasureInput({
   field,
   value,
   problem,
   autoFocus,
   onChange,
-}: ValueFieldProps<Extract<RecordField, { range: unknown }>>): ReactElement {
+}: ValueFieldProps<Extract<RecordField, { kind: 'measure' }>>): ReactElement {
   const { t } = useTranslation();
-  const units = useUnits();
+  const unit = useUnits()[field.measure];
   const amount = value as TypedAmount;
-  const unit = field.kind === 'measure' ? units[field.measure] : undefined;
-  const { offer = '', offered } = problem?.values ?? {};
   const aboutOunces = problem?.code === 'care.problems.ounces' && Boolean(amount.ounces);
+  const isOtherUnit = parseQuantity(amount.text, field.measure, unit).value?.unit !== unit;
+  const converted = isOtherUnit ? parseAmount(amount, field, unit).value : undefined;
+
+  function takeOffer(text: string): void {
+    const { value: stored } = parseAmount({ text }, field, unit);
+    onChange(stored === undefined ? { text } : typedAmount(stored, unit));
+  }
+
   return (
     <Column gap="snug">
       <TextField
+        {...KEYPAD}
         label={t(`care.fields.${field.label}`)}
-        unit={unit ? symbolOf(unit) : t('care.duration.minuteSymbol')}
-        inputMode="decimal"
-        selectTextOnFocus
+        unit={symbolOf(unit)}
         autoFocus={autoFocus}
         value={amount.text}
+        hint={
+          converted === undefined
+            ? undefined
+            : t('care.form.readAs', { amount: measureText(converted, unit) })
+        }
         problem={aboutOunces ? undefined : problem}
-        onChangeText={(text) => onChange({ ...amount, text })}
+        onChangeText={(text) => onChange(isWholeWeight(text) ? { text } : { ...amount, text })}
+        onOffer={takeOffer}
       />
-      {field.kind === 'measure' && typeof offered === 'number' && (
-        <Button
-          kind="soft"
-          label={t('care.form.useOffer', { offer })}
-          onPress={() => onChange(typedAmount(offered, field, units[field.measure]))}
-        />
-      )}
       {unit === 'lb' && (
         <TextField
+          {...KEYPAD}
           label={t('care.fields.ounces')}
           unit={OUNCE_NAMES[0]}
-          inputMode="decimal"
-          selectTextOnFocus
           value={amount.ounces ?? ''}
           problem={aboutOunces ? problem : undefined}
           onChangeText={(ounces) => onChange({ ...amount, ounces })}
@@ -100,7 +105,20 @@ export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
   const { value, problem, onChange } = props;
   const label = t(`care.fields.${field.label}`);
   if (field.kind === 'flag') return <Toggle label={label} value={value === true} onChange={onChange} />;
-  if (field.kind !== 'choice') return <AmountField field={field} {...props} />;
+  if (field.kind === 'measure') return <MeasureInput field={field} {...props} />;
+  if (field.kind === 'minutes') {
+    return (
+      <TextField
+        {...KEYPAD}
+        label={label}
+        unit={t('care.duration.minuteSymbol')}
+        autoFocus={props.autoFocus}
+        value={(value as TypedAmount).text}
+        problem={problem}
+        onChangeText={(text) => onChange({ text })}
+      />
+    );
+  }
   const options = field.options.map((option) => ({
     value: option,
     label: t(`care.options.${option}`),

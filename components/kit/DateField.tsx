@@ -11,10 +11,12 @@ import { TextField, type TextFieldProps } from './TextField';
 const DIGIT = /\d/;
 const DATE_MASK = [DIGIT, DIGIT, DIGIT, DIGIT, '-', DIGIT, DIGIT, '-', DIGIT, DIGIT];
 
-/** Only a run of digits is masked. Anything else stays as typed, to be read or refused whole. */
+const YEAR_FIRST_DIGITS = /^(?:19|20)\d\d(?:[01]\d{0,3}|-\d{3,4})$/;
+
+/** Only digits that start with a year and a month are masked. Anything else stays as typed, to be read or refused whole. */
 function masked(typed: string, previous: string): string {
   const text = plainText(typed);
-  if (/^(\d{5,8}|\d{4}-\d{3,4})$/.test(text)) return formatWithMask({ text, mask: DATE_MASK }).masked;
+  if (YEAR_FIRST_DIGITS.test(text)) return formatWithMask({ text, mask: DATE_MASK }).masked;
   // A single keystroke is left alone: 2024-03-1 may be on its way to 2024-03-15.
   const isKeystroke = Math.abs(typed.length - previous.length) === 1;
   return isKeystroke ? typed : (parseDate(typed).value ?? typed);
@@ -51,6 +53,7 @@ export function DateField({
       inputMode="numeric"
       selectTextOnFocus
       onChangeText={(typed) => onChangeText(masked(typed, value))}
+      nameOffer={formatDate}
       onBlur={() => {
         if (date && date !== value) onChangeText(date);
       }}

@@ -29,14 +29,15 @@ export interface FieldFrameProps {
   aside?: ReactNode;
 }
 
-/** A label above a control, and its hint or problem below. */
+/** A label above a control, and its hint below, or its problem with the `remedies` for it. */
 export function FieldFrame({
   label,
   problem,
   hint,
   aside,
+  remedies,
   children,
-}: FieldFrameProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps & { remedies?: ReactNode; children: ReactNode }): ReactElement {
   const frame = useRef<View>(null);
   const reveal = useContext(RevealContext);
   useEffect(() => {
@@ -52,6 +53,7 @@ export function FieldFrame({
         </Row>
         {children}
         {problem && <ProblemText problem={problem} />}
+        {remedies}
         {!problem && hint ? (
           <Text size="small" color="quiet">
             {hint}

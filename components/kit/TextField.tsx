@@ -5,6 +5,7 @@ import { characterCount } from '@/domain/input/text';
 import { SELECT_ON_FOCUS } from '@/lib/core/device/selection';
 import { useLook } from '@/lib/kit/theme/look';
 import { FACES, SIZE, SPACE, TYPE } from '@/lib/kit/theme/tokens';
+import { Button } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Row } from './Stacks';
 import { Text } from './Text';
@@ -18,6 +19,9 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
   unit?: string;
   /** A control inside the field's right edge. */
   accessory?: ReactNode;
+  /** A problem's offers are buttons, which by default show their text and put it in the field. */
+  nameOffer?(offer: string): string;
+  onOffer?(offer: string): void;
 }
 
 function Counter({ text, max }: { text: string; max: number }): ReactElement {
@@ -38,17 +42,28 @@ export function TextField({
   countUpTo,
   unit,
   accessory,
+  nameOffer = String,
+  onOffer,
   selectTextOnFocus,
   ...given
 }: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
   const { colors, dark, textScale, mostSystemScale } = useLook();
   const input = { ...(selectTextOnFocus && SELECT_ON_FOCUS), ...given };
   const [focused, setFocused] = useState(false);
   const counter = countUpTo === undefined ? aside : <Counter text={input.value} max={countUpTo} />;
   const edge = problem ? 'alert' : focused ? 'accent' : 'outline';
+  const offers = problem?.offers?.map((offer) => (
+    <Button
+      key={offer}
+      kind="soft"
+      label={t('common.useOffer', { offer: nameOffer(offer) })}
+      onPress={() => (onOffer ?? input.onChangeText)(offer)}
+    />
+  ));
 
   return (
-    <FieldFrame label={label} problem={problem} hint={hint} aside={counter}>
+    <FieldFrame label={label} problem={problem} hint={hint} aside={counter} remedies={offers}>
       <Row
         backgroundColor="card"
         borderRadius="field"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatWithMask } from 'react-native-mask-input';
 import { plainText } from '@/domain/input/parsed';
@@ -9,6 +9,16 @@ import { TextField, type TextFieldProps } from './TextField';
 
 const DIGIT = /\d/;
 const HALF_DAY = /\s*([ap])\.?m?\.?$/i;
+/** Hour 0, or 13 and up, which say their half of the day themselves. */
+const ONLY_ON_24_HOURS = /^(?:00?|1[3-9]|2\d)(?!\d)/;
+
+const halfIn = (text: string): string | undefined => HALF_DAY.exec(text)?.[1]?.toUpperCase().concat('M');
+
+/** The time as this phone's clock writes it, or the text itself where it is none. */
+function tidied(text: string): string {
+  const { value: time } = parseTime(text);
+  return time ? formatTime(new Date(2000, 0, 1, time.hour, time.minute)) : text;
+}
 
 function masked(typed: string): string {
   const plain = plainText(typed);
@@ -25,9 +35,19 @@ interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'onChangeText' |
 /** `value` is text for `parseTime`. On a 12-hour phone its AM or PM shows as a button, since the keypad has no letters. */
 export function TimeField({ label, value, onChangeText, ...field }: TimeFieldProps): ReactElement {
   const { t } = useTranslation();
-  const halfIn = (text: string): string | undefined => HALF_DAY.exec(text)?.[1]?.toUpperCase().concat('M');
-  const half = TWELVE_HOUR_CLOCK ? (halfIn(value) ?? 'AM') : undefined;
+  // Typing 130 passes through 13, which must not cost the half of the day that was showing.
+  const [keptHalf, keepHalf] = useState('AM');
+  const chosenHalf = halfIn(value) ?? keptHalf;
+  const half = TWELVE_HOUR_CLOCK ? (value.includes(':') && halfIn(tidied(value))) || chosenHalf : undefined;
   const clock = half ? value.replace(/ ?[AP]M$/, '') : value;
+
+  function typeOnTwelveHours(typed: string): void {
+    const text = masked(typed.replace(/\s*([ap]\.?m?|m)\.?$/i, ''));
+    keepHalf(chosenHalf);
+    const saysItself = text !== clock && ONLY_ON_24_HOURS.test(plainText(text));
+    const typedHalf = halfIn(typed) ?? (saysItself ? undefined : chosenHalf);
+    onChangeText(typedHalf ? `${text} ${typedHalf}` : text);
+  }
 
   return (
     <TextField
@@ -36,15 +56,11 @@ export function TimeField({ label, value, onChangeText, ...field }: TimeFieldPro
       value={clock}
       inputMode="numeric"
       selectTextOnFocus
-      onChangeText={(typed) => {
-        if (half)
-          onChangeText(`${masked(typed.replace(/\s*([ap]\.?m?|m)\.?$/i, ''))} ${halfIn(typed) ?? half}`);
-        else onChangeText(masked(typed));
-      }}
+      onChangeText={half ? typeOnTwelveHours : (typed) => onChangeText(masked(typed))}
+      nameOffer={tidied}
+      onOffer={(offer) => onChangeText(tidied(offer))}
       onBlur={() => {
-        const { value: time } = parseTime(value);
-        const tidy = time && formatTime(new Date(2000, 0, 1, time.hour, time.minute));
-        if (tidy && tidy !== value) onChangeText(tidy);
+        if (tidied(value) !== value) onChangeText(tidied(value));
       }}
       accessory={
         half && (
@@ -53,7 +69,9 @@ export function TimeField({ label, value, onChangeText, ...field }: TimeFieldPro
             paddingHorizontal="snug"
             text={half}
             label={t('common.switchHalfDay', { half })}
-            onPress={() => onChangeText(`${clock} ${half === 'AM' ? 'PM' : 'AM'}`)}
+            onPress={() =>
+              onChangeText(`${tidied(value).replace(HALF_DAY, '')} ${half === 'AM' ? 'PM' : 'AM'}`)
+            }
           />
         )
       }

@@ -24,7 +24,7 @@ function wedgePath({ start, share }: Slice): string {
 
 function LegendRow({ slice, color }: { slice: Slice; color: string }): ReactElement {
   const { t } = useTranslation();
-  const percent = Math.round(slice.share * 100);
+  const { percent } = slice;
   return (
     <Row accessible role="listitem" columnGap="tight" flexWrap="wrap">
       <Svg width={14} height={14} aria-hidden>

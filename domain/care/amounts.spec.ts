@@ -12,6 +12,16 @@ test.each([
   ['weight', 'lb', '7 lb 8 oz', 3.402, '7 lb 8 oz'],
   ['weight', 'lb', '7lbs 8', 3.402, '7 lb 8 oz'],
   ['weight', 'lb', '7.5', 3.402, '7 lb 8 oz'],
+  ['weight', 'kg', '3562 g', 3.562, '3.562 kg'],
+  ['weight', 'kg', '7 lb 8 oz', 3.402, '3.402 kg'],
+  ['weight', 'lb', '3402 g', 3.402, '7 lb 8 oz'],
+  ['formula', 'ml', '4 oz', 118, '118 ml'],
+  ['formula', 'floz', '120 ml', 120, '4.1 fl oz'],
+  ['formula', 'floz', '4 1/2', 133, '4.5 fl oz'],
+  ['formula', 'floz', '4½', 133, '4.5 fl oz'],
+  ['height', 'in', '20 1/2', 52.07, '20.5 in'],
+  ['pump', 'ml', '1,000', 1000, '1000 ml'],
+  ['temp', 'celsius', '100.4 °F', 38, '38.0 °C'],
   ['temp', 'fahrenheit', '100.4', 38, '100.4 °F'],
   ['temp', 'celsius', '38℃', 38, '38.0 °C'],
   ['height', 'in', '20.25"', 51.44, '20.25 in'],
@@ -32,14 +42,18 @@ test.each([
   ['formula', 'floz', '118', 'ml', '4 fl oz'],
   ['jaundice', 'mgdl', '171', 'µmol/L', '10.0 mg/dL'],
 ])('%s in %s: %j looks like %s, so %s is offered', (type, unit, text, looksLike, offer) => {
-  expect(read(type, unit, text).problem.values).toMatchObject({ looksLike, offer });
+  expect(read(type, unit, text).problem).toMatchObject({ values: { looksLike }, offers: [offer] });
+  expect(read(type, unit, offer).problem).toBeUndefined();
 });
 
 test.each([
   ['formula', 'ml', '120.5', undefined, 'care.problems.wholeMl'],
-  ['pump', 'ml', '1,000', undefined, 'care.problems.separator'],
+  ['formula', 'ml', '0.5', undefined, 'care.problems.wholeMl'],
   ['pump', 'floz', '-0.01', undefined, 'care.problems.range'],
-  ['formula', 'ml', '4 oz', undefined, 'unit'],
+  ['formula', 'ml', '4 kg', undefined, 'unit'],
+  ['formula', 'ml', '40 oz', undefined, 'care.problems.range'],
+  ['weight', 'lb', '7 lb 8 oz', '4', 'care.problems.poundsTwice'],
+  ['weight', 'lb', '7', '-4', 'care.problems.ounces'],
   ['weight', 'lb', '7', '16', 'care.problems.ounces'],
   ['weight', 'lb', '7.5', '8', 'care.problems.poundsTwice'],
   ['weight', 'lb', '', '8', 'required'],
@@ -49,7 +63,8 @@ test.each([
   ['height', 'cm', '29', undefined, 'care.problems.range'],
   ['jaundice', 'mgdl', '31', undefined, 'care.problems.range'],
 ])('%s in %s: %j (ounces %j) is refused with %s', (type, unit, text, ounces, code) => {
-  expect(read(type, unit, text, ounces).problem?.code).toBe(code);
+  const { problem } = read(type, unit, text, ounces);
+  expect([problem?.code, problem?.offers]).toEqual([code, undefined]);
 });
 
 const everyUnit = RECORD_TYPES.flatMap((type) =>
@@ -80,7 +95,7 @@ describe.each(everyUnit)('%s in %s', (_, unit, field) => {
             ? { text: String(Math.floor(step / 160)), ounces: String((step % 160) / 10) }
             : { text: String(step / perUnit) };
         const stored = field.schema.parse(parseAmount(typed, field, unit).value);
-        expect(typedAmount(stored, field, unit)).toEqual(typed);
+        expect(typedAmount(stored, unit)).toEqual(typed);
       }),
       { seed: 4 },
     );

@@ -1,18 +1,18 @@
 import type { Range } from '../entities/fields';
-import { parseNumber } from '../input/number';
-import { plainText, refuse, type Parsed, type Problem } from '../input/parsed';
+import { termsOf } from '../input/number';
+import { offer, plainText, refuse, type Parsed, type Problem } from '../input/parsed';
+import { parseDuration, parseQuantity, type Quantity } from '../input/quantity';
 import {
   fromStored,
   measureText,
-  METRIC,
   OUNCE_NAMES,
   OUNCES_PER_POUND,
   poundsAndOunces,
   rounded,
   SCALES,
-  shownValue,
   symbolOf,
   toStored,
+  typedValueIn,
   UNIT_CHOICES,
   type Unit,
 } from '../units';
@@ -24,14 +24,12 @@ export interface TypedAmount {
   ounces?: string;
 }
 
-const POUNDS_AND_OUNCES = /^(\d+)\s*(?:lbs?|pounds?)[\s,]*(\d.*)$/i;
-const GROUPED_THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}(?!\d)/;
-
 const within = (value: number, { min, max }: Range): boolean => value >= min && value <= max;
 
-export function typedAmount(stored: number, { measure }: MeasureField, unit: Unit): TypedAmount {
-  if (unit !== 'lb') return { text: String(unit === METRIC[measure] ? stored : shownValue(stored, unit)) };
-  const { pounds, ounces } = poundsAndOunces(stored);
+export function typedAmount(stored: number, unit: Unit): TypedAmount {
+  const value = typedValueIn(stored, unit);
+  if (unit !== 'lb') return { text: String(value) };
+  const { pounds, ounces } = poundsAndOunces(value);
   return { text: String(pounds), ounces: String(ounces) };
 }
 
@@ -58,35 +56,41 @@ function likelyMeaning(
   return within(stored, range) ? [name, stored] : undefined;
 }
 
-function parsePounds({ text, ounces = '' }: TypedAmount): Parsed<number> {
-  const inOneBox = POUNDS_AND_OUNCES.exec(plainText(text));
-  const [poundsText, ouncesText] = inOneBox ? [inOneBox[1]!, inOneBox[2]!] : [text, plainText(ounces)];
-  const pounds = parseNumber(poundsText, SCALES.lb.names);
-  if (pounds.problem || ouncesText === '') return pounds;
-  const extra = parseNumber(ouncesText, OUNCE_NAMES);
-  if (extra.problem || extra.value < 0 || extra.value >= OUNCES_PER_POUND)
-    return refuse('care.problems.ounces');
-  if (extra.value > 0 && !Number.isInteger(pounds.value)) return refuse('care.problems.poundsTwice');
-  return { value: pounds.value + extra.value / OUNCES_PER_POUND };
+/** Whether text in the box for pounds is a whole weight, such as `7 lb 8 oz` or `3562 g`, which leaves nothing for the ounces. */
+export function isWholeWeight(text: string): boolean {
+  const [first, second] = termsOf(text);
+  const isOtherUnit = parseQuantity(text, 'weight', 'lb').value?.unit === 'kg';
+  return isOtherUnit || second !== undefined || OUNCE_NAMES.some((name) => name === first?.unit);
 }
 
-/** Gives the stored, metric value. A problem's `offered` value is the stored one that was likely meant. */
-export function parseAmount(typed: TypedAmount, field: MeasureField, unit: Unit): Parsed<number> {
-  const { value, problem } = unit === 'lb' ? parsePounds(typed) : parseNumber(typed.text, SCALES[unit].names);
-  if (problem) return { problem };
-  const wholeOnly = unit === 'ml';
-  if (wholeOnly && GROUPED_THOUSANDS.test(plainText(typed.text))) return refuse('care.problems.separator');
+function parseBoxes(
+  { text, ounces = '' }: TypedAmount,
+  { measure }: MeasureField,
+  unit: Unit,
+): Parsed<Quantity> {
+  const first = parseQuantity(text, measure, unit);
+  if (first.problem || unit !== 'lb' || plainText(ounces) === '') return first;
+  const extra = parseQuantity(`0 lb ${ounces}`, measure, unit);
+  if (extra.problem) return refuse('care.problems.ounces');
+  if (extra.value.value === 0) return first;
+  if (isWholeWeight(text) || !Number.isInteger(first.value.value)) return refuse('care.problems.poundsTwice');
+  return { value: { value: first.value.value + extra.value.value, unit } };
+}
 
-  const stored = toStored(value, unit);
-  if (value >= 0 && within(stored, field.range)) {
-    return wholeOnly && !Number.isInteger(value) ? refuse('care.problems.wholeMl') : { value: stored };
-  }
+/** Gives the stored, metric value. `unit` is the field's own, which the text may overrule. */
+export function parseAmount(typed: TypedAmount, field: MeasureField, unit: Unit): Parsed<number> {
+  const { value: quantity, problem } = parseBoxes(typed, field, unit);
+  if (problem) return { problem };
+  const { value } = quantity;
+  if (quantity.unit === 'ml' && !Number.isInteger(value)) return refuse('care.problems.wholeMl');
+
+  const stored = toStored(value, quantity.unit);
+  if (value >= 0 && within(stored, field.range)) return { value: stored };
   const outOfRange = rangeProblem(field.range, unit);
-  const meaning = likelyMeaning(value, field, unit);
+  const meaning = quantity.unit === unit && likelyMeaning(value, field, unit);
   if (!meaning) return { problem: outOfRange };
-  const [looksLike, offered] = meaning;
-  const offer = measureText(offered, unit);
-  return refuse('care.problems.otherUnit', { ...outOfRange.values, looksLike, offer, offered });
+  const [looksLike, meant] = [meaning[0], measureText(meaning[1], unit)];
+  return offer([meant], 'care.problems.otherUnit', { ...outOfRange.values, looksLike, offer: meant });
 }
 
 export function typedMinutes(seconds: number): TypedAmount {
@@ -94,9 +98,8 @@ export function typedMinutes(seconds: number): TypedAmount {
 }
 
 export function parseMinutes({ text }: TypedAmount, { range }: MinutesField): Parsed<number> {
-  const { value, problem } = parseNumber(text, ['min', 'mins', 'minute', 'minutes', 'm']);
-  if (problem) return { problem };
-  return within(value * 60, range)
-    ? { value: Math.round(value * 60) }
+  const seconds = parseDuration(text);
+  return seconds.problem || within(seconds.value, range)
+    ? seconds
     : refuse('care.problems.minutes', { min: range.min / 60, max: range.max / 60 });
 }

@@ -1,29 +1,38 @@
 import { addMonths, localDateOf, localInstantOf } from '../calendar';
 import type { RecordOf, RecordPayload } from '../entities/record';
-import { rounded, type Measure } from '../units';
+import { roundedIn, shownValue, typedValueIn, type Measure, type Units } from '../units';
 import type { Period } from './totals';
 
-export function jaundiceAverage({ forehead, chest, cheek }: RecordOf<'jaundice'>): number {
-  return rounded((forehead + chest + cheek) / 3, 1);
-}
+export const JAUNDICE_SITES = ['forehead', 'chest', 'cheek'] as const;
 
 export interface Reading {
   measure: Measure;
-  value: number;
+  /** The figure as it is shown in these units. */
+  valueIn(units: Units): number;
   /** It is also compared with the previous month. */
   monthly: boolean;
+}
+
+/** The mean of the sites as they read in these units, rounded once. */
+export function jaundiceAverage(record: RecordOf<'jaundice'>, { bilirubin }: Units): number {
+  const sum = JAUNDICE_SITES.reduce((total, site) => total + typedValueIn(record[site], bilirubin), 0);
+  return roundedIn(sum / JAUNDICE_SITES.length, bilirubin);
+}
+
+function bodyReading(measure: Measure, stored: number): Reading {
+  return { measure, valueIn: (units) => shownValue(stored, units[measure]), monthly: true };
 }
 
 /** The one figure by which a record is compared with earlier ones, where its type has one. */
 export function readingOf(record: RecordPayload): Reading | null {
   switch (record.type) {
     case 'jaundice':
-      return { measure: 'bilirubin', value: jaundiceAverage(record), monthly: false };
+      return { measure: 'bilirubin', valueIn: (units) => jaundiceAverage(record, units), monthly: false };
     case 'height':
     case 'head':
-      return { measure: 'length', value: record.cm, monthly: true };
+      return bodyReading('length', record.cm);
     case 'weight':
-      return { measure: 'weight', value: record.kg, monthly: true };
+      return bodyReading('weight', record.kg);
     default:
       return null;
   }

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, localDateOf, type CalendarDate } from '../calendar';
+import { addDays, localDateOf, type CalendarDate } from '../calendar';
 import type { RecordOf } from '../entities/record';
 import { rounded } from '../units';
 
@@ -13,19 +13,19 @@ export interface DiaperUse {
 }
 
 /**
- * Use in the `days` calendar days that end today. The average leaves out days before `firstDay`, on which
- * the first diaper was logged, so that a week-old baby's is not spread over a month.
+ * Use of one kind, or of all, in the `days` calendar days that end today. The average is over the days on
+ * which any diaper was logged, so that a week-old baby's, or a week without the app, does not thin it out.
  */
 export function diaperUse(
   diapers: Diaper[],
   days: number,
   today: CalendarDate,
-  firstDay: CalendarDate,
+  kind?: Diaper['kind'],
 ): DiaperUse {
   const from = addDays(today, 1 - days);
-  const count = diapers
-    .map(({ time }) => localDateOf(time))
-    .filter((day) => day >= from && day <= today).length;
-  const daysLogged = Math.min(days, Math.max(1, daysBetween(firstDay, today) + 1));
-  return { count, perDay: rounded(count / daysLogged, 1) };
+  const logged = diapers
+    .map((diaper) => ({ kind: diaper.kind, day: localDateOf(diaper.time) }))
+    .filter(({ day }) => day >= from && day <= today);
+  const count = logged.filter((diaper) => !kind || diaper.kind === kind).length;
+  return { count, perDay: rounded(count / (new Set(logged.map(({ day }) => day)).size || 1), 1) };
 }

@@ -50,7 +50,7 @@ export function typedValue(field: RecordField, stored: unknown, units: Units): T
   if (field.kind === 'flag') return stored === true;
   if (field.kind === 'choice') return typeof stored === 'string' ? stored : null;
   if (typeof stored !== 'number') return { text: '' };
-  return field.kind === 'minutes' ? typedMinutes(stored) : typedAmount(stored, field, units[field.measure]);
+  return field.kind === 'minutes' ? typedMinutes(stored) : typedAmount(stored, units[field.measure]);
 }
 
 function parseValue(

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
+import { METRIC } from '../units';
 import { jaundiceAverage } from './comparison';
 import { diaperUse } from './diaper-use';
 import { last24Hours, NO_TOTALS, periodOfDays, totalsByDay, totalsOf, wholeMinutes } from './totals';
@@ -30,14 +31,19 @@ test.each(['Europe/Berlin', 'America/New_York', 'Pacific/Kiritimati'])(
     vi.stubEnv('TZ', zone);
     fc.assert(
       fc.property(fc.array(anyRecord, { maxLength: 60, size: 'max' }), (records) => {
-        const days = totalsByDay(records);
+        const days = totalsByDay(records, METRIC);
         for (const [day, totals] of days) {
           const { from, before } = periodOfDays(day);
-          expect(totals).toEqual(totalsOf(records.filter(({ time }) => time >= from && time < before)));
+          expect(totals).toEqual(
+            totalsOf(
+              records.filter(({ time }) => time >= from && time < before),
+              METRIC,
+            ),
+          );
         }
         for (const name of Object.keys(NO_TOTALS)) {
           const summed = [...days.values()].reduce((sum, totals) => sum + totals[name], 0);
-          expect(summed).toBe(totalsOf(records.slice().reverse())[name]);
+          expect(summed).toBe(totalsOf(records.slice().reverse(), METRIC)[name]);
         }
       }),
       { seed: 4 },
@@ -46,21 +52,24 @@ test.each(['Europe/Berlin', 'America/New_York', 'Pacific/Kiritimati'])(
 );
 
 test('each type adds to its own totals, and seconds are summed before rounding', () => {
-  const totals = totalsOf([
-    ...Array(3).fill({ type: 'breast', leftSec: 60, rightSec: 20 }),
-    { type: 'formula', ml: 90 },
-    { type: 'pump', leftMl: 30, rightMl: 45 },
-    { type: 'sleep', time: '2024-03-05T22:00:00Z', endTime: '2024-03-06T06:00:00Z' },
-    { type: 'diaper', wet: true, dirty: true },
-    { type: 'diaper', wet: true, dirty: false },
-    { type: 'stool' },
-    { type: 'weight', kg: 4 },
-  ]);
+  const totals = totalsOf(
+    [
+      ...Array(3).fill({ type: 'breast', leftSec: 60, rightSec: 20 }),
+      { type: 'formula', ml: 90 },
+      { type: 'pump', leftMl: 30, rightMl: 45 },
+      { type: 'sleep', time: '2024-03-05T22:00:00Z', endTime: '2024-03-06T06:00:00Z' },
+      { type: 'diaper', wet: true, dirty: true },
+      { type: 'diaper', wet: true, dirty: false },
+      { type: 'stool' },
+      { type: 'weight', kg: 4 },
+    ],
+    METRIC,
+  );
   expect(totals).toEqual({
     feeds: 4,
     breastSeconds: 240,
-    formulaMl: 90,
-    pumpMl: 75,
+    formula: 90,
+    pumped: 75,
     sleepSeconds: 8 * 3600,
     diapers: 2,
     wetDiapers: 2,
@@ -73,27 +82,27 @@ test('each type adds to its own totals, and seconds are summed before rounding',
 
 test('a day is the local one, of 23 to 25 hours, while the last 24 hours are always 24', () => {
   vi.stubEnv('TZ', 'America/New_York');
-  expect([...totalsByDay([{ type: 'formula', ml: 90, time: '2024-03-07T02:50:00Z' }]).keys()]).toEqual([
-    '2024-03-06',
-  ]);
+  expect([
+    ...totalsByDay([{ type: 'formula', ml: 90, time: '2024-03-07T02:50:00Z' }], METRIC).keys(),
+  ]).toEqual(['2024-03-06']);
   expect(hoursIn(periodOfDays('2024-03-10'))).toBe(23);
   expect(hoursIn(periodOfDays('2024-11-03'))).toBe(25);
   expect(hoursIn(last24Hours(Date.parse('2024-11-03T20:00:00Z')))).toBeCloseTo(24);
 });
 
 test('the jaundice average is rounded to a tenth, halves up', () => {
-  expect(jaundiceAverage({ forehead: 10, chest: 12, cheek: 11 })).toBe(11);
-  expect(jaundiceAverage({ forehead: 10, chest: 10, cheek: 11 })).toBe(10.3);
-  expect(jaundiceAverage({ forehead: 1.15, chest: 1.15, cheek: 1.15 })).toBe(1.2);
+  expect(jaundiceAverage({ forehead: 10, chest: 12, cheek: 11 }, METRIC)).toBe(11);
+  expect(jaundiceAverage({ forehead: 10, chest: 10, cheek: 11 }, METRIC)).toBe(10.3);
+  expect(jaundiceAverage({ forehead: 1.15, chest: 1.15, cheek: 1.15 }, METRIC)).toBe(1.2);
 });
 
-test('the diaper average counts only the days since the first diaper', () => {
+test('the diaper average counts only the days on which a diaper was logged', () => {
   vi.stubEnv('TZ', 'UTC');
   const diapers = ['02-28', '02-29', '03-06', '03-06'].map((day) => ({ time: `2024-${day}T12:00:00Z` }));
-  const use = (days) => diaperUse(diapers, days, '2024-03-06', '2024-02-28');
+  const use = (days) => diaperUse(diapers, days, '2024-03-06');
   expect([use(1), use(7), use(30)]).toEqual([
     { count: 2, perDay: 2 },
-    { count: 3, perDay: 0.4 },
-    { count: 4, perDay: 0.5 },
+    { count: 3, perDay: 1.5 },
+    { count: 4, perDay: 1.3 },
   ]);
 });

@@ -1,11 +1,13 @@
 import { addDays, DAY_MS, localDateOf, localInstantOf, type CalendarDate } from '../calendar';
 import type { RecordOf, RecordPayload } from '../entities/record';
+import { rounded, roundedIn, shownValue, type Units } from '../units';
 
 export interface Totals {
   feeds: number;
   breastSeconds: number;
-  formulaMl: number;
-  pumpMl: number;
+  /** Milk is summed as its rows are shown, in the unit that is shown. */
+  formula: number;
+  pumped: number;
   sleepSeconds: number;
   diapers: number;
   wetDiapers: number;
@@ -17,8 +19,8 @@ export interface Totals {
 export const NO_TOTALS: Readonly<Totals> = {
   feeds: 0,
   breastSeconds: 0,
-  formulaMl: 0,
-  pumpMl: 0,
+  formula: 0,
+  pumped: 0,
   sleepSeconds: 0,
   diapers: 0,
   wetDiapers: 0,
@@ -37,14 +39,14 @@ export function sleepSeconds({ time, endTime }: Pick<RecordOf<'sleep'>, 'time' |
   return (Date.parse(endTime) - Date.parse(time)) / 1000;
 }
 
-function shareOf(record: RecordPayload): Partial<Totals> {
+function shareOf(record: RecordPayload, { volume }: Units): Partial<Totals> {
   switch (record.type) {
     case 'breast':
       return { feeds: 1, breastSeconds: record.leftSec + record.rightSec };
     case 'formula':
-      return { feeds: 1, formulaMl: record.ml };
+      return { feeds: 1, formula: shownValue(record.ml, volume) };
     case 'pump':
-      return { pumpMl: record.leftMl + record.rightMl };
+      return { pumped: shownValue(record.leftMl, volume) + shownValue(record.rightMl, volume) };
     case 'sleep':
       return { sleepSeconds: sleepSeconds(record) };
     case 'diaper':
@@ -58,24 +60,41 @@ function shareOf(record: RecordPayload): Partial<Totals> {
   }
 }
 
-function withRecord(totals: Totals, record: RecordPayload): Totals {
+function withRecord(totals: Totals, record: RecordPayload, units: Units): Totals {
   const sum = { ...totals };
-  for (const [name, share] of Object.entries(shareOf(record))) sum[name as keyof Totals] += share;
+  for (const [name, share] of Object.entries(shareOf(record, units)) as [keyof Totals, number][])
+    sum[name] = rounded(sum[name] + share, 3);
   return sum;
 }
 
-export function totalsOf(records: RecordPayload[]): Totals {
-  return records.reduce(withRecord, NO_TOTALS);
+export function totalsOf(records: RecordPayload[], units: Units): Totals {
+  return records.reduce((totals, record) => withRecord(totals, record, units), NO_TOTALS);
 }
 
 /** A record counts whole on the day that it starts. Days come in the order of the records. */
-export function totalsByDay(records: RecordPayload[]): Map<CalendarDate, Totals> {
+export function totalsByDay(records: RecordPayload[], units: Units): Map<CalendarDate, Totals> {
   const days = new Map<CalendarDate, Totals>();
   for (const record of records) {
     const day = localDateOf(record.time);
-    days.set(day, withRecord(days.get(day) ?? NO_TOTALS, record));
+    days.set(day, withRecord(days.get(day) ?? NO_TOTALS, record, units));
   }
   return days;
+}
+
+/** Whether anything of this total's kind was logged. A day of wet diapers has truly had no dirty one. */
+export function isLogged(totals: Totals, name: keyof Totals): boolean {
+  return totals[name === 'wetDiapers' || name === 'dirtyDiapers' ? 'diapers' : name] > 0;
+}
+
+/** Over the days on which that kind was logged, each as it is shown, and rounded once. Null where there is none. */
+export function dailyAverage(days: Totals[], name: keyof Totals, units: Units): number | null {
+  const amounts = days.filter((totals) => isLogged(totals, name)).map((totals) => totals[name]);
+  if (amounts.length === 0) return null;
+  const meanOf = (shown: number[]): number => shown.reduce((sum, amount) => sum + amount) / shown.length;
+  if (name === 'breastSeconds' || name === 'sleepSeconds')
+    return Math.round(meanOf(amounts.map(wholeMinutes))) * 60;
+  const mean = meanOf(amounts);
+  return name === 'formula' || name === 'pumped' ? roundedIn(mean, units.volume) : rounded(mean, 1);
 }
 
 export function wholeMinutes(seconds: number): number {

@@ -17,14 +17,60 @@ it.each([
 
 it.each([
   ['', 'required'],
-  ['03/06/2024', 'dateOrder'],
-  ['03062024', 'dateOrder'],
-  ['24-03-06', 'dateOrder'],
+  ['25 Dec', 'dateOrder'],
+  ['25 Ju 2025', 'dateOrder'],
+  ['2025-12-25 or so', 'dateOrder'],
+  ['13/13/2025', 'dateMonth'],
+  ['31/04/2025', 'dateDay'],
+  ['Feb 30, 2025', 'dateDay'],
   ['2024-03', 'dateOrder'],
   ['2024-13-06', 'dateMonth'],
   ['2024-04-31', 'dateDay'],
   ['2024-04-00', 'dateDay'],
 ])('refuses %j as %s', (typed, code) => expect(parseDate(typed).problem.code).toBe(code));
+
+it.each([
+  '25/12/2025',
+  '12/25/2025',
+  'December 25, 2025',
+  '25 Dec 2025',
+  '2025-12-25T10:00',
+  '2025-12-25T23:30:00.000-08:00',
+  '12/25/25 9:05 PM',
+  'Thursday, 25th of December 2025',
+  'Thu, Dec. 25, 2025 at 10:00',
+  '25-DEC-25',
+  '25Dec2025',
+  '25.12.2025',
+  '25122025',
+  '12252025',
+  '٢٥/١٢/٢٠٢٥',
+  '२०२५-१२-२५',
+  '2025년 12월 25일',
+])('reads %j, which can be only one day', (typed) =>
+  expect(parseDate(typed)).toEqual({ value: '2025-12-25' }),
+);
+
+it.each([
+  ['03/06/2024', ['2024-03-06', '2024-06-03']],
+  ['03062024', ['2024-03-06', '2024-06-03']],
+  ['24-03-06', ['2006-03-24', '2024-03-06']],
+])('offers each reading of %j', (typed, offers) => {
+  expect(parseDate(typed).problem).toEqual({ code: 'dateAmbiguous', offers });
+});
+
+it('never reads a date as another, however a region writes it', () => {
+  const formats = ['en-US', 'en-GB', 'de-DE', 'ja-JP', 'ar-EG', 'mr-IN'].map(
+    (locale) => new Intl.DateTimeFormat(locale, { timeZone: 'UTC' }),
+  );
+  fc.assert(
+    fc.property(anyDate, fc.constantFrom(...formats), (date, format) => {
+      const { value, problem } = parseDate(format.format(Date.parse(date)));
+      expect(problem?.offers ?? [value]).toContain(date);
+    }),
+    SEEDED,
+  );
+});
 
 it('says how many days the month has', () => {
   expect(parseDate('2023-02-29').problem).toEqual({

@@ -13,7 +13,10 @@ test.each([
   '905 p.m.',
   '9:05\u202fPM',
   '２１：０５',
-  '21:05 AM',
+  '21:05 PM',
+  '21:05:30',
+  '9:05:30 pm',
+  '۲۱:۰۵',
 ])('%j is five past nine at night', (typed) =>
   expect(parseTime(typed)).toEqual({ value: { hour: 21, minute: 5 } }),
 );
@@ -25,9 +28,19 @@ test.each([
   ['0:00', 0],
 ])('%j is hour %d', (typed, hour) => expect(parseTime(typed)).toEqual({ value: { hour, minute: 0 } }));
 
-test.each(['24:00', '9:60', '9:5', 'noon', '9:05:30', '-1:00'])('%j is refused', (typed) =>
+test.each(['24:00', '9:60', '9:5', 'noon', '9:05:60', '-1:00'])('%j is refused', (typed) =>
   expect(parseTime(typed).problem?.code).toBe('time'),
 );
+
+test.each([
+  ['٩:٣٠', 9],
+  ['0:30 pm', 12],
+  ['0:30 am', 0],
+])('%j is half past %d', (typed, hour) => expect(parseTime(typed)).toEqual({ value: { hour, minute: 30 } }));
+
+test('an afternoon hour that says am is answered with both readings', () => {
+  expect(parseTime('13:00 am').problem).toMatchObject({ code: 'timeHalf', offers: ['1:00 AM', '1:00 PM'] });
+});
 
 test.each([true, false])(
   'every minute of a day reads back from its text (12-hour clock: %s)',

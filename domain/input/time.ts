@@ -1,14 +1,14 @@
 import { localDateOf, localInstantOf, padded, type CalendarDate } from '../calendar';
-import { plainText, refuse, type Parsed } from './parsed';
+import { offer, plainText, refuse, type Parsed } from './parsed';
 
 export interface ClockTime {
   hour: number;
   minute: number;
 }
 
-const CLOCK = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d{2}))?\s*(?:([ap])\.?\s*m?\.?)?$/i;
+const CLOCK = /^(\d{1,2})(?:\s*[:.,h]?\s*(\d{2})(?::[0-5]\d)?)?\s*(?:([ap])\.?\s*m?\.?)?$/i;
 
-/** Reads `21:05`, `2105`, `9.05 pm` and `9pm`. Without am or pm the clock has 24 hours. */
+/** Reads `21:05`, `2105`, `9.05 pm` and `9pm`. Without am or pm the clock has 24 hours. Seconds are dropped. */
 export function parseTime(typed: string): Parsed<ClockTime> {
   const text = plainText(typed);
   if (text === '') return refuse('required');
@@ -16,7 +16,11 @@ export function parseTime(typed: string): Parsed<ClockTime> {
   if (!match) return refuse('time');
   const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]?.toLowerCase()];
   if (hour > 23 || minute > 59) return refuse('time');
-  if (!half || hour > 12 || hour === 0) return { value: { hour, minute } };
+  if (!half) return { value: { hour, minute } };
+  if (hour > 12 && half === 'a') {
+    const clock = `${hour - 12}:${padded(minute)}`;
+    return offer([`${clock} AM`, `${clock} PM`], 'timeHalf', { hour });
+  }
   return { value: { hour: (hour % 12) + (half === 'p' ? 12 : 0), minute } };
 }
 

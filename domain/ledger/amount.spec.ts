@@ -12,6 +12,7 @@ test.each([
   ['1,23,456.78', 123456.78],
   ['25 000', 25000],
   ['１２３４．５０', 1234.5],
+  ['١٬٢٣٤٫٥٠', 1234.5],
   ['$1200', 1200],
   ['R$ 12,50', 12.5],
   ['12,50 €', 12.5],
@@ -52,7 +53,11 @@ test.each([
 });
 
 test('an ambiguous amount is answered with both readings', () => {
-  expect(parseMoney('1,200').problem.values).toEqual({ whole: '1200', decimal: '1,20' });
+  expect(parseMoney('1,200', '.').problem.offers).toEqual(['1200', '1,20']);
+});
+
+test("thousands are read where the phone's region writes them so", () => {
+  expect([parseMoney('1,000', ','), parseMoney('1.000', '.')]).toEqual([{ value: 1000 }, { value: 1000 }]);
 });
 
 test('every amount, as eight countries write it, is read to the cent and may be stored', () => {

@@ -1,5 +1,5 @@
 import { LEDGER_AMOUNT } from '../entities/ledger';
-import { plainText, refuse, type Parsed } from '../input/parsed';
+import { offer, plainText, refuse, type Parsed } from '../input/parsed';
 
 // Signs and ISO codes only: a word such as "k" or "cents" would change the amount.
 const CURRENCY = '(?:[A-Z]{0,2}[$£¥\\u20a0-\\u20bf]|[฿元円원]|[A-Z]{3})';
@@ -8,18 +8,18 @@ const OUTER_CURRENCY = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'g');
 /** Plain digits, or groups with one kind of separator: threes, or the twos of 1,23,456. */
 const WHOLE_PART = /^(?:\d*|[1-9]\d{0,2}([., '’])(?:\d{2,3}\1)*\d{3})$/;
 
-/** Reads `1,234.50`, `1.234,50`, `12,5` and `€ 1 234` alike. */
-export function parseMoney(typed: string): Parsed<number> {
+/** Reads `1,234.50`, `1.234,50`, `12,5` and `€ 1 234` alike. `thousandsMark` is that of the phone's region. */
+export function parseMoney(typed: string, thousandsMark?: string | null): Parsed<number> {
   const plain = plainText(typed);
   if (plain === '') return refuse('required');
   const text = plain.replace(OUTER_CURRENCY, '');
   if (text.startsWith('-')) return refuse('ledger.problems.negative');
-  // Thousands to some, and a slip in the decimals to others.
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(text)) {
-    return refuse('ledger.problems.ambiguous', {
-      whole: text.replace(/[.,]/, ''),
-      decimal: text.slice(0, -1),
-    });
+  // Thousands where the region writes them so. Elsewhere it may as well be a slip in the decimals.
+  const loneMark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(text)?.[1];
+  if (loneMark) {
+    const thousands = text.replace(loneMark, '');
+    if (loneMark === thousandsMark) return { value: Number(thousands) };
+    return offer([thousands, text.slice(0, -1)], 'ledger.problems.ambiguous');
   }
 
   // A mark that repeats groups thousands. Otherwise the last mark starts the decimals.

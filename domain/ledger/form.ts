@@ -31,10 +31,11 @@ export function parseLedger(
   typed: TypedLedger,
   today: CalendarDate,
   storedDate?: CalendarDate,
+  thousandsMark?: string | null,
 ): ParsedForm<LedgerDetails> {
   return parseForm<LedgerDetails>({
     kind: { value: typed.kind },
-    amount: parseMoney(typed.amount),
+    amount: parseMoney(typed.amount, thousandsMark),
     category: parseChoice(typed.category),
     date: typed.date === storedDate ? { value: storedDate } : parsePastDate(typed.date, today),
     note: parseText(typed.note, LEDGER_NOTE),

@@ -35,18 +35,34 @@ export interface Slice extends CategoryTotal {
   /** Where it starts and how much it takes, as parts of the whole pie. */
   start: number;
   share: number;
+  /** Whole, and such that the slices add up to 100. */
+  percent: number;
+}
+
+/** Each is rounded down, and the points that are left go to the largest remainders. */
+function wholePercents(amounts: number[], whole: number): number[] {
+  const percents = amounts.map((amount) => Math.floor((amount * 100) / whole));
+  const left = percents.reduce((rest, percent) => rest - percent, 100);
+  const raised = amounts
+    .map((amount, index) => ({ index, remainder: (amount * 100) % whole }))
+    .sort((a, b) => b.remainder - a.remainder || a.index - b.index)
+    .slice(0, left)
+    .map(({ index }) => index);
+  return percents.map((percent, index) => percent + Number(raised.includes(index)));
 }
 
 /** Largest first. */
 export function slicesOf(categories: CategoryTotal[], kind: LedgerKind): Slice[] {
   const whole = totalsOf(categories)[kind];
+  const totals = categories.filter((total) => total.kind === kind).sort((a, b) => b.cents - a.cents);
+  const percents = wholePercents(
+    totals.map(({ cents }) => cents),
+    whole,
+  );
   let passed = 0;
-  return categories
-    .filter((total) => total.kind === kind)
-    .sort((a, b) => b.cents - a.cents)
-    .map((total) => {
-      const start = passed / whole;
-      passed += total.cents;
-      return { ...total, start, share: total.cents / whole };
-    });
+  return totals.map((total, index) => {
+    const start = passed / whole;
+    passed += total.cents;
+    return { ...total, start, share: total.cents / whole, percent: percents[index]! };
+  });
 }

@@ -20,7 +20,7 @@ test('with the due time switched off, its fields do not count', () => {
 test('each bad field gets its own problem', () => {
   expect(parseMemo({ ...timed('03/06/2024', '25:00'), text: ' ' }, null).problems).toMatchObject({
     text: { code: 'required' },
-    date: { code: 'dateOrder' },
+    date: { code: 'dateAmbiguous' },
     time: { code: 'time' },
   });
 });

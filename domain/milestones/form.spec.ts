@@ -17,11 +17,24 @@ it.each([
   ['about 6 wks', '2024-03-13'],
   ['0d', '2024-01-31'],
   ['Day 100', '2024-05-09'],
+  ['two months', '2024-03-31'],
+  ['twenty-one days', '2024-02-21'],
+  ['half a year', '2024-07-31'],
+  ['a month and a half', '2024-03-15'],
+  ['٤ months', '2024-05-31'],
   ['pregnancy week 20', '2023-09-13'],
 ])('reads the age %j as %s, in the date field too', (typed, date) => {
   expect(parseAge(typed, bounds.birthDate).value).toBe(date);
   expect(parse({ date: typed }).values.date).toBe(date);
 });
+
+it.each([
+  ['Day 1,000', '2026-10-26'],
+  ['1,000 days', '2026-10-27'],
+  ['1 1/2 years', '2025-07-31'],
+  ['1½ years', '2025-07-31'],
+  ['one and a half years old', '2025-07-31'],
+])('reads the age %j as %s', (typed, date) => expect(parseAge(typed, bounds.birthDate).value).toBe(date));
 
 it.each([
   '4',

@@ -116,6 +116,21 @@ test('a swipe deletes a record, but only after a confirmation', async ({ openPho
   await expect(page).toHaveURL('/record/new/diaper');
 });
 
+test('totals follow the unit, and agree with their rows', async ({ openPhone, owner }) => {
+  await owner.store(Array.from({ length: 6 }, () => record(owner, 'formula', time, { ml: 118 })));
+  const page = await openPhone({ email: owner.email, time });
+  await expect(figures(page, 'Formula. Today: 708 ml.')).toBeVisible();
+  await tab(page, 'More').click();
+  await button(page, /^Settings/).click();
+  await radio(page, 'fl oz').click();
+  await button(page, 'Back').click();
+  await tab(page, 'Home').click();
+  await expect(figures(page, 'Formula. Today: 24 fl oz. Last 24 h: 24 fl oz')).toBeVisible();
+  await tab(page, 'Timeline').click();
+  await expect(rows(page, /, 4 fl oz$/)).toHaveCount(6);
+  await expect(text(page, '24 fl oz formula')).toBeVisible();
+});
+
 test('diaper use is counted by kind, with daily averages', async ({ openPhone, owner }) => {
   const disposables = [1, 2, 30, 200, 400, 800].map((hours) => diaper(owner, hours, 'disposable'));
   await owner.store([...disposables, diaper(owner, 50, 'cloth')]);
@@ -123,8 +138,8 @@ test('diaper use is counted by kind, with daily averages', async ({ openPhone, o
   const line = (period, name) => page.getByRole('region', { name: period }).getByRole('group', { name });
   await expect(line('Today', 'Disposable. Used: 2')).toBeVisible();
   await expect(line('Today', 'Cloth. Used: 0')).toBeVisible();
-  await expect(line('Last 7 days', 'All. Used: 4. Per day: 0.6')).toBeVisible();
-  await expect(line('Last 30 days', 'Disposable. Used: 5. Per day: 0.2')).toBeVisible();
+  await expect(line('Last 7 days', 'All. Used: 4. Per day: 1.3')).toBeVisible();
+  await expect(line('Last 30 days', 'Disposable. Used: 5. Per day: 1.0')).toBeVisible();
 });
 
 test('a height added offline waits under the badge, then reaches a second device', async ({

@@ -156,7 +156,7 @@ test('a bad field gets its message and keeps its text, and a far date asks once'
   const page = await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z', path: '/milestones/new' });
   await field(page, 'Title').fill('x'.repeat(52));
   for (const [typed, message] of [
-    ['03/06/2024', 'year-month-day'],
+    ['03/06/2024', 'Which day is it?'],
     ['2023-02-29', 'February 2023 has 28 days.'],
     ['2024-03-07', 'keep a plan in Memos'],
   ]) {

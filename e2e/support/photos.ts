@@ -2,12 +2,14 @@ import type { Page } from '@playwright/test';
 import { button } from './browser';
 
 /** Taps Library and chooses these files. */
-export async function pickPhotos(page: Page, files: Buffer[]) {
+export async function pickPhotos(page: Page, files: Buffer[], format = 'jpeg') {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from the photo library').click();
   await (
     await chooser
-  ).setFiles(files.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
+  ).setFiles(
+    files.map((buffer, index) => ({ name: `${index}.${format}`, mimeType: `image/${format}`, buffer })),
+  );
 }
 
 /** Photos that have arrived, as opposed to their placeholders. */

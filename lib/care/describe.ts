@@ -3,7 +3,7 @@ import { jaundiceAverage, type Reading } from '@/domain/care/comparison';
 import { sleepSeconds, wholeMinutes, type Totals } from '@/domain/care/totals';
 import type { RecordPayload, RecordType } from '@/domain/entities/record';
 import type { Account } from '@/domain/protocol';
-import { rounded, type Units } from '@/domain/units';
+import { quantityText, type Units } from '@/domain/units';
 import { formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { formatMeasure } from '@/lib/kit/text/units';
@@ -84,7 +84,7 @@ function partsOf(record: RecordPayload, units: Units): (string | false)[] {
     case 'head':
       return [formatMeasure('length', record.cm, units)];
     case 'jaundice':
-      return [t('care.average', { amount: formatMeasure('bilirubin', jaundiceAverage(record), units) })];
+      return [t('care.average', { amount: quantityText(jaundiceAverage(record, units), units.bilirubin) })];
   }
 }
 
@@ -99,21 +99,26 @@ export function describeRecord(record: RecordPayload, units: Units): string {
 
 /** The totals that are not zero, on one line. */
 export function describeTotals(totals: Totals, units: Units): string {
-  const volume = (ml: number): string => formatMeasure('volume', ml, units);
+  const volume = (amount: number): string => quantityText(amount, units.volume);
   return joined([
     totals.breastSeconds > 0 && t('care.totals.breastOf', { amount: formatMinutes(totals.breastSeconds) }),
-    totals.formulaMl > 0 && t('care.totals.formulaOf', { amount: volume(totals.formulaMl) }),
-    totals.pumpMl > 0 && t('care.totals.pumpOf', { amount: volume(totals.pumpMl) }),
+    totals.formula > 0 && t('care.totals.formulaOf', { amount: volume(totals.formula) }),
+    totals.pumped > 0 && t('care.totals.pumpOf', { amount: volume(totals.pumped) }),
     totals.diapers > 0 && t('care.totals.diapersOf', { count: totals.diapers }),
     totals.sleepSeconds > 0 && t('care.totals.sleepOf', { amount: formatDuration(totals.sleepSeconds) }),
   ]);
 }
 
-/** "up 0.25 kg", "down 2.0 mg/dL" or "no change". */
-export function describeDifference({ measure, value }: Reading, earlier: Reading, units: Units): string {
-  const amount = formatMeasure(measure, rounded(Math.abs(value - earlier.value), 6), units);
-  if (amount === formatMeasure(measure, 0, units)) return t('care.result.same');
-  return t(value > earlier.value ? 'care.result.up' : 'care.result.down', { amount });
+export function describeReading({ measure, valueIn }: Reading, units: Units): string {
+  return quantityText(valueIn(units), units[measure]);
+}
+
+/** "up 0.25 kg", "down 2.0 mg/dL" or "no change", between the two as they are shown. */
+export function describeDifference({ measure, valueIn }: Reading, earlier: Reading, units: Units): string {
+  const change = valueIn(units) - earlier.valueIn(units);
+  if (change === 0) return t('care.result.same');
+  const amount = quantityText(Math.abs(change), units[measure]);
+  return t(change > 0 ? 'care.result.up' : 'care.result.down', { amount });
 }
 
 /** Who logged a record. Someone who logs alone is not told that it was them. */

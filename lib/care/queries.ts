@@ -1,9 +1,9 @@
-import { addDays, localDateOf, type CalendarDate } from '@/domain/calendar';
+import { addDays, type CalendarDate } from '@/domain/calendar';
 import { previousMonthOf } from '@/domain/care/comparison';
 import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
 import { feedHorizon } from '@/domain/care/feeds';
 import { startOf, type Timer, type TimerType } from '@/domain/care/timers';
-import { periodOfDays, totalsOf, type Period, type Totals } from '@/domain/care/totals';
+import { periodOfDays, type Period } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
 import { recordDefinition, type RecordType } from '@/domain/entities/record';
 import { listEntries, type EntryFilter } from '@/lib/core/db/entries';
@@ -62,8 +62,8 @@ export async function latestFeed(db: Reader, babyId: string, now: number): Promi
   return feeds.sort((a, b) => Date.parse(b.time) - Date.parse(a.time))[0] ?? null;
 }
 
-export async function readTotals(db: Reader, babyId: string, period: Period): Promise<Totals> {
-  return totalsOf(await listEntries(db, 'record', { babyId, ...period }));
+export function recordsIn(db: Reader, babyId: string, period: Period): Promise<CareRecord[]> {
+  return listEntries(db, 'record', { babyId, ...period });
 }
 
 export interface EarlierRecords {
@@ -82,20 +82,13 @@ export async function earlierRecords(
   return { previous, previousMonth };
 }
 
-export interface RecentDiapers {
-  diapers: CareRecord<'diaper'>[];
-  /** The day of the first diaper ever logged. */
-  firstDay: CalendarDate;
-}
-
+/** Null where no diaper was ever logged. */
 export async function recentDiapers(
   db: Reader,
   babyId: string,
   today: CalendarDate,
-): Promise<RecentDiapers | null> {
-  const [first] = await listEntries(db, 'record', { babyId, kind: 'diaper', oldestFirst: true, limit: 1 });
-  if (!first) return null;
+): Promise<CareRecord<'diaper'>[] | null> {
+  if (!(await latestRecord(db, babyId, 'diaper'))) return null;
   const period = periodOfDays(addDays(today, 1 - Math.max(...DIAPER_PERIODS)), today);
-  const diapers = await listEntries(db, 'record', { babyId, kind: 'diaper', ...period });
-  return { diapers: diapers as CareRecord<'diaper'>[], firstDay: localDateOf(first.time) };
+  return (await listEntries(db, 'record', { babyId, kind: 'diaper', ...period })) as CareRecord<'diaper'>[];
 }

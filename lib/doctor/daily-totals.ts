@@ -1,35 +1,29 @@
 import type { CalendarDate } from '@/domain/calendar';
-import { NO_TOTALS, type Totals } from '@/domain/care/totals';
-import { rounded, type Units } from '@/domain/units';
+import { dailyAverage, isLogged, type Totals } from '@/domain/care/totals';
+import { quantityText, type Units } from '@/domain/units';
 import { formatDuration, formatMinutes } from '@/lib/care/describe';
 import { markup, type Html } from '@/lib/kit/documents/html';
 import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
-import { formatMeasure } from '@/lib/kit/text/units';
 import { section, type TableColumn } from './tables';
 
 type Day = [date: CalendarDate, totals: Totals];
-type Row = { label: string; totals: Totals; bold?: boolean };
+type Row = { label: string; figure(name: keyof Totals): number | null; bold?: boolean };
 
 function formatsIn(units: Units): Record<keyof Totals, (amount: number) => string> {
-  const count = (amount: number): string => String(rounded(amount, 1));
-  const volume = (ml: number): string => formatMeasure('volume', ml, units);
+  const volume = (amount: number): string => quantityText(amount, units.volume);
   return {
-    feeds: count,
+    feeds: String,
     breastSeconds: formatMinutes,
-    formulaMl: volume,
-    pumpMl: volume,
+    formula: volume,
+    pumped: volume,
     sleepSeconds: formatDuration,
-    diapers: count,
-    wetDiapers: count,
-    dirtyDiapers: count,
-    urines: count,
-    stools: count,
+    diapers: String,
+    wetDiapers: String,
+    dirtyDiapers: String,
+    urines: String,
+    stools: String,
   };
-}
-
-function averageOf(days: Day[], name: keyof Totals): number {
-  return days.reduce((sum, [, totals]) => sum + totals[name], 0) / days.length;
 }
 
 /** Leaves out the columns that this family does not log, and the days on which nobody logged. */
@@ -41,24 +35,29 @@ export function dailyTotals(days: Day[], units: Units, today: CalendarDate): Htm
   const logged = days.filter(([, totals]) => names.some((name) => totals[name] > 0));
   const rows: Row[] = logged.map(([date, totals]) => {
     const label = formatDate(date, 'short');
-    return { label: date < today ? label : t('doctor.summary.unfinished', { date: label }), totals };
+    return {
+      label: date < today ? label : t('doctor.summary.unfinished', { date: label }),
+      figure: (name) => (isLogged(totals, name) ? totals[name] : null),
+    };
   });
 
-  const finished = logged.filter(([date]) => date < today);
-  if (finished.length > 1) {
-    const totals = { ...NO_TOTALS };
-    for (const name of names) totals[name] = averageOf(finished, name);
-    rows.unshift({ label: t('doctor.summary.average'), totals, bold: true });
-  }
+  const finished = logged.filter(([date]) => date < today).map(([, totals]) => totals);
+  if (finished.length > 1)
+    rows.unshift({
+      label: t('doctor.summary.average'),
+      figure: (name) => dailyAverage(finished, name, units),
+      bold: true,
+    });
 
   const column = (heading: string, text: (row: Row) => string): TableColumn<Row> => ({
     heading,
     cell: (row) => (row.bold ? markup`<b>${text(row)}</b>` : text(row)),
   });
   const columns = names.map((name) =>
-    column(t(`doctor.columns.${name}`), ({ totals }) =>
-      totals[name] > 0 ? formats[name](totals[name]) : t('doctor.summary.nothing'),
-    ),
+    column(t(`doctor.columns.${name}`), (row) => {
+      const figure = row.figure(name);
+      return figure === null ? t('doctor.summary.nothing') : formats[name](figure);
+    }),
   );
   const table = section(
     t('doctor.summary.daily'),

@@ -1,7 +1,7 @@
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
-import { jaundiceAverage } from '@/domain/care/comparison';
+import { JAUNDICE_SITES, jaundiceAverage } from '@/domain/care/comparison';
 import type { RecordType } from '@/domain/entities/record';
-import { numberText, symbolOf, type Units } from '@/domain/units';
+import { numberText, symbolOf, typedValueIn, type Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { CareRecord } from '@/lib/care/queries';
 import { markup, type Html } from '@/lib/kit/documents/html';
@@ -68,16 +68,17 @@ export function detailSections(
     listing(recordName('temp'), ofTypes('temp'), [value]),
     listing<CareRecord<'jaundice'>>(recordName('jaundice'), ofTypes('jaundice'), [
       age,
-      ...(['forehead', 'chest', 'cheek'] as const).map((site) => ({
+      ...JAUNDICE_SITES.map((site) => ({
         heading: t(`care.fields.${site}`),
-        cell: (reading: CareRecord<'jaundice'>) => numberText(reading[site], units.bilirubin),
+        cell: (reading: CareRecord<'jaundice'>) =>
+          numberText(typedValueIn(reading[site], units.bilirubin), units.bilirubin),
       })),
       {
         heading: t('doctor.columns.withUnit', {
           name: t('doctor.columns.average'),
           unit: symbolOf(units.bilirubin),
         }),
-        cell: (reading) => markup`<b>${numberText(jaundiceAverage(reading), units.bilirubin)}</b>`,
+        cell: (reading) => markup`<b>${numberText(jaundiceAverage(reading, units), units.bilirubin)}</b>`,
       },
     ]),
     listing<CareRecord<'stool'>>(recordName('stool'), ofTypes('stool'), [

@@ -1,10 +1,10 @@
 import { unparse } from 'papaparse';
 import { localDateOf } from '@/domain/calendar';
-import { jaundiceAverage } from '@/domain/care/comparison';
+import { JAUNDICE_SITES, jaundiceAverage } from '@/domain/care/comparison';
 import { sleepSeconds } from '@/domain/care/totals';
 import type { RecordOf, RecordPayload, RecordType } from '@/domain/entities/record';
 import { timeText } from '@/domain/input/time';
-import { rounded, shownValue, symbolOf, type Unit, type Units } from '@/domain/units';
+import { rounded, shownValue, symbolOf, typedValueIn, type Unit, type Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { Store } from '@/lib/core/db/store';
 import { t } from '@/lib/kit/text/i18n';
@@ -72,10 +72,14 @@ function columnsIn(units: Units): Column[] {
     measured('weight', null, units.weight, (reading) => reading.kg),
     measured('height', null, units.length, (reading) => reading.cm),
     measured('head', null, units.length, (reading) => reading.cm),
-    ...(['forehead', 'chest', 'cheek'] as const).map((site) =>
-      measured('jaundice', t(`care.fields.${site}`), units.bilirubin, (reading) => reading[site]),
+    ...JAUNDICE_SITES.map((site) =>
+      columnOf('jaundice', t(`care.fields.${site}`), symbolOf(units.bilirubin), (reading) =>
+        typedValueIn(reading[site], units.bilirubin),
+      ),
     ),
-    measured('jaundice', t('doctor.columns.average'), units.bilirubin, jaundiceAverage),
+    columnOf('jaundice', t('doctor.columns.average'), symbolOf(units.bilirubin), (reading) =>
+      jaundiceAverage(reading, units),
+    ),
     ...(['color', 'amount', 'form'] as const).map((field) =>
       columnOf('stool', t(`care.fields.${field}`), null, (stool) => t(`care.options.${stool[field]}`)),
     ),

@@ -70,7 +70,7 @@ export async function summaryOf(
   const totals: [CalendarDate, Totals][] = [];
   const listed: CareRecord[] = [];
   await readInStretches(store, baby.id, days, (records) => {
-    totals.push(...totalsByDay(records));
+    totals.push(...totalsByDay(records, units));
     listed.push(...records.filter(isListed));
   });
   const latest = await store.read((db) => latestGrowth(db, baby.id, days.last));

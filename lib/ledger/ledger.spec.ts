@@ -59,3 +59,20 @@ test('the pie holds one kind, by category, largest first', async () => {
     { category: 'food', cents: 30, start: 0.75, share: 0.25 },
   ]);
 });
+
+test("the pie's percentages add up to 100, each within a point of its share", () => {
+  const amounts = fc.array(fc.integer({ min: 1, max: 2000 }), { minLength: 1, maxLength: 7 });
+  fc.assert(
+    fc.property(amounts, (all) => {
+      const totals = all.map((cents, index) => ({
+        kind: 'expense' as const,
+        category: LEDGER_CATEGORIES[index],
+        cents,
+      }));
+      const slices = slicesOf(totals, 'expense');
+      expect(slices.reduce((sum, { percent }) => sum + percent, 0)).toBe(100);
+      for (const { percent, share } of slices) expect(Math.abs(percent - share * 100)).toBeLessThan(1);
+    }),
+    { seed: 1, examples: [[[1, 1, 6]]] },
+  );
+});

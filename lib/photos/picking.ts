@@ -51,9 +51,12 @@ export interface Picking {
   problem?: Problem;
 }
 
+const isHeic = ({ mimeType, fileName }: ChosenImage): boolean =>
+  [mimeType, fileName].some((name) => /[/.]hei[cf]$/i.test(name ?? ''));
+
 async function keepImage(photos: PhotoService, image: ChosenImage): Promise<PickedPhoto | Problem> {
   const prepared = await prepareImage(image).catch(() => null);
-  if (!prepared) return { code: 'photos.problems.unreadable' };
+  if (!prepared) return { code: isHeic(image) ? 'photos.problems.heic' : 'photos.problems.unreadable' };
   const id = newId();
   return photos.keep(id, prepared.versions).then(
     () => ({ id, takenOn: dayOfExifTime(prepared.exifTime) }),

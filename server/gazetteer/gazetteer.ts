@@ -1,5 +1,6 @@
 import type { Place, Position } from '@/domain/diary/places';
 import { Lines } from './lines';
+import { namesOfRegion } from './regions';
 import type { TownColumns } from './towns';
 
 const MOST_RESULTS = 6;
@@ -33,17 +34,24 @@ function plainWords(text: string): string {
     .replace(/ saint\b/g, ' st');
 }
 
-const countries = new Intl.DisplayNames('en', { type: 'region' });
-
 interface Region {
   label: string;
   words: string;
 }
 
 function regionOf(code: string): Region {
-  const [country, state] = [code.slice(0, 2), code.slice(2)];
-  const label = [state, countries.of(country)].filter(Boolean).join(', ');
-  return { label, words: plainWords(`${label} ${country}`) };
+  const { label, names } = namesOfRegion(code);
+  return { label, words: `${plainWords(names)} ` };
+}
+
+/** How well a town fits the typed words, 0 being best; or nothing, where one of them is neither in its name nor its region. */
+function misfitOf(name: string, region: Region, typed: string, words: string[]): number | undefined {
+  const ofRegion = words.filter((word) => !name.includes(word));
+  if (!ofRegion.every((word) => region.words.includes(word))) return undefined;
+  // MI is Michigan before it is the start of Mississippi.
+  const unfinished = ofRegion.every((word) => region.words.includes(`${word} `)) ? 0 : 1;
+  if (`${typed} `.startsWith(`${name} `)) return unfinished;
+  return ofRegion.length === 0 ? 2 : 3 + unfinished;
 }
 
 /** Finds towns by the starts of their words, or by nearness. */
@@ -62,8 +70,17 @@ export class Gazetteer {
     this.coordinates = coordinates;
   }
 
-  /** Whole names come first; then the nearest, or with no position the most populous. */
+  /** A part between commas that no town has, such as a county, is left out rather than finding nothing. */
   search(query: string, near?: Position): Place[] {
+    const found = this.best(query, near);
+    const [town, ...regions] = query.split(/[,，]/);
+    if (found.length > 0 || regions.length === 0) return found;
+    const inCountry = regions.length > 1 ? this.best(`${town} ${regions.at(-1)}`, near) : [];
+    return inCountry.length > 0 ? inCountry : this.best(town!, near);
+  }
+
+  /** Whole names come first; then the nearest, or with no position the most populous. */
+  private best(query: string, near?: Position): Place[] {
     const typed = plainWords(query).trimEnd();
     const [first, ...others] = new Set(typed.match(/ \S+/g));
     const ranked: { town: number; cost: number }[] = [];
@@ -78,9 +95,8 @@ export class Gazetteer {
 
     if (first) {
       this.words.eachWith(first, (town) => {
-        const name = this.words.at(town);
-        if (others.every((word) => name.includes(word) || this.regions[town]!.words.includes(word)))
-          rank(town, remoteness(town) + (name === typed ? 0 : 1));
+        const misfit = misfitOf(this.words.at(town), this.regions[town]!, typed, others);
+        if (misfit !== undefined) rank(town, remoteness(town) + misfit);
       });
     } else if (near) {
       for (let town = 0; town < this.names.count; town++) rank(town, remoteness(town));

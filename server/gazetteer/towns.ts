@@ -5,7 +5,7 @@ import { Worker } from 'node:worker_threads';
 /** The world's towns in columns, the most populous first. Strings hold a line for each town. */
 export interface TownColumns {
   names: string;
-  /** A country code, and in the United States the state's code after it. */
+  /** A country's code, and GeoNames' code of the state or province after it. */
   regions: string;
   /** Latitude and longitude by turns. */
   coordinates: Float32Array;
@@ -17,7 +17,7 @@ const READER = `
   const towns = require(workerData).sort((a, b) => b.population - a.population);
   parentPort.postMessage({
     names: towns.map((town) => town.name).join('\\n'),
-    regions: towns.map((town) => town.country + (town.country === 'US' ? town.adminCode : '')).join('\\n'),
+    regions: towns.map((town) => town.country + town.adminCode).join('\\n'),
     coordinates: Float32Array.from(towns.flatMap((town) => town.loc.coordinates.reverse())),
   });`;
 

@@ -5,9 +5,11 @@ import type { Problem } from '@/domain/input/parsed';
 import { timeText } from '@/domain/input/time';
 import { t } from './i18n';
 
-const { languageCode, languageTag } = getLocales()[0];
+const { languageCode, languageTag, digitGroupingSeparator } = getLocales()[0];
 // The words are English; an English phone's region decides between "6 March" and "March 6".
 const LOCALE = languageCode === 'en' ? languageTag : 'en-GB';
+
+export const THOUSANDS_MARK = digitGroupingSeparator;
 
 // A calendar date parses as midnight UTC, so formatting it in UTC gives the same day in every zone.
 const formatter = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>

@@ -16,6 +16,7 @@ export const common = {
   date: 'Date',
   time: 'Time',
   note: 'Note',
+  useOffer: 'Use {{offer}}',
   datePattern: 'YYYY-MM-DD',
   openCalendar: 'Open the calendar',
   switchHalfDay: '{{half}}, switch between AM and PM',

@@ -38,7 +38,7 @@ export const ledger = {
   },
   problems: {
     amount: 'Type an amount, such as 12.50.',
-    ambiguous: 'That can be read two ways. Type {{whole}} or {{decimal}}.',
+    ambiguous: 'That can be read two ways. Which amount is it?',
     decimals: 'An amount has at most 2 decimals.',
     negative: 'Leave out the minus sign, and choose Expense or Income above.',
     range: 'Type an amount from {{min, number}} to {{max, number}}.',

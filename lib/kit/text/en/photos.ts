@@ -18,6 +18,7 @@ export const photos = {
     cameraFailed: 'The camera gave no photo. Try again, or choose from the library.',
     libraryFailed: 'That could not be opened as a photo. Try again, or choose another.',
     unreadable: 'That could not be read as a photo. Choose another, such as a JPEG.',
+    heic: 'This is a HEIC photo, which cannot be opened here. Add it from the iPhone, or export it as a JPEG first.',
     noSpace: 'The photo could not be stored. Free some storage on this phone and try again.',
     leftOut_one: '{{count}} photo did not fit and was left out.',
     leftOut_other: '{{count}} photos did not fit and were left out.',
