@@ -9,6 +9,9 @@ interface FigureTableProps {
   rows: { name: string; cells: string[] }[];
 }
 
+/** A narrow cell wraps as "12 h / 35 min" or "24.5 / fl oz". */
+const withUnitsAttached = (cell: string): string => cell.replace(/(\D \d+|[a-z]) (?=[a-z])/g, '$1\u00a0');
+
 /** A labelled card of figures. A screen reader hears each row as one sentence. */
 export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProps): ReactElement {
   return (
@@ -18,7 +21,15 @@ export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProp
         <Row alignItems="flex-end" aria-hidden>
           <Column flex={1} />
           {columns.map((column) => (
-            <Text key={column} width={cellWidth} size="small" color="quiet" textAlign="right">
+            <Text
+              key={column}
+              width={cellWidth}
+              paddingLeft="snug"
+              flexShrink={0}
+              size="small"
+              color="quiet"
+              textAlign="right"
+            >
               {column}
             </Text>
           ))}
@@ -35,8 +46,8 @@ export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProp
           >
             <Text flex={1}>{name}</Text>
             {cells.map((cell, index) => (
-              <Text key={index} width={cellWidth} bold textAlign="right">
-                {cell}
+              <Text key={index} width={cellWidth} paddingLeft="snug" flexShrink={0} bold textAlign="right">
+                {withUnitsAttached(cell)}
               </Text>
             ))}
           </Row>

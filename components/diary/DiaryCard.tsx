@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
 import { excerptOf, type DiaryEntry } from '@/domain/diary/form';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
-import { Icon } from '../kit/Icon';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
-import { MOOD_ICONS } from './moods';
+import { MoodLine } from './MoodLine';
 
 interface DiaryCardProps {
   entry: DiaryEntry;
@@ -34,7 +33,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCard
     <Tappable
       {...CARD_SURFACE}
       label={[date, age, moodName, excerpt, details].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/diary/edit/${id}`)}
+      onPress={() => router.push(`/diary/${id}`)}
       padding="cozy"
       gap="tight"
     >
@@ -44,14 +43,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCard
           <Text size="small" color="quiet">
             {age}
           </Text>
-          {mood && (
-            <Row gap="tight" paddingTop="tight">
-              <Icon name={MOOD_ICONS[mood]} />
-              <Text bold color="accent">
-                {moodName}
-              </Text>
-            </Row>
-          )}
+          {mood && <MoodLine mood={mood} />}
         </Column>
         {photoIds[0] && (
           <StoredPhoto id={photoIds[0]} width="thumbnail" height="thumbnail" borderRadius="field" />

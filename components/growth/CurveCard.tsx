@@ -39,6 +39,9 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
             {words.rank}
           </Text>
         </Row>
+        <Text size="small" color="quiet">
+          {words.meaning}
+        </Text>
       </Column>
       <GrowthChart curve={curve} measurements={measurements} span={span} />
       <Row>

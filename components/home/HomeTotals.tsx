@@ -32,7 +32,7 @@ export function HomeTotals({ babyId }: { babyId: string }): ReactElement | null 
   return (
     <FigureTable
       title={t('care.totals.title')}
-      cellWidth="34%"
+      cellWidth="35%"
       columns={[t('common.today'), t('care.totals.last24Hours')]}
       rows={lines.map(([name, total, format]) => ({
         name,

@@ -46,16 +46,51 @@ test("a backdated entry shows the baby's age on its day, and can be edited, dele
   await button(page, 'Save').click();
   await expect(text(page, /^2m 5d$/)).toBeVisible();
   await button(page, /2m 5d, Calm, <b>Tom & "Jerry"<\/b>, Family$/).click();
+  await button(page, 'Edit').click();
 
   await field(page, 'Date').fill('2023-12-18');
   await radio(page, 'Calm').click();
   await button(page, 'Save').click();
   const card = button(page, /pregnancy week 38, <b>Tom/);
   await card.click();
+  await button(page, 'Edit').click();
   await button(page, 'Delete entry').click();
   await expect(text(page, 'No entries yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(card).toBeVisible();
+});
+
+test('a card opens its entry to read, and the viewer turns through the album', async ({
+  owner,
+  openPhone,
+}) => {
+  const [a, b, c] = [1, 2, 3].map(() => crypto.randomUUID());
+  const story = `${'We went to the sea. '.repeat(60)}\nThe end.`;
+  const sea = diaryEntry(owner, { text: story, photoIds: [a, b] });
+  const older = diaryEntry(owner, { text: 'Older', photoIds: [c], date: '2024-02-01T12:00:00.000Z' });
+  await owner.store([sea, older, diaryEntry(owner, { text: 'Between', date: '2024-02-15T12:00:00.000Z' })]);
+  const page = await openPhone({ email: owner.email, path: '/diary' });
+  await button(page, /We went to the sea/).click();
+  await expect(text(page, /The end\.$/)).toHaveText(story);
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+
+  await button(page, /^Open photo 1/).click();
+  await expect(button(page, 'Previous photo')).toBeDisabled();
+  for (const [name, id, date] of [
+    ['Next photo', b, '6 March'],
+    ['Next photo', c, '1 February'],
+    ['Previous photo', b, '6 March'],
+    ['Next photo', c, '1 February'],
+  ]) {
+    await button(page, name).click();
+    await expect(page).toHaveURL(new RegExp(`/diary/photo/${id}`));
+    await expect(page.getByRole('heading', { name: date })).toBeVisible();
+  }
+  await expect(button(page, 'Next photo')).toBeDisabled();
+  await button(page, 'Open the entry').click();
+  await expect(page).toHaveURL(`/diary/${older.id}`);
+  await button(page, 'Edit').click();
+  await expect(field(page, 'Text')).toHaveValue('Older');
 });
 
 test('Quick mood saves a mood alone in two taps', async ({ owner, openPhone }) => {
@@ -71,6 +106,7 @@ test('what is typed survives another phone deleting the entry', async ({ owner, 
   await owner.store([entry]);
   const page = await openPhone({ email: owner.email, path: '/diary' });
   await button(page, /, A$/).click();
+  await button(page, 'Edit').click();
   await field(page, 'Text').fill('AB');
   await owner.store([{ ...entry, deleted: true, updatedAt: new Date().toISOString() }]);
   await expect(page.getByText('No entries yet')).toBeAttached();
@@ -98,6 +134,7 @@ test('a chosen place keeps its position, and typed text is the place when search
   await page.route(/\/places\?/, (route) => route.abort());
   await page.goto('/diary');
   await button(page, /Paris, France$/).click();
+  await button(page, 'Edit').click();
   await field(page, 'Place').fill("Grandma's & co");
   await expect(text(page, 'Places cannot be searched right now')).toBeVisible();
   await button(page, 'Save').click();
@@ -152,6 +189,7 @@ test('after a lapse an entry keeps its ten photos and can be edited, but takes n
   await lapseMembership(page);
   await page.goto('/diary');
   await button(page, /10 photos$/).click();
+  await button(page, 'Edit').click();
   await field(page, 'Text').fill('Still ours');
   await button(page, 'Take a photo with the camera').click();
   await expect(text(page, 'More than 9 photos in a diary entry need membership.')).toBeVisible();

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
+import { addDays } from '../../domain/calendar';
 import { button, expect, field, tab, test, text } from '../support/browser';
 import { ownerWithBaby } from '../support/caller';
 import { openPrinted } from '../support/exports';
 import { measured } from '../support/growth-and-ledger';
-import { lapseMembership } from '../support/membership';
+import { becomeMember, lapseMembership } from '../support/membership';
 
 // 90 days after 1 January 2024.
 const time = '2024-03-31T12:00:00Z';
@@ -34,6 +35,7 @@ test('acceptance 7: 6.4 kg at 90 days puts a boy near P50', async ({ openPhone, 
 
   await page.goto('/growth');
   await expect(text(page, /^P53$/)).toBeVisible();
+  await expect(text(page, 'P53 means that about 53 in 100 boys of this age weigh less.')).toBeVisible();
   expect(await distanceFromMedian(page)).toBeLessThan(0.01);
 
   await button(page, /^6.4 kg · P53/).click();
@@ -53,6 +55,8 @@ test("each tab ranks by the baby's sex, and the range widens to 60 months", asyn
   await tab(page, 'Height').click();
   await expect(button(page, /^50 cm · below P1/)).toBeVisible();
   await expect(button(page, '49.1 cm · P49, 1 Jan 2024 · 0d')).toBeVisible();
+  await expect(text(page, 'fewer than 1 in 100 girls of this age are shorter')).toBeVisible();
+  await expect(text(page, 'Height (cm) by month of age')).toBeVisible();
   await button(page, 'Show fewer months').click();
   await expect(
     page.getByRole('img', { name: /among girls\. 1 measurement from 0 to 2 months/ }),
@@ -83,19 +87,15 @@ test('export needs membership, works with it, and stops when it lapses', async (
     'Growth curves of <b>Tom & "J"</b>',
     'Weight',
     'Head circumference',
+    'Measurements',
   ]);
   await expect(sheet.getByRole('img')).toHaveCount(2);
   await expect(sheet.getByRole('cell')).toHaveText([
-    '31 Mar 2024',
-    '2m 30d',
-    '6.4 kg',
-    'P53',
-    '1 Jan 2024',
-    '0d',
-    '34.5 cm',
-    'P51',
+    ...['1 Jan 2024', '0d', '', '34.5 cm · P51'],
+    ...['31 Mar 2024', '2m 30d', '6.4 kg · P53', ''],
   ]);
   await expect(sheet.getByText('WHO Child Growth Standards')).toBeVisible();
+  await expect(sheet.getByText('P53 means that about 53 in 100 boys of this age weigh less.')).toBeVisible();
   await sheet.close();
 
   await lapseMembership(page);
@@ -103,4 +103,24 @@ test('export needs membership, works with it, and stops when it lapses', async (
   await expect(text(page, /^P53$/)).toBeVisible();
   await button(page, 'Export as PDF').click();
   await expect(limitReached).toBeVisible();
+});
+
+test('a year of measurements takes two pages, on A4 and on Letter', async ({ openPhone, owner }) => {
+  const days = Array.from({ length: 26 }, (_, index) => addDays('2024-01-01', index * 14));
+  await becomeMember(owner);
+  await owner.store(
+    days.flatMap((day, index) => [
+      measured(owner, 'weight', day, 3.25 + index / 4),
+      measured(owner, 'height', day, 50 + index),
+      measured(owner, 'head', day, 34 + index / 2),
+    ]),
+  );
+  const page = await openPhone({ email: owner.email, time: '2024-12-31T12:00:00Z', path: '/growth' });
+  const sheet = await openPrinted(page, () => button(page, 'Export as PDF').click());
+  await expect(sheet.getByRole('row')).toHaveCount(27);
+  for (const size of ['A4', 'Letter']) {
+    await sheet.addStyleTag({ content: `@page { size: ${size} }` });
+    const pdf = await sheet.pdf({ preferCSSPageSize: true });
+    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+  }
 });

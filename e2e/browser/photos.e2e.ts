@@ -113,6 +113,7 @@ test('saving three times, deleting and undoing leave one photo and one file of e
     await field(page, 'Text').fill(words);
     await button(page, 'Save').click();
     await button(page, new RegExp(`, ${words}$`)).click();
+    await button(page, 'Edit').click();
   }
   await button(page, 'Delete entry').click();
   await expect(text(page, 'No entries yet')).toBeVisible();

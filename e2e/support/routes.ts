@@ -34,6 +34,7 @@ export async function everyRoute(user) {
     `/milestones/day?baby=${baby.id}&day=day:months:6`,
     `/milestones/edit/${milestone.id}`,
     '/diary/new',
+    `/diary/${written.id}`,
     `/diary/edit/${written.id}`,
     `/diary/photo/${written.photoIds[0]}?entry=${written.id}`,
     '/memos/new',

@@ -18,13 +18,20 @@ export interface Curve {
 export function describeMeasurement(
   { baby, measure, units }: Curve,
   { date, ageDays, value }: Measurement,
-): Record<'date' | 'age' | 'value' | 'rank', string> {
+): Record<'date' | 'age' | 'value' | 'rank' | 'meaning', string> {
   const rank = rankOf(growthTable(measure, baby.sex), ageDays, value);
+  const among = {
+    rank,
+    children: t(`growth.children.${baby.sex}`),
+    less: t(`growth.measure.${measure}.less`),
+  };
   return {
     date: formatDate(date, 'short'),
     age: formatAge(baby.birthDate, ageDays === 0 ? baby.birthDate : date),
     value: formatMeasure(MEASURED_AS[measure], value, units),
     rank: typeof rank === 'number' ? t('growth.percentile', { rank }) : t(`growth.rank.${rank}`),
+    meaning:
+      rank === 'outsideAges' ? '' : t(`growth.meaning.${typeof rank === 'number' ? 'within' : rank}`, among),
   };
 }
 

@@ -7,7 +7,7 @@ import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { Button } from '@/components/kit/Button';
 import { Chip } from '@/components/kit/Chips';
 import { EmptyState } from '@/components/kit/EmptyState';
-import { Row } from '@/components/kit/Stacks';
+import { Column, Row } from '@/components/kit/Stacks';
 import { useBaby } from '@/lib/family/babies';
 
 const VIEWS = ['entries', 'album'] as const;
@@ -22,19 +22,21 @@ export default function Diary(): ReactElement {
       baby={baby}
       title={t('diary.title')}
       backTo="/more"
-      actions={<BabySwitcher />}
       top={
-        <Row role="radiogroup" aria-label={t('diary.views.label')} gap="tight">
-          {VIEWS.map((name) => (
-            <Chip
-              key={name}
-              role="radio"
-              label={t(`diary.views.${name}`)}
-              checked={name === view}
-              onPress={() => setView(name)}
-            />
-          ))}
-        </Row>
+        <Column gap="snug">
+          <BabySwitcher />
+          <Row role="radiogroup" aria-label={t('diary.views.label')} gap="tight">
+            {VIEWS.map((name) => (
+              <Chip
+                key={name}
+                role="radio"
+                label={t(`diary.views.${name}`)}
+                checked={name === view}
+                onPress={() => setView(name)}
+              />
+            ))}
+          </Row>
+        </Column>
       }
       empty={
         <EmptyState

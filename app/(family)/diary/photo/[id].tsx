@@ -1,40 +1,55 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/kit/Button';
+import { Button, IconButton } from '@/components/kit/Button';
 import { Missing } from '@/components/kit/EmptyState';
 import { Page, PageFrame } from '@/components/kit/Page';
+import { Row } from '@/components/kit/Stacks';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { localDateOf } from '@/domain/calendar';
-import { useEntry } from '@/lib/kit/live/queries';
+import { placeInAlbum, type AlbumPhoto } from '@/lib/diary/album';
+import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
 
 export default function DiaryPhoto(): ReactElement {
   const { t } = useTranslation();
-  const { id, entry: entryId = '' } = useLocalSearchParams<{ id: string; entry?: string }>();
-  const entry = useEntry('diary', entryId);
-  if (!entry?.photoIds.includes(id)) {
+  const { id: photoId, entry: entryId = '' } = useLocalSearchParams<{ id: string; entry?: string }>();
+  const place = useStored(['diary'], ['albumPlace', entryId, photoId], (db) =>
+    placeInAlbum(db, entryId, photoId),
+  );
+  if (!place) {
     return (
       <Page title={t('photos.photo')} backTo="/diary">
-        {entry !== undefined && <Missing />}
+        {place === null && <Missing />}
       </Page>
     );
   }
 
+  const { id, entry, previous, next } = place;
+  const turnTo = (photo?: AlbumPhoto) => ({
+    disabled: !photo,
+    onPress: () => router.setParams({ id: photo?.id, entry: photo?.entry.id }),
+  });
   const date = formatDate(localDateOf(entry.date));
   return (
     <PageFrame
       title={date}
       backTo="/diary"
       footer={
-        <Button
-          kind="soft"
-          label={t('diary.openEntry')}
-          onPress={() => router.replace(`/diary/edit/${entry.id}`)}
-        />
+        <Row gap="tight">
+          <IconButton icon="chevron-back" label={t('diary.previousPhoto')} {...turnTo(previous)} />
+          <Button
+            kind="soft"
+            flex={1}
+            label={t('diary.openEntry')}
+            onPress={() => router.dismissTo(`/diary/${entry.id}`)}
+          />
+          <IconButton icon="chevron-forward" label={t('diary.nextPhoto')} {...turnTo(next)} />
+        </Row>
       }
     >
       <StoredPhoto
+        key={id}
         id={id}
         size="full"
         fit="contain"
