@@ -29,6 +29,11 @@ export function dayOfExifTime(time: unknown): CalendarDate | null {
   return day && !isUnsetClock(day) ? day : null;
 }
 
+/** The photos that an entry, or a form's values, show. */
+export function photoIdsOf({ photoId, photoIds }: Record<string, unknown>): string[] {
+  return [...new Set([photoId, photoIds].flat().filter((id) => typeof id === 'string'))];
+}
+
 const IMAGE_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP)/;
 
 /** Tells a picture from the page that a hotel's Wi-Fi sends in its place. */

@@ -4,6 +4,7 @@ import { FamilyGate } from '@/components/family/FamilyGate';
 import { CrashedScreen } from '@/components/kit/CrashedScreen';
 import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
 import { SCREEN_PRESENTATION } from '@/lib/core/device/stacking';
+import { withdrawOffer } from '@/lib/kit/feedback/snackbar';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 
@@ -14,6 +15,7 @@ export default function FamilyLayout(): ReactElement {
         <Stack
           // The navigator stays while the gate is shut; without one, the router would move to another address.
           screenLayout={({ children }) => <HiddenWhenUnfocused>{standIn ?? children}</HiddenWhenUnfocused>}
+          screenListeners={({ route }) => (FORM_ROUTE.test(route.name) ? { focus: withdrawOffer } : {})}
           // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
           screenOptions={({ route }) => ({
             headerShown: false,

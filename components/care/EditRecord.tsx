@@ -7,10 +7,11 @@ import { changeRecord } from '@/lib/care/edits';
 import { linkedDiaper, type CareRecord } from '@/lib/care/queries';
 import { useTimelineView } from '@/lib/care/timeline';
 import { findEntry } from '@/lib/core/db/entries';
-import { useBaby } from '@/lib/family/babies';
+import { useBabies } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useStored } from '@/lib/kit/live/queries';
+import { movedMessage } from '../family/FormBaby';
 import { MissingRecord } from './MissingRecord';
 import { RecordForm } from './RecordForm';
 import { ResultCard } from './ResultCard';
@@ -23,24 +24,27 @@ interface Found {
 function EditForm({ record, withDiaper }: Found): ReactElement {
   const { t } = useTranslation();
   const exit = useExit();
-  const baby = useBaby(record.babyId);
+  const babies = useBabies();
   const remove = async (): Promise<void> => {
     if (await deleteAfterAsking(record)) exit.back('/timeline');
   };
   return (
     <RecordForm
       type={record.type}
-      baby={baby}
+      babyId={record.babyId}
       draftKey={record.id}
-      opened={record}
+      record={record}
       withDiaper={withDiaper}
       above={<ResultCard record={record} />}
       removal={{ label: t('care.delete.action'), run: remove }}
-      save={(tx, values, diaperWanted) => changeRecord(tx, record, values, diaperWanted)}
-      onSaved={() => {
-        if (readingOf(record)) useTimelineView.setState({ savedId: record.id });
+      save={(tx, values, { opened = record, babyId, withDiaper: wanted }) =>
+        changeRecord(tx, opened, { ...values, babyId }, wanted)
+      }
+      onSaved={(_, { babyId }) => {
+        const moved = movedMessage(babies, record.babyId, babyId);
+        if (!moved && readingOf(record)) useTimelineView.setState({ savedId: record.id });
         exit.to('/timeline');
-        showSnackbar({ message: t('care.saved', { name: recordName(record.type) }) });
+        showSnackbar({ message: moved ?? t('care.saved', { name: recordName(record.type) }) });
       }}
     />
   );
@@ -51,10 +55,10 @@ export function EditRecord({ id }: { id: string }): ReactElement | null {
     const record = await findEntry(db, 'record', id);
     return record && { record, withDiaper: (await linkedDiaper(db, record)) !== null };
   });
-  // The form keeps the record as it was opened, so that another phone's edit or delete takes nothing typed away.
-  const [opened, setOpened] = useState<Found>();
-  if (found && !opened) setOpened(found);
+  // The form stays if another phone deletes the record; saving brings it back.
+  const [kept, setKept] = useState<Found>();
+  if (found && found !== kept) setKept(found);
 
-  if (opened) return <EditForm {...opened} />;
+  if (kept) return <EditForm {...kept} />;
   return found === null ? <MissingRecord /> : null;
 }

@@ -8,10 +8,8 @@ import { latestRecord, type CareRecord } from '@/lib/care/queries';
 import { newId } from '@/lib/core/device/ids';
 import type { Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
-import { moveDrafts } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useStored } from '@/lib/kit/live/queries';
-import { BabySwitcher } from '../family/BabySwitcher';
 import { RecordForm } from './RecordForm';
 
 interface NewRecordProps {
@@ -24,29 +22,18 @@ interface NewRecordProps {
 function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRecord | null }): ReactElement {
   const exit = useExit();
   const [id] = useState(newId);
-  const [opened] = useState(() => {
-    const now = new Date().toISOString();
-    return { ...startingValues(type, last), time: now, endTime: now };
-  });
+  const [starting] = useState(() => startingValues(type, last));
   const usuallyWithDiaper = Boolean(recordDefinition(type).soils) && withDiaperChoice.get();
-  // What was typed under the wrong twin goes along to the right one.
-  const carryTo = (babyId: string): void =>
-    moveDrafts(`record.${baby.id}.${type}`, `record.${babyId}.${type}`);
   return (
     <RecordForm
       type={type}
-      baby={baby}
+      babyId={baby.id}
       draftKey={`${baby.id}.${type}`}
-      opened={opened}
+      starting={starting}
       withDiaper={usuallyWithDiaper}
       autoFocus={!timer}
-      above={
-        <>
-          <BabySwitcher onSwitch={carryTo} />
-          {timer}
-        </>
-      }
-      save={(tx, values, withDiaper = usuallyWithDiaper) =>
+      above={timer}
+      save={(tx, values, { withDiaper = usuallyWithDiaper }) =>
         addRecord(tx, { id, babyId: baby.id, type }, values, withDiaper)
       }
       onSaved={(ids) => {

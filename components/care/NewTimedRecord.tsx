@@ -9,7 +9,7 @@ import type { Baby } from '@/lib/family/babies';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { useExit, type Exit } from '@/lib/kit/forms/navigation';
 import { useNow } from '@/lib/kit/live/clock';
-import { BabySwitcher } from '../family/BabySwitcher';
+import { NewEntryBaby } from '../family/FormBaby';
 import { Button } from '../kit/Button';
 import { RemoveButton } from '../kit/FormPage';
 import { Page } from '../kit/Page';
@@ -38,9 +38,9 @@ function TypedTimer({ timer, baby }: TimerProps): ReactElement {
   return (
     <RecordForm
       type={timer.type}
-      baby={baby}
+      babyId={baby.id}
       draftKey={`timer.${timer.id}`}
-      opened={forgotten ? { time: shown.time } : shown}
+      starting={forgotten ? { time: shown.time } : shown}
       removal={{ label: t('care.timer.discard'), run: () => discard(exit, timer) }}
       above={
         forgotten && (
@@ -74,7 +74,7 @@ function RunningTimer({ timer, baby, onAdjust }: TimerProps & { onAdjust(): void
       actions={<RemoveButton label={t('care.timer.discard')} run={() => discard(exit, timer)} />}
       footer={<Button icon="checkmark" label={t('common.save')} onPress={stop} />}
     >
-      <BabySwitcher />
+      <NewEntryBaby babyId={baby.id} />
       <TimerCard babyId={baby.id} type={timer.type} timer={timer}>
         <Button kind="outlined" icon="stop" label={t('care.timer.stop')} onPress={stop} />
       </TimerCard>

@@ -1,126 +1,171 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { localDateOf, MINUTE_MS } from '@/domain/calendar';
 import {
   parseRecord,
   typedValue,
   type RecordValues,
   type StoredValues,
   type TypedRecord,
+  type TypedValue,
 } from '@/domain/care/form';
 import { typedMoment } from '@/domain/care/moments';
 import { fieldsOf, RECORD_NOTE, recordDefinition, type RecordType } from '@/domain/entities/record';
-import { recordName } from '@/lib/care/describe';
+import type { Units } from '@/domain/units';
+import { describeRecord, recordName } from '@/lib/care/describe';
+import type { CareRecord } from '@/lib/care/queries';
 import type { Transaction } from '@/lib/core/db/store';
 import { currentSession } from '@/lib/core/session/state';
-import type { Baby } from '@/lib/family/babies';
+import { useBaby, useHasBaby } from '@/lib/family/babies';
 import { useDraft } from '@/lib/kit/forms/drafts';
-import { useProblems } from '@/lib/kit/forms/field-problems';
-import { TWELVE_HOUR_CLOCK } from '@/lib/kit/text/format';
+import { useNow } from '@/lib/kit/live/clock';
+import { formatDate, formatTime, TWELVE_HOUR_CLOCK } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
+import { FormBaby } from '../family/FormBaby';
 import { FormPage, type Removal } from '../kit/FormPage';
-import { Card } from '../kit/Stacks';
+import { OtherVersion } from '../kit/OtherVersion';
+import { Card, Column } from '../kit/Stacks';
 import { TextField } from '../kit/TextField';
 import { Toggle } from '../kit/Toggle';
 import { ValueField } from './ValueField';
 import { WhenFields } from './WhenFields';
 
-export type OpenedValues = StoredValues & { time: string; endTime?: string | null; note?: string };
+type StartingValues = StoredValues & { time?: string; endTime?: string | null; note?: string };
 
-// A draft holds only what was touched, so an untouched time is fresh at each visit.
-type Touched = Partial<TypedRecord> & { withDiaper?: boolean };
+/** The type's own fields are beside these, by their names. */
+type RecordDraft = Omit<TypedRecord, 'values'> & {
+  babyId: string;
+  withDiaper: boolean;
+  [field: string]: unknown;
+};
+
+/** What the form saves besides the record's values. */
+export interface Saving {
+  babyId: string;
+  /** Undefined while the switch is untouched. */
+  withDiaper: boolean | undefined;
+  /** The edited record as the user knows it. */
+  opened: CareRecord | undefined;
+}
 
 interface RecordFormProps<Result> {
   type: RecordType;
-  baby: Baby;
+  babyId: string;
   draftKey: string;
-  /** What the form opens with. It must not change while the form is open. */
-  opened: OpenedValues;
+  /** The record to edit, as it is now. */
+  record?: CareRecord;
+  /** What a new record starts from. Without a time, its times follow the clock. */
+  starting?: StartingValues;
   withDiaper?: boolean;
   /** Opens the keypad for the first field. */
   autoFocus?: boolean;
   above?: ReactNode;
   removal?: Removal;
-  /** `withDiaper` is undefined while the switch is untouched. */
-  save(tx: Transaction, values: RecordValues, withDiaper: boolean | undefined): Promise<Result>;
-  onSaved(result: Result): void;
+  save(tx: Transaction, values: RecordValues, saving: Saving): Promise<Result>;
+  onSaved(result: Result, saving: Saving): void;
+}
+
+function typedFields(
+  type: RecordType,
+  stored: StartingValues,
+  units: Units,
+  now: number,
+): Omit<TypedRecord, 'values'> {
+  const endTime = stored.time ? stored.endTime : now;
+  const end = endTime ? typedMoment(endTime, TWELVE_HOUR_CLOCK) : { time: '', source: null };
+  return {
+    ...Object.fromEntries(
+      fieldsOf(type).map(([name, field]) => [name, typedValue(field, stored[name], units)]),
+    ),
+    start: typedMoment(stored.time ?? now, TWELVE_HOUR_CLOCK),
+    end: recordDefinition(type).lasts ? end : undefined,
+    note: stored.note ?? '',
+  };
 }
 
 /** The one form behind adding and editing every type of record. */
 export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement {
-  const { type, baby, opened } = props;
+  const { type, babyId, record, starting = {}, withDiaper = false } = props;
   const { t } = useTranslation();
   const units = useUnits();
-  const { lasts, soils } = recordDefinition(type);
+  const { lasts, soils, sided } = recordDefinition(type);
+  // A sleep shows its length up to this very moment.
+  const now = useNow(lasts && !record ? 1000 : MINUTE_MS);
   const fields = fieldsOf(type);
+  const amounts = fields.flatMap(([name, field]) => ('range' in field ? name : []));
   // A number that was typed in one unit must never come back under another.
   const typedUnits = fields.flatMap(([, field]) => (field.kind === 'measure' ? units[field.measure] : []));
-  const draft = useDraft<Touched>(['record', props.draftKey, ...typedUnits].join('.'), () => ({}));
-  const { problems, show, clear } = useProblems<string>();
+  const draft = useDraft<RecordDraft, CareRecord>({
+    key: ['record', props.draftKey, ...typedUnits].join('.'),
+    href: record ? `/record/edit/${record.id}` : `/record/new/${type}`,
+    babyId: record ? undefined : babyId,
+    entry: record,
+    typed: (entry) => ({
+      ...typedFields(type, entry ?? starting, units, now),
+      babyId: entry?.babyId ?? babyId,
+      withDiaper,
+    }),
+    contentFields: ['note', 'end', ...amounts],
+  });
+  const { values: typed, problems } = draft;
+  const { birthDate } = useBaby(typed.babyId);
+  const hasBaby = useHasBaby(typed.babyId);
   const saved = useRef(false);
-
-  const blankEnd = { time: '', source: null };
-  const typed: TypedRecord = {
-    start: typedMoment(opened.time, TWELVE_HOUR_CLOCK),
-    end: lasts ? (opened.endTime ? typedMoment(opened.endTime, TWELVE_HOUR_CLOCK) : blankEnd) : undefined,
-    note: opened.note ?? '',
-    values: {},
-    ...draft.values,
-  };
-
-  function change(changes: Touched, mended: string[]): void {
-    draft.update(changes);
-    clear(Object.fromEntries(mended.map((name) => [name, true])));
-  }
+  const describeTheirs = (): string | undefined => record && describeRecord(record, units);
 
   async function save(): Promise<void> {
     // The form stays under the thumb while it slides away.
     if (saved.current) return;
+    const moment = currentSession().store.now();
+    const stored = draft.opened ?? starting;
+    const { start, end, note } = { ...typedFields(type, stored, units, moment), ...draft.touched };
     const parsed = parseRecord(
-      typed,
-      { type, opened, units, birthDate: baby.birthDate },
-      currentSession().store.now(),
+      { start, end, note, values: draft.touched as TypedRecord['values'] },
+      { type, opened: stored, units, birthDate, moved: typed.babyId !== babyId },
+      moment,
     );
-    if (parsed.problems) return show(parsed.problems);
-    const result = await draft.commit((tx) => props.save(tx, parsed.values, draft.values.withDiaper));
+    if (parsed.problems) return draft.refuse(parsed.problems);
+    const saving = { babyId: typed.babyId, withDiaper: draft.touched.withDiaper, opened: draft.opened };
+    const result = await draft.commit((tx) => props.save(tx, parsed.values, saving));
     saved.current = true;
-    props.onSaved(result);
+    props.onSaved(result, saving);
   }
 
   return (
     <FormPage
       title={recordName(type)}
       backTo="/timeline"
-      restored={draft.restored}
-      startOver={() => {
-        draft.reset({});
-        clear(problems);
+      draft={draft}
+      dated={{
+        date: typed.start.date,
+        change: (date) =>
+          draft.update({ start: { ...typed.start, date, settled: 'date' } }, ['date', 'time']),
       }}
       save={save}
+      saveDisabled={!hasBaby}
       removal={props.removal}
     >
+      <FormBaby draft={draft} />
       {props.above}
       {fields.length > 0 && (
         <Card>
           {fields.map(([name, field], index) => (
-            <ValueField
-              key={name}
-              field={field}
-              value={typed.values[name] ?? typedValue(field, opened[name], units)}
-              problem={problems[name]}
-              autoFocus={props.autoFocus && index === 0 && opened[name] === undefined}
-              onChange={(value) =>
-                change(
-                  { values: { ...typed.values, [name]: value } },
-                  recordDefinition(type).sided ? fields.map(([side]) => side) : [name],
-                )
-              }
-            />
+            <Column key={name} gap="snug">
+              <ValueField
+                field={field}
+                value={typed[name] as TypedValue}
+                problem={problems[name]}
+                autoFocus={props.autoFocus && index === 0 && starting[name] === undefined}
+                onChange={(value) => draft.update({ [name]: value }, sided ? amounts : [])}
+              />
+              <OtherVersion draft={draft} fields={[name]} show={describeTheirs} />
+            </Column>
           ))}
           {soils && (
             <Toggle
               label={t('care.form.withDiaper')}
-              value={draft.values.withDiaper ?? props.withDiaper ?? false}
-              onChange={(withDiaper) => draft.update({ withDiaper })}
+              value={typed.withDiaper}
+              onChange={(wanted) => draft.update({ withDiaper: wanted })}
             />
           )}
         </Card>
@@ -128,10 +173,18 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       <WhenFields
         start={typed.start}
         end={typed.end}
-        birthDate={baby.birthDate}
+        isNew={!record && !starting.time}
+        birthDate={birthDate}
         problems={problems}
-        onChange={(when) => change(when, when.start ? ['date', 'time', 'endTime'] : ['endTime'])}
-      />
+        onChange={(when) => draft.update(when, when.start ? ['date', 'time', 'endTime'] : ['endTime'])}
+      >
+        <OtherVersion
+          draft={draft}
+          fields={['start']}
+          show={() => record && `${formatDate(localDateOf(record.time))}, ${formatTime(record.time)}`}
+        />
+        <OtherVersion draft={draft} fields={['end']} show={describeTheirs} />
+      </WhenFields>
       <Card>
         <TextField
           label={t('common.note')}
@@ -139,8 +192,9 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
           countUpTo={RECORD_NOTE.max}
           value={typed.note}
           problem={problems.note}
-          onChangeText={(note) => change({ note }, ['note'])}
+          onChangeText={(note) => draft.update({ note })}
         />
+        <OtherVersion draft={draft} fields={['note']} joins />
       </Card>
     </FormPage>
   );

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, localDateOf, MINUTE_MS, type CalendarDate } from '@/domain/calendar';
 import type { TypedRecord } from '@/domain/care/form';
-import { parseEnd, parseStart, typedMoment } from '@/domain/care/moments';
+import { parseEnd, parseStart, typedMoment, withTypedTime } from '@/domain/care/moments';
 import { sleepSeconds } from '@/domain/care/totals';
 import type { Problem, Problems } from '@/domain/input/parsed';
 import { formatDuration } from '@/lib/care/describe';
@@ -28,12 +28,23 @@ function onThisClock(problem?: Problem): Problem | undefined {
 type When = Pick<TypedRecord, 'start' | 'end'>;
 
 interface WhenFieldsProps extends When {
+  /** Its date follows a typed time. A stored record keeps its date. */
+  isNew: boolean;
   birthDate: CalendarDate;
   problems: Problems<string>;
   onChange(changes: Partial<When>): void;
+  children?: ReactNode;
 }
 
-export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFieldsProps): ReactElement {
+export function WhenFields({
+  start,
+  end,
+  isNew,
+  birthDate,
+  problems,
+  onChange,
+  children,
+}: WhenFieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const now = useNow();
@@ -47,13 +58,19 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
         })
       : undefined;
 
+  function setTime(time: string, halfUnsaid = false): void {
+    onChange({ start: isNew ? withTypedTime(start, time, halfUnsaid, Date.now()) : { ...start, time } });
+  }
+  const setDate = (date: string): void => onChange({ start: { ...start, date, settled: 'date' } });
+
   return (
     <Card>
       <TimeField
         label={end && t('care.form.startTime')}
         value={start.time}
         problem={onThisClock(problems.time)}
-        onChangeText={(time) => onChange({ start: { ...start, time } })}
+        hint={start.date === addDays(today, -1) ? t('common.yesterday') : undefined}
+        onChangeText={setTime}
       />
       <Row role="group" aria-label={t('care.form.when')} flexWrap="wrap" gap="tight">
         {MINUTES_AGO.map((minutes) => (
@@ -65,17 +82,9 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
             }
           />
         ))}
-        <Shortcut
-          label={t('common.yesterday')}
-          onPress={() => onChange({ start: { ...start, date: addDays(today, -1) } })}
-        />
+        <Shortcut label={t('common.yesterday')} onPress={() => setDate(addDays(today, -1))} />
       </Row>
-      <DateField
-        value={start.date}
-        latest={today}
-        problem={problems.date}
-        onChangeText={(date) => onChange({ start: { ...start, date } })}
-      />
+      <DateField value={start.date} latest={today} problem={problems.date} onChangeText={setDate} />
       {end && (
         <TimeField
           label={t('care.form.endTime')}
@@ -85,6 +94,7 @@ export function WhenFields({ start, end, birthDate, problems, onChange }: WhenFi
           onChangeText={(time) => onChange({ end: { ...end, time } })}
         />
       )}
+      {children}
     </Card>
   );
 }

@@ -3,77 +3,68 @@ import { useTranslation } from 'react-i18next';
 import { blankDiary, parseDiary, typedDiary, type DiaryEntry, type TypedDiary } from '@/domain/diary/form';
 import { DIARY_TEXT, MOODS, SUBJECTS } from '@/domain/entities/diary';
 import { parseText } from '@/domain/input/text';
-import { deleteEntry, editEntry } from '@/lib/core/db/edits';
 import { newOrderedId } from '@/lib/core/device/ids';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
-import { useBaby } from '@/lib/family/babies';
-import { showSnackbar, offerUndo } from '@/lib/kit/feedback/snackbar';
+import { useBabies, useBaby, useHasBaby } from '@/lib/family/babies';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import { useDraft } from '@/lib/kit/forms/drafts';
-import { useProblems } from '@/lib/kit/forms/field-problems';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useToday } from '@/lib/kit/live/clock';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { FormBaby, movedMessage } from '../family/FormBaby';
 import { ChipGroup } from '../kit/Chips';
 import { DateField } from '../kit/DateField';
 import { FormPage } from '../kit/FormPage';
 import { Icon } from '../kit/Icon';
+import { OtherVersion } from '../kit/OtherVersion';
 import { TextField } from '../kit/TextField';
 import { DiaryPhotosField } from './DiaryPhotosField';
 import { MOOD_ICONS } from './moods';
 import { PlaceField } from './PlaceField';
 
-interface DiaryDraft extends TypedDiary {
-  id: string;
-  /** The entry as it was when editing began, so that only what was changed is saved. */
-  opened: DiaryEntry | null;
-}
-
 /** Edits `entry`, or writes a new one. */
-export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
+export function DiaryForm({ babyId, entry }: { babyId: string; entry?: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
   const exit = useExit();
   const today = useToday();
-  const baby = useBaby(entry?.babyId);
-  const fresh = (): DiaryDraft =>
-    entry
-      ? { ...typedDiary(entry), id: entry.id, opened: entry }
-      : { ...blankDiary(today), id: newOrderedId(), opened: null };
-  const draft = useDraft(`diary.${entry?.id ?? baby.id}`, fresh);
-  const { values } = draft;
-  const { problems, show, clear } = useProblems<keyof TypedDiary>();
+  const [id] = useState(newOrderedId);
+  const draft = useDraft<TypedDiary & { babyId: string }, DiaryEntry>({
+    key: `diary.${entry?.id ?? babyId}`,
+    href: entry ? `/diary/edit/${entry.id}` : '/diary/new',
+    babyId: entry ? undefined : babyId,
+    entry,
+    typed: (saved) => ({
+      ...(saved ? typedDiary(saved) : blankDiary(today)),
+      babyId: saved?.babyId ?? babyId,
+    }),
+    contentFields: ['text', 'placeName', 'photoIds'],
+    dateField: 'date',
+  });
+  const { values, opened, problems } = draft;
+  const babies = useBabies();
+  const baby = useBaby(values.babyId);
+  const hasBaby = useHasBaby(values.babyId);
   const [preparing, setPreparing] = useState(false);
   const tooLong = parseText(values.text, DIARY_TEXT).problem;
 
-  function update(changes: Partial<TypedDiary>): void {
-    draft.update(changes);
-    // A mood or a photo also answers the complaint about an empty entry, which stands under the text.
-    clear({ ...changes, text: '' });
-  }
-
-  function changePhotos(edit: (photoIds: string[]) => string[]): void {
-    draft.update(({ photoIds }) => ({ photoIds: edit(photoIds) }));
-    clear({ text: '' });
-  }
-
-  function startOver(): void {
-    draft.reset(fresh());
-    clear(values);
-  }
+  // A mood or a photo also answers the complaint about an empty entry, which stands under the text.
+  const update: typeof draft.update = (changes) => draft.update(changes, ['text']);
 
   async function save(): Promise<void> {
-    const { id, opened } = values;
     const parsed = parseDiary(values, Date.now(), opened?.date);
-    if (parsed.problems) return show(parsed.problems);
+    if (parsed.problems) return draft.refuse(parsed.problems);
     await draft.commit((tx) =>
-      opened ? changeDiaryEntry(tx, opened, parsed.values) : addDiaryEntry(tx, id, baby, parsed.values),
+      opened
+        ? changeDiaryEntry(tx, opened, { ...parsed.values, babyId: baby.id })
+        : addDiaryEntry(tx, id, baby, parsed.values),
     );
-    showSnackbar({ message: t('diary.saved') });
+    showSnackbar({ message: movedMessage(babies, babyId, baby.id) ?? t('diary.saved') });
     exit.to('/diary');
   }
 
   async function remove(deleted: DiaryEntry): Promise<void> {
-    await draft.commit((tx) => deleteEntry(tx, 'diary', deleted.id));
-    offerUndo(t('diary.deleted'), (tx) => editEntry(tx, 'diary', deleted));
+    await deleteWithUndo('diary', [deleted.id], t('diary.deleted'));
     exit.to('/diary');
   }
 
@@ -81,12 +72,13 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
     <FormPage
       title={t(entry ? 'diary.editEntry' : 'diary.newEntry')}
       backTo="/diary"
-      restored={draft.restored}
-      startOver={startOver}
+      draft={draft}
+      dated={{ date: values.date, change: (date) => update({ date }) }}
       save={save}
-      saveDisabled={preparing || tooLong !== undefined}
+      saveDisabled={preparing || tooLong !== undefined || !hasBaby}
       removal={entry && { label: t('diary.deleteEntry'), run: () => remove(entry) }}
     >
+      <FormBaby draft={draft} disabled={preparing} />
       <TextField
         label={t('diary.text')}
         placeholder={t('diary.textPlaceholder')}
@@ -97,7 +89,12 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         problem={tooLong ?? problems.text}
         onChangeText={(text) => update({ text })}
       />
-      <DiaryPhotosField photoIds={values.photoIds} onChange={changePhotos} onBusy={setPreparing} />
+      <OtherVersion draft={draft} fields={['text']} joins />
+      <DiaryPhotosField
+        photoIds={values.photoIds}
+        onChange={(edit) => update(({ photoIds }) => ({ photoIds: edit(photoIds) }))}
+        onBusy={setPreparing}
+      />
       <ChipGroup
         label={t('diary.mood')}
         options={MOODS.map((mood) => ({
@@ -108,11 +105,21 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         value={values.mood}
         onChange={(mood) => update({ mood: mood === values.mood ? null : mood })}
       />
+      <OtherVersion
+        draft={draft}
+        fields={['mood']}
+        show={({ mood }) => mood && t(`diary.moods.${mood}`, mood)}
+      />
       <ChipGroup
         label={t('diary.subject')}
         options={SUBJECTS.map((subject) => ({ value: subject, label: t(`diary.subjects.${subject}`) }))}
         value={values.subject}
         onChange={(subject) => update({ subject })}
+      />
+      <OtherVersion
+        draft={draft}
+        fields={['subject']}
+        show={({ subject }) => t(`diary.subjects.${subject}`, subject)}
       />
       <DateField
         value={values.date}
@@ -123,7 +130,9 @@ export function DiaryForm({ entry }: { entry?: DiaryEntry }): ReactElement {
         }
         onChangeText={(date) => update({ date })}
       />
+      <OtherVersion draft={draft} fields={['date']} show={({ date }) => formatDate(date)} />
       <PlaceField placeName={values.placeName} problem={problems.placeName} onChange={update} />
+      <OtherVersion draft={draft} fields={['placeName', 'lat', 'lng']} />
     </FormPage>
   );
 }

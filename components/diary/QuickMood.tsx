@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MOODS, type Mood } from '@/domain/entities/diary';
-import { deleteEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import { useSession } from '@/lib/core/session/state';
 import { addQuickMood } from '@/lib/diary/entries';
-import { useBaby } from '@/lib/family/babies';
+import { useBabies, useBaby } from '@/lib/family/babies';
 import { useAction } from '@/lib/kit/feedback/actions';
-import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
+import { deleteKeeping } from '@/lib/kit/forms/recently-deleted';
 import { Button } from '../kit/Button';
 import { Sheet } from '../kit/Sheet';
 import { Row } from '../kit/Stacks';
@@ -18,21 +18,25 @@ export function QuickMood(): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const baby = useBaby();
-  const [open, setOpen] = useState(false);
+  const hasSiblings = useBabies().length > 1;
+  // The sheet closes if its baby goes.
+  const [openFor, setOpenFor] = useState<string>();
 
   const [save] = useAction(async (mood: Mood) => {
     const id = newId();
-    setOpen(false);
+    setOpenFor(undefined);
     await store.write((tx) => addQuickMood(tx, id, baby, mood));
-    const undo = (): Promise<void> => store.write((tx) => deleteEntry(tx, 'diary', id));
-    showSnackbar({ message: t('diary.moodSaved'), action: { label: t('common.undo'), run: undo } });
+    offerUndo(t('diary.moodSaved'), (tx) => deleteKeeping(tx, 'diary', [id]));
   });
 
   return (
     <>
-      <Button kind="soft" flexGrow={1} label={t('diary.quickMood')} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet title={t('diary.quickMood')} onClose={() => setOpen(false)}>
+      <Button kind="soft" flexGrow={1} label={t('diary.quickMood')} onPress={() => setOpenFor(baby.id)} />
+      {openFor === baby.id && (
+        <Sheet
+          title={t(hasSiblings ? 'diary.quickMoodFor' : 'diary.quickMood', { name: baby.name })}
+          onClose={() => setOpenFor(undefined)}
+        >
           <Row flexWrap="wrap" gap="snug">
             {MOODS.map((mood) => (
               <Button
@@ -46,7 +50,7 @@ export function QuickMood(): ReactElement {
               />
             ))}
           </Row>
-          <Button kind="plain" label={t('common.cancel')} onPress={() => setOpen(false)} />
+          <Button kind="plain" label={t('common.cancel')} onPress={() => setOpenFor(undefined)} />
         </Sheet>
       )}
     </>

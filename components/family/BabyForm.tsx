@@ -8,11 +8,12 @@ import { useFamily } from '@/lib/core/session/state';
 import { useBabies, type Baby } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useDraft } from '@/lib/kit/forms/drafts';
-import { useProblems } from '@/lib/kit/forms/field-problems';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { today } from '@/lib/kit/live/clock';
+import { formatDate } from '@/lib/kit/text/format';
 import { passGate } from '@/lib/membership/gate';
 import { FormPage } from '../kit/FormPage';
+import { OtherVersion } from '../kit/OtherVersion';
 import { BabyFields } from './BabyFields';
 
 interface BabyFormProps {
@@ -28,18 +29,22 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
   const family = useFamily();
   const babies = useBabies();
   const [id] = useState(() => baby?.id ?? newId());
-  // The draft holds only what was changed, so it never undoes another caregiver's edit of the rest.
-  const draft = useDraft<Partial<TypedBaby>>(`baby.${baby?.id ?? 'new'}`, () => ({}));
-  const typed = { ...(baby ?? BLANK_BABY), ...draft.values };
-  const { problems, show, clear } = useProblems<keyof TypedBaby>();
+  const draft = useDraft<TypedBaby, Baby>({
+    key: `baby.${baby?.id ?? 'new'}`,
+    href: baby ? `/settings/babies/edit/${id}` : '/settings/babies/new',
+    entry: baby,
+    typed: (saved) => (saved ? { name: saved.name, sex: saved.sex, birthDate: saved.birthDate } : BLANK_BABY),
+    contentFields: ['name', 'birthDate'],
+  });
+  const { values: typed, opened } = draft;
 
   async function save(): Promise<void> {
-    const { values, problems: found } = parseBaby(typed, today(), baby?.birthDate);
-    if (found) return show(found);
+    const { values, problems: found } = parseBaby(typed, today(), opened?.birthDate);
+    if (found) return draft.refuse(found);
     if (!baby && !passGate('babies', babies.filter((other) => other.id !== id).length)) return;
     await draft.commit((tx) =>
-      baby
-        ? editEntry(tx, 'baby', baby, values)
+      opened
+        ? editEntry(tx, 'baby', opened, values)
         : createEntry(tx, 'baby', id, { ...values, familyId: family.id }),
     );
     showSnackbar({ message: t('family.baby.saved', { name: values.name }) });
@@ -50,18 +55,13 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
     <FormPage
       title={t(baby ? 'family.baby.edit' : 'family.baby.add')}
       backTo={backTo}
-      restored={draft.restored}
-      startOver={() => draft.reset({})}
+      draft={draft}
       save={save}
     >
-      <BabyFields
-        baby={typed}
-        problems={problems}
-        onChange={(changes) => {
-          draft.update(changes);
-          clear(changes);
-        }}
-      />
+      <BabyFields baby={typed} problems={draft.problems} onChange={draft.update} />
+      <OtherVersion draft={draft} fields={['name']} />
+      <OtherVersion draft={draft} fields={['sex']} show={({ sex }) => sex && t(`family.baby.${sex}`, sex)} />
+      <OtherVersion draft={draft} fields={['birthDate']} show={({ birthDate }) => formatDate(birthDate)} />
       {children}
     </FormPage>
   );

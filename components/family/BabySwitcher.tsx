@@ -1,26 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { chosenBaby, useBabies, useBaby } from '@/lib/family/babies';
+import { chosenBaby, useBabies, useBaby, type Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { ask } from '@/lib/kit/feedback/dialog';
 import { Button } from '../kit/Button';
 
-/** Shows only in a family with several babies. With two, one tap swaps them. */
-export function BabySwitcher({ onSwitch }: { onSwitch?(babyId: string): void }): ReactElement | null {
+export interface BabyButtonProps {
+  babyId: string;
+  disabled?: boolean;
+  onChoose(baby: Baby): Promise<void> | void;
+}
+
+/** Shows only when there is another baby to choose. With two, one tap swaps them. */
+export function BabyButton({ babyId, disabled, onChoose }: BabyButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const babies = useBabies();
-  const shown = useBaby();
-  if (babies.length < 2) return null;
+  const name = babies.find(({ id }) => id === babyId)?.name;
+  const others = babies.filter(({ id }) => id !== babyId);
+  if (others.length === 0) return null;
 
-  async function switchBaby(): Promise<void> {
-    const choices = babies.map(({ id, name }) => ({ label: name, answer: id }));
-    const babyId =
-      babies.length === 2
-        ? babies.find(({ id }) => id !== shown.id)?.id
-        : await ask({ title: t('common.chooseBaby'), choices });
-    if (!babyId) return;
-    onSwitch?.(babyId);
-    await chosenBaby.set(babyId);
+  async function choose(): Promise<void> {
+    const choices = babies.map((baby) => ({ label: baby.name, answer: baby }));
+    const baby =
+      name && others.length === 1 ? others[0] : await ask({ title: t('common.chooseBaby'), choices });
+    if (baby) await onChoose(baby);
   }
 
   return (
@@ -29,9 +32,15 @@ export function BabySwitcher({ onSwitch }: { onSwitch?(babyId: string): void }):
       icon="swap-horizontal"
       alignSelf="flex-start"
       maxWidth="100%"
-      text={shown.name}
-      label={t('common.switchBaby', { name: shown.name })}
-      onPress={() => attempt(switchBaby)}
+      text={name}
+      label={name ? t('common.switchBaby', { name }) : t('common.formBaby.choose')}
+      disabled={disabled}
+      onPress={() => attempt(choose)}
     />
   );
+}
+
+/** Switches the baby that this phone shows. */
+export function BabySwitcher(): ReactElement {
+  return <BabyButton babyId={useBaby().id} onChoose={({ id }) => chosenBaby.set(id)} />;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { Button, IconButton } from './Button';
-import { DraftNotice } from './DraftNotice';
+import { DraftNotice, type DraftNoticeProps } from './DraftNotice';
 import { Page, type PageProps } from './Page';
 
 export interface Removal {
@@ -10,10 +10,7 @@ export interface Removal {
   run(): Promise<void>;
 }
 
-interface FormPageProps extends Pick<PageProps, 'title' | 'backTo' | 'children'> {
-  /** The form opened with an earlier draft. */
-  restored: boolean;
-  startOver(): void;
+interface FormPageProps extends Pick<PageProps, 'title' | 'backTo' | 'children'>, DraftNoticeProps {
   save(): Promise<void>;
   saveDisabled?: boolean;
   /** For a form that edits an entry. */
@@ -34,8 +31,8 @@ export function RemoveButton({ label, run }: Removal): ReactElement {
 
 /** The frame of a form that adds or edits an entry. */
 export function FormPage({
-  restored,
-  startOver,
+  draft,
+  dated,
   save,
   saveDisabled,
   removal,
@@ -48,7 +45,7 @@ export function FormPage({
       actions={removal && <RemoveButton {...removal} />}
       footer={<SaveButton save={save} saveDisabled={saveDisabled} />}
     >
-      {restored && <DraftNotice onDiscard={startOver} />}
+      <DraftNotice draft={draft} dated={dated} />
       {children}
     </Page>
   );

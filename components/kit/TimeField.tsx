@@ -28,8 +28,10 @@ function masked(typed: string): string {
   return formatWithMask({ text, mask: [...hours, ':', DIGIT, DIGIT] }).masked;
 }
 
-interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'onChangeText' | 'problem' | 'hint'> {
+interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'problem' | 'hint'> {
   label?: string;
+  /** `halfUnsaid`: the user has typed only digits, and any AM or PM in the text was there before. */
+  onChangeText(text: string, halfUnsaid?: boolean): void;
 }
 
 /** `value` is text for `parseTime`. On a 12-hour phone its AM or PM shows as a button, since the keypad has no letters. */
@@ -46,7 +48,7 @@ export function TimeField({ label, value, onChangeText, ...field }: TimeFieldPro
     keepHalf(chosenHalf);
     const saysItself = text !== clock && ONLY_ON_24_HOURS.test(plainText(text));
     const typedHalf = halfIn(typed) ?? (saysItself ? undefined : chosenHalf);
-    onChangeText(typedHalf ? `${text} ${typedHalf}` : text);
+    onChangeText(typedHalf ? `${text} ${typedHalf}` : text, !halfIn(typed));
   }
 
   return (
@@ -60,7 +62,7 @@ export function TimeField({ label, value, onChangeText, ...field }: TimeFieldPro
       nameOffer={tidied}
       onOffer={(offer) => onChangeText(tidied(offer))}
       onBlur={() => {
-        if (tidied(value) !== value) onChangeText(tidied(value));
+        if (tidied(value) !== value) onChangeText(tidied(value), halfIn(tidied(value)) === halfIn(value));
       }}
       accessory={
         half && (

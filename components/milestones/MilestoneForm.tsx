@@ -4,38 +4,40 @@ import { useTranslation } from 'react-i18next';
 import { MILESTONE_NOTE } from '@/domain/entities/milestone';
 import { monthsOld } from '@/domain/milestones/firsts';
 import { parseDateOrAge } from '@/domain/milestones/form';
-import { useBabies, type Baby } from '@/lib/family/babies';
+import { useBabies, useHasBaby } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { useMilestoneForm } from '@/lib/milestones/form';
 import { milestoneHref } from '@/lib/milestones/links';
+import { FormBaby, movedMessage } from '../family/FormBaby';
 import { Button } from '../kit/Button';
 import { DraftNotice } from '../kit/DraftNotice';
+import { OtherVersion } from '../kit/OtherVersion';
 import { Page } from '../kit/Page';
 import { TextField } from '../kit/TextField';
 import { PhotoField } from '../photos/PhotoField';
+import { WholePhoto } from '../photos/WholePhoto';
 import { SaveButtons, type AfterSaving } from './SaveButtons';
 import { TitleField } from './TitleField';
 import { WhenField } from './WhenField';
 
 /** Adds a milestone, or edits `edited`. */
-export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone }): ReactElement {
+export function MilestoneForm({ babyId, edited }: { babyId: string; edited?: Milestone }): ReactElement {
   const { t } = useTranslation();
   const exit = useExit();
-  const form = useMilestoneForm(baby, edited);
-  const { values, problems, today, change } = form;
+  const form = useMilestoneForm(babyId, edited);
+  const { id, draft, baby, today } = form;
+  const { values, problems, update: change } = draft;
   const { photoTakenOn } = values;
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leaving = useRef(false);
   const justAdded = useRef(false);
-  const hasSiblings = useBabies().length > 1;
+  const babies = useBabies();
+  const hasBaby = useHasBaby(values.babyId);
   const backTo = edited ? milestoneHref(edited.id) : '/milestones';
   const date = parseDateOrAge(values.date, baby.birthDate).value ?? today;
-  const addTitle = hasSiblings
-    ? t('milestones.form.addTitleFor', { name: baby.name })
-    : t('milestones.form.addTitle');
 
   async function save(then: AfterSaving): Promise<void> {
     // The form stays under the thumb while it slides away.
@@ -53,9 +55,9 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
     else if (edited) exit.back(backTo);
     else exit.to(backTo);
     // A backdated milestone may be far down the story.
-    const open = { label: t('milestones.open'), run: () => router.push(milestoneHref(values.id)) };
+    const open = { label: t('milestones.open'), run: () => router.push(milestoneHref(id)) };
     showSnackbar({
-      message: t('milestones.saved', { title: saved.title }),
+      message: movedMessage(babies, babyId, values.babyId) ?? t('milestones.saved', { title: saved.title }),
       action: then === 'leave' && !edited ? open : undefined,
     });
   }
@@ -63,12 +65,13 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
   return (
     <Page
       // The next milestone starts at the top of a fresh page.
-      key={values.id}
-      title={edited ? t('milestones.form.editTitle') : addTitle}
+      key={id}
+      title={t(edited ? 'milestones.form.editTitle' : 'milestones.form.addTitle')}
       backTo={backTo}
-      footer={<SaveButtons offersAnother={!edited} disabled={preparingPhoto} save={save} />}
+      footer={<SaveButtons offersAnother={!edited} disabled={preparingPhoto || !hasBaby} save={save} />}
     >
-      {form.restored && <DraftNotice onDiscard={form.startOver} />}
+      <DraftNotice draft={draft} dated={{ date, change: () => change({ date: today }) }} />
+      <FormBaby draft={draft} disabled={preparingPhoto} />
       <TitleField
         babyId={baby.id}
         months={monthsOld(baby.birthDate, date)}
@@ -76,6 +79,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
         problem={problems.title}
         onChange={change}
       />
+      <OtherVersion draft={draft} fields={['title', 'sourceKey']} />
       <WhenField
         baby={baby}
         today={today}
@@ -83,6 +87,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
         problem={problems.date}
         onChange={(typed) => change({ date: typed })}
       />
+      <OtherVersion draft={draft} fields={['date']} show={(theirs) => formatDate(theirs.date)} />
       {photoTakenOn && photoTakenOn !== date && photoTakenOn <= today && (
         <Button
           kind="soft"
@@ -93,9 +98,14 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
       )}
       <PhotoField
         photoId={values.photoId}
-        onPicked={({ id, takenOn }) => change({ photoId: id, photoTakenOn: takenOn })}
+        onPicked={(photo) => change({ photoId: photo.id, photoTakenOn: photo.takenOn })}
         onRemove={() => change({ photoId: null, photoTakenOn: null })}
         onBusy={setPreparingPhoto}
+      />
+      <OtherVersion
+        draft={draft}
+        fields={['photoId', 'photoTakenOn']}
+        show={({ photoId }) => photoId && <WholePhoto id={photoId} />}
       />
       <TextField
         multiline
@@ -106,6 +116,7 @@ export function MilestoneForm({ baby, edited }: { baby: Baby; edited?: Milestone
         problem={problems.note}
         onChangeText={(note) => change({ note })}
       />
+      <OtherVersion draft={draft} fields={['note']} joins />
     </Page>
   );
 }

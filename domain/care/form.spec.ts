@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { METRIC } from '../units';
 import { parseRecord, startingValues } from './form';
-import { typedMoment } from './moments';
+import { typedMoment, withTypedTime } from './moments';
 
 const NOW = Date.parse('2024-11-06T10:00:30Z');
 const IMPERIAL = { weight: 'lb', length: 'in', volume: 'floz', temperature: 'fahrenheit', bilirubin: 'umol' };
@@ -50,6 +50,36 @@ describe('the time', () => {
     for (const twelveHour of [true, false])
       expect(feedAt(typedMoment(stored, twelveHour)).values.time).toBe(stored);
   });
+});
+
+describe('a time typed at 00:12', () => {
+  const now = Date.parse('2024-03-07T00:12:00Z');
+  const opened = at('2024-03-06', '23:57');
+
+  test.each([
+    ['00:05', false, '2024-03-07 00:05'],
+    ['00:12', false, '2024-03-07 00:12'],
+    ['00:13', false, '2024-03-06 00:13'],
+    ['11:50 AM', true, '2024-03-06 11:50 PM'],
+    ['12:05 PM', true, '2024-03-07 12:05 AM'],
+    ['11:50 AM', false, '2024-03-06 11:50 AM'],
+    ['9:7', false, '2024-03-06 9:7'],
+  ])('as %s, with AM or PM unsaid: %s, is %s', (typed, halfUnsaid, expected) => {
+    const { date, time } = withTypedTime(opened, typed, halfUnsaid, now);
+    expect(`${date} ${time}`).toBe(expected);
+  });
+
+  test('leaves a chosen date, and a chosen AM, as they are', () => {
+    expect(withTypedTime({ ...opened, settled: 'date' }, '00:05', false, now).date).toBe('2024-03-06');
+    const morning = withTypedTime(opened, '11:50 AM', false, now);
+    expect(withTypedTime(morning, '11:55 AM', true, now).time).toBe('11:55 AM');
+  });
+});
+
+test('a record cannot be moved to a baby who was not yet on the way', () => {
+  const [start, birthDate] = [typedMoment('2022-01-01T10:00:00Z', false), '2024-01-01'];
+  expect(feedAt(start, { birthDate }).problems).toBeUndefined();
+  expect(feedAt(start, { birthDate, moved: true }).problems.date.code).toBe('care.problems.tooEarly');
 });
 
 describe('a sleep', () => {

@@ -13,7 +13,7 @@ import { parseChoice, parseForm, plainText, refuse, type Parsed, type ParsedForm
 import { parseText } from '../input/text';
 import type { Units } from '../units';
 import { parseAmount, parseMinutes, typedAmount, typedMinutes, type TypedAmount } from './amounts';
-import { parseEnd, parseStart, type TypedMoment, type TypedTime } from './moments';
+import { notTooEarly, parseEnd, parseStart, type TypedMoment, type TypedTime } from './moments';
 
 /** Stored values by the names of their fields. */
 export type StoredValues = Record<string, unknown>;
@@ -34,6 +34,8 @@ export interface FormContext {
   opened: StoredValues;
   units: Units;
   birthDate: CalendarDate;
+  /** It goes to another baby, so even an untouched time must fit that baby's birth. */
+  moved?: boolean;
 }
 
 /** The time, the note and the fields that the type asks for. */
@@ -84,6 +86,7 @@ export function parseRecord(typed: TypedRecord, context: FormContext, now: numbe
     fields[own[0]![0]] = refuse('care.problems.noSide');
 
   const start = parseStart(typed.start, birthDate, now);
+  if (context.moved && start.date.value) start.date = notTooEarly(start.date.value, birthDate);
   if (typed.end && start.time.value) fields.endTime = parseEnd(typed.end, start.time.value, now);
 
   const parsed = parseForm<StoredValues>({ ...fields, ...start, note: parseText(typed.note, RECORD_NOTE) });

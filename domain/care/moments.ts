@@ -1,5 +1,5 @@
 import { PREGNANCY_DAYS } from '../age';
-import { addDays, DAY_MS, localDateOf, type CalendarDate } from '../calendar';
+import { addDays, DAY_MS, localDateOf, localInstantOf, type CalendarDate } from '../calendar';
 import { isPossibleSleep, LONGEST_SLEEP_HOURS } from '../entities/record';
 import { parseDate, parsePastDate } from '../input/date';
 import { refuse, type Parsed } from '../input/parsed';
@@ -13,11 +13,39 @@ export interface TypedTime {
 
 export interface TypedMoment extends TypedTime {
   date: string;
+  /** What the user has said of a new record's time besides its digits. A date settles AM or PM too. */
+  settled?: 'half' | 'date';
 }
 
 export function typedMoment(instant: number | string, twelveHour: boolean): TypedMoment {
   const source = new Date(instant).toISOString();
   return { date: localDateOf(source), time: timeText(source, twelveHour), source };
+}
+
+/**
+ * A new record's moment with a typed time: the last time that the clock showed it, unless the date is settled.
+ * `halfUnsaid` tells that only the digits were typed, beside an AM or PM that was there already.
+ */
+export function withTypedTime(
+  moment: TypedMoment,
+  time: string,
+  halfUnsaid: boolean,
+  now: number,
+): TypedMoment {
+  if (moment.settled === 'date') return { ...moment, time };
+  const settled = halfUnsaid ? moment.settled : 'half';
+  const today = localDateOf(now);
+  const readings = settled ? [time] : ['AM', 'PM'].map((half) => time.replace(/[AP]M$/, half));
+  const [last] = [time, ...readings]
+    .flatMap((text) => {
+      const { value: clock } = parseTime(text);
+      if (!clock) return [];
+      const days = [today, addDays(today, -1)];
+      return days.map((date) => ({ time: text, date, at: +localInstantOf(date, clock.hour, clock.minute) }));
+    })
+    .filter(({ at }) => at <= now)
+    .sort((a, b) => b.at - a.at);
+  return { ...moment, time: last?.time ?? time, date: last?.date ?? moment.date, settled };
 }
 
 function shows(instant: string, { hour, minute }: ClockTime): boolean {
@@ -29,6 +57,11 @@ export interface ParsedStart {
   date: Parsed<CalendarDate>;
   /** The instant, once the date is right too. */
   time: Parsed<string | null>;
+}
+
+export function notTooEarly(date: CalendarDate, birthDate: CalendarDate): Parsed<CalendarDate> {
+  const earliest = addDays(birthDate, -PREGNANCY_DAYS);
+  return date < earliest ? refuse('care.problems.tooEarly', { earliest }) : { value: date };
 }
 
 export function parseStart(typed: TypedMoment, birthDate: CalendarDate, now: number): ParsedStart {
@@ -43,9 +76,8 @@ export function parseStart(typed: TypedMoment, birthDate: CalendarDate, now: num
     return { date: { value: localDateOf(source) }, time: { value: source } };
   }
 
-  const earliest = addDays(birthDate, -PREGNANCY_DAYS);
   const past = parsePastDate(typed.date, localDateOf(now));
-  const date = past.value && past.value < earliest ? refuse('care.problems.tooEarly', { earliest }) : past;
+  const date = past.problem ? past : notTooEarly(past.value, birthDate);
   if (clock.problem) return { date, time: clock };
   if (date.problem) return { date, time: { value: null } };
 

@@ -175,6 +175,8 @@ test('on a 24-hour phone, a night across the change of clocks needs no end date'
   await field(page, 'Start time').pressSequentially('2200');
   await expect(field(page, 'Start time')).toHaveValue('22:00');
   await fill(page, { 'End time': '600' });
+  await expect(field(page, 'Date')).toHaveValue('2024-10-26');
+  await fill(page, { Date: '2024-10-27' });
   await button(page, 'Save').click();
   await expect(text(page, 'That time has not come yet')).toBeVisible();
   await button(page, 'Yesterday').click();
@@ -197,6 +199,10 @@ test('on a 12-hour phone the time has AM and PM, and a skipped hour is explained
   await expect(field(page, 'Time')).toHaveValue('9:35');
 
   await fill(page, { Amount: '90', Time: '1150' });
+  await expect(half).toHaveText('AM');
+  await fill(page, { Date: '2024-03-09' });
+  await fill(page, { Date: '2024-03-10' });
+  await half.click();
   await button(page, 'Save').click();
   await expect(text(page, 'Check AM or PM')).toBeVisible();
 

@@ -1,6 +1,6 @@
 import { button, expect, field, tab, test, text } from '../support/browser';
 import { change } from '../support/caller';
-import { fill, save, toggle } from '../support/care';
+import { fill, record, save, toggle } from '../support/care';
 import { catchNotifications, moveClock } from '../support/notifications';
 
 /** Gives Mia a brother, and opens her Home. */
@@ -72,4 +72,59 @@ test("one twin's notification does not turn the other's open form into theirs", 
   await switchTo(page, 'Leo', 'Mia');
   await button(page, 'Weight').click();
   await expect(field(page, 'Weight')).toHaveValue('5.2');
+});
+
+test('a form and a phone keep their baby when an older child is added, and a form outlasts its baby', async ({
+  openPhone,
+  owner,
+}) => {
+  const familyId = owner.family.id;
+  const page = await openPhone({ email: owner.email, path: '/diary/new' });
+  await fill(page, { Text: 'Rain' });
+  const ada = change('baby', { familyId, name: 'Ada', sex: 'girl', birthDate: '2021-05-01' });
+  await owner.store([ada]);
+  await expect(button(page, 'Mia, switch baby')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Rain')).toBeVisible();
+  await expect.poll(() => owner.entries('diary')).toMatchObject([{ babyId: owner.babyId }]);
+
+  await button(page, 'Write an entry').last().click();
+  await fill(page, { Text: 'Sun' });
+  const mia = { familyId, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' };
+  await owner.store([change('baby', mia, { id: owner.babyId, deleted: true })]);
+  await expect(text(page, 'This baby has been deleted.')).toBeVisible();
+  await expect(field(page, 'Text')).toHaveValue('Sun');
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Choose a baby').click();
+  await button(page, 'Ada').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(() => owner.entries('diary'))
+    .toContainEqual(expect.objectContaining({ text: 'Sun', babyId: ada.id }));
+});
+
+test('every form names its baby, and a saved entry can be moved to the other', async ({
+  openPhone,
+  owner,
+}) => {
+  const { babyId, family } = owner;
+  const entries = {
+    record: record(owner, 'formula', '2024-03-06T08:00:00Z', { ml: 120 }),
+    milestones: change('milestone', { babyId, title: 'Snow', date: '2024-03-05' }),
+    diary: change('diary', { familyId: family.id, babyId, date: '2024-03-05T10:00:00Z', text: 'Park' }),
+  };
+  await owner.store(Object.values(entries));
+  const { page, leoId } = await openWithLeo(openPhone, owner);
+  await button(page, 'Add a milestone').click();
+  await expect(button(page, 'Mia, switch baby')).toBeVisible();
+
+  for (const [path, { entity, id }] of Object.entries(entries)) {
+    await page.goto(`/${path}/edit/${id}`);
+    await switchTo(page, 'Mia', 'Leo');
+    await expect(text(page, 'Saving moves this entry to Leo.')).toBeVisible();
+    await button(page, 'Save').click();
+    await expect(page.getByRole('status')).toContainText('Moved to Leo');
+    await expect.poll(() => owner.entries(entity)).toMatchObject([{ id, babyId: leoId }]);
+  }
+  await expect(button(page, 'Mia, switch baby')).toBeVisible();
 });

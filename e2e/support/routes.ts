@@ -15,6 +15,7 @@ export const LIST_ROUTES = [
   '/ledger',
   '/diapers',
   '/doctor',
+  '/deleted',
 ];
 
 /** Every screen of a signed-in family, opened on that user's entries. */

@@ -2,35 +2,32 @@ import { router } from 'expo-router';
 import { startingValues } from '@/domain/care/form';
 import type { Timer } from '@/domain/care/timers';
 import type { RecordType } from '@/domain/entities/record';
-import { deleteEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import { currentSession } from '@/lib/core/session/state';
 import { ask, confirmDestroying } from '@/lib/kit/feedback/dialog';
-import { hideSnackbar, offerUndo } from '@/lib/kit/feedback/snackbar';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
+import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import type { Exit } from '@/lib/kit/forms/navigation';
+import { deleteKeeping } from '@/lib/kit/forms/recently-deleted';
 import { formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { unitsChoice } from '@/lib/kit/text/units';
 import { describeRecord, recordName } from './describe';
-import { addRecord, deleteRecords, restoreRecords } from './edits';
+import { addRecord } from './edits';
 import { linkedDiaper, type CareRecord } from './queries';
 import { viewTimeline } from './timeline';
 import { resumeTimer, stopTimer, type Stop } from './timers';
 
 export function openRecordForm(type: RecordType): void {
-  // An earlier Undo would cover part of the form.
-  hideSnackbar();
   router.navigate(`/record/new/${type}`);
 }
 
 export function openRecord(id: string): void {
-  // An earlier Undo could delete the record from under its form.
-  hideSnackbar();
   router.navigate(`/record/edit/${id}`);
 }
 
 export function announceAdded(type: RecordType, ids: string[]): void {
-  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteRecords(tx, ids));
+  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteKeeping(tx, 'record', ids));
 }
 
 /** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
@@ -55,24 +52,18 @@ export async function deleteAfterAsking(record: CareRecord): Promise<boolean> {
   const diaper = await store.read((db) => linkedDiaper(db, record));
   const name = recordName(record.type);
   const summary = `${name}, ${formatTime(record.time)}: ${describeRecord(record, unitsChoice.get())}`;
-  const doomed = await ask<CareRecord[]>({
+  const doomed = await ask<string[]>({
     title: t('care.delete.title'),
     message: diaper ? t('care.delete.linked', { summary }) : summary,
     choices: diaper
       ? [
-          { label: t('care.delete.both'), answer: [record, diaper], destructive: true },
-          { label: t('care.delete.keepDiaper'), answer: [record] },
+          { label: t('care.delete.both'), answer: [record.id, diaper.id], destructive: true },
+          { label: t('care.delete.keepDiaper'), answer: [record.id] },
         ]
-      : [{ label: t('common.delete'), answer: [record], destructive: true }],
+      : [{ label: t('common.delete'), answer: [record.id], destructive: true }],
   });
   if (!doomed) return false;
-  await store.write((tx) =>
-    deleteRecords(
-      tx,
-      doomed.map(({ id }) => id),
-    ),
-  );
-  offerUndo(t('care.delete.done', { name }), (tx) => restoreRecords(tx, doomed));
+  await deleteWithUndo('record', doomed, t('care.delete.done', { name }));
   return true;
 }
 
@@ -98,6 +89,6 @@ export async function discardAfterAsking({ id }: Timer): Promise<boolean> {
     t('care.timer.discardBody'),
     t('care.timer.discard'),
   );
-  if (sure) await currentSession().store.write((tx) => deleteEntry(tx, 'timer', id));
+  if (sure) await currentSession().store.write((tx) => deleteKeeping(tx, 'timer', [id]));
   return sure;
 }

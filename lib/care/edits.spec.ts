@@ -51,6 +51,14 @@ describe('a linked diaper', () => {
     expect(await diapers()).toMatchObject([{ time: '2024-03-01T07:00:00.000Z' }]);
   });
 
+  test('goes along to another baby', async () => {
+    const twin = { familyId: owner.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-01-01' };
+    const leoId = await phone.create('baby', twin);
+    await edit(await add('urine', { amount: 'small' }, true), { babyId: leoId }, true);
+    expect(await phone.list('record', babyId)).toEqual([]);
+    expect((await phone.list('record', leoId)).map(({ type }) => type).sort()).toEqual(['diaper', 'urine']);
+  });
+
   test('can be added and taken away later, and is never doubled', async () => {
     const stool = await add('stool', { color: 'green', amount: 'small', form: 'loose', curds: true });
     await edit(stool, {}, true);

@@ -1,9 +1,10 @@
 import { startingValues, type RecordValues } from '@/domain/care/form';
 import { recordDefinition, type RecordPayload, type RecordType } from '@/domain/entities/record';
-import { createEntry, deleteEntry, editEntry, type NewEntry } from '@/lib/core/db/edits';
+import { createEntry, editEntry, type NewEntry } from '@/lib/core/db/edits';
 import { findEntry } from '@/lib/core/db/entries';
 import type { Transaction } from '@/lib/core/db/store';
 import { newId } from '@/lib/core/device/ids';
+import { deleteKeeping } from '@/lib/kit/forms/recently-deleted';
 import { latestRecord, linkedDiaper, type CareRecord } from './queries';
 
 interface NewRecord {
@@ -43,26 +44,24 @@ export async function addRecord(
   return withDiaper ? [id, await addLinkedDiaper(tx, record, values.time)] : [id];
 }
 
-/** A linked diaper follows the record's time. `withDiaper` adds or deletes it; left out, it does neither. */
+/** A linked diaper follows the record's time and baby. `withDiaper` adds or deletes it; left out, it does neither. */
 export async function changeRecord(
   tx: Transaction,
   opened: CareRecord,
   values: RecordValues,
   withDiaper?: boolean,
 ): Promise<void> {
+  const diaper = await linkedDiaper(tx, (await findEntry(tx, 'record', opened.id)) ?? opened);
   await editEntry(tx, 'record', opened, values as Partial<RecordPayload>);
-  const diaper = await linkedDiaper(tx, opened);
+  const saved = await findEntry(tx, 'record', opened.id);
+  if (!saved) return;
   if (!diaper) {
-    const saved = withDiaper && (await findEntry(tx, 'record', opened.id));
-    if (saved) await addLinkedDiaper(tx, saved, saved.time);
-  } else if (withDiaper === false) await deleteEntry(tx, 'record', diaper.id);
-  else if (values.time !== opened.time) await editEntry(tx, 'record', diaper, { time: values.time });
-}
-
-export async function deleteRecords(tx: Transaction, ids: string[]): Promise<void> {
-  for (const id of ids) await deleteEntry(tx, 'record', id);
-}
-
-export async function restoreRecords(tx: Transaction, records: CareRecord[]): Promise<void> {
-  for (const record of records) await editEntry(tx, 'record', record);
+    if (withDiaper) await addLinkedDiaper(tx, saved, saved.time);
+  } else if (withDiaper === false) await deleteKeeping(tx, 'record', [diaper.id]);
+  else {
+    const time = values.time === opened.time ? diaper.time : values.time;
+    const babyId = saved.babyId;
+    if (time !== diaper.time || babyId !== diaper.babyId)
+      await editEntry(tx, 'record', diaper, { time, babyId });
+  }
 }

@@ -24,7 +24,7 @@ export function addQuickMood(tx: Transaction, id: string, baby: Baby, mood: Mood
 export async function changeDiaryEntry(
   tx: Transaction,
   opened: DiaryEntry,
-  fields: DiaryFields,
+  fields: DiaryFields & { babyId?: string },
 ): Promise<void> {
   await attachPhotos(tx, fields.photoIds);
   await editEntry(tx, 'diary', opened, fields);

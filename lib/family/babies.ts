@@ -1,4 +1,4 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import type { Entry } from '@/domain/entities';
 import { listEntries } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
@@ -25,6 +25,11 @@ export function useBaby(id?: string): Baby {
   const baby = babies.find((candidate) => candidate.id === (id ?? chosenId)) ?? babies[0];
   if (!baby) throw new Error('This screen needs a baby.');
   return baby;
+}
+
+/** Whether the baby is still among the family's. Another caregiver may delete it while its form is open. */
+export function useHasBaby(id: string): boolean {
+  return useBabies().some((baby) => baby.id === id);
 }
 
 interface StoredBabies {
@@ -56,5 +61,12 @@ export async function preloadBabies({ store }: Session): Promise<() => void> {
 
 export function useStoredBabies(): StoredBabies {
   const [preloaded] = useState(atStart);
-  return useStored(['baby', 'cursor'], ['babies'], readBabies) ?? preloaded;
+  const stored = useStored(['baby', 'cursor'], ['babies'], readBabies) ?? preloaded;
+  // The baby that shows counts as chosen, so that the phone keeps it when an older child or a twin is added.
+  useEffect(() => {
+    const [first] = stored.babies;
+    if (first && stored.restored && !stored.babies.some(({ id }) => id === chosenBaby.get()))
+      chosenBaby.set(first.id).catch(console.error);
+  }, [stored]);
+  return stored;
 }

@@ -1,41 +1,34 @@
+import { useState } from 'react';
 import { notBeforeBirth } from '@/domain/age';
 import type { CalendarDate } from '@/domain/calendar';
-import type { Problems } from '@/domain/input/parsed';
 import { isBeforePregnancy, parseMilestone, type TypedMilestone } from '@/domain/milestones/form';
 import { newOrderedId } from '@/lib/core/device/ids';
-import type { Baby } from '@/lib/family/babies';
+import { useBaby, type Baby } from '@/lib/family/babies';
 import { ask } from '@/lib/kit/feedback/dialog';
-import { useDraft } from '@/lib/kit/forms/drafts';
-import { useProblems } from '@/lib/kit/forms/field-problems';
+import { useDraft, type FormDraft } from '@/lib/kit/forms/drafts';
 import { useToday } from '@/lib/kit/live/clock';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import type { Milestone } from './coming-days';
 import { addMilestone, changeMilestone, type MilestoneFields } from './edits';
+import { editHref } from './links';
 
 interface MilestoneDraft extends MilestoneFields {
-  id: string;
-  /** The milestone as it was when editing began, so that only what the user changed is laid over a relative's edits. */
-  opened: Milestone | null;
+  babyId: string;
   photoTakenOn: CalendarDate | null;
 }
 
-function blankOn(date: CalendarDate): MilestoneDraft {
-  return {
-    id: newOrderedId(),
-    opened: null,
-    title: '',
-    date,
-    note: '',
-    photoId: null,
-    photoTakenOn: null,
-    sourceKey: null,
-  };
-}
+const BLANK = { title: '', note: '', photoId: null, sourceKey: null };
 
-function draftOf(opened: Milestone): MilestoneDraft {
-  const { id, title, date, note, photoId, sourceKey } = opened;
-  return { id, opened, title, date, note, photoId, photoTakenOn: null, sourceKey };
+function typedMilestone({
+  babyId,
+  title,
+  date,
+  note,
+  photoId,
+  sourceKey,
+}: Omit<MilestoneDraft, 'photoTakenOn'>): MilestoneDraft {
+  return { babyId, title, date, note, photoId, photoTakenOn: null, sourceKey };
 }
 
 function confirmEarly(birthDate: CalendarDate, date: CalendarDate): Promise<true | undefined> {
@@ -47,13 +40,13 @@ function confirmEarly(birthDate: CalendarDate, date: CalendarDate): Promise<true
 }
 
 export interface MilestoneFormState {
-  values: MilestoneDraft;
-  problems: Problems<keyof TypedMilestone>;
+  /** The milestone's, also before it is saved. */
+  id: string;
+  draft: FormDraft<MilestoneDraft, Milestone>;
+  /** The baby that Save files it under. */
+  baby: Baby;
   /** The last day that can be chosen. */
   today: CalendarDate;
-  restored: boolean;
-  change(changes: Partial<MilestoneDraft>): void;
-  startOver(): void;
   /** Resolves to what was saved, or to null when a field was refused or the user thought again. */
   save(): Promise<TypedMilestone | null>;
   /** Empties the form for the next milestone, which is likely to be near `date`. */
@@ -61,50 +54,50 @@ export interface MilestoneFormState {
 }
 
 /** The state of the form that adds a milestone, or edits `edited`. */
-export function useMilestoneForm({ id: babyId, birthDate }: Baby, edited?: Milestone): MilestoneFormState {
-  const today = notBeforeBirth(birthDate, useToday());
-  const initial = (): MilestoneDraft => (edited ? draftOf(edited) : blankOn(today));
-  const draft = useDraft(`milestone.${edited?.id ?? `new.${babyId}`}`, initial);
-  const { problems, show, clear } = useProblems<keyof TypedMilestone>();
-  const { values } = draft;
-
-  function change(changes: Partial<MilestoneDraft>): void {
-    clear(changes);
-    const next = { ...values, ...changes };
-    // An emptied form keeps no draft, or it would bring today's date back next week.
-    const isEmpty = !edited && !next.title && !next.note && !next.photoId && next.date === today;
-    if (isEmpty) draft.reset(next);
-    else draft.update(changes);
-  }
+export function useMilestoneForm(babyId: string, edited?: Milestone): MilestoneFormState {
+  const [id, setId] = useState(() => edited?.id ?? newOrderedId());
+  const today = notBeforeBirth(useBaby(babyId).birthDate, useToday());
+  const draft = useDraft<MilestoneDraft, Milestone>({
+    key: `milestone.${edited?.id ?? `new.${babyId}`}`,
+    href: edited ? editHref(id) : '/milestones/new',
+    babyId: edited ? undefined : babyId,
+    entry: edited,
+    typed: (entry) => typedMilestone(entry ?? { ...BLANK, babyId, date: today }),
+    contentFields: ['title', 'note', 'photoId'],
+    dateField: 'date',
+  });
+  const { values, opened } = draft;
+  const baby = useBaby(values.babyId);
+  const { birthDate } = baby;
 
   async function save(): Promise<TypedMilestone | null> {
-    const { id, opened, photoId, sourceKey } = values;
     const parsed = parseMilestone(values, { birthDate, today, savedDate: opened?.date });
     if (parsed.problems) {
-      show(parsed.problems);
+      draft.refuse(parsed.problems);
       return null;
     }
     const { date } = parsed.values;
-    const isDoubtful = date !== opened?.date && isBeforePregnancy(birthDate, date);
-    if (isDoubtful && !(await confirmEarly(birthDate, date))) return null;
-    const fields = { ...parsed.values, photoId, sourceKey };
+    const isSettled = date === opened?.date && values.babyId === opened.babyId;
+    if (!isSettled && isBeforePregnancy(birthDate, date) && !(await confirmEarly(birthDate, date)))
+      return null;
+    const fields = { ...parsed.values, photoId: values.photoId, sourceKey: values.sourceKey };
     await draft.commit((tx) =>
-      opened ? changeMilestone(tx, opened, fields) : addMilestone(tx, babyId, id, fields),
+      opened
+        ? changeMilestone(tx, opened, { ...fields, babyId: values.babyId })
+        : addMilestone(tx, babyId, id, fields),
     );
     return parsed.values;
   }
 
   return {
-    values,
-    problems,
+    id,
+    draft,
+    baby,
     today,
-    restored: draft.restored,
-    change,
     save,
-    startOver() {
-      clear(values);
-      draft.reset(initial());
+    continueFrom(date) {
+      setId(newOrderedId());
+      draft.reopen({ date });
     },
-    continueFrom: (date) => draft.reset(blankOn(date)),
   };
 }

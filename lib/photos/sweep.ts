@@ -7,7 +7,7 @@ import type { PhotoFolder } from '@/lib/core/device/photo-files';
 import type { Session } from '@/lib/core/session/state';
 import { addPhotoEntry, PICKED } from './entries';
 import { idOfFile, fileNameOf } from './file-names';
-import { idsInEntries, idsInUnsavedWork } from './usage';
+import { idsInDeleted, idsInEntries, idsInUnsavedWork } from './usage';
 
 /** Time for Undo, and for a phone that is offline to show that it still uses a photo. */
 const GRACE_MS = 7 * DAY_MS;
@@ -28,14 +28,18 @@ async function survey(db: Reader, keys: Set<string>, now: number): Promise<Findi
   const entries = await db.all<{ id: string; deleted: number }>(
     "SELECT id, deleted FROM entries WHERE entity = 'photo'",
   );
-  const live = new Set(entries.flatMap(({ id, deleted }) => (deleted ? [] : [id])));
-  const [saved, unsaved] = [await idsInEntries(db), await idsInUnsavedWork(db)];
+  const live = new Set(entries.flatMap((entry) => (entry.deleted ? [] : [entry.id])));
+  const [saved, unsaved, deleted] = [
+    await idsInEntries(db),
+    await idsInUnsavedWork(db),
+    await idsInDeleted(db),
+  ];
   const before = (await readValue<Findings['unusedSince']>(db, UNUSED_SINCE)) ?? {};
   const onPhone = [...keys].map(idOfFile);
 
   const findings: Findings = { unusedSince: {}, expired: [], missed: [] };
   for (const id of new Set([...live, ...onPhone])) {
-    if (saved.has(id) || unsaved.has(id)) continue;
+    if (saved.has(id) || unsaved.has(id) || deleted.has(id)) continue;
     const since = Math.min(before[id] ?? now, now);
     if (now - since >= GRACE_MS) findings.expired.push(id);
     else findings.unusedSince[id] = since;

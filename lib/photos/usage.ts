@@ -1,3 +1,4 @@
+import { readValues } from '@/lib/core/db/key-values';
 import type { Reader } from '@/lib/core/db/store';
 import type { PhotoFolder } from '@/lib/core/device/photo-files';
 import { idOfFile, fileNameOf } from './file-names';
@@ -20,6 +21,11 @@ export async function idsInUnsavedWork(db: Reader): Promise<Set<string>> {
     "SELECT value FROM facts WHERE name GLOB 'family.draft.*' UNION ALL SELECT change FROM notices",
   );
   return new Set(rows.flatMap(({ value }) => value.match(UUID) ?? []));
+}
+
+/** Every id in Recently deleted. */
+export async function idsInDeleted(db: Reader): Promise<Set<string>> {
+  return new Set(JSON.stringify(await readValues(db, 'family.deleted.')).match(UUID));
 }
 
 /** The photos of which this phone has the full size. */

@@ -12,7 +12,7 @@ export function useNotificationTaps(screensReady: boolean): void {
     return onNotificationTap(({ path, babyId }) => {
       if (babyId) void attempt(() => chosenBaby.set(babyId));
       if (path === '/') return goHome();
-      // A form left open behind would turn into the other twin's. Its draft is kept.
+      // A form left open behind would save for a baby that the phone no longer shows. Its draft is kept.
       if (babyId && router.canDismiss()) router.dismissAll();
       router.navigate(path);
     });

@@ -2,7 +2,8 @@ import { setCrashReportUser } from '@/lib/core/device/crash-reports';
 import { eraseSharedFiles } from '@/lib/core/device/share';
 import type { SessionWorker } from '@/lib/core/session/state';
 import { preloadBabies } from '@/lib/family/babies';
-import { loadDrafts } from '@/lib/kit/forms/drafts';
+import { keepErasingExpired } from '@/lib/kit/forms/deleting';
+import { loadDrafts } from '@/lib/kit/forms/draft-store';
 import { loadPreferences } from '@/lib/kit/live/preferences';
 import { keepQueriesFresh } from '@/lib/kit/live/queries';
 import { membershipWorker } from '@/lib/membership/worker';
@@ -22,6 +23,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: loadDrafts },
   { start: preloadBabies },
   { start: keepQueriesFresh },
+  { start: keepErasingExpired },
   { start: tellOfLosses },
   { start: keepSyncing },
   { erase: eraseSharedFiles },

@@ -14,6 +14,7 @@ const DESTINATIONS = [
   ['diapers', 'layers-outline'],
   ['reminders', 'notifications-outline'],
   ['doctor', 'document-text-outline'],
+  ['deleted', 'trash-outline'],
   ['settings', 'settings-outline'],
 ] as const;
 

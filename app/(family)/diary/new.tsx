@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DiaryForm } from '@/components/diary/DiaryForm';
+import { WithFormBaby } from '@/components/family/FormBaby';
 
 export default function NewDiaryEntry(): ReactElement {
-  return <DiaryForm />;
+  return <WithFormBaby>{(baby) => <DiaryForm babyId={baby.id} />}</WithFormBaby>;
 }

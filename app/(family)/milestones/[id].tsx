@@ -11,9 +11,9 @@ import { WithMilestone } from '@/components/milestones/WithMilestone';
 import { WholePhoto } from '@/components/photos/WholePhoto';
 import type { Baby } from '@/lib/family/babies';
 import { useAction } from '@/lib/kit/feedback/actions';
+import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import { useExit } from '@/lib/kit/forms/navigation';
 import type { Milestone } from '@/lib/milestones/coming-days';
-import { deleteWithUndo } from '@/lib/milestones/edits';
 import { editHref } from '@/lib/milestones/links';
 
 function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }): ReactElement {
@@ -22,7 +22,7 @@ function MilestonePage({ milestone, baby }: { milestone: Milestone; baby: Baby }
   const { id, title, photoId } = milestone;
   const edit = (): void => router.push(editHref(id));
   const [remove] = useAction(async () => {
-    await deleteWithUndo(milestone);
+    await deleteWithUndo('milestone', [id], t('milestones.deleted', { title }));
     exit.back('/milestones');
   });
   return (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
+import { WithFormBaby } from '@/components/family/FormBaby';
 import { MilestoneForm } from '@/components/milestones/MilestoneForm';
-import { useBaby } from '@/lib/family/babies';
 
 export default function NewMilestone(): ReactElement {
-  const baby = useBaby();
-  return <MilestoneForm key={baby.id} baby={baby} />;
+  return <WithFormBaby>{(baby) => <MilestoneForm babyId={baby.id} />}</WithFormBaby>;
 }

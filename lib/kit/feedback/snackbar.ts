@@ -28,8 +28,13 @@ export function hideSnackbar(): void {
   useShownSnackbar.setState({ snackbar: null });
 }
 
+/** An earlier Undo would cover part of a form, and could delete the entry from under it. */
+export function withdrawOffer(): void {
+  if (useShownSnackbar.getState().snackbar?.action) hideSnackbar();
+}
+
 /** Says what was done, with a button that makes the write which undoes it. */
-export function offerUndo(message: string, undo: (tx: Transaction) => Promise<void>): void {
+export function offerUndo(message: string, undo: (tx: Transaction) => Promise<unknown>): void {
   const { store } = currentSession();
   showSnackbar({ message, action: { label: t('common.undo'), run: () => store.write(undo) } });
 }

@@ -1,134 +1,161 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { readValues, writeValue } from '@/lib/core/db/key-values';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import type { CalendarDate } from '@/domain/calendar';
+import {
+  acknowledge,
+  contestedFields,
+  draftFrom,
+  openedOf,
+  touch,
+  type Draft,
+  type FieldOf,
+  type FormShape,
+} from '@/domain/drafts';
+import type { Problems } from '@/domain/input/parsed';
 import type { Transaction } from '@/lib/core/db/store';
-import { currentSession, type Session } from '@/lib/core/session/state';
+import { currentSession } from '@/lib/core/session/state';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
+import { today } from '@/lib/kit/live/clock';
 import { listsCaughtUp } from '@/lib/kit/live/queries';
+import { t } from '@/lib/kit/text/i18n';
+import {
+  isWorthKeeping,
+  putDraft,
+  readDraft,
+  showDraft,
+  storeDraft,
+  watchDrafts,
+  type FormPlace,
+  type StoredDraft,
+} from './draft-store';
+import { useProblems } from './field-problems';
+import { bringBack, discardDraft } from './recently-deleted';
 
-const PREFIX = 'family.draft.';
-
-// Held in memory too, so that a form has its draft at its first render.
-let drafts: Record<string, unknown> = {};
+export interface FormSpec<Values, Saved> extends FormShape<Values, Saved>, FormPlace {
+  /** Starts with the entity's name, and holds the id of the entry or else of the baby. */
+  key: string;
+}
 
 /** Fields to change, or a function that gives them from the values as they are by then. */
 export type Changes<Values> = Partial<Values> | ((current: Values) => Partial<Values>);
 
-// The form last opened on each draft has its newest values, so work that outlasts an earlier form ends there.
-const lastOpened = new Map<string, unknown>();
-
-function startFrom(stored: Record<string, unknown>): void {
-  drafts = stored;
-  lastOpened.clear();
-}
-
-export async function loadDrafts({ store }: Session): Promise<void> {
-  startFrom(await store.read((db) => readValues(db, PREFIX)));
-  store.subscribe((topics) => {
-    if (topics.has('familyCleared')) startFrom({});
-  });
-}
-
-function persist(key: string): void {
-  // The text is still on screen if this fails, and Save reports the same trouble.
-  currentSession()
-    .store.write((tx) => writeValue(tx, PREFIX + key, drafts[key]))
-    .catch(() => undefined);
-}
-
-/** Hands the drafts whose keys start with `from` to the same keys under `to`, unless those have drafts of their own. */
-export function moveDrafts(from: string, to: string): void {
-  for (const key of Object.keys(drafts).filter((key) => key.startsWith(from))) {
-    const target = to + key.slice(from.length);
-    if (target in drafts) continue;
-    drafts[target] = drafts[key];
-    delete drafts[key];
-    [key, target].forEach(persist);
-  }
-}
-
-export interface Draft<Values> {
+export interface FormDraft<Values, Saved = unknown> {
   values: Values;
+  touched: Partial<Values>;
+  /** What the fields would show without the draft. */
+  untouched: Values;
+  /** The entry as the user knows it, for `editEntry`. */
+  opened: Saved | undefined;
+  /** The touched fields that someone else has changed too. */
+  contested: FieldOf<Values>[];
   /** The form opened with what was typed on an earlier visit. */
   restored: boolean;
-  /** May be called after the form has closed, or been opened again. */
-  update(changes: Changes<Values>): void;
-  /** Forgets the draft and starts again from `values`. */
-  reset(values: Values): void;
+  begun?: CalendarDate;
+  problems: Problems<string>;
+  refuse(problems: Problems<string>): void;
+  /** Takes away the problems of these fields, and of `mended`. May be called after the form has closed. */
+  update(changes: Changes<Values>, mended?: string[]): void;
+  /** The user has seen the other version of these fields. */
+  acknowledge(fields: FieldOf<Values>[]): void;
+  /** Empties the form. What it held goes to Recently deleted. */
+  startOver(): Promise<void>;
+  /** Hands a new entry's draft to another baby's form, unless that has its own. */
+  carryTo(babyId: string): void;
   /**
    * Runs the write that saves the form, and forgets the draft in the same transaction.
-   * Unless it fails, the form takes no more changes until `reset`.
+   * Unless it fails, the form stays as it is until `reopen`.
    */
   commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** Starts on the next entry after a commit. */
+  reopen(changes: Partial<Values>): void;
 }
 
-/** A form's values, which survive leaving the form and losing the app. They must be plain JSON. */
-export function useDraft<Values extends object>(key: string, initial: () => Values): Draft<Values> {
-  const [restored, setRestored] = useState(() => key in drafts);
-  const [values, setValues] = useState<Values>(() => ({
-    ...initial(),
-    ...(drafts[key] as Values | undefined),
-  }));
-  const latest = useRef(values);
-  const isOpen = useRef(false);
-  const committed = useRef(false);
-  const firstRead = useRef<{ draft: unknown } | null>({ draft: drafts[key] });
+/** A form's values and problems. What was touched survives leaving the form and losing the app. */
+export function useDraft<Values extends object, Saved>(
+  spec: FormSpec<Values, Saved>,
+): FormDraft<Values, Saved> {
+  const { key, href, babyId } = spec;
+  const committed = useRef<StoredDraft>(undefined);
+  const stored = useSyncExternalStore(watchDrafts, () => committed.current ?? readDraft(key));
+  const draft = draftFrom(stored, spec);
+  const [restored, setRestored] = useState(draft.content.length > 0);
+  const { problems, show, clear } = useProblems<string>();
+  const untouched = spec.typed(spec.entry);
 
-  const apply = useCallback(
-    (changes: Changes<Values>) => {
-      // A late key would bring the draft back with the saved entry's id, and the next entry would replace that one.
-      if (committed.current) return;
-      const changed = typeof changes === 'function' ? changes(latest.current) : changes;
-      drafts[key] = latest.current = { ...latest.current, ...changed };
-      setValues(latest.current);
-      persist(key);
+  const latest = (): Draft<Values, Saved> => draftFrom(readDraft(key), spec);
+  const placed = (next: Draft<Values, Saved>): StoredDraft => ({ ...next, href, babyId }) as StoredDraft;
+
+  useEffect(
+    () => () => {
+      if (!isWorthKeeping(readDraft(key))) showDraft(key, undefined);
     },
     [key],
   );
 
-  useLayoutEffect(() => {
-    // An earlier form may have written between this one's first render and now.
-    if (firstRead.current && key in drafts && drafts[key] !== firstRead.current.draft)
-      apply(drafts[key] as Values);
-    firstRead.current = null;
-    lastOpened.set(key, apply);
-    isOpen.current = true;
-    return () => {
-      isOpen.current = false;
-    };
-  }, [key, apply]);
+  function update(changes: Changes<Values>, mended: string[] = []): void {
+    // A late key would bring back a draft of what has just been saved.
+    if (committed.current) return;
+    const before = latest();
+    const changed = typeof changes === 'function' ? changes({ ...untouched, ...before.touched }) : changes;
+    putDraft(key, placed(touch(before, changed, spec, today())));
+    clear({ ...changed, ...Object.fromEntries(mended.map((field) => [field, true])) });
+  }
 
-  const update = useCallback(
-    (changes: Changes<Values>) => {
-      // A child's effect may call this before the one above has run.
-      if (isOpen.current || firstRead.current) apply(changes);
-      else (lastOpened.get(key) as typeof apply | undefined)?.(changes);
-    },
-    [key, apply],
-  );
-
-  function reset(fresh: Values): void {
-    committed.current = false;
-    latest.current = fresh;
-    setValues(fresh);
+  async function startOver(): Promise<void> {
+    const id = await discardDraft(key, placed(latest()));
     setRestored(false);
-    delete drafts[key];
-    persist(key);
+    clear(problems);
+    if (!id) return;
+    offerUndo(t('common.draft.discarded'), async (tx) => {
+      await bringBack(tx, id);
+      setRestored(true);
+    });
+  }
+
+  function carryTo(otherId: string): void {
+    const target = babyId ? key.replace(babyId, otherId) : key;
+    if (target === key || draftFrom(readDraft(target), spec).content.length > 0) return;
+    putDraft(target, { ...placed(latest()), babyId: otherId });
+    putDraft(key, undefined);
   }
 
   async function commit<Result>(save: (tx: Transaction) => Promise<Result>): Promise<Result> {
-    committed.current = true;
+    const saving = readDraft(key);
+    // Without `opened`, the form cannot take its own save for someone else's change.
+    committed.current = saving && !spec.entry ? saving : { ...placed(latest()), opened: undefined };
     const result = await currentSession()
       .store.write(async (tx) => {
-        if (key in drafts) await writeValue(tx, PREFIX + key, undefined);
+        if (isWorthKeeping(saving)) await storeDraft(tx, key, undefined);
         return save(tx);
       })
       .catch((error: unknown) => {
-        committed.current = false;
+        committed.current = undefined;
+        showDraft(key, saving);
         throw error;
       });
-    delete drafts[key];
+    showDraft(key, undefined);
     await listsCaughtUp();
     return result;
   }
 
-  return { values, restored, update, reset, commit };
+  return {
+    values: { ...untouched, ...draft.touched },
+    touched: draft.touched,
+    untouched,
+    opened: openedOf(draft, spec),
+    contested: contestedFields(draft, spec),
+    restored,
+    begun: draft.begun,
+    problems,
+    refuse: show,
+    update,
+    acknowledge: (fields) => putDraft(key, placed(acknowledge(latest(), fields, spec))),
+    startOver,
+    carryTo,
+    commit,
+    reopen(changes) {
+      committed.current = undefined;
+      setRestored(false);
+      update(changes);
+    },
+  };
 }

@@ -7,7 +7,7 @@ export default function EditDiaryEntry(): ReactElement {
   const { t } = useTranslation();
   return (
     <EntryToEdit entity="diary" title={t('diary.editEntry')} backTo="/diary">
-      {(entry) => <DiaryForm entry={entry} />}
+      {(entry) => <DiaryForm babyId={entry.babyId} entry={entry} />}
     </EntryToEdit>
   );
 }

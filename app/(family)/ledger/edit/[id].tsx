@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryToEdit } from '@/components/kit/EntryToEdit';
 import { LedgerForm } from '@/components/ledger/LedgerForm';
-import { typedLedger } from '@/domain/ledger/form';
 
 export default function EditLedgerEntry(): ReactElement {
   const { t } = useTranslation();
   return (
     <EntryToEdit entity="ledger" title={t('ledger.form.editTitle')} backTo="/ledger">
-      {(entry) => <LedgerForm entry={entry} initial={typedLedger(entry)} />}
+      {(entry) => <LedgerForm entry={entry} />}
     </EntryToEdit>
   );
 }

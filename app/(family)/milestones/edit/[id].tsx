@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryToEdit } from '@/components/kit/EntryToEdit';
 import { MilestoneForm } from '@/components/milestones/MilestoneForm';
-import { WithMilestone } from '@/components/milestones/WithMilestone';
 
 export default function EditMilestone(): ReactElement {
+  const { t } = useTranslation();
   return (
-    <WithMilestone outlastsDeletion>
-      {(milestone, baby) => <MilestoneForm key={milestone.id} baby={baby} edited={milestone} />}
-    </WithMilestone>
+    <EntryToEdit entity="milestone" title={t('milestones.one.title')} backTo="/milestones">
+      {(milestone) => <MilestoneForm babyId={milestone.babyId} edited={milestone} />}
+    </EntryToEdit>
   );
 }

@@ -10,6 +10,7 @@ export const diary = {
   saved: 'Entry saved',
   deleted: 'Entry deleted',
   quickMood: 'Quick mood',
+  quickMoodFor: 'Quick mood for {{name}}',
   moodSaved: 'Mood saved',
   mood: 'Mood',
   moods: { happy: 'Happy', calm: 'Calm', tired: 'Tired', sad: 'Sad', angry: 'Angry', excited: 'Excited' },

@@ -1,6 +1,7 @@
 import { care } from './care';
 import { common } from './common';
 import { crash } from './crash';
+import { deleted } from './deleted';
 import { diary } from './diary';
 import { doctor } from './doctor';
 import { family } from './family';
@@ -22,6 +23,7 @@ export const en = {
   care,
   common,
   crash,
+  deleted,
   diary,
   doctor,
   growth,

@@ -8,6 +8,7 @@ export const memos = {
   placeholder: 'Book the 4-month check-up',
   timed: 'Due time',
   timedHint: "The family's phones are notified then.",
+  doneHint: 'This memo is done, so no notification will come.',
   passed: 'This time has passed, so no notification will come.',
   due: 'Due {{moment}}',
   overdue: 'Due since {{moment}}',

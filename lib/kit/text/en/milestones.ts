@@ -19,7 +19,6 @@ export const milestones = {
   },
   form: {
     addTitle: 'New milestone',
-    addTitleFor: 'New milestone for {{name}}',
     editTitle: 'Edit milestone',
     title: 'Title',
     titlePlaceholder: 'Type, or pick below',

@@ -6,5 +6,6 @@ export const more = {
   diapers: { title: 'Diaper use', detail: 'Counts for stocking up' },
   reminders: { title: 'Reminders', detail: 'Feeds and coming days' },
   doctor: { title: 'For the doctor', detail: 'A PDF summary or a spreadsheet' },
+  deleted: { title: 'Recently deleted', detail: 'Bring back an entry or a draft' },
   settings: { title: 'Settings', detail: 'Babies, family, units and account' },
 } as const;
