@@ -4,10 +4,8 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { SplashScreen, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/kit/EmptyState';
+import { StartFailed } from '@/components/family/StartFailed';
 import { Providers } from '@/components/kit/Providers';
-import { Column } from '@/components/kit/Stacks';
 import { useSessionState } from '@/lib/core/session/state';
 import { resumeSession } from '@/lib/startup/lifecycle';
 
@@ -16,17 +14,11 @@ export { CrashedApp as ErrorBoundary } from '@/components/kit/CrashedScreen';
 void SplashScreen.preventAutoHideAsync();
 
 function Screens(): ReactElement {
-  const { t } = useTranslation();
   const phase = useSessionState((state) => state.phase);
   const hasFamily = useSessionState((state) => Boolean(state.account?.family));
 
-  if (phase === 'newerDatabase' || phase === 'storageFailed') {
-    return (
-      <Column role="main" flex={1} justifyContent="center" padding="cozy">
-        <EmptyState icon="alert-outline" title={t('common.appName')} body={t(`common.startup.${phase}`)} />
-      </Column>
-    );
-  }
+  if (phase !== 'starting' && phase !== 'signedIn' && phase !== 'signedOut')
+    return <StartFailed failure={phase} />;
 
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'none' }}>

@@ -78,8 +78,11 @@ export interface Restoration {
 export interface Account {
   user: Membership & { id: string; email: string };
   family: Family | null;
-  /** When the user entered `family`. Release 0.1.0 neither sent nor stored it. */
+  /** When the user entered `family`. */
   joinedAt?: string;
+  /** The server's data format. Without it, 1. */
+  format?: number;
+  /** For phones of release 0.1.1, which erase a family that the server lacks unless this explains it. */
   restoration?: Restoration;
 }
 

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { DATA_FORMAT } from '@/domain/entities/formats';
 import type { Account } from '@/domain/protocol';
 import type { SignIn } from './auth/sign-in';
 import { IDLE_SIGN_IN_LIFE_MS } from './auth/tokens';
@@ -51,6 +52,7 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
       user: { id: user.id, email: user.email, ...membershipOf(user) },
       family: family ? await describeFamily(db, family) : null,
       joinedAt: member?.joined_at,
+      format: DATA_FORMAT,
       restoration: await lastRestoration(db),
     };
   });

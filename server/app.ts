@@ -53,7 +53,7 @@ export async function buildServer(settings: Settings): Promise<FastifyInstance> 
 
   app.get('/health', async () => {
     await services.db.selectFrom('facts').select('name').execute();
-    return { status: 'ok' };
+    return { status: 'ok', time: new Date().toISOString() };
   });
   await app.register(async (open) => {
     await limitCalls(open, settings.callsPerMinute, networkOf);

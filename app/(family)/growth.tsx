@@ -9,8 +9,10 @@ import { MeasureTabs } from '@/components/growth/MeasureTabs';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { ListPage } from '@/components/kit/ListPage';
+import { Page } from '@/components/kit/Page';
 import { Column } from '@/components/kit/Stacks';
 import { Overline } from '@/components/kit/Text';
+import { SEXES } from '@/domain/entities/baby';
 import { GROWTH_MEASURES } from '@/domain/growth/measurements';
 import { useBaby } from '@/lib/family/babies';
 import { useMeasurements } from '@/lib/growth/queries';
@@ -28,6 +30,15 @@ export default function Growth(): ReactElement {
     label: t(`growth.measure.${measure}.add`),
     onPress: () => router.push(`/record/new/${measure}`),
   };
+
+  if (!SEXES.includes(baby.sex)) {
+    return (
+      <Page title={t('growth.title')} backTo="/more">
+        <BabySwitcher />
+        <EmptyState icon="help-outline" title={t('care.later.update')} />
+      </Page>
+    );
+  }
 
   return (
     <ListPage

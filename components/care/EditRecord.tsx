@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { readingOf } from '@/domain/care/comparison';
+import { isKnownType } from '@/domain/entities/record';
 import { deleteAfterAsking } from '@/lib/care/actions';
 import { recordName } from '@/lib/care/describe';
 import { changeRecord } from '@/lib/care/edits';
@@ -12,7 +13,7 @@ import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useStored } from '@/lib/kit/live/queries';
 import { movedMessage } from '../family/FormBaby';
-import { MissingRecord } from './MissingRecord';
+import { LaterRecord, MissingRecord } from './MissingRecord';
 import { RecordForm } from './RecordForm';
 import { ResultCard } from './ResultCard';
 
@@ -59,6 +60,7 @@ export function EditRecord({ id }: { id: string }): ReactElement | null {
   const [kept, setKept] = useState<Found>();
   if (found && found !== kept) setKept(found);
 
+  if (kept && !isKnownType(kept.record.type)) return <LaterRecord />;
   if (kept) return <EditForm {...kept} />;
   return found === null ? <MissingRecord /> : null;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import type { RecordType } from '@/domain/entities/record';
+import { isKnownType, type RecordType } from '@/domain/entities/record';
 import { useLook } from '@/lib/kit/theme/look';
 import { SIZE } from '@/lib/kit/theme/tokens';
 import { Icon, type IconName } from '../kit/Icon';
@@ -43,7 +43,7 @@ const PICTURES: Record<RecordType, IconName | { outline: string }> = {
 /** Decoration only, like `Icon`. */
 export function Pictogram({ type }: { type: RecordType }): ReactElement {
   const { colors } = useLook();
-  const picture = PICTURES[type];
+  const picture = isKnownType(type) ? PICTURES[type] : 'help-outline';
   if (typeof picture === 'string') return <Icon name={picture} />;
   return (
     <Svg width={SIZE.icon} height={SIZE.icon} viewBox="0 0 24 24" aria-hidden>

@@ -7,15 +7,18 @@ import { useAccount } from '@/lib/core/session/state';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { formatTime } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
+import { useNotSent } from '@/lib/sync-status/summary';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { NotSentMark } from '../sync-status/NotSent';
 import { RecordEmblem } from './Pictogram';
 import { SwipeToDelete } from './SwipeToDelete';
 
 function SwipeableRow({ record }: { record: CareRecord }): ReactElement {
   const units = useUnits();
   const author = describeAuthor(record, useAccount());
+  const notSent = useNotSent(record.id);
   const [name, time, values] = [
     recordName(record.type),
     formatTime(record.time),
@@ -27,7 +30,7 @@ function SwipeableRow({ record }: { record: CareRecord }): ReactElement {
       {(swiping) => (
         <Tappable
           {...CARD_SURFACE}
-          label={[name, time, values, record.note, author].filter(Boolean).join(', ')}
+          label={[name, time, values, record.note, author, notSent].filter(Boolean).join(', ')}
           onPress={() => swiping || openRecord(record.id)}
           flexDirection="row"
           alignItems="center"
@@ -51,6 +54,7 @@ function SwipeableRow({ record }: { record: CareRecord }): ReactElement {
                 {record.note}
               </Text>
             )}
+            <NotSentMark text={notSent} />
           </Column>
         </Tappable>
       )}

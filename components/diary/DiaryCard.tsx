@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
 import { excerptOf, type DiaryEntry } from '@/domain/diary/form';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { useNotSent } from '@/lib/sync-status/summary';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
+import { NotSentMark } from '../sync-status/NotSent';
 import { MoodLine } from './MoodLine';
 
 interface DiaryCardProps {
@@ -18,6 +20,7 @@ interface DiaryCardProps {
 export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { id, mood, subject, placeName, photoIds } = entry;
+  const notSent = useNotSent(id);
   const day = localDateOf(entry.date);
   const [date, age, excerpt] = [formatDate(day), formatAge(birthDate, day), excerptOf(entry.text)];
   const moodName = mood && t(`diary.moods.${mood}`);
@@ -32,7 +35,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCard
   return (
     <Tappable
       {...CARD_SURFACE}
-      label={[date, age, moodName, excerpt, details].filter(Boolean).join(', ')}
+      label={[date, age, moodName, excerpt, details, notSent].filter(Boolean).join(', ')}
       onPress={() => router.push(`/diary/${id}`)}
       padding="cozy"
       gap="tight"
@@ -55,6 +58,7 @@ export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCard
           {details}
         </Text>
       )}
+      <NotSentMark text={notSent} />
     </Tappable>
   );
 });

@@ -10,7 +10,7 @@ export function MoodLine({ mood }: { mood: Mood }): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap="tight" paddingTop="tight">
-      <Icon name={MOOD_ICONS[mood]} />
+      <Icon name={MOOD_ICONS[mood] ?? 'ellipse-outline'} />
       <Text bold color="accent">
         {t(`diary.moods.${mood}`)}
       </Text>

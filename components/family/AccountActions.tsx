@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteFamily, deleteMember } from '@/lib/core/api/calls';
 import { useAccount, useSession } from '@/lib/core/session/state';
+import type { StoredAccount } from '@/lib/core/sync/account';
 import { changeFamily } from '@/lib/family/changes';
 import { useCall } from '@/lib/kit/feedback/actions';
 import { confirmDestroying } from '@/lib/kit/feedback/dialog';
@@ -14,42 +15,54 @@ import { Text } from '../kit/Text';
 import { DeleteButton } from './DeleteButton';
 import { SignOutButton } from './SignOutButton';
 
-/** Every way out: of this phone, of the family and of the account. */
-export function AccountActions(): ReactElement {
+function roleOnServer({ user, family, detached }: StoredAccount): 'owner' | 'caregiver' | 'alone' {
+  const ownerId = (detached ? detached.serverFamily : family)?.ownerId;
+  if (!ownerId) return 'alone';
+  return ownerId === user.id ? 'owner' : 'caregiver';
+}
+
+/** The way out of the family that the server has the user in. */
+export function LeaveOrDeleteFamily(): ReactElement | null {
   const { t } = useTranslation();
   const session = useSession();
-  const { user, waitingFor, ...account } = useAccount();
-  const family = waitingFor?.otherFamily ?? account.family;
-  const role = family ? (family.ownerId === user.id ? 'owner' : 'caregiver') : 'alone';
+  const account = useAccount();
+  const role = roleOnServer(account);
 
   const [leave, leaving] = useCall(async () => {
-    const message = waitingFor
-      ? t('family.lostPlace.leaveOther')
+    const message = account.detached
+      ? t('family.detached.leaveOther')
       : [t('family.leave.body'), await warnOfUnsent(session)].filter(Boolean).join(' ');
     if (await confirmDestroying(t('family.leave.title'), message, t('family.leave.action'))) {
-      await changeFamily(session, (api) => deleteMember(api, user.id));
+      await changeFamily(session, (api) => deleteMember(api, account.user.id));
     }
   });
 
+  if (role === 'alone') return null;
+  return role === 'caregiver' ? (
+    <Button kind="plainDestructive" label={t('family.leave.action')} busy={leaving} onPress={leave} />
+  ) : (
+    <DeleteButton
+      label={t('family.deleting.family')}
+      consequence={t(account.detached ? 'family.detached.deleteOther' : 'family.deleting.familyBody')}
+      onDelete={() => changeFamily(session, deleteFamily)}
+    />
+  );
+}
+
+/** Every way out: of this phone, of the family and of the account. */
+export function AccountActions(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
   return (
     <Section title={t('family.title')}>
       <Card paddingBottom="tight">
-        <Text color="quiet">{t('family.signedInAs', { email: user.email })}</Text>
+        <Text color="quiet">{t('family.signedInAs', { email: account.user.email })}</Text>
         <SignOutButton />
         <Column>
-          {role === 'caregiver' && (
-            <Button kind="plainDestructive" label={t('family.leave.action')} busy={leaving} onPress={leave} />
-          )}
-          {role === 'owner' && (
-            <DeleteButton
-              label={t('family.deleting.family')}
-              consequence={t('family.deleting.familyBody')}
-              onDelete={() => changeFamily(session, deleteFamily)}
-            />
-          )}
+          {!account.detached && <LeaveOrDeleteFamily />}
           <DeleteButton
             label={t('family.deleting.account')}
-            consequence={t(`family.deleting.accountBody.${role}`)}
+            consequence={t(`family.deleting.accountBody.${roleOnServer(account)}`)}
             onDelete={destroyAccount}
           />
         </Column>

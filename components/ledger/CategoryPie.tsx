@@ -68,7 +68,7 @@ export function CategoryPie({ categories }: { categories: CategoryTotal[] }): Re
               <Path
                 key={slice.category}
                 d={wedgePath(slice)}
-                fill={inks[slice.category]}
+                fill={inks[slice.category] ?? inks.other}
                 stroke={colors.card}
                 strokeWidth={1.5}
                 strokeLinejoin="round"
@@ -78,7 +78,7 @@ export function CategoryPie({ categories }: { categories: CategoryTotal[] }): Re
         </Column>
         <Column role="list" aria-label={title} gap="tight">
           {slices.map((slice) => (
-            <LegendRow key={slice.category} slice={slice} color={inks[slice.category]} />
+            <LegendRow key={slice.category} slice={slice} color={inks[slice.category] ?? inks.other} />
           ))}
         </Column>
         {other && (

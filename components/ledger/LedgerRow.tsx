@@ -5,12 +5,15 @@ import type { Entry } from '@/domain/entities';
 import { centsOf } from '@/domain/ledger/amount';
 import { formatDate } from '@/lib/kit/text/format';
 import { formatMoney } from '@/lib/ledger/ledger';
+import { useNotSent } from '@/lib/sync-status/summary';
 import { CARD_SURFACE, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { NotSentMark } from '../sync-status/NotSent';
 
 export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
   const { t } = useTranslation();
+  const notSent = useNotSent(entry.id);
   const cents = centsOf(entry.amount);
   const income = entry.kind === 'income';
   const category = t(`ledger.category.${entry.category}`);
@@ -19,7 +22,12 @@ export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
   return (
     <Tappable
       {...CARD_SURFACE}
-      label={t('ledger.entry', { category, kind, amount: formatMoney(cents), detail })}
+      label={t('ledger.entry', {
+        category,
+        kind,
+        amount: formatMoney(cents),
+        detail: notSent ? `${detail}, ${notSent}` : detail,
+      })}
       onPress={() => router.push(`/ledger/edit/${entry.id}`)}
       paddingHorizontal="cozy"
       paddingVertical="snug"
@@ -34,6 +42,7 @@ export function LedgerRow({ entry }: { entry: Entry<'ledger'> }): ReactElement {
       <Text size="small" color="quiet">
         {detail}
       </Text>
+      <NotSentMark text={notSent} />
     </Tappable>
   );
 }

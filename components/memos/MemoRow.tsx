@@ -9,9 +9,11 @@ import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useNow } from '@/lib/kit/live/clock';
 import type { Memo } from '@/lib/memos/memos';
 import { formatMoment } from '@/lib/reminders/wording';
+import { useNotSent } from '@/lib/sync-status/summary';
 import { CARD_SURFACE, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
+import { NotSentMark } from '../sync-status/NotSent';
 import { MemoCheckbox } from './MemoCheckbox';
 
 export function MemoRow({ memo }: { memo: Memo }): ReactElement {
@@ -19,6 +21,7 @@ export function MemoRow({ memo }: { memo: Memo }): ReactElement {
   const { store } = useSession();
   const now = useNow();
   const { id, text, dueAt, done } = memo;
+  const notSent = useNotSent(id);
   const overdue = dueAt !== null && Date.parse(dueAt) <= now;
   const due =
     dueAt &&
@@ -38,7 +41,7 @@ export function MemoRow({ memo }: { memo: Memo }): ReactElement {
     <Row {...CARD_SURFACE} borderRadius="field" alignItems="stretch" paddingLeft="hair">
       <MemoCheckbox label={text} checked={done} onChange={(checked) => attempt(() => tick(checked))} />
       <Tappable
-        label={t('memos.open', { memo: due ? `${text}, ${due}` : text })}
+        label={t('memos.open', { memo: [text, due, notSent].filter(Boolean).join(', ') })}
         onPress={() => router.push(`/memos/edit/${id}`)}
         flex={1}
         justifyContent="center"
@@ -53,6 +56,7 @@ export function MemoRow({ memo }: { memo: Memo }): ReactElement {
             {due}
           </Text>
         )}
+        <NotSentMark text={notSent} />
       </Tappable>
     </Row>
   );

@@ -5,11 +5,13 @@ import { formatAge, formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
 import { formatSince, joinDetails } from '@/lib/milestones/words';
+import { useNotSent } from '@/lib/sync-status/summary';
 import { Emblem } from '../kit/Icon';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
+import { NotSentMark } from '../sync-status/NotSent';
 import { emblemOf } from './icons';
 
 function AgePill({ age, tone }: { age: string; tone: 'accent' | 'warm' }): ReactElement {
@@ -36,13 +38,14 @@ interface MilestoneCardProps {
 
 export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProps): ReactElement {
   const { id, title, date, note, photoId } = milestone;
+  const notSent = useNotSent(id);
   const emblem = emblemOf(milestone);
   const age = formatAge(birthDate, date);
   const when = [formatDate(date), formatSince(date, today)];
   return (
     <Tappable
       {...CARD_SURFACE}
-      label={joinDetails(title, age, ...when)}
+      label={joinDetails(title, age, ...when, notSent)}
       onPress={() => router.push(milestoneHref(id))}
     >
       {photoId && (
@@ -76,6 +79,7 @@ export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProp
               {note}
             </Text>
           ) : null}
+          <NotSentMark text={notSent} />
         </Column>
       </Row>
     </Tappable>

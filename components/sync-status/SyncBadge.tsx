@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countNotices } from '@/lib/core/sync/notices';
+import { countNotices } from '@/lib/core/db/notices';
 import { useStored } from '@/lib/kit/live/queries';
-import { SYNC_ICONS, useSyncState } from '@/lib/sync-status/summary';
+import { SYNC_ICONS, useRefusedCount, useSyncState } from '@/lib/sync-status/summary';
 import { Icon } from '../kit/Icon';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
@@ -13,10 +13,15 @@ export function SyncBadge(): ReactElement {
   const state = useSyncState();
   const count = useStored(['notices'], ['noticeCount'], countNotices) ?? 0;
   const notices = count > 0 && t('sync.notices.badge', { count });
-  const words = state === 'pending' ? t('sync.state.pending') : notices;
+  const refused = useRefusedCount();
+  const status =
+    refused > 0 && state === 'pending'
+      ? t('sync.notSent.badge', { count: refused })
+      : t(`sync.state.${state}`);
+  const words = state === 'pending' || state === 'detached' ? status : notices;
   return (
     <Tappable
-      label={[t(`sync.state.${state}`), notices].filter(Boolean).join(', ')}
+      label={[status, notices].filter(Boolean).join(', ')}
       onPress={() => router.push('/sync-status')}
       minWidth="target"
       // With large text the words wrap, so that the title beside them need not.

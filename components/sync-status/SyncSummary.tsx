@@ -19,7 +19,10 @@ export function SyncSummary(): ReactElement {
   const queued = useStored(['outbox'], ['waiting'], countWaitingByEntity) ?? [];
   const photos = useWaitingPhotoCount();
   const waiting = [
-    ...queued.map(({ entity, count }) => ({ name: t(`sync.entity.${entity}`), count })),
+    ...queued.map(({ entity, count }) => ({
+      name: t([`sync.entity.${entity}`, 'sync.entity.later']),
+      count,
+    })),
     { name: t('sync.photoUploads'), count: photos },
   ].filter(({ count }) => count > 0);
 

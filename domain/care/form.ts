@@ -43,8 +43,11 @@ export type RecordValues = StoredValues & { time: string; note: string };
 
 /** What a new entry starts from. No reading is ever guessed. */
 export function startingValues(type: RecordType, last: RecordPayload | null): StoredValues {
-  const { defaults, repeats = [] } = recordDefinition(type);
-  const repeated = Object.entries(last ?? {}).filter(([name]) => repeats.includes(name));
+  const { fields, defaults, repeats = [] } = recordDefinition(type);
+  const repeated = Object.entries(last ?? {}).filter(
+    // A later release's choice is not one that this release can save.
+    ([name, value]) => repeats.includes(name) && fields[name]?.schema.safeParse(value).success,
+  );
   return { ...defaults, ...Object.fromEntries(repeated) };
 }
 

@@ -48,14 +48,14 @@ export function started(stretches: Stretches, side: Side | null, now: number): S
   return [...paused(stretches, now), { side, from: new Date(now).toISOString(), to: null }];
 }
 
-export type TimedRecord = { babyId: string; time: string } & (
+export type TimedRecord = { babyId: string; time: string; stoppedAt: string } & (
   | { type: 'breast'; endTime: null; leftSec: number; rightSec: number; lastSide: Side }
   | { type: 'sleep'; endTime: string }
 );
 
 /** What stopping the timer saves. It lasts a second at least, since a record cannot be empty. */
 export function recordOfTimer(timer: Timer, now: number): TimedRecord {
-  const common = { babyId: timer.babyId, time: startOf(timer) };
+  const common = { babyId: timer.babyId, time: startOf(timer), stoppedAt: new Date(now).toISOString() };
   if (timer.type === 'sleep') {
     const end = Date.parse(common.time) + Math.max(1, elapsedSeconds(timer, now)) * 1000;
     return { ...common, type: 'sleep', endTime: new Date(end).toISOString() };

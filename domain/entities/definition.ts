@@ -3,6 +3,14 @@ import type { z } from 'zod';
 /** All that storage and sync need to know of an entity, on the phone and the server alike. */
 export interface EntityDefinition<Payload> {
   schema: z.ZodType<Payload>;
+  /** The rules that hold for every `type`, one of a later release included. */
+  anyType?: z.ZodType<Record<string, unknown>>;
+  /** The data format that added each field, for those that format 1 lacks. An earlier sender cannot drop them. */
+  addedFields?: Record<string, number>;
+  /** The fields that hold a person's own words, which never give way in silence. */
+  typedFields?: string[];
+  /** Of two phones that each made the entry, whether the values of `ours` stand. Undefined leaves it to the later edit. */
+  outranks?(ours: Payload, theirs: Payload): boolean | undefined;
   /** What the phone's lists are ordered and paged by. */
   sortKey(payload: Payload): string;
   /** A second indexed column, to filter lists by. */

@@ -31,6 +31,7 @@ export const diary = defineEntity({
       authorId: authorField,
     })
     .refine(hasContent, 'needs text, a mood or a photo'),
+  typedFields: ['text', 'placeName'],
   sortKey: (payload) => payload.date,
   kind: (payload) => (payload.photoIds.length > 0 ? 'withPhotos' : null),
   happenedAt: (payload) => payload.date,

@@ -1,4 +1,5 @@
 import { baby } from './baby';
+import { conflict } from './conflict';
 import type { EntityDefinition } from './definition';
 import { diary } from './diary';
 import { ledger } from './ledger';
@@ -9,7 +10,7 @@ import { record } from './record';
 import { reminder } from './reminder';
 import { timer } from './timer';
 
-const entities = { baby, record, milestone, diary, photo, memo, ledger, reminder, timer };
+const entities = { baby, record, milestone, diary, photo, memo, ledger, reminder, timer, conflict };
 
 export type EntityName = keyof typeof entities;
 
@@ -22,8 +23,8 @@ export type Entry<Name extends EntityName> = PayloadOf<Name> & { id: string };
 /** A payload as storage and sync see it, whatever its entity. */
 export interface Payload {
   [field: string]: unknown;
-  babyId?: string;
-  familyId?: string;
+  babyId?: string | null;
+  familyId?: string | null;
   authorId?: string | null;
 }
 

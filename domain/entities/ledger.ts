@@ -32,6 +32,7 @@ export const ledger = defineEntity({
     note: optional(textField(LEDGER_NOTE), ''),
     authorId: authorField,
   }),
+  typedFields: ['note'],
   sortKey: (payload) => payload.date,
   kind: (payload) => payload.kind,
 });

@@ -15,6 +15,7 @@ export const memo = defineEntity({
     done: z.boolean(),
     authorId: authorField,
   }),
+  typedFields: ['text'],
   sortKey: (payload) => payload.dueAt ?? UNDATED,
   kind: (payload) => (payload.done ? 'done' : 'open'),
 });

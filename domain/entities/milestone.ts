@@ -24,6 +24,7 @@ export const milestone = defineEntity({
       ...fields,
       anniversary: fields.anniversary && !isComputedDay(fields.sourceKey),
     })),
+  typedFields: ['title', 'note'],
   sortKey: (payload) => payload.date,
   kind: (payload) => payload.sourceKey,
   happenedAt: (payload) => payload.date,

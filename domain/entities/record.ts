@@ -45,11 +45,14 @@ export interface RecordDefinition {
   soils?: 'wet' | 'dirty';
 }
 
+/** When Stop was tapped, on a record that a timer made. */
+const stoppedAt = optional(instantField, null);
+
 // In the order of Home's grid.
 const DEFINITIONS = {
   breast: {
     fields: { leftSec: minutes('left', RANGES.breastSide), rightSec: minutes('right', RANGES.breastSide) },
-    unasked: { lastSide: optional(z.enum(SIDES), null) },
+    unasked: { lastSide: optional(z.enum(SIDES), null), stoppedAt },
     sided: true,
   },
   formula: { fields: { ml: measured('amount', 'volume', RANGES.formula) }, repeats: ['ml'] },
@@ -59,7 +62,7 @@ const DEFINITIONS = {
     repeats: ['kind'],
     defaults: { wet: true, kind: DIAPER_KINDS[0] },
   },
-  sleep: { fields: {}, lasts: true },
+  sleep: { fields: {}, unasked: { stoppedAt }, lasts: true },
   urine: { fields: { amount: choice('amount', AMOUNTS) }, soils: 'wet' },
   stool: {
     fields: {
@@ -94,6 +97,11 @@ type Definitions = typeof DEFINITIONS;
 export type RecordType = keyof Definitions;
 
 export const RECORD_TYPES = Object.keys(DEFINITIONS) as RecordType[];
+
+/** A later release's record is stored and synced like any other, but has no definition here. */
+export function isKnownType(type: string): boolean {
+  return Object.hasOwn(DEFINITIONS, type);
+}
 
 export function recordDefinition(type: RecordType): RecordDefinition {
   return DEFINITIONS[type];
@@ -159,6 +167,14 @@ const schemas = RECORD_TYPES.map(schemaOf) as [z.ZodObject, ...z.ZodObject[]];
 
 export const record = defineEntity({
   schema: z.discriminatedUnion('type', schemas) as z.ZodType as z.ZodType<RecordPayload>,
+  anyType: common.extend({ type: z.string() }),
+  addedFields: { stoppedAt: 2 },
+  // The feed or the sleep ended at the first Stop, whichever phone reaches the server first.
+  outranks(ours, theirs) {
+    const [our, their] = [ours, theirs].map((payload) => ('stoppedAt' in payload ? payload.stoppedAt : null));
+    return !our || our === their ? undefined : Boolean(their && our < their);
+  },
+  typedFields: ['note'],
   sortKey: (payload) => payload.time,
   kind: (payload) => payload.type,
   happenedAt: (payload) =>

@@ -4,7 +4,7 @@ import { authorField, idField, instantField, optional } from './fields';
 import { SIDES } from './record';
 
 /** One unbroken run. The one that is still running has no end. */
-const stretch = z.object({
+const stretch = z.looseObject({
   side: optional(z.enum(SIDES), null),
   from: instantField,
   to: optional(instantField, null),

@@ -1,3 +1,4 @@
+import { expectAccessible } from '../support/accessibility';
 import { blockApi, button, expect, field, signIn, test as browserTest, text } from '../support/browser';
 import { change, coCaregiver, ownerWithBaby, signedInUser } from '../support/caller';
 import { freshData } from '../support/fresh-data';
@@ -5,7 +6,9 @@ import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
 import { runCommand, startServerProcess } from '../support/server-process';
 
-const test = browserTest.extend<{ restorable: { url: string; backUp(): void; restore(): Promise<void> } }>({
+const test = browserTest.extend<{
+  restorable: { url: string; backUp(): void; restore(): Promise<void>; startOver(): Promise<void> };
+}>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find dependencies
   restorable: async ({}, use) => {
     const data = await freshData();
@@ -19,18 +22,21 @@ const test = browserTest.extend<{ restorable: { url: string; backUp(): void; res
         expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
         server = await startServerProcess({ ...data.env, PORT: new URL(server.url).port });
       },
+      async startOver() {
+        await server.stop();
+        server = await startServerProcess({ PORT: new URL(server.url).port });
+      },
     });
     await server.stop();
     await data.remove();
   },
 });
 
-test('an owner who signed up after the backup signs in again, and the family comes back with its photos', async ({
+test('an owner whose server starts over signs in again, under another id, and the family comes back with its photos', async ({
   openPhone,
   restorable,
 }) => {
   const { url } = restorable;
-  restorable.backUp();
   const { email, entries } = await ownerWithBaby(url);
   const page = await openPhone({ baseURL: url, email, path: '/milestones/new' });
   await field(page, 'Title').fill('First smile');
@@ -39,12 +45,12 @@ test('an owner who signed up after the backup signs in again, and the family com
   await button(page, 'Save').click();
   await expect.poll(() => entries('photo')).toMatchObject([{ uploadState: 'uploaded' }]);
 
-  await restorable.restore();
+  await restorable.startOver();
+  const owner = await signedInUser(url, email);
   await signIn(page, email);
   await page.getByRole('tab', { name: 'Milestones' }).click();
   await expect(text(page, 'First smile')).toBeVisible();
 
-  const owner = await signedInUser(url, email);
   await expect.poll(async () => (await owner.send('GET', '/account')).body.family).not.toBeNull();
   await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
   const [{ photoId }] = await owner.entries('milestone');
@@ -70,10 +76,15 @@ test('a co-caregiver who signed up after the backup is told to join again, and t
   await restorable.restore();
   await unblock();
   await signIn(page, email);
-  const advice = text(page, `Ask ${owner.email} for a new invite code`);
+  await page.getByRole('tab', { name: 'Milestones' }).click();
+  await expect(text(page, 'First smile')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Not shared').click();
+  const advice = text(page, `Ask ${owner.email}`);
   await expect(advice).toBeVisible();
   await page.reload();
   await expect(advice).toBeVisible();
+  await expectAccessible(page, 'a detached family');
   await button(page, 'Go on without these entries').click();
   await button(page, 'Cancel').click();
 
@@ -89,10 +100,9 @@ test('a co-caregiver who signed up after the backup is told to join again, and t
     .click();
   await expect(text(page, 'a different family')).toBeHidden();
 
-  await field(page, 'Invite code').fill(owner.family.inviteCode);
+  await field(page, 'Invite code').fill((await owner.send('GET', '/account')).body.family.inviteCode);
   await button(page, 'Join family').click();
-  await page.getByRole('tab', { name: 'Milestones' }).click();
-  await expect(text(page, 'First smile')).toBeVisible();
+  await expect(text(page, 'Everything is synced')).toBeVisible();
   await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
   const [{ photoId }] = await owner.entries('milestone');
   await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
@@ -114,12 +124,12 @@ test('an owner whom the backup puts in an earlier family leaves it, and their ow
   const page = await openPhone({ baseURL: url, email: owner.email });
 
   await restorable.restore();
-  await expect(text(page, 'Bring your family back')).toBeVisible();
+  await button(page, 'Not shared').click();
   await button(page, 'Leave family').click();
   await page
     .getByRole('dialog')
     .getByRole('button', { name: /^Leave/ })
     .click();
-  await expect(text(page, 'Mia')).toBeVisible();
+  await expect(text(page, 'Everything is synced')).toBeVisible();
   await expect.poll(() => owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
 });

@@ -40,7 +40,7 @@ test('the sync screen shows what waits, and afterwards what gave way to a newer 
   ]);
   await button(page, 'Back').click();
   await reconnect();
-  await expect(page.getByRole('status')).toContainText('One of your changes was not kept.');
+  await expect(page.getByRole('status')).toContainText('A change was not kept.');
   await button(page, 'Synced, 1 not kept').click();
   await expect(text(page, 'Everything is synced')).toBeVisible();
   await expect(text(page, '<b>A grin</b>')).toBeVisible();

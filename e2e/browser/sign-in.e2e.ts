@@ -93,3 +93,22 @@ test('signing in and reloading never pass through the address of another screen'
     expect([...visited]).toEqual([path]);
   }
 });
+
+test('Create family adds no baby to a family that the user has joined on another phone', async ({
+  openPhone,
+  owner,
+  server,
+}) => {
+  const [page, email] = [await openPhone(), newEmail()];
+  await signIn(page, email);
+  await field(page, "Baby's name").fill('Leo');
+  await page.getByRole('radio', { name: 'Boy' }).click();
+  await field(page, 'Birth date').fill('2024-01-01');
+  await (
+    await signedInUser(server.url, email)
+  ).send('POST', '/family/join', { inviteCode: owner.family.inviteCode });
+  await button(page, 'Create family').click();
+  await expect(page.getByRole('status')).toContainText('Leo was not added');
+  await expect(button(page, 'Synced')).toBeVisible();
+  expect(await owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
+});

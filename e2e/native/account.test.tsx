@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Share } from 'react-native';
 import { change, ownerWithBaby } from '../support/caller';
@@ -7,7 +7,7 @@ import { fillDisk } from '../support/full-disk';
 import { connect } from '../support/sqlite';
 import { BackgroundTaskResult, registeredTasks } from './stand-ins/expo-background-task';
 import { system } from './stand-ins/expo-notifications';
-import { AFTER_FIRST_UNLOCK, items, setItemAsync } from './stand-ins/expo-secure-store';
+import { AFTER_FIRST_UNLOCK, getItemAsync, items, setItemAsync } from './stand-ins/expo-secure-store';
 import { folder, opened } from './stand-ins/expo-sqlite';
 import { definedTasks } from './stand-ins/expo-task-manager';
 import { openPhone, press, server, setClock, type } from './support/phone';
@@ -123,4 +123,36 @@ test('a database from a newer release is left untouched, with a message', async 
   await screen.findByText(/saved by a newer version of the app/);
   logged.mockRestore();
   expect(readFileSync(databaseOf(owner)).equals(before)).toBe(true);
+});
+
+test('a keychain that does not answer offers another try', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await (await signedInEarlier(await ownerWithBaby(server.url))).store.close();
+  getItemAsync.mockRejectedValueOnce(new Error('User interaction is not allowed.'));
+  await openPhone();
+  await screen.findByText(/secure storage did not answer/);
+  await press('Try again');
+  await screen.findByRole('heading', { name: 'Mia' });
+});
+
+test('damage that a screen runs into is named, and fetching everything again keeps what was unsent', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation();
+  const owner = await ownerWithBaby(server.url);
+  const phone = await signedInEarlier(owner);
+  await phone.create('memo', { familyId: owner.family.id, text: 'Unsent', done: false });
+  const { database } = phone.connection;
+  const size = database.pragma('page_size', { simple: true });
+  const { rootpage } = database
+    .prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'entries_by_kind'")
+    .get();
+  await phone.store.close();
+  const damaged = readFileSync(databaseOf(owner)).fill(7, (rootpage - 1) * size, rootpage * size);
+  writeFileSync(databaseOf(owner), damaged);
+
+  await openPhone();
+  await press('Fetch everything again');
+  await screen.findByRole('heading', { name: 'Mia' });
+  await waitFor(async () => expect(await owner.entries('memo')).toMatchObject([{ text: 'Unsent' }]));
+  expect(existsSync(databaseOf(owner))).toBe(true);
+  quiet.mockRestore();
 });

@@ -27,8 +27,8 @@ export function change(entity, payload, overrides = {}) {
 }
 
 /** A user of a server in local mode, driven through the API. */
-export async function signedInUser(url, email = newEmail()) {
-  const { body: tokens } = await call(url, 'POST', '/auth/verify', { email, code: '000000' });
+export async function signedInUser(url, email = newEmail(), formerId?) {
+  const { body: tokens } = await call(url, 'POST', '/auth/verify', { email, code: '000000', formerId });
   const send = (method, path, body?) => call(url, method, path, body, tokens.accessToken);
   const { user } = (await send('GET', '/account')).body;
   return {
@@ -37,9 +37,9 @@ export async function signedInUser(url, email = newEmail()) {
     tokens,
     send,
     /** Stores changes, and fails if the server takes any amiss. */
-    async store(changes) {
+    async store(changes, format?) {
       for (let start = 0; start < changes.length; start += 500) {
-        const { body } = await send('POST', '/sync', { changes: changes.slice(start, start + 500) });
+        const { body } = await send('POST', '/sync', { changes: changes.slice(start, start + 500), format });
         const refused = body.error ?? body.results.find((result) => result.status !== 200);
         if (refused) throw new Error(JSON.stringify(refused));
       }

@@ -4,10 +4,13 @@ import { createOpenApi, createSignedInApi } from '@/lib/core/api/client';
 import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
 import { findEntry, listEntries } from '@/lib/core/db/entries';
 import { migrate } from '@/lib/core/db/migrations';
-import { countWaiting } from '@/lib/core/db/outbox';
+import { countWaiting, readRefusals } from '@/lib/core/db/outbox';
 import { Store } from '@/lib/core/db/store';
+import { saveSignIn } from '@/lib/core/sync/account';
 import { Exchange } from '@/lib/core/sync/exchange';
-import { listNotices } from '@/lib/core/sync/notices';
+import { listNotices } from '@/lib/core/db/notices';
+import { upgradeFormat } from '@/lib/core/sync/upgrade';
+import { signedInUser } from './caller';
 import { connect } from './sqlite';
 
 /** The app's storage and sync code without its screens, signed in as `user`. */
@@ -20,6 +23,7 @@ export async function headlessPhone(url, user, connection = connect()) {
     /** Stands between the phone and the server. Replace it to drop, delay or forge calls. */
     network: (request, send) => send(request),
     tokens: user.tokens,
+    userId: user.userId,
     refusals: [],
     store: undefined as Store,
     api: undefined,
@@ -27,7 +31,7 @@ export async function headlessPhone(url, user, connection = connect()) {
 
     /** Starts the app afresh on the same database. */
     launch() {
-      phone.store = new Store(connection, user.userId, () => phone.now());
+      phone.store = new Store(connection, phone.userId, () => phone.now());
       phone.api = createSignedInApi((request) => phone.network(request, open), {
         tokens: phone.tokens,
         onRefreshed: async (tokens) => void (phone.tokens = tokens),
@@ -35,7 +39,20 @@ export async function headlessPhone(url, user, connection = connect()) {
       });
       phone.exchange = new Exchange(phone.store, phone.api);
     },
-    sync: () => phone.exchange.syncOnce(),
+    /** Signs in again, and names the id that the phone has unless told otherwise. */
+    async signIn(formerId = phone.userId) {
+      const again = await signedInUser(url, user.email, formerId);
+      Object.assign(phone, { tokens: again.tokens, userId: again.userId, refusals: [] });
+      phone.launch();
+      const { body: account } = await again.send('GET', '/account');
+      await phone.store.write((tx) => saveSignIn(tx, account));
+      return again;
+    },
+    async sync() {
+      const { exchange } = phone;
+      await exchange.syncOnce();
+      await exchange.retryRefused();
+    },
     async create(entity, fields, id = randomUUID()) {
       await phone.store.write((tx) => createEntry(tx, entity, id, fields));
       return id;
@@ -46,9 +63,11 @@ export async function headlessPhone(url, user, connection = connect()) {
     find: (entity, id) => phone.store.read((db) => findEntry(db, entity, id)),
     list: (entity, babyId?) => phone.store.read((db) => listEntries(db, entity, { babyId })),
     waiting: () => phone.store.read(countWaiting),
+    notSent: () => phone.store.read(readRefusals),
     notices: () => phone.store.read(listNotices),
   };
   phone.launch();
+  await upgradeFormat(phone.store);
   await phone.exchange.refreshAccount();
   return phone;
 }

@@ -2,10 +2,13 @@ import { ENTITY_NAMES } from '@/domain/entities';
 import { listEntries } from '@/lib/core/db/entries';
 import { readValues } from '@/lib/core/db/key-values';
 import { readWaiting } from '@/lib/core/db/outbox';
-import { listNotices } from '@/lib/core/sync/notices';
+import { listNotices } from '@/lib/core/db/notices';
 
-/** All that the app can read from a phone's database, through its own queries. */
-export function contentsOf(store) {
+import { upgradeFormat } from '@/lib/core/sync/upgrade';
+
+/** All that the app can read from a phone's database once it has started on it, through its own queries. */
+export async function contentsOf(store) {
+  await upgradeFormat(store);
   return store.read(async (db) => {
     const [baby] = await listEntries(db, 'baby');
     const entries = {};

@@ -22,6 +22,7 @@ export async function startServer(env = {}, mode: Mode = 'local') {
 /** A server that keeps its data and its address through restarts and restores. */
 export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
   const data = await freshData();
+  const emptied = [];
   const env = { ...data.env, ...extraEnv };
   let running = await startServer(env, mode);
   const { url } = running;
@@ -51,6 +52,16 @@ export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
       await restore(readSettings(mode, env), folder, true);
       await resume();
     },
-    stop: () => pause().then(data.remove),
+    /** Comes back at the same address with no data at all. */
+    async startOver() {
+      await pause();
+      emptied.push(await freshData());
+      Object.assign(env, emptied.at(-1).env);
+      await resume();
+    },
+    async stop() {
+      await pause();
+      for (const { remove } of [data, ...emptied]) await remove();
+    },
   };
 }

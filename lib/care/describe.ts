@@ -1,7 +1,7 @@
 import { DAY_MS, padded } from '@/domain/calendar';
 import { jaundiceAverage, type Reading } from '@/domain/care/comparison';
 import { sleepSeconds, wholeMinutes, type Totals } from '@/domain/care/totals';
-import type { RecordPayload, RecordType } from '@/domain/entities/record';
+import { isKnownType, type RecordPayload, type RecordType } from '@/domain/entities/record';
 import type { Account } from '@/domain/protocol';
 import { quantityText, type Units } from '@/domain/units';
 import { formatTime } from '@/lib/kit/text/format';
@@ -9,7 +9,7 @@ import { t } from '@/lib/kit/text/i18n';
 import { formatMeasure } from '@/lib/kit/text/units';
 
 export function recordName(type: RecordType): string {
-  return t(`care.types.${type}`);
+  return t(isKnownType(type) ? `care.types.${type}` : 'care.later.name');
 }
 
 /** "95 min", as breastfeeding is counted. */
@@ -85,6 +85,8 @@ function partsOf(record: RecordPayload, units: Units): (string | false)[] {
       return [formatMeasure('length', record.cm, units)];
     case 'jaundice':
       return [t('care.average', { amount: quantityText(jaundiceAverage(record, units), units.bilirubin) })];
+    default:
+      return [t('care.later.update')];
   }
 }
 

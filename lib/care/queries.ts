@@ -5,7 +5,7 @@ import { feedHorizon } from '@/domain/care/feeds';
 import { startOf, type Timer, type TimerType } from '@/domain/care/timers';
 import { periodOfDays, type Period } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
-import { recordDefinition, type RecordType } from '@/domain/entities/record';
+import { isKnownType, recordDefinition, type RecordType } from '@/domain/entities/record';
 import { listEntries, type EntryFilter } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
 
@@ -26,7 +26,7 @@ export async function linkedDiaper(
   db: Reader,
   { id, babyId, type }: CareRecord,
 ): Promise<CareRecord<'diaper'> | null> {
-  if (!recordDefinition(type).soils) return null;
+  if (!isKnownType(type) || !recordDefinition(type).soils) return null;
   return latestRecord(db, babyId, 'diaper', { where: ["payload ->> 'linkedRecordId' = ?", id] });
 }
 

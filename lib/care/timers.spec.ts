@@ -115,6 +115,21 @@ test.each([
   },
 );
 
+test.each([
+  ['first', () => [mum, dad]],
+  ['last', () => [dad, mum]],
+])('a feed stopped at 15 minutes stays so after a Stop at 78, when it is sent %s', async (_, inOrder) => {
+  const { id } = await startShared();
+  await stop(15, mum);
+  await mum.edit('record', id, { note: 'Sleepy' });
+  await stop(78, dad);
+  await syncAll(...inOrder());
+  for (const phone of [mum, dad]) {
+    expect(await records(phone)).toMatchObject([{ leftSec: 900, note: 'Sleepy' }]);
+    expect(await phone.notices()).toEqual([]);
+  }
+});
+
 test('a note typed while another phone stopped the timer joins its record', async () => {
   const timer = await startShared();
   const shown = recordOfTimer(timer, START + 5 * 60_000);

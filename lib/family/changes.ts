@@ -1,30 +1,45 @@
 import type { BabyDetails } from '@/domain/family/baby-form';
-import { createFamily, joinFamily } from '@/lib/core/api/calls';
+import type { Problem } from '@/domain/input/parsed';
+import { parseCode } from '@/domain/input/text';
+import { createFamily, joinFamily, pullChanges } from '@/lib/core/api/calls';
 import { errorCodeOf, type Api } from '@/lib/core/api/client';
+import { callProblem } from '@/lib/core/api/trouble';
 import { createEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import type { Session } from '@/lib/core/session/state';
 import { updateProgress } from '@/lib/core/sync/progress';
 
-/** The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them. */
-export async function startFamily({ api, exchange }: Session, baby: BabyDetails): Promise<void> {
+/**
+ * The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them.
+ * Returns false if the user has meanwhile started or joined a family on another phone, which then opens as it is.
+ */
+export async function startFamily({ api, exchange }: Session, baby: BabyDetails): Promise<boolean> {
   await createFamily(api);
-  await exchange.refreshAccount(async (tx, { family }) => {
-    if (!family) return;
+  const isEmpty = (await pullChanges(api, '', 0)).changes.length === 0;
+  let added = false;
+  await exchange.refreshAccount(async (tx, { user, family }) => {
+    if (!isEmpty || family?.ownerId !== user.id) return;
     await createEntry(tx, 'baby', newId(), { ...baby, familyId: family.id });
     // A new family has no history to wait for.
     await updateProgress(tx, { fetched: 1 });
+    added = true;
   });
+  return added;
 }
 
-export async function enterFamily({ api, exchange }: Session, inviteCode: string): Promise<void> {
+/** Gives the problem to show under the code, if there is one. */
+export async function joinByCode({ api, exchange }: Session, typed: string): Promise<Problem | undefined> {
+  const { value, problem } = parseCode(typed);
+  if (problem) return problem;
   try {
-    await joinFamily(api, inviteCode);
+    await joinFamily(api, value).catch((error: unknown) => {
+      // An earlier try got through, and only its answer was lost.
+      if (errorCodeOf(error) !== 'already_in_family') throw error;
+    });
+    await exchange.refreshAccount();
   } catch (error) {
-    // An earlier try got through, and only its answer was lost.
-    if (errorCodeOf(error) !== 'already_in_family') throw error;
+    return callProblem(error);
   }
-  await exchange.refreshAccount();
 }
 
 /** The phone follows what the server then says of the account, never the call's own status. */

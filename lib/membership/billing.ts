@@ -26,7 +26,7 @@ export async function confirmStatus(store: Store, purchased?: Membership): Promi
 }
 
 /** Billing with no vendor: the app's own server grants or refuses, and nobody is charged. */
-export function serverBilling({ api, exchange, store }: Omit<Session, 'sync'>): Billing {
+export function serverBilling({ api, exchange, store }: Session): Billing {
   async function restore(): Promise<MembershipStatus> {
     await exchange.refreshAccount();
     return confirmStatus(store);

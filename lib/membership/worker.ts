@@ -23,5 +23,5 @@ async function keepStatusFresh(session: Session): Promise<() => void> {
 
 export const membershipWorker: SessionWorker = {
   start: keepStatusFresh,
-  erase: (userId) => cacheStatus(userId, null),
+  erase: ({ userId }) => cacheStatus(userId, null),
 };

@@ -1,7 +1,7 @@
 import { readValue, writeValue } from '@/lib/core/db/key-values';
 import type { PhotoFolder } from '@/lib/core/device/photo-files';
 import type { Session } from '@/lib/core/session/state';
-import { countRestorations } from '@/lib/core/sync/progress';
+import { countAttachments } from '@/lib/core/sync/progress';
 import { serverLacksPhoto } from './calls';
 import { notePhotoState } from './entries';
 import { idsHeld, idsUploaded } from './usage';
@@ -22,7 +22,7 @@ export async function resendAfterRestore(
   folder: PhotoFolder,
   signal: AbortSignal,
 ): Promise<void> {
-  const restorations = await store.read(countRestorations);
+  const restorations = await store.read(countAttachments);
   if (restorations === 0) return;
   const checked = await store.read((db) => readValue<Checked>(db, CHECKED));
   const from = checked?.restorations === restorations ? checked.through : '';

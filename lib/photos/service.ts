@@ -32,7 +32,7 @@ export class PhotoService {
   start(): void {
     this.unsubscribe = this.session.store.subscribe((topics) => {
       if (topics.has('familyCleared')) this.downloads.cancelAll();
-      if (topics.has('serverRestored')) this.wake();
+      if (topics.has('attached')) this.wake();
       if (topics.has('photo')) {
         this.uploads.refresh().catch(() => this.uploads.retry());
         this.downloads.retry();
@@ -66,7 +66,7 @@ export class PhotoService {
 
   private async keepUp(): Promise<void> {
     // Both jobs rely on having just synced.
-    if ((await this.session.store.read(readAccount))?.waitingFor) return;
+    if ((await this.session.store.read(readAccount))?.detached) return;
     await resendAfterRestore(this.session, this.folder, this.stopping.signal);
     await sweepDaily(this.session, this.folder);
   }

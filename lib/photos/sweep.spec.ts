@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
+import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { syncAll } from '@/e2e/support/headless-phone';
 import { eventually, photoPhone } from '@/e2e/support/photo-phone';
 import { servedPhoto } from '@/e2e/support/pictures';
@@ -32,6 +32,21 @@ async function sweepForAWeek(phone) {
   await phone.sweepAfter(7);
   await phone.sync();
 }
+
+test("a photo that only a later release's field holds is kept", async () => {
+  const { owner, ann, id, photoId, served, bytes } = await family();
+  const memo = {
+    familyId: owner.family.id,
+    text: 'Print this',
+    done: false,
+    attached: [{ picture: photoId }],
+  };
+  await owner.store([change('memo', memo)]);
+  await ann.remove('milestone', id);
+  await ann.sync();
+  await sweepForAWeek(ann);
+  expect(await served()).toEqual(bytes);
+});
 
 test.each([
   ['its photo is removed', ({ ann, id }) => ann.edit('milestone', id, { photoId: null })],

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 import type { Api } from '@/lib/core/api/client';
 import type { Reader, Store } from '@/lib/core/db/store';
 import type { PhotoFolder } from '@/lib/core/device/photo-files';
-import { readAccount } from '@/lib/core/sync/account';
+import { readAttachedFamily } from '@/lib/core/sync/account';
 import { RetryingJob } from '@/lib/core/sync/retrying';
 import { sendPhoto } from './calls';
 import { notePhotoState } from './entries';
@@ -64,7 +64,7 @@ export class Uploads {
   private async sendAll(): Promise<void> {
     let failures = 0;
     for (const id of await this.findUnsent()) {
-      const family = (await this.store.read(readAccount))?.family;
+      const family = await this.store.read(readAttachedFamily);
       if (this.stopping.aborted || !family) return;
       if (!(await this.send(family.id, id))) failures += 1;
     }

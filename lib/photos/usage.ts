@@ -5,12 +5,15 @@ import { idOfFile, fileNameOf } from './file-names';
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-/** The photos that live milestones and diary entries show. */
+/**
+ * Every id in a live entry, whatever its field, since a later release may keep photos in one that this does not know.
+ * Of the many records, only those that speak of a photo are looked into.
+ */
 export async function idsInEntries(db: Reader): Promise<Set<string>> {
   const rows = await db.all<{ id: string }>(
-    `WITH live AS (SELECT payload FROM entries WHERE entity IN ('milestone', 'diary') AND deleted = 0)
-     SELECT payload ->> 'photoId' AS id FROM live WHERE payload ->> 'photoId' IS NOT NULL
-     UNION ALL SELECT listed.value FROM live, json_each(payload, '$.photoIds') AS listed`,
+    `SELECT DISTINCT part.atom AS id FROM entries, json_tree(payload) AS part
+     WHERE deleted = 0 AND entity <> 'photo' AND (entity <> 'record' OR payload LIKE '%photo%')
+       AND length(part.atom) = 36`,
   );
   return new Set(rows.map(({ id }) => id));
 }

@@ -6,7 +6,7 @@ import { PhotoService } from './service';
 const services = new WeakMap<Session, PhotoService>();
 
 export function photosOf(session: Session): PhotoService {
-  const service = services.get(session) ?? new PhotoService(session, openPhotoFolder(session.store.userId));
+  const service = services.get(session) ?? new PhotoService(session, openPhotoFolder(session.storageId));
   services.set(session, service);
   return service;
 }
@@ -27,5 +27,5 @@ export const photoWorker: SessionWorker = {
       photos.stop();
     };
   },
-  erase: (userId) => openPhotoFolder(userId).erase(),
+  erase: ({ storageId }) => openPhotoFolder(storageId).erase(),
 };

@@ -8,7 +8,9 @@ defineBackgroundWork(async () => {
   await resumeSession();
   if (useSessionState.getState().phase !== 'signedIn') return;
   try {
-    await currentSession().exchange.syncOnce();
+    const { exchange } = currentSession();
+    await exchange.syncOnce();
+    await exchange.retryRefused();
   } finally {
     await rescheduleReminders();
   }

@@ -1,41 +1,44 @@
 import { Mutex } from 'async-mutex';
 import type { Account, Tokens } from '@/domain/protocol';
 import { deleteAccount, endSignIn, fetchAccount, requestCode, verifyCode } from '@/lib/core/api/calls';
-import { createOpenApi, createSignedInApi, type Refused } from '@/lib/core/api/client';
+import { createOpenApi, createSignedInApi, errorCodeOf, type Refused } from '@/lib/core/api/client';
 import { NewerDatabaseError } from '@/lib/core/db/migrations';
-import { deleteStore, openStore } from '@/lib/core/db/open';
-import type { Store } from '@/lib/core/db/store';
-import { readSecret, writeSecret } from '@/lib/core/device/secrets';
+import { deleteStore, openStore, replaceStore, type StorageOwner } from '@/lib/core/db/open';
+import { isDamage, type Store } from '@/lib/core/db/store';
+import { KeychainError } from '@/lib/core/device/keychain-error';
 import { serverAddress } from '@/lib/core/device/server-address';
 import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
-import { currentSession, useSessionState, type Session } from '@/lib/core/session/state';
-import { readAccount, saveAccount } from '@/lib/core/sync/account';
+import { currentSession, useSessionState, type Session, type StartFailure } from '@/lib/core/session/state';
+import { readAccount, saveSignIn } from '@/lib/core/sync/account';
 import { SyncEngine } from '@/lib/core/sync/engine';
 import { Exchange } from '@/lib/core/sync/exchange';
-import { findLostPlace, lostInRestore } from '@/lib/core/sync/lost-place';
+import { rescueUnsent } from '@/lib/core/sync/rescue';
+import { upgradeFormat } from '@/lib/core/sync/upgrade';
 import { useOpenDialog } from '@/lib/kit/feedback/dialog';
 import { hideSnackbar, showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { t } from '@/lib/kit/text/i18n';
+import {
+  readCredentials,
+  readLapsed,
+  readVerified,
+  writeCredentials,
+  writeLapsed,
+  writeVerified,
+  type Credentials,
+} from './credentials';
 import { sessionWorkers } from './workers';
 
-interface Credentials extends Tokens {
-  userId: string;
-}
-
-const CREDENTIALS = 'credentials';
-/** The account whose sign-in the server ended, and whose data waits on this phone. */
-const LAPSED = 'lapsed';
-/** Tokens whose account is still being fetched. Their code is used up, so the next start carries on with them. */
-const VERIFIED = 'verified';
 const SYNC_DELAY_MS = 120;
 
 const openApi = createOpenApi(serverAddress());
 // A refusal can arrive while a session is still starting, and the background task while the app is.
 const sessionChange = new Mutex();
-let running: { session: Session; stops: (() => void)[] } | undefined;
+let running: { store: Store; session?: Session; stops: (() => void)[] } | undefined;
 
-async function eraseOutsideDatabase(userId: string): Promise<void> {
-  await Promise.all(sessionWorkers.map((worker) => worker.erase?.(userId)));
+const ownerOf = ({ store, storageId }: Session): StorageOwner => ({ userId: store.userId, storageId });
+
+async function eraseOutsideDatabase(owner: StorageOwner): Promise<void> {
+  await Promise.all(sessionWorkers.map((worker) => worker.erase?.(owner)));
 }
 
 async function publishAccount(store: Store): Promise<void> {
@@ -43,43 +46,85 @@ async function publishAccount(store: Store): Promise<void> {
   useSessionState.setState((state) => ({ account, family: account?.family ?? state.family }));
 }
 
-async function startSession(store: Store, { userId, ...tokens }: Credentials): Promise<void> {
+/** Stops whatever is open, and leaves the database and the tokens in place. */
+async function closeAccount(phase: 'signedOut' | StartFailure): Promise<void> {
+  const { store, stops } = running ?? {};
+  running = undefined;
+  stops?.forEach((stop) => stop());
+  useOpenDialog.getState().dialog?.settle(undefined);
+  hideSnackbar();
+  useSessionState.setState({ phase });
+  await store?.close();
+}
+
+function failureOf(error: unknown): StartFailure {
+  if (error instanceof NewerDatabaseError) return 'newerDatabase';
+  if (error instanceof KeychainError) return 'keychainFailed';
+  return isDamage(error) ? 'damaged' : 'storageFailed';
+}
+
+/** Opens an account in its turn. A failure takes the place of the screens, with its cause. */
+function opening(work: () => Promise<void>): Promise<void> {
+  return sessionChange.runExclusive(() =>
+    work().catch((error: unknown) => {
+      console.error(error);
+      return closeAccount(failureOf(error));
+    }),
+  );
+}
+
+/** Does `work` in its turn, unless the session has ended by then. */
+function whileOpen(session: Session, work: () => Promise<void>): void {
+  sessionChange.runExclusive(() => (running?.session === session ? work() : undefined)).catch(console.error);
+}
+
+/** `fetched` is the account that has just signed in. Returns false if the phone has no data for the credentials. */
+async function openAccount(credentials: Credentials, fetched?: Account): Promise<boolean> {
+  const store = await openStore(credentials);
+  const opened = (running = { store, stops: [] } as NonNullable<typeof running>);
+  const stored = await store.read(readAccount);
+  if (!stored && !fetched) return false;
+  // Without a family, this finishes an erasing that the app's end may have cut short.
+  if (!stored?.family) await eraseOutsideDatabase(credentials);
+  if (fetched) await store.write((tx) => saveSignIn(tx, fetched));
+  await upgradeFormat(store);
+
   const api = createSignedInApi(openApi, {
-    tokens,
+    tokens: credentials,
     async onRefreshed(fresh) {
-      if (running?.session === session) await writeSecret(CREDENTIALS, { userId, ...fresh });
+      if (running === opened) await writeCredentials({ ...credentials, ...fresh });
     },
-    onRefused: (code) => void sessionChange.runExclusive(() => endRefusedSession(session, code)),
+    onRefused: (code) => whileOpen(session, () => endRefusedSession(session, code)),
   });
   const exchange = new Exchange(store, api);
   const sync = new SyncEngine(store, exchange, () => yieldToScreen(SYNC_DELAY_MS));
-  const session: Session = { store, api, exchange, sync };
-  const stops = [
+  const session: Session = (opened.session = {
+    store,
+    storageId: credentials.storageId,
+    api,
+    exchange,
+    sync,
+  });
+  opened.stops.push(
     store.subscribe((topics) => {
       if (topics.has('account')) void publishAccount(store);
-      if (topics.has('familyCleared')) void eraseOutsideDatabase(userId);
+      if (topics.has('familyCleared')) void eraseOutsideDatabase(credentials);
+      if (topics.has('damaged')) whileOpen(session, () => closeAccount('damaged'));
     }),
-  ];
-  running = { session, stops };
+  );
   useSessionState.setState({ session });
   await publishAccount(store);
   for (const worker of sessionWorkers) {
     const stop = await worker.start?.(session);
-    if (stop) stops.push(stop);
+    if (stop) opened.stops.push(stop);
   }
   useSessionState.setState({ phase: 'signedIn' });
+  return true;
 }
 
 /** Leaves the database in place, so that unsent changes wait for the account's next sign-in. */
-async function endSession(session: Session): Promise<void> {
-  if (running?.session !== session) return;
-  running.stops.forEach((stop) => stop());
-  running = undefined;
-  useOpenDialog.getState().dialog?.settle(undefined);
-  hideSnackbar();
-  useSessionState.setState({ phase: 'signedOut' });
-  await writeSecret(CREDENTIALS, null);
-  await session.store.close();
+async function endSession(): Promise<void> {
+  await Promise.all([closeAccount('signedOut'), writeCredentials(null)]);
 }
 
 const erased = new WeakSet<Session>();
@@ -87,43 +132,16 @@ const erased = new WeakSet<Session>();
 async function eraseSession(session: Session): Promise<void> {
   if (erased.has(session)) return;
   erased.add(session);
-  await endSession(session);
-  await deleteStore(session.store.userId);
-  await eraseOutsideDatabase(session.store.userId);
+  if (running?.session === session) await endSession();
+  await deleteStore(ownerOf(session));
+  await eraseOutsideDatabase(ownerOf(session));
 }
 
 async function endRefusedSession(session: Session, code: Refused): Promise<void> {
-  if (running?.session !== session) return;
   const user = useSessionState.getState().account?.user;
-  if (user && code !== 'account_deleted') await writeSecret(LAPSED, { id: user.id, email: user.email });
-  await (code === 'account_deleted' ? eraseSession(session) : endSession(session));
+  if (user && code !== 'account_deleted') await writeLapsed(user.email, ownerOf(session));
+  await (code === 'account_deleted' ? eraseSession(session) : endSession());
   showSnackbar({ message: t(`family.ended.${code}`), failed: code === 'refresh_refused' });
-}
-
-async function openAccount(credentials: Credentials, fetched?: Account): Promise<void> {
-  const store = await openStore(credentials.userId);
-  const previous = await store.read(readAccount);
-  if (!fetched && !previous) {
-    // On iOS the tokens outlive a reinstall, and the data does not.
-    await store.close();
-    await writeSecret(CREDENTIALS, null);
-    return useSessionState.setState({ phase: 'signedOut' });
-  }
-  // Syncing, which starts next, settles what becomes of data that a restore may have cut off from its family.
-  const inDoubt = fetched
-    ? lostInRestore(previous, fetched) || findLostPlace(previous, fetched)
-    : previous?.waitingFor;
-  if (!inDoubt) {
-    if (fetched) await store.write((tx) => saveAccount(tx, fetched));
-    // Without a family, this finishes an erasing that the app's end may have cut short.
-    const family = (fetched ?? previous)?.family;
-    if (!family || family.id !== previous?.family?.id) await eraseOutsideDatabase(store.userId);
-  }
-  if (fetched) {
-    await writeSecret(CREDENTIALS, credentials);
-    await writeSecret(VERIFIED, null);
-  }
-  await startSession(store, credentials);
 }
 
 function fetchAccountOf({ accessToken }: Tokens): Promise<Account> {
@@ -131,30 +149,57 @@ function fetchAccountOf({ accessToken }: Tokens): Promise<Account> {
   return fetchAccount((request) => openApi({ ...request, headers }));
 }
 
-async function resumeSignIn(): Promise<void> {
-  const tokens = await readSecret<Tokens>(VERIFIED);
-  const account = tokens && (await fetchAccountOf(tokens).catch(() => null));
-  if (account) return openAccount({ userId: account.user.id, ...tokens }, account);
-  if (tokens) await writeSecret(VERIFIED, null);
-  useSessionState.setState({ phase: 'signedOut' });
+/** Data that waits for this address is opened, even if a server that started over has given the user another id. */
+async function finishSignIn(tokens: Tokens, account: Account): Promise<void> {
+  const { id: userId, email } = account.user;
+  const lapsed = await readLapsed(email);
+  const credentials = { ...tokens, userId, storageId: lapsed?.storageId ?? lapsed?.id ?? userId };
+  await writeCredentials(credentials);
+  await openAccount(credentials, account);
+  await Promise.all([writeVerified(null), writeLapsed(email, null)]);
 }
 
-function showStartFailure(error: unknown): void {
-  console.error(error);
-  useSessionState.setState({
-    phase: error instanceof NewerDatabaseError ? 'newerDatabase' : 'storageFailed',
-  });
+async function resume(): Promise<void> {
+  const tokens = await readVerified();
+  const account = tokens && (await fetchAccountOf(tokens).catch(() => null));
+  if (account) return finishSignIn(tokens, account);
+  if (tokens) await writeVerified(null);
+  const credentials = await readCredentials();
+  // On iOS the tokens outlive a reinstall, and the data does not.
+  if (!credentials || !(await openAccount(credentials))) await endSession();
 }
 
 /** Opens the signed-in account, if there is one, without waiting for the network. Repeating it does nothing. */
 export function resumeSession(): Promise<void> {
-  return sessionChange
-    .runExclusive(async () => {
-      if (useSessionState.getState().phase !== 'starting') return;
-      const credentials = await readSecret<Credentials>(CREDENTIALS);
-      await (credentials ? openAccount(credentials) : resumeSignIn());
-    })
-    .catch(showStartFailure);
+  return opening(async () => (useSessionState.getState().phase === 'starting' ? resume() : undefined));
+}
+
+/** After a failure to start. */
+export function retryStart(): Promise<void> {
+  return opening(async () => (running ? undefined : resume()));
+}
+
+/** Sets a damaged database aside, and starts on a new one. Rejects, with nothing changed, if the server is out of reach. */
+export async function fetchEverythingAgain(): Promise<void> {
+  const credentials = await readCredentials();
+  if (!credentials) return retryStart();
+  const api = createSignedInApi(openApi, {
+    tokens: credentials,
+    onRefreshed: (fresh) => writeCredentials({ ...credentials, ...fresh }),
+    onRefused() {},
+  });
+  // With a sign-in that has ended, the new database waits for the next one.
+  const account = await fetchAccount(api).catch((error: unknown) => {
+    if (errorCodeOf(error) === 'refresh_refused' || errorCodeOf(error) === 'account_deleted') return null;
+    throw error;
+  });
+  await opening(async () => {
+    await replaceStore(credentials, async (fresh, damaged) => {
+      if (damaged) await rescueUnsent(fresh, damaged);
+      if (account) await fresh.write((tx) => saveSignIn(tx, account));
+    });
+    await resume();
+  });
 }
 
 export function sendCode(email: string): Promise<void> {
@@ -162,22 +207,17 @@ export function sendCode(email: string): Promise<void> {
 }
 
 export async function signIn(email: string, code: string): Promise<void> {
-  const lapsed = await readSecret<{ id: string; email: string }>(LAPSED);
-  const formerId = lapsed?.email === email ? lapsed.id : undefined;
-  const tokens = await verifyCode(openApi, email, code, formerId);
-  await writeSecret(VERIFIED, tokens);
+  const tokens = await verifyCode(openApi, email, code, (await readLapsed(email))?.id);
+  await writeVerified(tokens);
   const account = await fetchAccountOf(tokens);
-  await sessionChange
-    .runExclusive(() => openAccount({ userId: account.user.id, ...tokens }, account))
-    .catch(showStartFailure);
-  if (formerId) await writeSecret(LAPSED, null);
+  await opening(() => finishSignIn(tokens, account));
 }
 
 /** Signs out by choice, and removes the account's data from this phone. */
 export function signOut(): Promise<void> {
   const session = currentSession();
   return sessionChange.runExclusive(async () => {
-    const credentials = await readSecret<Credentials>(CREDENTIALS);
+    const credentials = await readCredentials();
     // Offline, the token is only forgotten here, and lapses on the server by itself.
     if (credentials) endSignIn(openApi, credentials.refreshToken).catch(() => undefined);
     await eraseSession(session);

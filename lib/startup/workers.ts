@@ -1,3 +1,4 @@
+import { deleteSetAsideStore } from '@/lib/core/db/open';
 import { setCrashReportUser } from '@/lib/core/device/crash-reports';
 import { eraseSharedFiles } from '@/lib/core/device/share';
 import type { SessionWorker } from '@/lib/core/session/state';
@@ -27,6 +28,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: tellOfLosses },
   { start: keepSyncing },
   { erase: eraseSharedFiles },
+  { erase: deleteSetAsideStore },
   crashWorker,
   membershipWorker,
   photoWorker,

@@ -6,7 +6,7 @@ import { countUnsentPhotos } from '@/lib/photos/stored';
 
 /** Names what would be lost if this phone were cleared now. Null when the server has everything. */
 export async function warnOfUnsent({ store }: Session): Promise<string | null> {
-  if ((await store.read(readAccount))?.waitingFor) return t('family.lostPlace.signOut');
+  if ((await store.read(readAccount))?.detached) return t('family.detached.signOut');
   const waiting = await store.read(countWaitingByEntity);
   const changes = waiting.reduce((sum, { entity, count }) => (entity === 'photo' ? sum : sum + count), 0);
   const photos = await countUnsentPhotos();

@@ -3,7 +3,6 @@ import { MOST_CO_CAREGIVERS } from '@/domain/protocol';
 import { requestErasure } from '../db/erasure';
 import { instantIn, type Database, type FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
-import { lastRestoration } from '../restoration';
 import { lockUser } from '../users';
 import { hasDeparted, recordDeparture } from './departures';
 import { newInviteCode } from './invite-code';
@@ -16,10 +15,9 @@ async function addMember(trx: Database, userId: string, familyId: string): Promi
     .execute();
 }
 
-/** A family that a restore lost gets its id back, by which its other phones know it. */
+/** A family that the server lost gets its id back, by which its other phones know it. */
 async function unusedId(trx: Database, userId: string, formerId: string | undefined): Promise<string> {
-  if (!formerId || !(await lastRestoration(trx)) || (await hasDeparted(trx, formerId, userId)))
-    return randomUUID();
+  if (!formerId || (await hasDeparted(trx, formerId, userId))) return randomUUID();
   for (const table of ['families', 'departed_families'] as const) {
     if (await trx.selectFrom(table).select('id').where('id', '=', formerId).executeTakeFirst())
       return randomUUID();

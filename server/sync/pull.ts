@@ -1,6 +1,6 @@
 import type { Payload } from '@/domain/entities';
 import type { Change, ChangePage } from '@/domain/protocol';
-import type { Database, EntryRow } from '../db/tables';
+import type { Database, EntryRow, FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
 import { requireFamily } from '../family/queries';
 
@@ -12,18 +12,19 @@ export function changeOf(row: EntryRow): Change {
   return { entity: row.entity, id: row.id, updatedAt: row.updated_at, deleted: payload === null, payload };
 }
 
-/** A cursor is `<the family's epoch>.<counter>`. */
-export async function readPage(db: Database, userId: string, since: string): Promise<ChangePage> {
-  const family = await requireFamily(db, userId);
-  const prefix = `${family.epoch}.`;
-  const seen = since === '' ? 0 : Number(since.slice(prefix.length));
-  if (
-    since !== '' &&
-    !(since === prefix + seen && Number.isInteger(seen) && seen >= 0 && seen <= family.counter)
-  ) {
+/** A cursor is `<the family's epoch>.<counter>`. Refuses one from another family, or from before a restore. */
+export function counterAt(cursor: string, family: FamilyRow): number {
+  const counter = cursor === '' ? 0 : Number(cursor.slice(family.epoch.length + 1));
+  const isIssued = Number.isInteger(counter) && counter >= 0 && counter <= family.counter;
+  if (cursor !== '' && !(isIssued && cursor === `${family.epoch}.${counter}`)) {
     throw new Refusal('cursor_invalid', 'This cursor is no longer valid. Sync again from the start.');
   }
+  return counter;
+}
 
+export async function readPage(db: Database, userId: string, since: string): Promise<ChangePage> {
+  const family = await requireFamily(db, userId);
+  const seen = counterAt(since, family);
   const rows = await db
     .selectFrom('entries')
     .selectAll()
@@ -38,7 +39,7 @@ export async function readPage(db: Database, userId: string, since: string): Pro
   const reached = next ? next.counter - 1 : family.counter;
   return {
     changes: rows.slice(0, PAGE_SIZE).map(changeOf),
-    cursor: prefix + reached,
+    cursor: `${family.epoch}.${reached}`,
     more: next !== undefined,
     progress: next ? reached / family.counter : 1,
     familyChanged: family.profile_counter > seen && family.profile_counter <= reached,

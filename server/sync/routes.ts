@@ -12,6 +12,8 @@ const PUSH_BODY_LIMIT = 8 * 1024 * 1024;
 
 const pushBody = z.object({
   changes: z.array(z.unknown()).max(MOST_CHANGES_PER_PUSH, `send at most ${MOST_CHANGES_PER_PUSH} at a time`),
+  format: z.int().min(1).default(1),
+  cursor: z.string().default(''),
 });
 
 const pullQuery = z.object({
@@ -23,7 +25,7 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
   const { db, wakeups } = services;
 
   app.post('/sync', { bodyLimit: PUSH_BODY_LIMIT }, async ({ userId, body }) => {
-    const { familyId, results } = await applyChanges(db, userId, pushBody.parse(body).changes);
+    const { familyId, results } = await applyChanges(db, userId, pushBody.parse(body));
     wakeups.wake(familyId);
     return { results };
   });

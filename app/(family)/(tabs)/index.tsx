@@ -7,6 +7,7 @@ import { HomeTotals } from '@/components/home/HomeTotals';
 import { SleepTimer } from '@/components/home/SleepTimer';
 import { Page } from '@/components/kit/Page';
 import { HomeMilestones } from '@/components/milestones/HomeMilestones';
+import { ClockNotice } from '@/components/sync-status/ClockNotice';
 import { SyncBadge } from '@/components/sync-status/SyncBadge';
 import { openRecordForm } from '@/lib/care/actions';
 import { useBaby } from '@/lib/family/babies';
@@ -19,6 +20,7 @@ export default function Home(): ReactElement {
       <FeedSection babyId={id} />
       <SleepTimer babyId={id} />
       <RecordGrid onPick={openRecordForm} />
+      <ClockNotice />
       <HomeMilestones />
       <HomeTotals babyId={id} />
     </Page>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { UnitChoices } from '@/components/care/UnitChoices';
 import { AccountActions } from '@/components/family/AccountActions';
 import { BabyList } from '@/components/family/BabyList';
+import { DetachedCard } from '@/components/family/DetachedCard';
 import { InviteCard } from '@/components/family/InviteCard';
 import { MemberList } from '@/components/family/MemberList';
 import { Page } from '@/components/kit/Page';
@@ -11,12 +12,14 @@ import { Card } from '@/components/kit/Stacks';
 import { Toggle } from '@/components/kit/Toggle';
 import { MembershipRow } from '@/components/membership/MembershipRow';
 import { SyncBadge } from '@/components/sync-status/SyncBadge';
+import { useAccount } from '@/lib/core/session/state';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { usePreference } from '@/lib/kit/live/preferences';
 import { largeTextChoice } from '@/lib/kit/theme/look';
 
 export default function Settings(): ReactElement {
   const { t } = useTranslation();
+  const { detached } = useAccount();
   const largeText = usePreference(largeTextChoice);
   return (
     <Page title={t('more.settings.title')} backTo="/more" actions={<SyncBadge />}>
@@ -24,8 +27,9 @@ export default function Settings(): ReactElement {
         <BabyList />
       </Section>
       <Section title={t('settings.family')}>
-        <MemberList />
-        <InviteCard />
+        <DetachedCard />
+        {!detached && <MemberList />}
+        {!detached && <InviteCard />}
         <MembershipRow />
       </Section>
       <Section title={t('settings.display')}>

@@ -11,6 +11,8 @@ export const KINDS = {
 /** What caregivers do, and the diary of it that the end state is checked against. No text is typed twice. */
 export function caregivers(chance, familyId, babyIds) {
   const entries = [];
+  /** Texts that somebody had before their eyes when they replaced or deleted them. */
+  const knowinglyGone = new Set();
   let typed = 0;
 
   const rowOn = (phone, { id }) =>
@@ -26,6 +28,7 @@ export function caregivers(chance, familyId, babyIds) {
 
   return {
     entries,
+    knowinglyGone,
     async create(phone) {
       const entity = chance.pick(Object.keys(KINDS));
       const babyId = chance.pick(babyIds.filter((id) => rowOn(phone, { id })));
@@ -52,10 +55,23 @@ export function caregivers(chance, familyId, babyIds) {
       const photo = entry.entity === 'diary' && chance.odds(0.5) ? randomUUID() : undefined;
       const changes = photo ? { photoIds: [...shown.photoIds, photo] } : someText(entry.entity);
       await phone.edit(entry.entity, entry.id, changes);
+      for (const field of Object.keys(changes)) knowinglyGone.add(shown[field]);
       note(phone, entry, { changes, photo });
     }),
+    /** Opens a form, which is saved some time later. */
+    open: onShown(async (phone, entry, shown) => {
+      phone.saveForm = async () => {
+        phone.saveForm = undefined;
+        const changes = someText(entry.entity);
+        await phone.store.write((tx) => editEntry(tx, entry.entity, shown, changes));
+        for (const field of Object.keys(changes)) knowinglyGone.add(shown[field]);
+        note(phone, entry, { changes });
+      };
+    }),
+    saveForm: async (phone) => phone.saveForm?.(),
     remove: onShown(async (phone, entry, shown) => {
       await phone.remove(entry.entity, entry.id);
+      for (const field of KINDS[entry.entity].texts) knowinglyGone.add(shown[field]);
       note(phone, entry, { deletes: true, changes: {} });
       phone.undo = async () => {
         const before = rowOn(phone, entry);

@@ -58,35 +58,52 @@ function checkWinner(entry, final, told, rolledBack) {
   expect(final.payload.authorId).toBe(entry.creator.store.userId);
 }
 
+/** Every text is still in its entry or in a notice on its author's phone, unless somebody saw it go. */
+function checkReadable(entry, final, told, knowinglyGone) {
+  for (const { phone, changes } of entry.acts) {
+    for (const field of KINDS[entry.entity].texts.filter((name) => name in changes)) {
+      const versions = [final, ...told.get(phone).map(({ change }) => change)];
+      const isReadable = versions.some(({ payload }) => payload?.[field] === changes[field]);
+      expect(isReadable || knowinglyGone.has(changes[field]), `${changes[field]} is gone`).toBe(true);
+    }
+  }
+}
+
 /** `everStored` is what the server held before each restore; `rolledBack`, the ids that one set back. */
-export async function checkEndState({ phones, onServer, entries, everStored, rolledBack }) {
+export async function checkEndState({ phones, onServer, entries, everStored, rolledBack, knowinglyGone }) {
   const told = new Map();
   for (const phone of phones) {
-    expect(await phone.waiting(), 'changes still waiting').toBe(0);
-    expect(phoneVersions(phone), 'a phone and the server').toEqual(onServer);
+    const notSent = Object.keys(await phone.notSent());
+    expect(await phone.waiting(), 'changes still waiting').toBe(notSent.length);
+    const refusable = entries
+      .filter(({ refused, creator }) => refused && creator === phone)
+      .map(({ id }) => id);
+    expect(refusable, 'changes that the server should take').toEqual(expect.arrayContaining(notSent));
+    const sent = Object.values(phoneVersions(phone)).filter(({ id }) => !notSent.includes(id));
+    expect(byId(sent), 'a phone and the server').toEqual(
+      byId(Object.values(onServer).filter(({ id }) => !notSent.includes(id))),
+    );
     expect(phone.refusals).toEqual([]);
     told.set(phone, await phone.notices());
   }
   for (const { id, updatedAt, deleted } of everStored) {
     // A deletion whose answer was lost is still queued, and gives way to another that arrives first.
     const deletions = entries.find((entry) => entry.id === id)?.acts.filter(({ deletes }) => deletes);
-    if (deleted && deletions.length > 1) continue;
+    if (deleted && deletions?.length > 1) continue;
     expect(onServer[id]?.updatedAt >= updatedAt, `${id} stayed behind after a restore`).toBe(true);
   }
-  const refusedIds = [...told.values()]
-    .flat()
-    .flatMap(({ reason, change }) => (reason === 'refused' ? change.id : []));
+  expect([...told.values()].flat().filter(({ reason }) => reason === 'refused')).toEqual([]);
   for (const entry of entries) {
     const final = onServer[entry.id];
     if (entry.refused) {
       // The server takes a deletion whatever the entry held.
-      expect(final ? final.deleted : refusedIds.includes(entry.id), `${entry.id} should be refused`).toBe(
-        true,
-      );
+      expect(final?.deleted ?? true, `${entry.id} should be refused`).toBe(true);
+      const kept = phoneVersions(entry.creator)[entry.id];
+      checkReadable(entry, kept, told, knowinglyGone);
       continue;
     }
-    expect(refusedIds).not.toContain(entry.id);
     expect(final, `${entry.id} never arrived`).toBeDefined();
     checkWinner(entry, final, told, rolledBack);
+    checkReadable(entry, final, told, knowinglyGone);
   }
 }

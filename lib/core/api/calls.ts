@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DATA_FORMAT } from '@/domain/entities/formats';
 import type { Account, Change, ChangePage, PushedChange, PushResult, Tokens } from '@/domain/protocol';
 import { CALL_TIMEOUT_MS, tokensAnswer, type Api } from './client';
 
@@ -35,6 +36,12 @@ export async function fetchAccount(api: Api): Promise<Account> {
   const answer = await api<Account>({ url: '/account' });
   accountAnswer.parse(answer);
   return answer;
+}
+
+/** Null if the server does not tell its time. */
+export async function fetchTime(api: Api): Promise<number | null> {
+  const { data } = z.object({ time: z.iso.datetime() }).safeParse(await api({ url: '/health' }));
+  return data ? Date.parse(data.time) : null;
 }
 
 export async function createFamily(api: Api, formerId?: string): Promise<void> {
@@ -77,9 +84,10 @@ export async function pullChanges(
   return pageAnswer.parse(await api({ url: '/sync', params: { since, wait }, timeout, signal }));
 }
 
-export async function pushChanges(api: Api, changes: PushedChange[]): Promise<PushResult[]> {
+export async function pushChanges(api: Api, changes: PushedChange[], cursor: string): Promise<PushResult[]> {
   const results = z.custom<PushResult[]>(
     (value) => Array.isArray(value) && changes.every(({ id }, index) => value[index]?.id === id),
   );
-  return z.object({ results }).parse(await api({ method: 'POST', url: '/sync', data: { changes } })).results;
+  const data = { changes, cursor, format: DATA_FORMAT };
+  return z.object({ results }).parse(await api({ method: 'POST', url: '/sync', data })).results;
 }

@@ -1,4 +1,5 @@
 import { definitionOf, type EntityName, type Entry } from '@/domain/entities';
+import { isKnownEntity } from '@/domain/entities/formats';
 import type { Change } from '@/domain/protocol';
 import type { Reader, SqlValue, Transaction } from './store';
 
@@ -84,15 +85,12 @@ export async function findEntry<Name extends EntityName>(
 }
 
 /** Stores versions in one statement, which is many times quicker than one each. */
-export async function putVersions(
-  tx: Transaction,
-  versions: Change[],
-  replace: 'always' | 'unlessOlder',
-): Promise<void> {
+export async function putVersions(tx: Transaction, versions: Change[]): Promise<void> {
   if (versions.length === 0) return;
   const rows = versions.map(({ entity, id, updatedAt, deleted, payload }) => {
-    const { kind, sortKey } = definitionOf(entity);
-    const columns = payload ? [payload.babyId, kind?.(payload), sortKey(payload), payload] : [];
+    // An entity of a later release is kept whole, in no list.
+    const { kind, sortKey } = isKnownEntity(entity) ? definitionOf(entity) : {};
+    const columns = payload ? [payload.babyId, kind?.(payload), sortKey?.(payload), payload] : [];
     return [entity, id, updatedAt, Number(deleted), ...columns];
   });
   const changed = await tx.run(
@@ -102,8 +100,7 @@ export async function putVersions(
      ON CONFLICT DO UPDATE SET
        updated_at = excluded.updated_at, deleted = excluded.deleted, baby_id = excluded.baby_id,
        kind = excluded.kind, sort_key = excluded.sort_key, payload = excluded.payload
-     WHERE (excluded.updated_at <> updated_at OR excluded.payload IS NOT payload)
-       ${replace === 'unlessOlder' ? 'AND excluded.updated_at >= updated_at' : ''}`,
+     WHERE excluded.updated_at <> updated_at OR excluded.payload IS NOT payload OR excluded.sort_key IS NOT sort_key`,
     JSON.stringify(rows),
   );
   if (changed > 0) tx.announce(...versions.map(({ entity }) => entity));

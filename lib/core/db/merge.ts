@@ -1,4 +1,5 @@
 import { definitionOf, differingFields, isSameValue, type Payload } from '@/domain/entities';
+import { parsePayload } from '@/domain/entities/formats';
 import type { Change, Version } from '@/domain/protocol';
 
 /** What the queue keeps about an entry that the server has yet to accept. */
@@ -7,14 +8,16 @@ export interface Queued {
   base: Version | null;
   /** When each part was last edited here, by the names that `editedParts` gives, and `deleted`. */
   touched: Record<string, string>;
+  /** Set by attaching: the server may lack `base`. `over` is the `updatedAt` of what it turned out to have instead. */
+  resent?: { over: string | null } | null;
 }
 
 export interface Merged {
   version: Change;
   /** Null when nothing is left to send. */
   queued: Queued | null;
-  /** Some of the user's edit gave way to a newer one. */
-  lost: boolean;
+  /** The fields of the user's edit that gave way. */
+  lost: string[];
 }
 
 /** `wanted`, or 1 ms past `previous` if that is later, so that a wrong clock cannot freeze an entry. */
@@ -49,32 +52,48 @@ export function layOver(theirs: Payload, ours: Payload, parts: string[]): Payloa
   return laid;
 }
 
+function isSameVersion(a: Version, b: Version): boolean {
+  if (a.updatedAt !== b.updatedAt || a.deleted !== b.deleted) return false;
+  return a.deleted || differingFields(a.payload ?? {}, b.payload ?? {}).length === 0;
+}
+
 /** Reconciles a queued edit with a version from the server. Where both changed a field, the later edit wins. */
 export function merge(local: Change, queued: Queued, remote: Change): Merged {
-  const { base, touched } = queued;
+  const { base, touched, resent } = queued;
   const edited = Object.keys(touched).length > 0;
-  const alreadySeen =
-    base && (remote.updatedAt < base.updatedAt || (edited && remote.updatedAt === base.updatedAt));
-  if (alreadySeen) return { version: local, queued, lost: false };
+  if (base && (remote.updatedAt < base.updatedAt || (edited && isSameVersion(remote, base)))) {
+    const over = resent && { over: remote.updatedAt > (resent.over ?? '') ? remote.updatedAt : resent.over };
+    return { version: local, queued: { ...queued, resent: over }, lost: [] };
+  }
 
-  const takeRemote = (lost: boolean): Merged => ({ version: remote, queued: null, lost });
+  const takeRemote = (lost: string[]): Merged => ({ version: remote, queued: null, lost });
   const takeLaterWhole = (): Merged =>
     local.updatedAt > remote.updatedAt
-      ? { version: local, queued: { base: remote, touched }, lost: false }
-      : takeRemote(true);
+      ? { version: local, queued: { base: remote, touched }, lost: [] }
+      : takeRemote(Object.keys(touched).filter((part) => !part.includes('/')));
 
-  if (!edited || (local.deleted && remote.deleted)) return takeRemote(false);
+  if (!edited || (local.deleted && remote.deleted)) return takeRemote([]);
   const { payload: ours } = local;
   const { payload: theirs } = remote;
   if (local.deleted || !ours || !theirs) return takeLaterWhole();
 
+  const { outranks, typedFields = [] } = definitionOf(local.entity);
+  const isFirst = base ? undefined : outranks?.(ours, theirs);
+  const isRanked = (field: string): boolean => isFirst !== undefined && !typedFields.includes(field);
+  // Two phones that each made the entry both began without words, so an empty note erases none.
+  const start =
+    isFirst === undefined ? base?.payload : Object.fromEntries(typedFields.map((field) => [field, '']));
   const stands = (field: string): boolean =>
-    isIdList(ours[field]) ||
-    (touched[field] ?? '') > remote.updatedAt ||
-    Boolean(base?.payload && isSameValue(base.payload[field], theirs[field]));
-  const contested = differingFields(ours, theirs).filter((field) => field in touched);
+    isRanked(field)
+      ? Boolean(isFirst)
+      : isIdList(ours[field]) ||
+        (touched[field] ?? '') > remote.updatedAt ||
+        Boolean(start && isSameValue(start[field], theirs[field]));
+  const contested = differingFields(ours, theirs).filter(
+    (field) => field in touched && (isFirst === undefined || ours[field] !== start?.[field]),
+  );
   const standing = contested.filter(stands);
-  const lost = standing.length < contested.length;
+  const lost = contested.filter((field) => !standing.includes(field) && !isRanked(field));
   const kept = Object.entries(touched).filter(([part]) => standing.includes(part.replace(/\/.*/, '')));
 
   const mixed = layOver(
@@ -83,10 +102,14 @@ export function merge(local: Change, queued: Queued, remote: Change): Merged {
     kept.map(([part]) => part),
   );
   if (differingFields(mixed, theirs).length === 0) return takeRemote(lost);
-  const { data: payload } = definitionOf(local.entity).schema.safeParse(mixed);
-  if (!payload) return takeLaterWhole();
+  const { known } = parsePayload(local.entity, mixed);
+  if (!known) return takeLaterWhole();
   return {
-    version: { ...local, payload, updatedAt: justAfter(remote.updatedAt, local.updatedAt) },
+    version: {
+      ...local,
+      payload: { ...mixed, ...known },
+      updatedAt: justAfter(remote.updatedAt, local.updatedAt),
+    },
     queued: { base: remote, touched: Object.fromEntries(kept) },
     lost,
   };

@@ -36,6 +36,23 @@ const MIGRATIONS = [
    );
 
    CREATE TABLE facts (name TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+
+  `ALTER TABLE outbox ADD COLUMN resent TEXT;
+   ALTER TABLE outbox ADD COLUMN refusal TEXT;
+   UPDATE outbox SET resent = '{"over":null}' WHERE touched = '{}';
+   DROP INDEX outbox_babies_first;
+   CREATE INDEX outbox_in_order ON outbox (refusal IS NULL, entity <> 'baby', position);
+
+   ALTER TABLE notices ADD COLUMN fields TEXT NOT NULL DEFAULT '[]';
+
+   CREATE TABLE words (fingerprint TEXT PRIMARY KEY, typed_here INTEGER NOT NULL) WITHOUT ROWID;
+
+   UPDATE facts SET value = json_set(
+       json_remove(value, '$.waitingFor'),
+       '$.family', value -> '$.waitingFor.family',
+       '$.joinedAt', value ->> '$.waitingFor.since',
+       '$.detached', json_object('serverFamily', value -> '$.waitingFor.otherFamily'))
+     WHERE name = 'account' AND value ->> 'waitingFor' IS NOT NULL`,
 ];
 
 // Ids are random, so a batch touches pages all over the index. Larger pages and a cache that holds them

@@ -21,14 +21,15 @@ interface LocalRow extends EntryKey {
   payload: string | null;
   base: string | null;
   touched: string | null;
+  resent: string | null;
 }
 
-const COLUMNS = 'entity, id, updated_at, deleted, payload, base, touched';
+const COLUMNS = 'entity, id, updated_at, deleted, payload, base, touched, resent';
 const IS_LISTED = '(entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 const listOf = (keys: EntryKey[]): string => JSON.stringify(keys.map(({ entity, id }) => [entity, id]));
 
-function localOf({ entity, id, updated_at, deleted, payload, base, touched }: LocalRow): LocalEntry {
+function localOf({ entity, id, updated_at, deleted, payload, base, touched, resent }: LocalRow): LocalEntry {
   return {
     version: {
       entity,
@@ -37,7 +38,14 @@ function localOf({ entity, id, updated_at, deleted, payload, base, touched }: Lo
       deleted: deleted === 1,
       payload: JSON.parse(payload ?? 'null'),
     },
-    queued: touched === null ? null : { base: JSON.parse(base ?? 'null'), touched: JSON.parse(touched) },
+    queued:
+      touched === null
+        ? null
+        : {
+            base: JSON.parse(base ?? 'null'),
+            touched: JSON.parse(touched),
+            resent: JSON.parse(resent ?? 'null'),
+          },
   };
 }
 
@@ -47,14 +55,43 @@ export async function readLocal(db: Reader, keys: EntryKey[]): Promise<LocalEntr
   return (await db.all<LocalRow>(statement, listOf(keys))).map(localOf);
 }
 
+/** Every entry on the phone, a batch at a time. */
+export async function readLocalAfter(
+  db: Reader,
+  last: EntryKey | undefined,
+  limit: number,
+): Promise<LocalEntry[]> {
+  const statement = `SELECT ${COLUMNS} FROM entries LEFT JOIN outbox USING (entity, id)
+    WHERE (entity, id) > (?, ?) ORDER BY entity, id LIMIT ?`;
+  return (await db.all<LocalRow>(statement, last?.entity ?? '', last?.id ?? '', limit)).map(localOf);
+}
+
 /**
- * The oldest waiting changes. An entry waits once, however often it is edited, and keeps its place.
- * Babies go first, since the server refuses an entry whose baby it lacks.
+ * The oldest waiting changes, or those that were refused. An entry waits once, however often it is edited,
+ * and keeps its place. Babies go first, since the server refuses an entry whose baby it lacks.
  */
-export async function readWaiting(db: Reader, limit: number): Promise<LocalEntry[]> {
+export async function readWaiting(
+  db: Reader,
+  limit: number,
+  { refused = false } = {},
+): Promise<LocalEntry[]> {
   const statement = `SELECT ${COLUMNS} FROM outbox CROSS JOIN entries USING (entity, id)
-    ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
-  return (await db.all<LocalRow>(statement, limit)).map(localOf);
+    WHERE (refusal IS NULL) = ? ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
+  return (await db.all<LocalRow>(statement, Number(!refused), limit)).map(localOf);
+}
+
+/** The server's reason for each change that it has refused, by the entry's id. */
+export async function readRefusals(db: Reader): Promise<Record<string, string>> {
+  const rows = await db.all<{ id: string; refusal: string }>(
+    'SELECT id, refusal FROM outbox WHERE (refusal IS NULL) = 0',
+  );
+  return Object.fromEntries(rows.map(({ id, refusal }) => [id, refusal]));
+}
+
+/** Takes a change out of the others' way, until it is edited or tried again. */
+export async function markRefused(tx: Transaction, { entity, id }: EntryKey, reason: string): Promise<void> {
+  const statement = 'UPDATE outbox SET refusal = ? WHERE entity = ? AND id = ? AND refusal IS NOT ?';
+  if ((await tx.run(statement, reason, entity, id, reason)) > 0) tx.announce('outbox');
 }
 
 export async function countWaiting(db: Reader): Promise<number> {
@@ -69,9 +106,10 @@ export function countWaitingByEntity(db: Reader): Promise<{ entity: EntityName; 
 export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Promise<void> {
   if (items.length === 0) return;
   await tx.run(
-    `INSERT INTO outbox (entity, id, base, touched)
-     SELECT value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched' FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched`,
+    `INSERT INTO outbox (entity, id, base, touched, resent)
+     SELECT value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched', value ->> 'resent'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched, resent = excluded.resent, refusal = NULL`,
     JSON.stringify(items),
   );
   tx.announce('outbox');
@@ -83,7 +121,7 @@ export async function dequeue(tx: Transaction, keys: EntryKey[]): Promise<void> 
   tx.announce('outbox');
 }
 
-/** Queues all that this phone holds. Pulling from the start then takes out what the server still has. */
+/** Queues all that this phone holds, as for a server that has none of it. */
 export async function enqueueEverything(tx: Transaction): Promise<void> {
   await tx.run(
     `INSERT OR IGNORE INTO outbox (entity, id, base, touched)
@@ -92,5 +130,6 @@ export async function enqueueEverything(tx: Transaction): Promise<void> {
        '{}'
      FROM entries`,
   );
+  await tx.run(`UPDATE outbox SET resent = '{"over":null}', refusal = NULL`);
   tx.announce('outbox', 'queued');
 }

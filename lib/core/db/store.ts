@@ -23,8 +23,10 @@ export type Topic =
   /** There is something new to send. */
   | 'queued'
   | 'familyCleared'
-  /** The server went back to a backup, and may lack what it had accepted. */
-  | 'serverRestored';
+  /** The family was attached to a server that may lack any of it. */
+  | 'attached'
+  /** SQLite found the file damaged. */
+  | 'damaged';
 
 export interface Reader {
   all<Row>(statement: string, ...values: SqlValue[]): Promise<Row[]>;
@@ -37,6 +39,11 @@ export interface Transaction extends Reader {
   run(statement: string, ...values: SqlValue[]): Promise<number>;
   /** Listeners hear of it after the commit. */
   announce(...topics: Topic[]): void;
+}
+
+/** expo-sqlite hands on SQLite's words, but not its code. */
+export function isDamage(error: unknown): boolean {
+  return /file is not a database|disk image is malformed|malformed database schema/.test(String(error));
 }
 
 // A read takes one place and a write takes them all, in the order of asking.
@@ -59,12 +66,12 @@ export class Store {
   ) {}
 
   read<Result>(work: (db: Reader) => Promise<Result>): Promise<Result> {
-    return this.places.runExclusive(() => work(this.reader));
+    return this.inTurn(1, () => work(this.reader));
   }
 
   async write<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
     const topics = new Set<Topic>();
-    const result = await this.alone(() =>
+    const result = await this.inTurn(ALL_PLACES, () =>
       inTransaction(this.connection, () =>
         work({
           ...this.reader,
@@ -79,6 +86,13 @@ export class Store {
     return result;
   }
 
+  /** Writes the file and its log anew. */
+  vacuum(): Promise<void> {
+    return this.inTurn(ALL_PLACES, () =>
+      this.connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'),
+    );
+  }
+
   subscribe(listener: Listener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -86,11 +100,16 @@ export class Store {
 
   close(): Promise<void> {
     this.listeners.clear();
-    return this.alone(() => this.connection.closeAsync());
+    return this.inTurn(ALL_PLACES, () => this.connection.closeAsync());
   }
 
-  private alone<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.places.runExclusive(work, ALL_PLACES);
+  private async inTurn<Result>(places: number, work: () => Promise<Result>): Promise<Result> {
+    try {
+      return await this.places.runExclusive(work, places);
+    } catch (error) {
+      if (isDamage(error)) this.listeners.forEach((listener) => listener(new Set(['damaged'])));
+      throw error;
+    }
   }
 }
 

@@ -23,8 +23,8 @@ export interface PhotoFolder {
   erase(): Promise<void>;
 }
 
-export function openPhotoFolder(userId: string): PhotoFolder {
-  const folder = new Directory(Paths.document, 'photos', userId);
+export function openPhotoFolder(storageId: string): PhotoFolder {
+  const folder = new Directory(Paths.document, 'photos', storageId);
   const fileAt = (key: string): File => new File(folder, key);
   return {
     keys: async () => (folder.exists ? folder.list().map(({ name }) => name) : []),

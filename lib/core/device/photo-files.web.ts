@@ -10,8 +10,8 @@ function dataUrlOf(blob: Blob): Promise<string> {
   });
 }
 
-export function openPhotoFolder(userId: string): PhotoFolder {
-  const files = createStore(`photos-${userId}`, 'files');
+export function openPhotoFolder(storageId: string): PhotoFolder {
+  const files = createStore(`photos-${storageId}`, 'files');
   const find = (key: string): Promise<Blob | undefined> => get<Blob>(key, files);
 
   async function read(key: string): Promise<Blob> {

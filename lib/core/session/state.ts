@@ -1,14 +1,17 @@
 import { create } from 'zustand';
 import type { Family } from '@/domain/protocol';
 import type { Api } from '@/lib/core/api/client';
+import type { StorageOwner } from '@/lib/core/db/open';
 import type { Store } from '@/lib/core/db/store';
 import type { SyncEngine } from '@/lib/core/sync/engine';
 import type { Exchange } from '@/lib/core/sync/exchange';
-import type { StoredAccount } from '@/lib/core/sync/lost-place';
+import type { StoredAccount } from '@/lib/core/sync/account';
 
 /** All that belongs to the signed-in account. */
 export interface Session {
   store: Store;
+  /** The name that the account's files are kept under. */
+  storageId: string;
   api: Api;
   exchange: Exchange;
   sync: SyncEngine;
@@ -19,11 +22,13 @@ export interface SessionWorker {
   /** Awaited before the first screen shows. May return the function that stops the work. */
   start?(session: Session): Promise<void | (() => void)> | (() => void);
   /** Removes what it keeps outside the database, when the family's data leaves the phone. */
-  erase?(userId: string): Promise<void>;
+  erase?(owner: StorageOwner): Promise<void>;
 }
 
+export type StartFailure = 'newerDatabase' | 'storageFailed' | 'keychainFailed' | 'damaged';
+
 interface SessionState {
-  phase: 'starting' | 'signedOut' | 'signedIn' | 'newerDatabase' | 'storageFailed';
+  phase: 'starting' | 'signedOut' | 'signedIn' | StartFailure;
   // These three keep their last value after signing out or leaving, for screens that are still closing.
   session?: Session;
   account?: StoredAccount;

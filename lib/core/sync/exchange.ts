@@ -1,47 +1,47 @@
 import { Mutex } from 'async-mutex';
 import { isAxiosError } from 'axios';
 import { MINUTE_MS } from '@/domain/calendar';
-import { ENTITY_NAMES } from '@/domain/entities';
+import { ERROR_STATUS, MOST_CHANGES_PER_PUSH, type Account, type ChangePage } from '@/domain/protocol';
 import {
-  ERROR_STATUS,
-  MOST_CHANGES_PER_PUSH,
-  type Account,
-  type ChangePage,
-  type PushResult,
-} from '@/domain/protocol';
-import { createFamily, fetchAccount, fetchDeparted, pullChanges, pushChanges } from '@/lib/core/api/calls';
+  createFamily,
+  fetchAccount,
+  fetchDeparted,
+  fetchTime,
+  pullChanges,
+  pushChanges,
+} from '@/lib/core/api/calls';
 import { errorCodeOf, type Api } from '@/lib/core/api/client';
-import { enqueueEverything, readWaiting, type LocalEntry } from '@/lib/core/db/outbox';
+import { readWaiting, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Reader, Store, Transaction } from '@/lib/core/db/store';
-import { readAccount, saveAccount, saveAccountKeeping, stopWaiting } from './account';
-import { familyToRemake, findLostPlace, type LostPlace } from './lost-place';
+import { attach, clearFamily, readAccount, readAttachedFamily, saveAccount, vacuumIfDue } from './account';
 import { deleteOrphans } from './orphans';
-import { countRestorations, noteRestoration, readProgress, updateProgress, type Progress } from './progress';
+import { countAttachments, readProgress, updateProgress, type Progress } from './progress';
 import { receiveResults, receiveVersions } from './receive';
 
 /** Where the phone stood when it sent a call. An answer counts only if it still stands there. */
 interface SyncPosition extends Progress {
   familyId: string | undefined;
-  restorations: number;
+  attachments: number;
 }
 
-const SAME_HISTORY: (keyof SyncPosition)[] = ['familyId', 'restorations'];
+const SAME_HISTORY: (keyof SyncPosition)[] = ['familyId', 'attachments'];
 
 async function readPosition(db: Reader): Promise<SyncPosition> {
-  const familyId = (await readAccount(db))?.family?.id;
-  return { familyId, restorations: await countRestorations(db), ...(await readProgress(db)) };
+  const familyId = (await readAttachedFamily(db))?.id;
+  return { familyId, attachments: await countAttachments(db), ...(await readProgress(db)) };
 }
 
-async function receivePage(tx: Transaction, page: ChangePage, { fetched }: Progress): Promise<void> {
-  // A newer server may hold entities that this release does not know.
-  await receiveVersions(
-    tx,
-    page.changes.filter(({ entity }) => ENTITY_NAMES.includes(entity)),
-  );
+async function receivePage(tx: Transaction, page: ChangePage, { fetched, refetch }: Progress): Promise<void> {
+  await receiveVersions(tx, page.changes);
   if (page.more)
     return updateProgress(tx, { cursor: page.cursor, fetched: Math.max(fetched, page.progress) });
   await deleteOrphans(tx, { tell: true });
-  await updateProgress(tx, { cursor: page.cursor, fetched: 1, syncedAt: tx.now });
+  await updateProgress(tx, {
+    cursor: refetch ? '' : page.cursor,
+    refetch: undefined,
+    fetched: 1,
+    syncedAt: tx.now,
+  });
 }
 
 /** The single steps of syncing. Each may fail at any point, or overlap another, and be repeated. */
@@ -58,18 +58,24 @@ export class Exchange {
   /** Calls take turns, so that an older answer can never undo a newer one. */
   refreshAccount(alongside?: (tx: Transaction, account: Account) => Promise<void>): Promise<void> {
     return this.accountChange.runExclusive(async () => {
-      const account = await this.fetchAccountWithFamily();
-      const lost = await this.confirmLostPlace(account);
+      const { account, departed } = await this.askAfterFamily();
       await this.store.write(async (tx) => {
-        await (lost ? saveAccountKeeping(tx, account, lost) : saveAccount(tx, account));
+        await (departed ? clearFamily(tx, account) : saveAccount(tx, account));
         await alongside?.(tx, account);
       });
+      await vacuumIfDue(this.store);
     });
   }
 
-  /** Clears the family whose data the phone kept after a restore. */
-  giveUpLostPlace(): Promise<void> {
-    return this.accountChange.runExclusive(() => this.store.write(stopWaiting));
+  /** The user chooses to go on without the detached family. */
+  giveUpFamily(): Promise<void> {
+    return this.accountChange.runExclusive(async () => {
+      await this.store.write(async (tx) => {
+        const { user, detached } = (await readAccount(tx)) ?? {};
+        if (user && detached) await clearFamily(tx, { user, family: detached.serverFamily });
+      });
+      await vacuumIfDue(this.store);
+    });
   }
 
   /** Takes in one page. Returns whether there is more to pull. */
@@ -81,20 +87,14 @@ export class Exchange {
       const page = await pullChanges(this.api, sent.cursor, waitSeconds, signal);
       // A pull from the start names no family, so the account must show that it is still the same one.
       if (page.familyChanged || sent.cursor === '') await this.refreshAccount();
-      const isNews = page.cursor !== sent.cursor;
+      const isNews = page.cursor !== sent.cursor || Boolean(sent.refetch);
       if (!isNews && Math.abs(this.store.now() - (sent.syncedAt ?? 0)) < MINUTE_MS) return false;
       const advanced = await this.writeIfUnmoved(sent, [...SAME_HISTORY, 'cursor'], (tx) =>
         receivePage(tx, page, sent),
       );
-      return page.more || (isNews && !advanced);
+      return page.more || Boolean(sent.refetch) || (isNews && !advanced);
     } catch (error) {
-      const code = errorCodeOf(error);
-      if (code !== 'no_family' && code !== 'cursor_invalid') throw error;
-      await this.refreshAccount();
-      await this.writeIfUnmoved(sent, SAME_HISTORY, async (tx) => {
-        await enqueueEverything(tx);
-        await noteRestoration(tx);
-      });
+      await this.attachAfter(error, sent);
       return true;
     }
   }
@@ -109,40 +109,50 @@ export class Exchange {
     const [sent, waiting] = await this.store.read((db) =>
       Promise.all([readPosition(db), readWaiting(db, this.batchSize)]),
     );
-    // Without a cursor, the phone could not tell later that the server has lost what it accepted.
-    if (!sent.familyId || sent.cursor === '' || waiting.length === 0) return false;
-    const results = await this.send(waiting);
-    if (!results) return true;
-    // A server that was just restored refuses entries whose baby it lost. Pulling finds that out.
-    if (results.some((result) => 'error' in result)) await this.pull();
-    await this.writeIfUnmoved(sent, SAME_HISTORY, (tx) =>
-      receiveResults(
-        tx,
-        waiting.map(({ version }) => version),
-        results,
-      ),
-    );
-    return true;
+    return this.send(sent, waiting);
   }
 
-  /** Pulls to the end, then empties the queue. */
+  /** Pulls to the end, then sends all that waits and has not been refused. */
   async syncOnce(): Promise<void> {
     do await this.catchUp();
     while (await this.pushAll());
   }
 
-  /** Makes the family anew if the server has lost it. */
-  private async fetchAccountWithFamily(): Promise<Account> {
-    const account = await fetchAccount(this.api);
-    const lost = familyToRemake(await this.store.read(readAccount), account);
-    if (!lost) return account;
-    await createFamily(this.api, lost.id);
-    return fetchAccount(this.api);
+  /** Tries each refused change once more: time has passed, and the server may have been updated or its clock mended. */
+  async retryRefused(): Promise<void> {
+    const [sent, refused] = await this.store.read((db) =>
+      Promise.all([readPosition(db), readWaiting(db, -1, { refused: true })]),
+    );
+    while (await this.send(sent, refused.splice(0, this.batchSize)));
+    // A conflict that was merged goes out as an ordinary change.
+    while (await this.push());
   }
 
-  private async confirmLostPlace(account: Account): Promise<LostPlace | undefined> {
-    const place = findLostPlace(await this.store.read(readAccount), account);
-    return place && !(await fetchDeparted(this.api, place.family.id, place.since)) ? place : undefined;
+  /** How far this phone's clock is ahead of the server's, at the least. A slow answer makes no difference. */
+  async clockAheadMs(): Promise<number> {
+    const asked = this.store.now();
+    const time = await fetchTime(this.api);
+    return time === null ? 0 : Math.max(0, asked - time) + Math.min(0, this.store.now() - time);
+  }
+
+  /** If the server lacks the phone's family, finds out whether the user departed. If not, its owner makes it anew. */
+  private async askAfterFamily(): Promise<{ account: Account; departed?: boolean }> {
+    const account = await fetchAccount(this.api);
+    const { family: held, joinedAt } = (await this.store.read(readAccount)) ?? {};
+    if (!held || held.id === account.family?.id) return { account };
+    if (await fetchDeparted(this.api, held.id, joinedAt ?? held.createdAt ?? new Date(0).toISOString()))
+      return { account, departed: true };
+    if (account.family || held.ownerId !== account.user.id) return { account };
+    await createFamily(this.api, held.id);
+    return { account: await fetchAccount(this.api) };
+  }
+
+  /** Starts over if the error says that the server no longer has the history that the phone knows. */
+  private async attachAfter(error: unknown, sent: SyncPosition): Promise<void> {
+    const code = errorCodeOf(error);
+    if (code !== 'no_family' && code !== 'cursor_invalid') throw error;
+    await this.refreshAccount();
+    await this.writeIfUnmoved(sent, SAME_HISTORY, attach);
   }
 
   private async pullAll(): Promise<void> {
@@ -156,22 +166,27 @@ export class Exchange {
     return familyId !== undefined && cursor === '';
   }
 
-  /** Gives null when the batch was too large. A proxy may allow less than the server does. */
-  private async send(waiting: LocalEntry[]): Promise<PushResult[] | null> {
+  /** Returns whether there was anything that could be sent. */
+  private async send(sent: SyncPosition, waiting: LocalEntry[]): Promise<boolean> {
+    // Without a cursor, the phone could not tell later that the server has lost what it accepted.
+    if (!sent.familyId || sent.cursor === '' || waiting.length === 0) return false;
+    const changes = waiting.map(({ version, queued }) => ({
+      ...version,
+      baseUpdatedAt: queued?.resent ? queued.resent.over : (queued?.base?.updatedAt ?? null),
+    }));
     try {
-      return await pushChanges(
-        this.api,
-        waiting.map(({ version, queued }) => ({
-          ...version,
-          baseUpdatedAt: queued?.base?.updatedAt ?? null,
-        })),
-      );
+      const results = await pushChanges(this.api, changes, sent.cursor);
+      // A server of format 1 checks no cursor, and just after a restore refuses entries whose baby it lost.
+      if (results.some(({ status }) => status === ERROR_STATUS.not_your_family)) await this.pull();
+      const versions = waiting.map(({ version }) => version);
+      await this.writeIfUnmoved(sent, SAME_HISTORY, (tx) => receiveResults(tx, versions, results));
     } catch (error) {
+      // A proxy may allow less than the server does.
       const tooLarge = isAxiosError(error) && error.response?.status === ERROR_STATUS.too_large;
-      if (!tooLarge || waiting.length === 1) throw error;
-      this.batchSize = Math.ceil(waiting.length / 2);
-      return null;
+      if (tooLarge && waiting.length > 1) this.batchSize = Math.ceil(waiting.length / 2);
+      else await this.attachAfter(error, sent);
     }
+    return true;
   }
 
   private writeIfUnmoved(

@@ -2,7 +2,7 @@ import { ENTITY_NAMES } from '@/domain/entities';
 import { deleteEntries } from '@/lib/core/db/edits';
 import { readLocal, type EntryKey } from '@/lib/core/db/outbox';
 import type { Transaction } from '@/lib/core/db/store';
-import { addLostNotice } from './notices';
+import { addLostNotice } from '@/lib/core/db/notices';
 
 const BATCH_SIZE = 2000;
 

@@ -8,10 +8,12 @@ export interface Progress {
   fetched: number;
   /** When the phone last had all that the server holds. */
   syncedAt: number | null;
+  /** Once the phone has caught up, and so knows that its cursor is still good, it reads all the changes again. */
+  refetch?: boolean;
 }
 
 const PROGRESS = 'family.progress';
-const RESTORATIONS = 'family.restorations';
+const ATTACHMENTS = 'family.restorations';
 
 export async function readProgress(db: Reader): Promise<Progress> {
   return (await readValue<Progress>(db, PROGRESS)) ?? { cursor: '', fetched: 0, syncedAt: null };
@@ -22,13 +24,17 @@ export async function updateProgress(tx: Transaction, changes: Partial<Progress>
   tx.announce('cursor');
 }
 
-/** How often this phone has seen the server go back to a backup. */
-export async function countRestorations(db: Reader): Promise<number> {
-  return (await readValue<number>(db, RESTORATIONS)) ?? 0;
+/** How often the family has been attached to a server. */
+export async function countAttachments(db: Reader): Promise<number> {
+  return (await readValue<number>(db, ATTACHMENTS)) ?? 0;
 }
 
-export async function noteRestoration(tx: Transaction): Promise<void> {
-  await writeValue(tx, RESTORATIONS, (await countRestorations(tx)) + 1);
+export async function restartProgress(tx: Transaction): Promise<void> {
+  await writeValue(tx, ATTACHMENTS, (await countAttachments(tx)) + 1);
   await updateProgress(tx, { cursor: '' });
-  tx.announce('serverRestored');
+  tx.announce('attached');
+}
+
+export function forgetProgress(tx: Transaction): Promise<void> {
+  return writeValue(tx, PROGRESS, undefined);
 }

@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { DAY_MS } from '@/domain/calendar';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { addDays, DAY_MS, localDateOf } from '@/domain/calendar';
 import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { dropConnections, headlessPhone, isPush, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { startDurableServer } from '@/e2e/support/server';
@@ -117,7 +117,9 @@ describe('edits', () => {
     await mum.edit('milestone', id, { title: 'A laugh' });
     await expectEverywhere([mum, dad], 'milestone', id, { title: 'A laugh', note: 'For me' });
     expect(await dad.notices()).toMatchObject([{ reason: 'lost', change: { payload: { title: 'A grin' } } }]);
-    expect(await mum.notices()).toEqual([]);
+    expect(await mum.notices()).toMatchObject([
+      { reason: 'replaced', change: { payload: { title: 'A grin' } } },
+    ]);
   });
 
   test('an edit brings back an entry deleted before it, and gives way to a deletion after it', async () => {
@@ -132,18 +134,108 @@ describe('edits', () => {
     expect(await dad.notices()).toMatchObject([{ change: { payload: { note: 'Too early' } } }]);
   });
 
-  test('a refused change leaves the queue, can still be read, and holds up no other', async () => {
+  test('a refused change stays on its screen, holds up no other, and goes out once its time is mended', async () => {
     const { mum, dad, id, milestone } = await couple();
     await mum.edit('milestone', id, { date: '2999-01-01', note: 'Typed with care' });
     const next = await mum.create('milestone', milestone('Sat up'));
-    await expectEverywhere([mum, dad], 'milestone', next, { title: 'Sat up' });
-    expect(await mum.find('milestone', id)).toMatchObject({ date: '2024-02-12', note: '' });
+    await syncAll(mum, dad);
+    expect(await dad.find('milestone', next)).toMatchObject({ title: 'Sat up' });
+    expect(await mum.find('milestone', id)).toMatchObject({ date: '2999-01-01', note: 'Typed with care' });
+    expect(await mum.notSent()).toEqual({ [id]: expect.stringContaining('future') });
+
+    await mum.edit('milestone', id, { date: '2024-02-13' });
+    await expectEverywhere([mum, dad], 'milestone', id, { date: '2024-02-13', note: 'Typed with care' });
+  });
+
+  test("one that is not this family's is dropped, and can still be read", async () => {
+    const { mum } = await couple();
+    const id = await mum.create('memo', { familyId: randomUUID(), text: 'Astray', done: false });
+    await expectEverywhere([mum], 'memo', id, null);
     expect(await mum.notices()).toMatchObject([
-      {
-        reason: 'refused',
-        message: expect.stringContaining('future'),
-        change: { payload: { note: 'Typed with care' } },
-      },
+      { reason: 'refused', change: { payload: { text: 'Astray' } } },
+    ]);
+  });
+
+  test("a baby and its feed wait out a server's clock that is 3 days behind", async () => {
+    const { mum, dad, owner } = await couple();
+    const now = new Date();
+    const twin = await mum.create('baby', {
+      familyId: owner.family.id,
+      name: 'Leo',
+      sex: 'boy',
+      birthDate: addDays(localDateOf(now), 1),
+    });
+    const id = await mum.create('record', {
+      babyId: twin,
+      type: 'formula',
+      time: '2024-03-06T09:00:00Z',
+      ml: 90,
+    });
+    vi.setSystemTime(now.getTime() - 3 * DAY_MS);
+    onTestFinished(() => void vi.useRealTimers());
+    await mum.sync();
+    expect(Object.keys(await mum.notSent()).sort()).toEqual([twin, id].sort());
+    expect((await mum.exchange.clockAheadMs()) / DAY_MS).toBeCloseTo(3, 1);
+
+    vi.useRealTimers();
+    await expectEverywhere([mum, dad], 'record', id, { ml: 90 });
+  });
+});
+
+describe('words that give way', () => {
+  const told = async (phone) =>
+    (await phone.notices()).map(({ reason, change }) => [reason, change.payload.note]);
+
+  test.each([
+    ['the earlier', (mum, dad) => [mum, dad]],
+    ['the later', (mum, dad) => [dad, mum]],
+  ])('reach both people and nobody else, when %s edit is sent first', async (_, inOrder) => {
+    const { owner, mum, dad, id } = await couple();
+    const gran = await syncedPhone(server.url, await coCaregiver(server.url, owner.family));
+    await mum.edit('milestone', id, { note: 'At the lamp' });
+    await dad.edit('milestone', id, { note: 'At me' });
+    await expectEverywhere([...inOrder(mum, dad), gran], 'milestone', id, { note: 'At me' });
+    expect(await told(mum)).toEqual([['lost', 'At the lamp']]);
+    expect(await told(dad)).toEqual([['replaced', 'At the lamp']]);
+    expect(await told(gran)).toEqual([]);
+  });
+
+  test('are told of when they arrived while the form was open, and not when they were seen', async () => {
+    const { mum, dad, id } = await couple();
+    const opened = await dad.find('milestone', id);
+    await mum.edit('milestone', id, { note: 'At the lamp' });
+    await syncAll(mum, dad);
+    await dad.store.write((tx) => editEntry(tx, 'milestone', opened, { note: 'At me' }));
+    await syncAll(dad, mum);
+    await mum.edit('milestone', id, { note: 'At us' });
+    await expectEverywhere([mum, dad], 'milestone', id, { note: 'At us' });
+    expect([await told(mum), await told(dad)]).toEqual([
+      [['lost', 'At the lamp']],
+      [['replaced', 'At the lamp']],
+    ]);
+  });
+
+  test('outlast a deletion by someone who had not seen them', async () => {
+    const { mum, dad, id } = await couple();
+    await mum.edit('milestone', id, { note: 'At the lamp' });
+    await mum.sync();
+    await dad.remove('milestone', id);
+    await expectEverywhere([dad, mum], 'milestone', id, null);
+    expect(await told(mum)).toEqual([['lost', 'At the lamp']]);
+  });
+
+  test('outlast a restore that hid them from the next writer, while an old text that comes back is no news', async () => {
+    const { mum, dad, id, page } = await couple();
+    const backup = await server.backUp();
+    await mum.edit('milestone', id, { note: 'At the lamp' });
+    await mum.edit('diary', page, { text: 'The big park' });
+    await mum.sync();
+    await server.restore(backup).then(dropConnections);
+    await dad.edit('milestone', id, { note: 'At me' });
+    await expectEverywhere([dad, mum], 'milestone', id, { note: 'At me' });
+    expect([await told(mum), await told(dad)]).toEqual([
+      [['lost', 'At the lamp']],
+      [['replaced', 'At the lamp']],
     ]);
   });
 });

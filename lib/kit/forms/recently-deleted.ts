@@ -110,7 +110,8 @@ export async function restore(tx: Transaction, { id, entity, entries }: DeletedI
   for (const entry of entries) await revive(tx, entity, entry);
 }
 
-const babyOfDraft = (draft?: StoredDraft): string | undefined => draft?.babyId ?? draft?.opened?.babyId;
+const babyOfDraft = (draft?: StoredDraft): string | undefined =>
+  draft?.babyId ?? draft?.opened?.babyId ?? undefined;
 
 /** Newest first. An entry that is back, as by another caregiver's edit, is left out. */
 async function readDeletions(db: Reader): Promise<DeletedItem[]> {

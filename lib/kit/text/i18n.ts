@@ -15,6 +15,8 @@ void i18n.init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
+  // A choice that only a later release has words for reads as it is stored.
+  parseMissingKeyHandler: (key, fallback) => fallback ?? key.replace(/^.*\./, '').replace(/^null$/, '–'),
   // React shows strings as text; documents escape what they embed.
   interpolation: { escapeValue: false },
 });

@@ -1,4 +1,5 @@
 export const care = {
+  later: { name: 'New kind of entry', update: 'Update the app to see it' },
   types: {
     breast: 'Breastfeeding',
     formula: 'Formula',

@@ -64,6 +64,11 @@ export const common = {
     newerDatabase:
       'This data was saved by a newer version of the app, and has not been touched. Update the app to open it.',
     storageFailed:
-      'Your data could not be opened. If the app is open in another tab, close that one. Otherwise free some storage. Then open the app again.',
+      'Your data could not be opened. If the app is open in another tab, close that one. Otherwise free some storage.',
+    keychainFailed:
+      "The phone's secure storage did not answer. Your data is untouched. Unlock the phone and try again.",
+    damaged:
+      "The file with this phone's entries is damaged. The app can set it aside and fetch your family's entries from the server again. Unsent ones are kept where they can still be read.",
+    fetchAgain: 'Fetch everything again',
   },
 } as const;

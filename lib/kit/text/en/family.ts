@@ -18,22 +18,20 @@ export const family = {
     createAction: 'Create family',
     joinAction: 'Join family',
     account: 'Sign out or delete this account',
+    alreadyInOne: 'You already have a family from another phone, so {{name}} was not added.',
     inviteCode: 'Invite code',
     inviteHint: 'Someone in the family finds it under More, then Settings.',
   },
-  lostPlace: {
-    title: 'Join your family again',
-    safe: 'Your entries and photos are safe on this phone.',
-    body: 'The server went back to a backup from before you joined. Ask {{owner}} for a new invite code. Once you have joined again, this phone sends everything that the family is missing.',
-    ownerTitle: 'Bring your family back',
-    ownerBody:
-      'The server went back to a backup from before you started your family. It comes back from this phone as soon as you are in no other.',
+  detached: {
+    title: 'The server does not have you in this family',
+    safe: 'It has started over, or gone back to a backup. Keep logging: your entries and photos are safe on this phone, and go out once you are back in.',
+    askOwner: 'Ask {{owner}} to open the app and give you a new invite code.',
     inOtherFamily:
-      'For now you are in a different family, that of {{owner}}, which gets none of these entries. Leave it below first.',
-    inOwnFamily:
-      'For now you own a different family, which gets none of these entries. Delete it below first.',
-    leaveFirst: 'You can be in one family at a time. Leave or delete the other one first.',
-    leaveOther: 'You leave the family that you are in now. The entries that wait on this phone stay.',
+      'For now you are in a different family, that of {{owner}}, which gets none of these entries. Leave it first.',
+    inOwnFamily: 'For now you own a different family, which gets none of these entries. Delete it first.',
+    leaveOther: 'You leave the family that you are in now. The entries on this phone stay.',
+    deleteOther:
+      'The other family is deleted with all its entries and photos, for everyone in it. The entries on this phone stay. This cannot be undone.',
     signOut:
       'Entries and photos that only this phone has would be lost. To avoid that, cancel and get back into your family first.',
     giveUp: 'Go on without these entries',

@@ -1,9 +1,13 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
-import { change, coCaregiver, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
-import { dropConnections, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { call, change, coCaregiver, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
+import { dropConnections, headlessPhone, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { eventually, photoPhone } from '@/e2e/support/photo-phone';
 import { servedPhoto } from '@/e2e/support/pictures';
 import { startDurableServer } from '@/e2e/support/server';
+import { connect } from '@/e2e/support/sqlite';
 import { writeValue } from '@/lib/core/db/key-values';
 import { readAccount } from './account';
 
@@ -61,14 +65,14 @@ async function expectDelivered(phone, owner) {
 
 async function expectWaiting(phone) {
   await open(phone);
-  expect(await phone.store.read(readAccount)).toMatchObject({ family: null, waitingFor: {} });
+  expect(await phone.store.read(readAccount)).toMatchObject({ family: {}, detached: {} });
   expect(await phone.list('baby')).toHaveLength(1);
 }
 
 async function expectCleared(phone) {
   await open(phone);
   expect(await phone.store.read((db) => db.all('SELECT * FROM entries'))).toEqual([]);
-  expect((await phone.store.read(readAccount)).waitingFor).toBeUndefined();
+  expect((await phone.store.read(readAccount)).detached).toBeUndefined();
 }
 
 test('a phone that joined after the backup keeps its entries, and sends them when it has joined again', async () => {
@@ -228,7 +232,7 @@ test('giving up the entries opens the family that the user is in instead', async
   await join(relative, other.family);
   await expectWaiting(phone);
 
-  await phone.exchange.giveUpLostPlace();
+  await phone.exchange.giveUpFamily();
   await open(phone);
   expect(await phone.list('baby')).toMatchObject([{ name: 'Noah' }]);
   expect(await other.entries('milestone')).toEqual([]);
@@ -243,4 +247,130 @@ test('naming a living or a deleted family’s id does not give a new family that
     expect(body.members).toHaveLength(1);
     expect(body.id).not.toBe(formerId);
   }
+});
+
+test('a family that is younger than the backup comes back from its owner’s phones', async () => {
+  await ownerWithBaby(server.url);
+  const owner = await signedInUser(server.url);
+  const backup = await server.backUp();
+  const { body: family } = await owner.send('POST', '/family', {});
+  const baby = change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' });
+  await owner.store([baby, change('memo', { familyId: family.id, text: 'Sent', done: false })]);
+  const phones = [await syncedPhone(server.url, owner), await syncedPhone(server.url, owner)];
+  await phones[1].create('milestone', { babyId: baby.id, title: 'Unsent', date: '2024-02-12' });
+
+  await restore(backup);
+  await syncAll(...phones);
+
+  for (const phone of [...phones, await syncedPhone(server.url, owner)]) {
+    expect(await phone.list('baby')).toMatchObject([{ id: baby.id, name: 'Mia' }]);
+    expect(await phone.list('memo')).toMatchObject([{ text: 'Sent' }]);
+    expect(await phone.list('milestone', baby.id)).toMatchObject([{ title: 'Unsent' }]);
+    expect([await phone.waiting(), await phone.notices()]).toEqual([0, []]);
+  }
+
+  await phones[0].api({ method: 'DELETE', url: '/family' });
+  await phones[1].sync();
+  expect(await phones[1].list('baby')).toEqual([]);
+});
+
+test('a family that is deleted after a restore still leaves every phone', async () => {
+  const owner = await ownerWithBaby(server.url);
+  const relative = await coCaregiver(server.url, owner.family);
+  const phones = [await syncedPhone(server.url, owner), await syncedPhone(server.url, relative)];
+
+  await restore(await server.backUp());
+  await phones[0].api({ method: 'DELETE', url: '/family' });
+  await syncAll(...phones);
+
+  for (const phone of phones) expect(await phone.list('baby')).toEqual([]);
+});
+
+test('naming a living account’s id at sign-in does not open that account', async () => {
+  const { url } = server;
+  const owner = await ownerWithBaby(url);
+  const asked = { email: 'other@example.com', code: '000000', formerId: owner.userId };
+  const { accessToken } = (await call(url, 'POST', '/auth/verify', asked)).body;
+  const { body: account } = await call(url, 'GET', '/account', undefined, accessToken);
+  expect(account.user.id).not.toBe(owner.userId);
+  expect(account.family).toBeNull();
+});
+
+describe('a server that comes back empty', () => {
+  async function emptied() {
+    const owner = await ownerWithBaby(server.url);
+    const ownerPhone = await syncedPhone(server.url, owner);
+    const phone = await joinAndLog(await signedInUser(server.url), owner);
+    await ownerPhone.create('reminder', {
+      babyId: owner.babyId,
+      userId: owner.userId,
+      intervalMin: 60,
+      enabled: true,
+    });
+    await ownerPhone.sync();
+    await server.startOver().then(dropConnections);
+    return { before: owner, ownerPhone, phone };
+  }
+
+  test('gets the family anew from its owner, while the others keep logging and then join', async () => {
+    const { before, ownerPhone, phone } = await emptied();
+    const relative = await phone.signIn();
+    await expectWaiting(phone);
+    expect(await familyOf(relative)).toBeNull();
+    await phone.create('memo', { familyId: before.family.id, text: 'Meanwhile', done: false });
+
+    const owner = await ownerPhone.signIn();
+    await open(ownerPhone);
+    await join(relative, await familyOf(owner));
+    await expectDelivered(phone, owner);
+    expect(await owner.entries('memo')).toMatchObject([{ text: 'Meanwhile' }]);
+  });
+
+  test('gets it too when the owner has first signed in elsewhere, and so has another id', async () => {
+    const { before, ownerPhone } = await emptied();
+    await (await signedInUser(server.url, before.email)).send('POST', '/family', {});
+    const owner = await ownerPhone.signIn();
+    await open(ownerPhone);
+    expect(owner.userId).not.toBe(before.userId);
+    expect(await owner.entries('baby')).toMatchObject([{ name: 'Mia' }]);
+    expect(await owner.entries('reminder')).toMatchObject([{ userId: owner.userId }]);
+    expect(await ownerPhone.waiting()).toBe(0);
+  });
+
+  test('erases nothing with a 403, not even an entry made since', async () => {
+    const { before, ownerPhone } = await emptied();
+    const other = await ownerWithBaby(server.url);
+    const baby = { familyId: other.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-01-01' };
+    await other.store([change('baby', baby, { id: before.babyId })]);
+    await ownerPhone.signIn();
+    await open(ownerPhone);
+    const id = await ownerPhone.create('milestone', {
+      babyId: before.babyId,
+      title: 'Since',
+      date: '2024-03-01',
+    });
+    await open(ownerPhone);
+    expect(titles(await ownerPhone.list('milestone', before.babyId))).toEqual(['Sent', 'Since']);
+    expect(Object.keys(await ownerPhone.notSent())).toEqual(expect.arrayContaining([before.babyId, id]));
+  });
+});
+
+test('a cleared family leaves no word in the database file or its log', async () => {
+  const folder = mkdtempSync(path.join(tmpdir(), 'cleared-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const owner = await ownerWithBaby(server.url);
+  const relative = await coCaregiver(server.url, owner.family);
+  const phone = await headlessPhone(server.url, relative, connect(path.join(folder, 'phone.db')));
+  await phone.connection.execAsync('PRAGMA journal_mode = WAL');
+  await phone.create('memo', { familyId: owner.family.id, text: 'Private words', done: false });
+  await phone.sync();
+  const stored = () =>
+    readdirSync(folder)
+      .map((name) => readFileSync(path.join(folder, name), 'latin1'))
+      .join();
+  expect(stored()).toContain('Private words');
+
+  await remove(owner, relative);
+  await expectCleared(phone);
+  expect(stored()).not.toMatch(/Private words|"name":"Mia"/);
 });
