@@ -8,6 +8,7 @@ import { instantIn, type Database } from './db/tables';
 import { inTransaction } from './db/transaction';
 import { unauthorized } from './errors';
 import { deleteFamily, removeMember } from './family/changes';
+import { recordAccountDeletion } from './family/departures';
 import { describeFamily, findFamily, lockFamilyIfAny } from './family/queries';
 import { sha256 } from './limits';
 import { lastRestoration } from './restoration';
@@ -16,7 +17,11 @@ import { finishDeletion } from './upkeep';
 import { lockUser, membershipOf } from './users';
 
 /** Returns the id of the family that the user was in. */
-async function deleteUser(trx: Database, signIn: SignIn, userId: string): Promise<string | undefined> {
+export async function deleteUser(
+  trx: Database,
+  signIn: Pick<SignIn, 'signInsOf'>,
+  userId: string,
+): Promise<string | undefined> {
   const { email } = await lockUser(trx, userId);
   const family = await lockFamilyIfAny(trx, userId);
   if (family?.owner_id === userId) await deleteFamily(trx, family);
@@ -25,10 +30,12 @@ async function deleteUser(trx: Database, signIn: SignIn, userId: string): Promis
     await trx
       .insertInto('deleted_sign_ins')
       .values({ secret_hash, expires_at: instantIn(IDLE_SIGN_IN_LIFE_MS) })
+      .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
   await trx.deleteFrom('codes').where('email_hash', '=', sha256(email)).execute();
   await trx.deleteFrom('users').where('id', '=', userId).execute();
+  await recordAccountDeletion(trx, userId);
   await requestErasure(trx);
   return family?.id;
 }

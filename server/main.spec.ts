@@ -97,7 +97,11 @@ it('backs up a running server, and restores over accounts only when told to', as
   await first.stop();
 
   expect(runCommand(['restore', folder], data.env).stderr).toContain('--replace');
-  expect(runCommand(['restore', folder, '--replace'], data.env).status).toBe(0);
+  const { status, stdout } = runCommand(['restore', folder, '--replace'], data.env);
+  expect([status, stdout.includes('Warning')]).toEqual([0, false]);
+  const elsewhere = await freshData();
+  onTestFinished(elsewhere.remove);
+  expect(runCommand(['restore', folder], elsewhere.env).stdout).toContain('backup came from is gone');
   const again = await signedInUser((await start(data.env)).url, owner.email);
   expect(await again.entries('baby')).toMatchObject([{ name: 'Mia' }]);
 });

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { backUp, restore, type PhotoCount } from './commands/backup';
 import { grant } from './commands/grant';
 import { listen } from './commands/listen';
+import type { Revocations } from './commands/revocations';
 import { SetupProblem, systemCodeOf } from './errors';
 import { readSettings, type Mode, type Settings } from './settings';
 
@@ -42,6 +43,13 @@ function describe({ copied, missing }: PhotoCount): string {
   return `Photos copied: ${copied}.${missing > 0 ? ` Photos whose file was missing: ${missing}.` : ''}`;
 }
 
+function describeRevocations({ members, accounts, complete }: Revocations): string {
+  const applied = `Every family has a new invite code. Removals and leavings applied: ${members.length}. Account deletions applied: ${accounts.length}.`;
+  const warning =
+    'Warning: the database that this backup came from is gone, in whole or in part. Anyone who left, was removed or deleted their account since the backup may be back. Ask each owner to check the members in Settings.';
+  return complete ? applied : `${applied}\n${warning}`;
+}
+
 const commands: Record<string, Command> = {
   '': { takes: [], run: () => listen(settingsFor('local')) },
   serve: { takes: [], run: () => listen(settingsFor('serve')) },
@@ -53,8 +61,10 @@ const commands: Record<string, Command> = {
   },
   restore: {
     takes: ['<folder>'],
-    run: async ([folder], replace) =>
-      `Restored ${path.resolve(folder)}. ${describe(await restore(settingsFor('serve'), folder, replace))}`,
+    async run([folder], replace) {
+      const { photos, revocations } = await restore(settingsFor('serve'), folder, replace);
+      return `Restored ${path.resolve(folder)}. ${describe(photos)}\n${describeRevocations(revocations)}`;
+    },
   },
   grant: {
     takes: ['<email>', '<monthly|yearly>'],

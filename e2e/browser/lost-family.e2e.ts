@@ -5,6 +5,7 @@ import { freshData } from '../support/fresh-data';
 import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
 import { runCommand, startServerProcess } from '../support/server-process';
+import { forgetDepartures } from '../support/stored-data';
 
 const test = browserTest.extend<{
   restorable: { url: string; backUp(): void; restore(): Promise<void>; startOver(): Promise<void> };
@@ -19,6 +20,7 @@ const test = browserTest.extend<{
       backUp: () => expect(runCommand(['backup', backup], data.env).status).toBe(0),
       async restore() {
         await server.stop();
+        await forgetDepartures(data.env);
         expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
         server = await startServerProcess({ ...data.env, PORT: new URL(server.url).port });
       },

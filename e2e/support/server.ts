@@ -49,8 +49,9 @@ export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
     },
     async restore(folder) {
       await pause();
-      await restore(readSettings(mode, env), folder, true);
+      const restored = await restore(readSettings(mode, env), folder, true);
       await resume();
+      return restored;
     },
     /** Comes back at the same address with no data at all. */
     async startOver() {

@@ -30,3 +30,6 @@ export async function everythingStored(env) {
   }
   return parts.join('\n');
 }
+
+/** As when the database that a restore replaces is gone. */
+export const forgetDepartures = (env) => withDatabase(env, (db) => db.deleteFrom('departures').execute());

@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { copyTables, pagesOf, TABLE_NAMES } from '../db/copy';
 import { requestErasure } from '../db/erasure';
 import { appliedMigrations, connectToFile, migrate } from '../db/open';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import { inTransaction } from '../db/transaction';
 import { SetupProblem } from '../errors';
 import { folderStore } from '../photos/folder';
@@ -17,6 +17,7 @@ import { openStorage, type Storage } from '../services';
 import { IN_MEMORY, type Settings } from '../settings';
 import { eraseDeleted } from '../upkeep';
 import { withExistingData } from './existing-data';
+import { applyRevocations, findRevocations, type Revocations } from './revocations';
 
 // Not the live database's name, so that a backup cannot be run as a data folder with its old cursors.
 const BACKUP_FILE = 'backup.db';
@@ -62,12 +63,20 @@ export function backUp(settings: Settings, folder: string): Promise<PhotoCount> 
   });
 }
 
-async function replaceRows(trx: Database, backup: Database): Promise<void> {
+export interface Restored {
+  photos: PhotoCount;
+  revocations: Revocations;
+}
+
+// The facts stay, so that a real server's database never opens to local mode again.
+// So does the record of who went, which some phones have yet to hear of.
+const KEPT_TABLES: (keyof Tables)[] = ['facts', 'departures', 'deleted_sign_ins'];
+
+async function replaceRows(trx: Database, backup: Database): Promise<Revocations> {
+  const revocations = await findRevocations(backup, trx);
   const familiesBefore = await trx.selectFrom('families').select('id').execute();
   const photosBefore = await trx.selectFrom('photos').selectAll().execute();
-  // The facts stay, so that a real server's database never opens to local mode again.
-  // So do the departures, which some phones have yet to hear of.
-  for (const table of TABLE_NAMES.filter((name) => name !== 'facts' && name !== 'departures').reverse()) {
+  for (const table of TABLE_NAMES.filter((name) => !KEPT_TABLES.includes(name)).reverse()) {
     await trx.deleteFrom(table).execute();
   }
   await copyTables(backup, trx);
@@ -88,6 +97,8 @@ async function replaceRows(trx: Database, backup: Database): Promise<void> {
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
+  await applyRevocations(trx, revocations);
+  return revocations;
 }
 
 /** A backup by an earlier release is brought up to date, and the backup itself is never written to. */
@@ -115,7 +126,7 @@ async function restoreInto(
   backup: Database,
   folder: string,
   replace: boolean,
-): Promise<PhotoCount> {
+): Promise<Restored> {
   if (!replace && (await storage.db.selectFrom('users').select('id').limit(1).executeTakeFirst())) {
     throw new SetupProblem(
       'The server already has accounts, which the backup would replace. To go ahead: npm run restore -- <folder> --replace',
@@ -123,14 +134,14 @@ async function restoreInto(
   }
   // Files of a family whose deletion was cut short must go before the backup brings them again.
   await eraseDeleted(storage);
-  const count = await copyPhotos(backup, folderStore(folder), storage.photos);
-  await inTransaction(storage.db, (trx) => replaceRows(trx, backup));
+  const photos = await copyPhotos(backup, folderStore(folder), storage.photos);
+  const revocations = await inTransaction(storage.db, (trx) => replaceRows(trx, backup));
   await eraseDeleted(storage);
-  return count;
+  return { photos, revocations };
 }
 
 /** Puts a backup in place of the server's data, all or nothing, and makes every phone's cursor invalid. */
-export async function restore(settings: Settings, folder: string, replace: boolean): Promise<PhotoCount> {
+export async function restore(settings: Settings, folder: string, replace: boolean): Promise<Restored> {
   const file = path.join(folder, BACKUP_FILE);
   if (!existsSync(file))
     throw new SetupProblem(`${folder} holds no finished backup: it has no ${BACKUP_FILE}.`);

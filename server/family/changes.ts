@@ -68,13 +68,23 @@ export async function joinFamily(trx: Database, userId: string, inviteCode: stri
 
 export async function renewInviteCode(trx: Database, family: FamilyRow): Promise<FamilyRow> {
   const invite_code = newInviteCode();
+  // A restore renews every code in one transaction, which a single clash must not undo.
+  if (
+    await trx.selectFrom('families').select('id').where('invite_code', '=', invite_code).executeTakeFirst()
+  ) {
+    return renewInviteCode(trx, family);
+  }
   await trx.updateTable('families').set({ invite_code }).where('id', '=', family.id).execute();
   await touchProfile(trx, family.id);
   return { ...family, invite_code };
 }
 
 /** Their entries stay with the family, without an author. What only they received goes. */
-export async function removeMember(trx: Database, family: FamilyRow, userId: string): Promise<void> {
+export async function dropMember(
+  trx: Database,
+  family: Pick<FamilyRow, 'id'>,
+  userId: string,
+): Promise<void> {
   await trx
     .deleteFrom('members')
     .where('family_id', '=', family.id)
@@ -92,8 +102,13 @@ export async function removeMember(trx: Database, family: FamilyRow, userId: str
     .where('family_id', '=', family.id)
     .where('author_id', '=', userId)
     .execute();
+}
+
+/** However a member goes, the code that they know goes with them. */
+export async function removeMember(trx: Database, family: FamilyRow, userId: string): Promise<FamilyRow> {
+  await dropMember(trx, family, userId);
   await recordDeparture(trx, family.id, userId);
-  await touchProfile(trx, family.id);
+  return renewInviteCode(trx, family);
 }
 
 /** Its members, entries and photo rows go with it. `eraseDeleted` then removes the files. */

@@ -38,14 +38,22 @@ describe('a family', () => {
     expect((await join(latecomer, renewed)).status).toBe(200);
   });
 
-  it('keeps the entries of someone who leaves, without their name, and keeps its code', async () => {
+  it('keeps the entries of someone who leaves, without their name, and renews its code', async () => {
     const owner = await ownerWithBaby(url);
     const relative = await coCaregiver(url, owner.family);
     await relative.store([memo(owner.family)]);
     expect((await relative.send('DELETE', `/family/members/${relative.userId}`)).status).toBe(204);
     expect(await owner.entries('memo')).toMatchObject([{ text: 'Buy wipes', authorId: null }]);
-    expect(await familyOf(owner)).toEqual(owner.family);
+    expect((await familyOf(owner)).members).toEqual(owner.family.members);
     expect(await familyOf(relative)).toBeNull();
+    expect((await join(relative, owner.family)).status).toBe(404);
+  });
+
+  it('renews its code when a co-caregiver deletes their account', async () => {
+    const { family } = await ownerWithBaby(url);
+    const relative = await coCaregiver(url, family);
+    await relative.send('DELETE', '/account');
+    expect((await join(await signedInUser(url, relative.email), family)).status).toBe(404);
   });
 
   it('tells a removed member at once', async () => {

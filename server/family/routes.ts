@@ -69,13 +69,11 @@ export function familyRoutes(app: FastifyInstance, services: Services): void {
     const memberId = memberParams.parse(params).userId;
     await changeFamily(async (trx) => {
       const family = await lockFamily(trx, userId);
-      const leaving = memberId === userId;
-      if (!leaving) requireOwner(family, userId);
+      if (memberId !== userId) requireOwner(family, userId);
       if (memberId === family.owner_id) {
         throw new Refusal('owner_cannot_leave', 'The owner cannot leave without deleting the family.');
       }
-      await removeMember(trx, family, memberId);
-      return leaving ? family : renewInviteCode(trx, family);
+      return removeMember(trx, family, memberId);
     });
     return reply.status(204).send();
   });

@@ -8,6 +8,7 @@ import { eventually, photoPhone } from '@/e2e/support/photo-phone';
 import { servedPhoto } from '@/e2e/support/pictures';
 import { startDurableServer } from '@/e2e/support/server';
 import { connect } from '@/e2e/support/sqlite';
+import { forgetDepartures } from '@/e2e/support/stored-data';
 import { writeValue } from '@/lib/core/db/key-values';
 import { readAccount } from './account';
 
@@ -96,7 +97,7 @@ test('so does one whose account was stored by release 0.1.0', async () => {
   await phone.store.write((tx) => writeValue(tx, 'account', { user, family }));
   await restore(backup);
   await expectWaiting(phone);
-  await join(relative, owner.family);
+  await join(relative, await familyOf(owner));
   await expectDelivered(phone, owner);
 });
 
@@ -105,7 +106,7 @@ test('an earlier departure does not count against a place that was taken up agai
   const relative = await coCaregiver(server.url, owner.family);
   await remove(relative, relative);
   const backup = await server.backUp();
-  const phone = await joinAndLog(relative, owner);
+  const phone = await joinAndLog(relative, { ...owner, family: await familyOf(owner) });
   await restore(backup);
   await expectWaiting(phone);
 });
@@ -117,7 +118,14 @@ const departures = {
   'had the owner’s account deleted': ({ owner }) => owner.send('DELETE', '/account'),
 };
 
-test.each(Object.keys(departures))(
+test('an offline phone keeps a family that was deleted and then restored', async () => {
+  const { owner, backup, phone } = await joinedAfterBackup();
+  await owner.send('DELETE', '/family');
+  await restore(backup);
+  await expectWaiting(phone);
+});
+
+test.each(Object.keys(departures).filter((how) => how !== 'had the family deleted'))(
   'an offline phone whose user %s before the restore is cleared',
   async (how) => {
     const people = await joinedAfterBackup();
@@ -133,7 +141,7 @@ test.each(Object.keys(departures))(
     const people = await joinedAfterBackup();
     await restore(people.backup);
     await expectWaiting(people.phone);
-    await join(people.relative, people.owner.family);
+    await join(people.relative, await familyOf(people.owner));
     await departures[how](people);
     await expectCleared(people.phone);
   },
@@ -174,6 +182,7 @@ test('an earlier family that the backup brings back gets no entry and no photo',
   const relative = await coCaregiver(server.url, earlier.family);
   const backup = await server.backUp();
   await remove(relative, relative);
+  await forgetDepartures(server.env);
   await join(relative, owner.family);
   const phone = await photoPhone(server.url, owner, relative);
   await restore(backup);
@@ -186,7 +195,7 @@ test('an earlier family that the backup brings back gets no entry and no photo',
 
   await remove(relative, relative);
   await expectWaiting(phone);
-  await join(relative, owner.family);
+  await join(relative, await familyOf(owner));
   await open(phone);
   expect(await owner.entries('milestone')).toMatchObject([{ photoId }]);
   await eventually(() => servedPhoto(server.url, owner, photoId)).not.toBeNull();
@@ -198,6 +207,7 @@ async function ownerPutBackInEarlierFamily() {
   const owner = await coCaregiver(server.url, earlier.family);
   const backup = await server.backUp();
   await remove(owner, owner);
+  await forgetDepartures(server.env);
   const { body: family } = await owner.send('POST', '/family', {});
   const baby = change('baby', { familyId: family.id, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' });
   await owner.store([baby]);
