@@ -42,9 +42,8 @@ test("a library photo is resized once, kept in the app's folder and uploaded fro
     [{ width: 480, height: 640, format: 'jpeg', compress: 0.75 }],
   ]);
   expect(decoded.size).toBe(0);
+  await waitFor(() => expect(filesIn(Paths.cache)).toEqual([]));
 
-  // The system may purge the cache at any time.
-  Paths.cache.list().forEach((file) => file.delete());
   await press('Save');
   await waitFor(async () =>
     expect(await owner.entries('photo')).toMatchObject([{ uploadState: 'uploaded' }]),
@@ -82,16 +81,22 @@ test('a denied camera leads to settings; an allowed one gives a photo that is no
 test('a photo taken while the system ended the app is there when its form opens again', async () => {
   await openAt('/diary/new');
   expect(picker.getPendingResultAsync).not.toHaveBeenCalled();
-  picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  let closeCamera;
+  picker.launchCameraAsync.mockReturnValueOnce(new Promise((resolve) => (closeCamera = resolve)));
   await press(CAMERA);
   await press('Back');
 
   picker.getPendingResultAsync.mockResolvedValueOnce(picker.chosen({ bytes: await jpeg() }));
   await go('/diary/new');
   expect(await screen.findByLabelText('Photo 1')).toBeOnTheScreen();
+
+  // A picker that is still open may be writing there.
+  expect(picker.copies.exists).toBe(true);
+  closeCamera({ canceled: true, assets: null });
+  await waitFor(() => expect(picker.copies.exists).toBe(false));
 });
 
-test("another phone's photo is shown from the app's folder, which signing out erases", async () => {
+test("another phone's photo is shown from the app's folder, which signing out erases with any original", async () => {
   const owner = await openAt('/diary');
   const id = await storePhoto(server.url, owner);
   const { family, babyId } = owner;
@@ -103,8 +108,9 @@ test("another phone's photo is shown from the app's folder, which signing out er
     uri: `${owner.folder.uri}/${id}.thumb.jpg`,
   });
 
+  picker.chosen({ bytes: await jpeg() });
   await act(jest.requireActual('@/lib/startup/lifecycle').signOut);
-  expect(owner.folder.exists).toBe(false);
+  expect([owner.folder.exists, picker.copies.exists]).toEqual([false, false]);
 });
 
 test('location is asked for only by "near me", and typing still searches when it is denied', async () => {

@@ -1,4 +1,3 @@
-import { isAxiosError } from 'axios';
 import { z } from 'zod';
 import { startsLikeImage, type PhotoSize } from '@/domain/photos';
 import { CALL_TIMEOUT_MS, type Api } from '@/lib/core/api/client';
@@ -49,13 +48,18 @@ export async function fetchPhoto(
   return bytes;
 }
 
-/** A bare 404 is believed here, since a wrong one costs only a second upload. */
+const PHOTO_TYPE = /^image\/(jpeg|png|webp)\b/;
+
+/** The answer has no body, so it is known for the server's own by its type. Any other is a failure. */
 export async function serverLacksPhoto(api: Api, id: string, signal: AbortSignal): Promise<boolean> {
-  try {
-    await api({ method: 'HEAD', url: `/photos/${id}`, signal });
-    return false;
-  } catch (error) {
-    if (isAxiosError(error) && error.response?.status === 404) return true;
-    throw error;
-  }
+  const { status, type } = await api<{ status?: number; type: string }>({
+    method: 'HEAD',
+    url: `/photos/${id}`,
+    signal,
+    validateStatus: (found) => found === 200 || found === 404,
+    transformResponse: (_body, headers, found) => ({ status: found, type: String(headers['content-type']) }),
+  });
+  if (status === 200 && PHOTO_TYPE.test(type)) return false;
+  if (status === 404 && type.startsWith('application/json')) return true;
+  throw new Error("The answer is not the server's.");
 }

@@ -12,6 +12,7 @@ import {
   type PhotoSource,
 } from '@/lib/core/device/photo-picker';
 import { prepareImage } from '@/lib/core/device/photo-resizer';
+import { withPickerCache } from '@/lib/core/device/picker-cache';
 import { useSession } from '@/lib/core/session/state';
 import { definePreference } from '@/lib/kit/live/preferences';
 import type { PhotoService } from './service';
@@ -95,7 +96,8 @@ export function usePicking(options: PickingOptions): Picking {
   );
 
   useEffect(() => {
-    if (lastPickingForm.get() === form) interruptedImages().then(keepAll, console.error);
+    if (lastPickingForm.get() !== form) return;
+    withPickerCache(() => interruptedImages().then(keepAll)).catch(console.error);
   }, [form, keepAll]);
 
   async function pick(source: PhotoSource, most = 1): Promise<void> {
@@ -111,5 +113,5 @@ export function usePicking(options: PickingOptions): Picking {
     latest.current.onLeftOut?.();
   }
 
-  return { pick: (source, most) => void pick(source, most), busy, problem };
+  return { pick: (source, most) => void withPickerCache(() => pick(source, most)), busy, problem };
 }

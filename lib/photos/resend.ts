@@ -6,7 +6,8 @@ import { serverLacksPhoto } from './calls';
 import { notePhotoState } from './entries';
 import { idsHeld, idsUploaded } from './usage';
 
-const CHECKED = 'family.photos.checked';
+// Not release 0.1.1's name, since the checks that it recorded may have been answered by anything.
+const CHECKED = 'family.photos.confirmed';
 
 interface Checked {
   restorations: number;

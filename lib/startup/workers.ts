@@ -1,5 +1,6 @@
 import { deleteSetAsideStore } from '@/lib/core/db/open';
 import { setCrashReportUser } from '@/lib/core/device/crash-reports';
+import { erasePickerCache } from '@/lib/core/device/picker-cache';
 import { eraseSharedFiles } from '@/lib/core/device/share';
 import type { SessionWorker } from '@/lib/core/session/state';
 import { preloadBabies } from '@/lib/family/babies';
@@ -29,6 +30,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: keepSyncing },
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },
+  { erase: erasePickerCache },
   crashWorker,
   membershipWorker,
   photoWorker,
