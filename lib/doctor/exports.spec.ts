@@ -145,6 +145,16 @@ describe('the spreadsheet', () => {
     },
   );
 
+  it('keeps a formula as text behind anything that does not show', async () => {
+    const controls = Array.from({ length: 160 }, (_, code) => String.fromCharCode(code)).filter((sign) =>
+      /\p{Cc}/u.test(sign),
+    );
+    const unseen = [...controls, ...'\u00ad\u200b\u2060\ufe0f\uffff\u{e0001}', ' \0\ufeff\0'];
+    const notes = unseen.map((lead) => `\0${lead}=1+1`);
+    const { rows } = await sheetOf(notes.map((note) => formula('2024-03-02T09:00', 90, { note })));
+    expect(rows.map((row) => row.Note).sort()).toEqual(notes.map((note) => `'${note}`).sort());
+  });
+
   it('keeps any note whole and in its own cell', async () => {
     const sign = fc.constantFrom(...'a会👶,;"\'\n\r\t =');
     const notes = fc

@@ -13,7 +13,9 @@ import { readInStretches } from './queries';
 
 // Without it, Excel reads the file in the computer's old code page.
 const BYTE_ORDER_MARK = '\ufeff';
-const FORMULA = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+// A program may skip what is blank or invisible before the sign, as LibreOffice does U+0000.
+const FORMULA = /^[\s\p{C}\p{M}]*[=+\-@＝＋－＠]|^[\t\r]/u;
+const NUMBER = /^[\d,]+$/;
 
 type Cell = string | number | null;
 
@@ -101,7 +103,7 @@ function lines(rows: Cell[][], decimalComma: boolean): string {
     delimiter: decimalComma ? ';' : ',',
     escapeFormulae: FORMULA,
     // Some programs split at any of these, and what follows could be a formula.
-    quotes: (cell) => typeof cell === 'string' && /[;\t]/.test(cell),
+    quotes: (cell) => typeof cell === 'string' && /[,;\p{Cc}]/u.test(cell) && !NUMBER.test(cell),
   });
 }
 
