@@ -54,7 +54,6 @@ test('membership holds for 7 days offline, and comes back with the server', asyn
   await expect(text(page, "Can't reach server, try again")).toBeVisible();
 
   await reconnect();
-  await button(page, 'Restore membership').click();
   await expect(text(page, /^Member$/)).toBeVisible();
 });
 

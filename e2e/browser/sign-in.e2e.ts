@@ -50,6 +50,32 @@ test('an unreachable server and a wrong code are explained, and what was typed s
   await expect(field(page, 'Code')).toHaveValue('123456');
 });
 
+test('a sign-in that the server ended, and one that is cut short, leave no trace once the user is in', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone({ email: owner.email });
+  const refuse = (code) => (route) => route.fulfill({ status: 401, json: { error: { code } } });
+  await page.route('**/account', refuse('unauthorized'));
+  await page.route('**/auth/refresh', refuse('refresh_refused'));
+  // The snackbar's own time never runs out.
+  await page.addInitScript(() => {
+    const wait = window.setTimeout;
+    window.setTimeout = (run, ms, ...rest) => wait(run, ms === 8000 ? 600_000 : ms, ...rest);
+  });
+  await page.reload();
+  await expect(page.getByRole('status')).toContainText('Sign in again');
+
+  await page.unrouteAll();
+  await page.route('**/account', (route) => route.abort(), { times: 1 });
+  await signIn(page, owner.email);
+  await expect(text(page, "Can't reach server, try again")).toBeVisible();
+  await page.route('**/auth/verify', (route) => route.abort());
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('heading', { name: 'Mia' })).toBeVisible();
+  await expect(page.getByRole('status')).toBeEmpty();
+});
+
 async function join(page, inviteCode) {
   await signIn(page, newEmail());
   await page.getByRole('radio', { name: 'I have a code' }).click();

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/calendar';
 import { onForeground, onNetworkReturn } from '@/lib/core/device/wakeups';
 import type { Session, SessionWorker } from '@/lib/core/session/state';
 import { confirmStatus, serverBilling } from './billing';
@@ -11,9 +12,12 @@ async function keepStatusFresh(session: Session): Promise<() => void> {
 
   const check = (): void => void serverBilling(session).getStatus();
   check();
+  const isStale = (): boolean => Math.abs(store.now() - (cachedStatus()?.checkedAt ?? 0)) > HOUR_MS;
   const stops = [
     store.subscribe((topics) => {
       if (topics.has('account')) confirmStatus(store).catch(console.error);
+      // A server that comes back raises no event on the phone, but syncing finds it.
+      else if (topics.has('cursor') && isStale()) check();
     }),
     onForeground(check),
     onNetworkReturn(check),

@@ -1,10 +1,12 @@
 import { Mutex } from 'async-mutex';
 import type { Account, Tokens } from '@/domain/protocol';
-import { deleteAccount, endSignIn, fetchAccount, requestCode, verifyCode } from '@/lib/core/api/calls';
+import { deleteAccount, endSignIn, fetchAccount, requestCode } from '@/lib/core/api/calls';
 import { createOpenApi, createSignedInApi, errorCodeOf, type Refused } from '@/lib/core/api/client';
+import { fetchAccountOf, SignInAttempt } from '@/lib/core/api/sign-in';
 import { NewerDatabaseError } from '@/lib/core/db/migrations';
 import { deleteStore, openStore, replaceStore, type StorageOwner } from '@/lib/core/db/open';
 import { isDamage, type Store } from '@/lib/core/db/store';
+import { newId } from '@/lib/core/device/ids';
 import { KeychainError } from '@/lib/core/device/keychain-error';
 import { serverAddress } from '@/lib/core/device/server-address';
 import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
@@ -144,11 +146,6 @@ async function endRefusedSession(session: Session, code: Refused): Promise<void>
   showSnackbar({ message: t(`family.ended.${code}`), failed: code === 'refresh_refused' });
 }
 
-function fetchAccountOf({ accessToken }: Tokens): Promise<Account> {
-  const headers = { Authorization: `Bearer ${accessToken}` };
-  return fetchAccount((request) => openApi({ ...request, headers }));
-}
-
 /** Data that waits for this address is opened, even if a server that started over has given the user another id. */
 async function finishSignIn(tokens: Tokens, account: Account): Promise<void> {
   const { id: userId, email } = account.user;
@@ -161,7 +158,7 @@ async function finishSignIn(tokens: Tokens, account: Account): Promise<void> {
 
 async function resume(): Promise<void> {
   const tokens = await readVerified();
-  const account = tokens && (await fetchAccountOf(tokens).catch(() => null));
+  const account = tokens && (await fetchAccountOf(openApi, tokens).catch(() => null));
   if (account) return finishSignIn(tokens, account);
   if (tokens) await writeVerified(null);
   const credentials = await readCredentials();
@@ -206,10 +203,15 @@ export function sendCode(email: string): Promise<void> {
   return requestCode(openApi, email);
 }
 
+let attempt: SignInAttempt | undefined;
+
 export async function signIn(email: string, code: string): Promise<void> {
-  const tokens = await verifyCode(openApi, email, code, (await readLapsed(email))?.id);
-  await writeVerified(tokens);
-  const account = await fetchAccountOf(tokens);
+  const formerId = (await readLapsed(email))?.id;
+  attempt ??= new SignInAttempt(openApi, newId());
+  const { tokens, account } = await attempt.run({ email, code, formerId }, writeVerified);
+  attempt = undefined;
+  // It may still be asking the user to sign in.
+  hideSnackbar();
   await opening(() => finishSignIn(tokens, account));
 }
 

@@ -1,4 +1,4 @@
-import { randomInt, scrypt } from 'node:crypto';
+import { randomInt, randomUUID, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { MINUTE_MS, padded } from '@/domain/calendar';
 import { CODE_LENGTH } from '@/domain/input/text';
@@ -42,7 +42,7 @@ export function randomCodes(db: Database, deliver: Deliver): Codes {
       }
     },
 
-    async acceptCode(email, code, network) {
+    async acceptCode(email, code, network, retryKey) {
       const subjects = {
         wrongCodesPerNetwork: network,
         wrongCodesPerEmail: email,
@@ -54,14 +54,19 @@ export function randomCodes(db: Database, deliver: Deliver): Codes {
         .set((row) => ({ tries: row('tries', '+', 1) }))
         .where('email_hash', '=', sha256(email))
         .execute();
-      const { numDeletedRows } = await db
-        .deleteFrom('codes')
+      const unused = await hashCode(email, code);
+      const claimed = sha256(`${unused}/${retryKey ?? randomUUID()}`);
+      const { numUpdatedRows } = await db
+        .updateTable('codes')
+        // A right code gives its try back, or a fifth try could not be repeated.
+        .set((row) => ({ code_hash: claimed, tries: row('tries', '-', 1) }))
         .where('email_hash', '=', sha256(email))
-        .where('code_hash', '=', await hashCode(email, code))
+        .where('code_hash', 'in', [unused, claimed])
         .where('tries', '<=', TRIES_PER_CODE)
         .where('expires_at', '>', instantIn(0))
         .executeTakeFirstOrThrow();
-      if (!numDeletedRows) return false;
+      if (!numUpdatedRows) return false;
+      if (!retryKey) await db.deleteFrom('codes').where('code_hash', '=', claimed).execute();
       await forgiveTry(db, subjects);
       return true;
     },

@@ -10,7 +10,11 @@ import { networkOf } from '../limits';
 import type { Services } from '../services';
 
 const codeBody = z.object({ email: emailSchema });
-const verifyBody = codeBody.extend({ code: z.string().transform(plainCode), formerId: idField.optional() });
+const verifyBody = codeBody.extend({
+  code: z.string().transform(plainCode),
+  formerId: idField.optional(),
+  retryKey: idField.optional(),
+});
 const refreshBody = z.object({ refreshToken: z.string() });
 
 /** An account that a restore lost gets its id back, which is what the phone keeps its data under. */
@@ -27,8 +31,8 @@ export function authRoutes(app: FastifyInstance, { db, signIn }: Services): void
   });
 
   app.post('/auth/verify', async (request) => {
-    const { email, code, formerId } = verifyBody.parse(request.body);
-    if (!(await signIn.acceptCode(email, code, networkOf(request))))
+    const { email, code, formerId, retryKey } = verifyBody.parse(request.body);
+    if (!(await signIn.acceptCode(email, code, networkOf(request), retryKey)))
       throw new Refusal('wrong_code', 'The code is wrong or has expired.');
     return inTransaction(db, async (trx) => {
       const newId = await unusedId(trx, formerId);

@@ -4,7 +4,8 @@ import type { Database } from '../db/tables';
 /** `network` is where the call came from, for the limits. */
 export interface Codes {
   sendCode(email: string, network: string): Promise<void>;
-  acceptCode(email: string, code: string, network: string): Promise<boolean>;
+  /** A code that was accepted with a `retryKey` works again with that key, and with nothing else. */
+  acceptCode(email: string, code: string, network: string, retryKey?: string): Promise<boolean>;
 }
 
 export interface TokenIssuer {

@@ -22,10 +22,14 @@ export async function requestCode(api: Api, email: string): Promise<void> {
   await api({ method: 'POST', url: '/auth/code', data: { email }, validateStatus: isNoContent });
 }
 
-export async function verifyCode(api: Api, email: string, code: string, formerId?: string): Promise<Tokens> {
-  return tokensAnswer.parse(
-    await api({ method: 'POST', url: '/auth/verify', data: { email, code, formerId } }),
-  );
+export interface CodeClaim {
+  email: string;
+  code: string;
+  formerId?: string;
+}
+
+export async function verifyCode(api: Api, claim: CodeClaim, retryKey: string): Promise<Tokens> {
+  return tokensAnswer.parse(await api({ method: 'POST', url: '/auth/verify', data: { ...claim, retryKey } }));
 }
 
 export async function endSignIn(api: Api, refreshToken: string): Promise<void> {
