@@ -5,6 +5,7 @@ import { instantIn } from './db/tables';
 import { loggable } from './errors';
 import { forgetOldDepartures } from './family/departures';
 import { removeLongDeletedPhotos } from './photos/rows';
+import { eraseRemovedBabies } from './removed-babies';
 import type { Storage } from './services';
 
 /** Finishes deletions on disk. It also runs with the upkeep, in case a process died halfway. */
@@ -24,6 +25,7 @@ export function finishDeletion(storage: Storage, log: FastifyBaseLogger): Promis
 async function tidy(storage: Storage): Promise<void> {
   const { db, photos } = storage;
   await photos.sweep();
+  await eraseRemovedBabies(storage);
   await removeLongDeletedPhotos(db, photos);
   for (const table of ['codes', 'sign_ins', 'deleted_sign_ins', 'tallies'] as const) {
     await db.deleteFrom(table).where('expires_at', '<', instantIn(0)).execute();

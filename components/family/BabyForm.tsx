@@ -6,6 +6,7 @@ import { createEntry, editEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import { useFamily } from '@/lib/core/session/state';
 import { useBabies, type Baby } from '@/lib/family/babies';
+import { NOT_REMOVED } from '@/lib/family/removal';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useDraft } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
@@ -20,10 +21,12 @@ interface BabyFormProps {
   /** The baby to edit; without one, the form adds a baby. */
   baby?: Baby;
   backTo?: Href;
+  /** Stands above the fields, and `children` below them. */
+  notice?: ReactNode;
   children?: ReactNode;
 }
 
-export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElement {
+export function BabyForm({ baby, backTo, notice, children }: BabyFormProps): ReactElement {
   const { t } = useTranslation();
   const exit = useExit();
   const family = useFamily();
@@ -45,7 +48,7 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
     await draft.commit((tx) =>
       opened
         ? editEntry(tx, 'baby', opened, values)
-        : createEntry(tx, 'baby', id, { ...values, familyId: family.id }),
+        : createEntry(tx, 'baby', id, { ...values, ...NOT_REMOVED, familyId: family.id }),
     );
     showSnackbar({ message: t('family.baby.saved', { name: values.name }) });
     if (backTo) exit.back(backTo);
@@ -58,6 +61,7 @@ export function BabyForm({ baby, backTo, children }: BabyFormProps): ReactElemen
       draft={draft}
       save={save}
     >
+      {notice}
       <BabyFields baby={typed} problems={draft.problems} onChange={draft.update} />
       <OtherVersion draft={draft} fields={['name']} />
       <OtherVersion draft={draft} fields={['sex']} show={({ sex }) => sex && t(`family.baby.${sex}`, sex)} />

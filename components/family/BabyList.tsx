@@ -6,6 +6,7 @@ import { formatDate } from '@/lib/kit/text/format';
 import { passGate } from '@/lib/membership/gate';
 import { Button } from '../kit/Button';
 import { LinkRow } from '../kit/LinkRow';
+import { RemovedBabies } from './RemovedBabies';
 
 export function BabyList(): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function BabyList(): ReactElement {
           onPress={() => router.push(`/settings/babies/edit/${id}`)}
         />
       ))}
+      <RemovedBabies />
       <Button
         kind="soft"
         icon="add"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isSameName } from '@/domain/family/baby-form';
 import { plainText, type Problem } from '@/domain/input/parsed';
 import { callProblem } from '@/lib/core/api/trouble';
 import { useAction } from '@/lib/kit/feedback/actions';
@@ -14,12 +15,15 @@ interface DeleteButtonProps {
   label: string;
   /** What goes, and for whom. */
   consequence: string;
+  /** The user types this name in place of the word. What it names can be brought back for a time. */
+  name?: string;
   onDelete(): Promise<void>;
 }
 
 function Confirmation({
   label,
   consequence,
+  name,
   onDelete,
   onClose,
 }: DeleteButtonProps & { onClose(): void }): ReactElement {
@@ -31,18 +35,18 @@ function Confirmation({
     <Sheet title={label} onClose={onClose}>
       <Text color="quiet">{consequence}</Text>
       <TextField
-        label={t('family.deleting.type', { word: WORD })}
+        label={t('family.deleting.type', { word: name ?? WORD })}
         value={typed}
         problem={problem}
-        hint={t('family.deleting.hint')}
-        autoCapitalize="characters"
+        hint={name ? undefined : t('family.deleting.hint')}
+        autoCapitalize={name ? 'words' : 'characters'}
         autoCorrect={false}
         onChangeText={setTyped}
       />
       <Button
         kind="destructive"
-        label={t('family.deleting.action')}
-        disabled={plainText(typed) !== WORD}
+        label={t(name ? 'common.delete' : 'family.deleting.action')}
+        disabled={name ? !isSameName(typed, name) : plainText(typed) !== WORD}
         busy={busy}
         onPress={submit}
       />
@@ -51,7 +55,7 @@ function Confirmation({
   );
 }
 
-/** For what cannot be undone: it goes ahead only once the user has typed the word. */
+/** For what takes the most away: it goes ahead only once the user has typed the word. */
 export function DeleteButton(props: DeleteButtonProps): ReactElement {
   const [open, setOpen] = useState(false);
   return (

@@ -4,6 +4,7 @@ import { useNotificationTaps } from '@/lib/reminders/taps';
 import { Restoring } from '../sync-status/Restoring';
 import { AccountActions } from './AccountActions';
 import { BabyForm } from './BabyForm';
+import { RemovedBabies } from './RemovedBabies';
 
 interface FamilyGateProps {
   /** `standIn` takes each screen's place while the gate is shut. */
@@ -19,7 +20,7 @@ export function FamilyGate({ children }: FamilyGateProps): ReactElement {
   useNotificationTaps(open);
 
   const standIn = restored ? (
-    <BabyForm>
+    <BabyForm notice={<RemovedBabies />}>
       <AccountActions />
     </BabyForm>
   ) : (

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseBaby } from './baby-form';
+import { isSameName, parseBaby } from './baby-form';
 
 const born = (birthDate) => ({ name: ' Mia ', sex: 'girl' as const, birthDate });
 
@@ -12,3 +12,12 @@ test('a relative who is still on the day before the birth can edit the baby', ()
   expect(parseBaby(born('2024-03-07'), '2024-03-06', '2024-03-07').problems).toBeUndefined();
   expect(parseBaby(born('2024-03-08'), '2024-03-06', '2024-03-07').problems).toBeDefined();
 });
+
+test.each([
+  [' zoe  ann ', 'Zoë-Ann 🌸', true],
+  ['👶', '👶', true],
+  ['', '👶', false],
+  ['Mi', 'Mia', false],
+  ['Baby 1', 'Baby 2', false],
+  ['小明', '小红', false],
+])('takes %j for the name %j: %s', (typed, name, same) => expect(isSameName(typed, name)).toBe(same));

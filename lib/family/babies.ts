@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import type { Entry } from '@/domain/entities';
-import { listEntries } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
 import type { Session } from '@/lib/core/session/state';
 import { readProgress } from '@/lib/core/sync/progress';
 import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { useStored } from '@/lib/kit/live/queries';
+import { listBabies } from './removal';
 
 export type Baby = Entry<'baby'>;
 
@@ -44,10 +44,7 @@ let atStart = UNKNOWN;
 
 // One read, so that a finished restore is never seen without its babies.
 async function readBabies(db: Reader): Promise<StoredBabies> {
-  const [babies, progress] = await Promise.all([
-    listEntries(db, 'baby', { oldestFirst: true }),
-    readProgress(db),
-  ]);
+  const [babies, progress] = await Promise.all([listBabies(db), readProgress(db)]);
   return { babies, restored: progress.fetched === 1 };
 }
 

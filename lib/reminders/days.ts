@@ -1,9 +1,9 @@
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar';
 import { announcementsOf, DEFAULT_DAY_SETTING, type DaySetting } from '@/domain/reminders/days';
 import { MOST_PENDING, soonest } from '@/domain/reminders/limit';
-import { listEntries } from '@/lib/core/db/entries';
 import type { Reader, Topic } from '@/lib/core/db/store';
 import type { PlannedNotification } from '@/lib/core/device/notifications';
+import { listBabies } from '@/lib/family/removal';
 import { useNow, useToday } from '@/lib/kit/live/clock';
 import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { useStored } from '@/lib/kit/live/queries';
@@ -30,7 +30,7 @@ export async function planDays(
   if (!setting.enabled) return [];
   const range = { from: today, until: addDays(addMonths(today, 12), Math.max(0, ...setting.daysAhead)) };
   const planned: PlannedNotification[] = [];
-  for (const baby of await listEntries(db, 'baby')) {
+  for (const baby of await listBabies(db)) {
     const days = await readComingDays(db, baby, range, MOST_PENDING);
     for (const day of days.filter(({ savedId }) => savedId === null)) {
       planned.push(

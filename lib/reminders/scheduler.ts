@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { localDateOf } from '@/domain/calendar';
 import { justPassed, MOST_PENDING, soonest, LONGEST_DELAY_MS } from '@/domain/reminders/limit';
-import { listEntries } from '@/lib/core/db/entries';
 import type { Reader, Store } from '@/lib/core/db/store';
 import {
   clearNotifications,
@@ -10,6 +9,7 @@ import {
   type NotificationSetup,
   type PlannedNotification,
 } from '@/lib/core/device/notifications';
+import { listBabies } from '@/lib/family/removal';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
@@ -113,7 +113,7 @@ class Scheduler {
 
   private async plan(db: Reader, now: number): Promise<Plan> {
     const feeds: Plan['feeds'] = [];
-    for (const { id } of await listEntries(db, 'baby')) {
+    for (const { id } of await listBabies(db)) {
       feeds.push({ babyId: id, dueAt: (await readFeedReminder(db, id, now)).dueAt });
     }
     const candidates = [...(await planMemos(db, now)), ...(await this.plannedDays(db, now))];

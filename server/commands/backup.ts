@@ -12,6 +12,7 @@ import { inTransaction } from '../db/transaction';
 import { SetupProblem } from '../errors';
 import { folderStore } from '../photos/folder';
 import { objectKeyOf, type PhotoStore } from '../photos/store';
+import { restartWaits } from '../removed-babies';
 import { recordRestoration } from '../restoration';
 import { openStorage, type Storage } from '../services';
 import { IN_MEMORY, type Settings } from '../settings';
@@ -82,6 +83,7 @@ async function replaceRows(trx: Database, backup: Database): Promise<Revocations
   await copyTables(backup, trx);
   await trx.updateTable('families').set({ epoch: randomUUID() }).execute();
   await recordRestoration(trx);
+  await restartWaits(trx);
 
   await requestErasure(trx);
 

@@ -8,6 +8,7 @@ const TABLE_KEYS: { [Name in keyof Tables]: (keyof Tables[Name] & string)[] } = 
   families: ['id'],
   members: ['user_id'],
   entries: ['id', 'entity'],
+  removed_babies: ['id'],
   photos: ['id'],
   departed_families: ['id'],
   departures: ['key_hash', 'departed_at'],

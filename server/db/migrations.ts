@@ -1,4 +1,4 @@
-import type { Migration } from 'kysely';
+import { sql, type Migration } from 'kysely';
 
 /** Applied in the order of their names. A released migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -129,6 +129,23 @@ export const migrations: Record<string, Migration> = {
         .addColumn('departed_at', 'text', (column) => column.notNull())
         .addPrimaryKeyConstraint('departures_key', ['key_hash', 'departed_at'])
         .execute();
+    },
+  },
+
+  '005-removed-babies': {
+    async up(db) {
+      await db.schema
+        .createTable('removed_babies')
+        .addColumn('id', 'text', (column) => column.primaryKey())
+        .addColumn('family_id', 'text', (column) =>
+          column.notNull().references('families.id').onDelete('cascade'),
+        )
+        .addColumn('removal', 'text', (column) => column.notNull())
+        .addColumn('waiting_since', 'text', (column) => column.notNull())
+        .execute();
+      await sql`insert into removed_babies
+        select id, family_id, 'tombstone', ${new Date().toISOString()} from entries
+        where entity = 'baby' and payload is null`.execute(db);
     },
   },
 };

@@ -29,6 +29,14 @@ export interface Tables {
     author_id: string | null;
     private_to: string | null;
   };
+  removed_babies: {
+    id: string;
+    family_id: string;
+    /** The baby's `removedAt`, or `tombstone`. It only tells one removal from the next, and is never read as a time. */
+    removal: string;
+    /** By this server's clock. */
+    waiting_since: string;
+  };
   /** A row exists only once the file is safely stored. */
   photos: { id: string; family_id: string; content_type: string; deleted_at: string | null };
   /** Deleted families whose photo files are still to be removed. */

@@ -53,6 +53,16 @@ export async function lockFamily(trx: Database, userId: string, raiseBy = 0): Pr
   return family;
 }
 
+/** Like `lockFamily`, for a write that the server makes by itself. */
+export function raiseCounter(trx: Database, familyId: string, by: number): Promise<FamilyRow | undefined> {
+  return trx
+    .updateTable('families')
+    .set((row) => ({ counter: row('counter', '+', by) }))
+    .where('id', '=', familyId)
+    .returningAll()
+    .executeTakeFirst();
+}
+
 /** Tells the family's phones to read the account again. It locks the family too. */
 export function touchProfile(trx: Database, familyId: string): Promise<FamilyRow | undefined> {
   return trx

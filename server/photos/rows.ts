@@ -70,6 +70,12 @@ export async function followPhotoEntries(trx: Database, written: EntryRow[]): Pr
   }
 }
 
+/** For photos that have had their time already: `removeLongDeletedPhotos` takes them when it next runs. */
+export async function expirePhotos(trx: Database, ids: string[]): Promise<void> {
+  const deleted_at = new Date(0).toISOString();
+  for (const id of ids) await trx.updateTable('photos').set({ deleted_at }).where('id', '=', id).execute();
+}
+
 export async function removeLongDeletedPhotos(db: Database, photos: PhotoStore): Promise<void> {
   const before = instantIn(-DELETED_PHOTO_LIFE_MS);
   const expired = await db.selectFrom('photos').select('id').where('deleted_at', '<', before).execute();

@@ -1,9 +1,11 @@
 import { definitionOf } from '@/domain/entities';
 import type { PushedChange, PushResult } from '@/domain/protocol';
+import { upsertEntries } from '../db/entries';
 import type { Database, EntryRow } from '../db/tables';
-import { inTransaction, LostRace } from '../db/transaction';
+import { inTransaction } from '../db/transaction';
 import { lockFamily } from '../family/queries';
 import { followPhotoEntries } from '../photos/rows';
+import { followBabyEntries } from '../removed-babies';
 import { changeOf, counterAt } from './pull';
 import { payloadToStore, validateChange } from './validate';
 
@@ -47,22 +49,8 @@ function supersedes(change: PushedChange, stored: EntryRow): boolean {
 }
 
 async function writeRows(trx: Database, rows: EntryRow[]): Promise<void> {
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('entries')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['id', 'entity'])
-        .doUpdateSet((row) => ({
-          counter: row.ref('excluded.counter'),
-          updated_at: row.ref('excluded.updated_at'),
-          payload: row.ref('excluded.payload'),
-        }))
-        .whereRef('entries.family_id', '=', 'excluded.family_id'),
-    )
-    .executeTakeFirstOrThrow();
-  // Another family took one of the new ids meanwhile.
-  if (numInsertedOrUpdatedRows !== BigInt(rows.length)) throw new LostRace();
+  await upsertEntries(trx, rows);
+  await followBabyEntries(trx, rows);
   await followPhotoEntries(trx, rows);
 }
 

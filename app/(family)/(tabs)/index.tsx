@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { RecordGrid } from '@/components/care/RecordGrid';
 import { BabySwitcher } from '@/components/family/BabySwitcher';
+import { RemovalNews } from '@/components/family/RemovedBabies';
 import { FeedSection } from '@/components/home/FeedSection';
 import { HomeHeading } from '@/components/home/HomeHeading';
 import { HomeTotals } from '@/components/home/HomeTotals';
@@ -17,6 +18,7 @@ export default function Home(): ReactElement {
   return (
     <Page inTabs title={<HomeHeading />} actions={<SyncBadge />}>
       <BabySwitcher />
+      <RemovalNews />
       <FeedSection babyId={id} />
       <SleepTimer babyId={id} />
       <RecordGrid onPick={openRecordForm} />

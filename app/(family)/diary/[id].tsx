@@ -6,13 +6,15 @@ import { Button } from '@/components/kit/Button';
 import { Missing } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Page';
 import { localDateOf } from '@/domain/calendar';
+import { useHasBaby } from '@/lib/family/babies';
 import { useEntry } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
 
 export default function OneDiaryEntry(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const entry = useEntry('diary', id);
+  const stored = useEntry('diary', id);
+  const entry = useHasBaby(stored?.babyId ?? '') ? stored : stored && null;
   const edit = (): void => router.push(`/diary/edit/${id}`);
   return (
     <Page

@@ -35,7 +35,7 @@ async function receivePage(tx: Transaction, page: ChangePage, { fetched, refetch
   await receiveVersions(tx, page.changes);
   if (page.more)
     return updateProgress(tx, { cursor: page.cursor, fetched: Math.max(fetched, page.progress) });
-  await deleteOrphans(tx, { tell: true });
+  await deleteOrphans(tx);
   await updateProgress(tx, {
     cursor: refetch ? '' : page.cursor,
     refetch: undefined,

@@ -15,9 +15,9 @@ test('what runs at every sync neither walks the history nor sorts the queue', as
   };
   await new Store({ ...connection, getAllAsync } as never, 'user').write(async (tx) => {
     await readWaiting(tx, 500);
-    await deleteOrphans(tx, { tell: true });
+    await deleteOrphans(tx);
   });
   const steps = plans.map(({ detail }) => detail).join('\n');
-  expect(steps).toContain('entries_in_order (entity=? AND baby_id=?)');
+  expect(steps).toContain('(entity=? AND id=?)');
   expect(steps).not.toMatch(/SCAN entries|TEMP B-TREE/);
 });

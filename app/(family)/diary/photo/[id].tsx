@@ -8,6 +8,7 @@ import { Row } from '@/components/kit/Stacks';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { localDateOf } from '@/domain/calendar';
 import { placeInAlbum, type AlbumPhoto } from '@/lib/diary/album';
+import { useHasBaby } from '@/lib/family/babies';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
 
@@ -17,10 +18,11 @@ export default function DiaryPhoto(): ReactElement {
   const place = useStored(['diary'], ['albumPlace', entryId, photoId], (db) =>
     placeInAlbum(db, entryId, photoId),
   );
-  if (!place) {
+  const hasBaby = useHasBaby(place?.entry.babyId ?? '');
+  if (!place || !hasBaby) {
     return (
       <Page title={t('photos.photo')} backTo="/diary">
-        {place === null && <Missing />}
+        {place !== undefined && <Missing />}
       </Page>
     );
   }

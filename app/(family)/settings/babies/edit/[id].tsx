@@ -2,15 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BabyForm } from '@/components/family/BabyForm';
-import { Button } from '@/components/kit/Button';
+import { DeleteButton } from '@/components/family/DeleteButton';
 import { Missing } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Page';
+import { REMOVED_BABY_DAYS } from '@/domain/entities/baby';
 import { useSession } from '@/lib/core/session/state';
-import { deleteBaby } from '@/lib/core/sync/orphans';
 import { useBabies } from '@/lib/family/babies';
-import { useAction } from '@/lib/kit/feedback/actions';
-import { confirmDestroying } from '@/lib/kit/feedback/dialog';
-import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { bringBackBaby, removeBaby } from '@/lib/family/removal';
+import { attempt } from '@/lib/kit/feedback/actions';
+import { offerUndo } from '@/lib/kit/feedback/snackbar';
 import { goBack } from '@/lib/kit/forms/navigation';
 
 export default function EditBaby(): ReactElement {
@@ -19,14 +19,12 @@ export default function EditBaby(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const baby = useBabies().find((candidate) => candidate.id === id);
 
-  const [remove] = useAction(async (name: string) => {
-    const title = t('family.baby.deleteTitle', { name });
-    if (!(await confirmDestroying(title, t('family.baby.deleteBody', { name })))) return;
+  async function remove(name: string): Promise<void> {
     // Leaving comes first: without a baby there are no screens to go back through.
     goBack('/settings');
-    await store.write((tx) => deleteBaby(tx, id));
-    showSnackbar({ message: t('family.baby.deleted', { name }) });
-  });
+    await store.write((tx) => removeBaby(tx, id));
+    offerUndo(t('family.baby.deleted', { name }), (tx) => bringBackBaby(tx, id));
+  }
 
   if (!baby) {
     return (
@@ -37,10 +35,11 @@ export default function EditBaby(): ReactElement {
   }
   return (
     <BabyForm baby={baby} backTo="/settings">
-      <Button
-        kind="plainDestructive"
+      <DeleteButton
         label={t('family.baby.delete', { name: baby.name })}
-        onPress={() => remove(baby.name)}
+        consequence={t('family.baby.deleteBody', { name: baby.name, days: REMOVED_BABY_DAYS })}
+        name={baby.name}
+        onDelete={() => attempt(() => remove(baby.name))}
       />
     </BabyForm>
   );
