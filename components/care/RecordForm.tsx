@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, MINUTE_MS } from '@/domain/calendar';
 import {
@@ -90,7 +90,10 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   const units = useUnits();
   const { lasts, soils, sided } = recordDefinition(type);
   // A sleep shows its length up to this very moment.
-  const now = useNow(lasts && !record ? 1000 : MINUTE_MS);
+  const clock = useNow(lasts && !record ? 1000 : MINUTE_MS);
+  // A time that moved on just after it was tapped would lose its selection, and the typed digits would join it.
+  const [tappedAt, setTappedAt] = useState(0);
+  const now = Math.abs(clock - tappedAt) <= MINUTE_MS ? tappedAt : clock;
   const fields = fieldsOf(type);
   const amounts = fields.flatMap(([name, field]) => ('range' in field ? name : []));
   // A number that was typed in one unit must never come back under another.
@@ -175,6 +178,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
         end={typed.end}
         isNew={!record && !starting.time}
         birthDate={birthDate}
+        onFocus={() => setTappedAt(now)}
         problems={problems}
         onChange={(when) => draft.update(when, when.start ? ['date', 'time', 'endTime'] : ['endTime'])}
       >

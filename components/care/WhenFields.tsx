@@ -33,6 +33,8 @@ interface WhenFieldsProps extends When {
   birthDate: CalendarDate;
   problems: Problems<string>;
   onChange(changes: Partial<When>): void;
+  /** The user is about to type a time. */
+  onFocus(): void;
   children?: ReactNode;
 }
 
@@ -43,6 +45,7 @@ export function WhenFields({
   birthDate,
   problems,
   onChange,
+  onFocus,
   children,
 }: WhenFieldsProps): ReactElement {
   const { t } = useTranslation();
@@ -70,6 +73,7 @@ export function WhenFields({
         value={start.time}
         problem={onThisClock(problems.time)}
         hint={start.date === addDays(today, -1) ? t('common.yesterday') : undefined}
+        onFocus={onFocus}
         onChangeText={setTime}
       />
       <Row role="group" aria-label={t('care.form.when')} flexWrap="wrap" gap="tight">
@@ -90,6 +94,7 @@ export function WhenFields({
           label={t('care.form.endTime')}
           value={end.time}
           hint={length}
+          onFocus={onFocus}
           problem={problems.endTime}
           onChangeText={(time) => onChange({ end: { ...end, time } })}
         />

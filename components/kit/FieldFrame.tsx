@@ -6,8 +6,8 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
 
-/** Lets a refused field ask its page to scroll to it. */
-export const RevealContext = createContext<(field: View) => void>(() => {});
+/** Lets a refused field ask its page to scroll to it, with `above` points of what comes before it in sight. */
+export const RevealContext = createContext<(field: View, above?: number) => void>(() => {});
 
 export function ProblemText({ problem }: { problem: Problem }): ReactElement {
   return (

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FieldOf } from '@/domain/drafts';
 import type { FormDraft } from '@/lib/kit/forms/drafts';
+import { SIZE } from '@/lib/kit/theme/tokens';
 import { Button } from './Button';
 import { RevealContext } from './FieldFrame';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+
+/** Room for the user's own version, in the tallest field. */
+const OWN_FIELD = 4.5 * SIZE.target;
 
 interface OtherVersionProps<Values> {
   draft: FormDraft<Values>;
@@ -28,7 +32,7 @@ function Choice<Values>({ draft, fields, show, joins }: OtherVersionProps<Values
   const shown = show ? show(theirs) : String(theirs[field]);
 
   function revealOnce(): void {
-    if (!revealed.current && frame.current) reveal(frame.current);
+    if (!revealed.current && frame.current) reveal(frame.current, OWN_FIELD);
     revealed.current = true;
   }
 

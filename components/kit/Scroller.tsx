@@ -17,11 +17,11 @@ export function Scroller({ contentStyle, children }: ScrollerProps): ReactElemen
   const revealing = useRef(false);
 
   // Several fields may be refused at once; the first one to ask is the topmost.
-  const reveal = useCallback((field: View) => {
+  const reveal = useCallback((field: View, above: number = SPACE.wide) => {
     if (revealing.current || !content.current) return;
     revealing.current = true;
     queueMicrotask(() => (revealing.current = false));
-    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SPACE.wide }));
+    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - above }));
   }, []);
 
   // Android does this itself when the keyboard takes its room, but iOS does not.

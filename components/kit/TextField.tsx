@@ -49,7 +49,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors, dark, textScale, mostSystemScale } = useLook();
-  const input = { ...(selectTextOnFocus && SELECT_ON_FOCUS), ...given };
+  const selecting = selectTextOnFocus ? SELECT_ON_FOCUS : {};
+  const input = { ...selecting, ...given };
   const [focused, setFocused] = useState(false);
   const counter = countUpTo === undefined ? aside : <Counter text={input.value} max={countUpTo} />;
   const edge = problem ? 'alert' : focused ? 'accent' : 'outline';
@@ -80,7 +81,8 @@ export function TextField({
           {...input}
           onFocus={(event) => {
             setFocused(true);
-            input.onFocus?.(event);
+            selecting.onFocus?.(event);
+            given.onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocused(false);

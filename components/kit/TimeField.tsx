@@ -28,7 +28,7 @@ function masked(typed: string): string {
   return formatWithMask({ text, mask: [...hours, ':', DIGIT, DIGIT] }).masked;
 }
 
-interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'problem' | 'hint'> {
+interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'problem' | 'hint' | 'onFocus'> {
   label?: string;
   /** `halfUnsaid`: the user has typed only digits, and any AM or PM in the text was there before. */
   onChangeText(text: string, halfUnsaid?: boolean): void;

@@ -41,6 +41,7 @@ test('a draft holds only what was touched, and shows both versions of a field th
   await editElsewhere(owner, milestone, { title: 'Sleet', note: 'She ate some' });
   await expect(text(page, OTHER_VERSION)).toHaveCount(2);
   await expect(text(page, 'She ate some')).toBeVisible();
+  await expect(field(page, 'Title')).toBeInViewport({ ratio: 1 });
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   await button(page, 'Keep both').click();
   await button(page, 'Keep mine').click();
@@ -96,6 +97,24 @@ test('every other form shows both versions too, and follows what was not touched
     await expect(field(page, label)).toHaveValue('Theirs');
     await expect(text(page, OTHER_VERSION)).toBeHidden();
   }
+});
+
+test('saving without answering keeps the other words readable, and a mood of a later release stays', async ({
+  openPhone,
+  owner,
+}) => {
+  const fields = { familyId: owner.family.id, babyId: owner.babyId, date: time, mood: 'proud' };
+  const diary = stored('diary', { ...fields, text: 'Park' });
+  const sendLater = (entry) => owner.send('POST', '/sync', { format: 99, changes: [entry] });
+  await sendLater(diary);
+  const page = await openPhone({ email: owner.email, time, path: `/diary/edit/${diary.id}` });
+  await fill(page, { Text: 'Ducks' });
+  await sendLater({ ...diary, updatedAt: '2024-03-05T11:00:00.000Z', payload: { ...fields, text: 'A dog' } });
+  await expect(text(page, 'A dog')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect.poll(() => owner.entries('diary')).toMatchObject([{ text: 'Ducks', mood: 'proud' }]);
+  await page.goto('/sync-status');
+  await expect(text(page, 'A dog')).toBeVisible();
 });
 
 test('a draft without content is dropped, and one from an earlier day names that day', async ({
@@ -158,6 +177,14 @@ test('an untouched time follows the clock, and a typed one is the last time that
   await expect
     .poll(async () => (await owner.entries('record')).map((saved) => saved.time.slice(0, 16)).sort())
     .toEqual(['2024-03-06T05:00', '2024-03-06T23:50', '2024-03-07T00:05']);
+
+  // The minute turns between the tap on the field and the first digit.
+  await page.goto('/record/new/formula');
+  await field(page, 'Time').focus();
+  await setTime(page, '2024-03-07T00:15:00Z');
+  await page.clock.runFor(2000);
+  await page.keyboard.type('0010');
+  await expect(field(page, 'Time')).toHaveValue('00:10');
 });
 
 test('Undo brings back the draft, Start over can be undone, and Recently deleted keeps the rest', async ({
