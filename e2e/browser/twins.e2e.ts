@@ -91,7 +91,8 @@ test('a form and a phone keep their baby when an older child is added, and a for
   await button(page, 'Write an entry').last().click();
   await fill(page, { Text: 'Sun' });
   const mia = { familyId, name: 'Mia', sex: 'girl', birthDate: '2024-01-01' };
-  await owner.store([change('baby', mia, { id: owner.babyId, deleted: true })]);
+  const removedAt = new Date().toISOString();
+  await owner.store([change('baby', { ...mia, removedAt }, { id: owner.babyId })]);
   await expect(text(page, 'This baby has been deleted.')).toBeVisible();
   await expect(field(page, 'Text')).toHaveValue('Sun');
   await expect(button(page, 'Save')).toBeDisabled();
@@ -101,6 +102,16 @@ test('a form and a phone keep their baby when an older child is added, and a for
   await expect
     .poll(() => owner.entries('diary'))
     .toContainEqual(expect.objectContaining({ text: 'Sun', babyId: ada.id }));
+
+  // With the last baby, the form goes too.
+  await button(page, 'Write an entry').last().click();
+  await fill(page, { Text: 'Hail' });
+  await owner.store([change('baby', { ...ada.payload, removedAt }, { id: ada.id })]);
+  await expect(field(page, 'Text')).toBeHidden();
+  await owner.store([change('baby', { ...mia, removedAt: null }, { id: owner.babyId })]);
+  await expect(field(page, 'Text')).toHaveValue('');
+  await page.goto('/deleted');
+  await expect(text(page, 'Hail')).toBeVisible();
 });
 
 test('every form names its baby, and a saved entry can be moved to the other', async ({

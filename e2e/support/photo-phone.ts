@@ -7,7 +7,9 @@ import { attachPhotos } from '@/lib/photos/entries';
 import { PhotoService } from '@/lib/photos/service';
 import { sweepDaily } from '@/lib/photos/sweep';
 import { countUnsent } from '@/lib/photos/usage';
-import { syncedPhone } from './headless-phone';
+import { coCaregiver, ownerWithBaby } from './caller';
+import { syncAll, syncedPhone } from './headless-phone';
+import { servedPhoto } from './pictures';
 import { noisyJpeg } from './uploads';
 
 function memoryFolder(files: Map<string, Buffer>) {
@@ -66,4 +68,16 @@ export async function photoPhone(url, owner, user = owner) {
       await sweepDaily(phone, folder);
     },
   });
+}
+
+/** Two phones that both have a milestone, whose photo the first has uploaded. */
+export async function familyWithPhoto(url) {
+  const owner = await ownerWithBaby(url);
+  const ann = await photoPhone(url, owner);
+  const ben = await photoPhone(url, owner, await coCaregiver(url, owner.family));
+  const { id, photoId } = await ann.addMilestone();
+  await eventually(() => ann.stateOf(photoId)).toBe('uploaded');
+  await syncAll(ann, ben);
+  const served = (which = photoId) => servedPhoto(url, owner, which);
+  return { owner, ann, ben, id, photoId, served, bytes: await served() };
 }

@@ -1,8 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
+import { change } from '@/e2e/support/caller';
 import { syncAll } from '@/e2e/support/headless-phone';
-import { eventually, photoPhone } from '@/e2e/support/photo-phone';
-import { servedPhoto } from '@/e2e/support/pictures';
+import { familyWithPhoto } from '@/e2e/support/photo-phone';
 import { startServer } from '@/e2e/support/server';
 import { editEntry } from '@/lib/core/db/edits';
 import { writeValue } from '@/lib/core/db/key-values';
@@ -14,17 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-/** Two phones that both have a milestone, whose photo the first has uploaded. */
-async function family() {
-  const owner = await ownerWithBaby(server.url);
-  const ann = await photoPhone(server.url, owner);
-  const ben = await photoPhone(server.url, owner, await coCaregiver(server.url, owner.family));
-  const { id, photoId } = await ann.addMilestone();
-  await eventually(() => ann.stateOf(photoId)).toBe('uploaded');
-  await syncAll(ann, ben);
-  const served = (which = photoId) => servedPhoto(server.url, owner, which);
-  return { owner, ann, ben, id, photoId, served, bytes: await served() };
-}
+const family = () => familyWithPhoto(server.url);
 
 async function sweepForAWeek(phone) {
   await phone.sweepAfter(1);

@@ -1,9 +1,7 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { DAY_MS } from '@/domain/calendar';
-import { coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { syncAll } from '@/e2e/support/headless-phone';
-import { eventually, photoPhone } from '@/e2e/support/photo-phone';
-import { servedPhoto } from '@/e2e/support/pictures';
+import { familyWithPhoto } from '@/e2e/support/photo-phone';
 import { startServer } from '@/e2e/support/server';
 import { readValues } from '@/lib/core/db/key-values';
 import { storeDraft } from './draft-store';
@@ -15,23 +13,11 @@ let server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-/** Ann's milestone, with a photo, is on Ben's phone too. */
 async function family() {
-  const owner = await ownerWithBaby(server.url);
-  const ann = await photoPhone(server.url, owner);
-  const ben = await photoPhone(server.url, owner, await coCaregiver(server.url, owner.family));
-  const { id, photoId } = await ann.addMilestone();
-  await eventually(() => ann.stateOf(photoId)).toBe('uploaded');
-  await syncAll(ann, ben);
-  return {
-    owner,
-    ann,
-    ben,
-    id,
-    served: () => servedPhoto(server.url, owner, photoId),
-    listed: (phone, babyIds = [owner.babyId]) =>
-      phone.store.read((db) => listDeleted(db, babyIds, phone.now())),
-  };
+  const scene = await familyWithPhoto(server.url);
+  const listed = (phone, babyIds = [scene.owner.babyId]) =>
+    phone.store.read((db) => listDeleted(db, babyIds, phone.now()));
+  return { ...scene, listed };
 }
 
 const remove = (phone, id) => phone.store.write((tx) => deleteKeeping(tx, 'milestone', [id]));
