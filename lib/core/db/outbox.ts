@@ -55,15 +55,19 @@ export async function readLocal(db: Reader, keys: EntryKey[]): Promise<LocalEntr
   return (await db.all<LocalRow>(statement, listOf(keys))).map(localOf);
 }
 
-/** Every entry on the phone, a batch at a time. */
-export async function readLocalAfter(
+/** Every entry on the phone, a batch at a time. In the file's own order, which is many times quicker to write to. */
+export async function forEachBatch(
   db: Reader,
-  last: EntryKey | undefined,
-  limit: number,
-): Promise<LocalEntry[]> {
-  const statement = `SELECT ${COLUMNS} FROM entries LEFT JOIN outbox USING (entity, id)
-    WHERE (entity, id) > (?, ?) ORDER BY entity, id LIMIT ?`;
-  return (await db.all<LocalRow>(statement, last?.entity ?? '', last?.id ?? '', limit)).map(localOf);
+  size: number,
+  work: (locals: LocalEntry[]) => Promise<void>,
+): Promise<void> {
+  const statement = `SELECT entries.rowid AS place, ${COLUMNS} FROM entries LEFT JOIN outbox USING (entity, id)
+    WHERE place > ? ORDER BY place LIMIT ?`;
+  for (let after: number | undefined = 0; after !== undefined;) {
+    const rows: (LocalRow & { place: number })[] = await db.all(statement, after, size);
+    await work(rows.map(localOf));
+    after = rows.at(-1)?.place;
+  }
 }
 
 /**

@@ -2,7 +2,7 @@ import { DATA_FORMAT, withDefaults } from '@/domain/entities/formats';
 import type { Version } from '@/domain/protocol';
 import { putVersions } from '@/lib/core/db/entries';
 import { readValue, writeValue } from '@/lib/core/db/key-values';
-import { enqueue, readLocalAfter, type EntryKey, type LocalEntry } from '@/lib/core/db/outbox';
+import { enqueue, forEachBatch, type EntryKey, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Store, Transaction } from '@/lib/core/db/store';
 import { rememberWords, wordsOnlyIn } from '@/lib/core/db/words';
 import { readProgress, updateProgress } from './progress';
@@ -37,12 +37,10 @@ export async function upgradeFormat(store: Store): Promise<void> {
   const stored = await store.read((db) => readValue<number>(db, 'format'));
   if (stored === DATA_FORMAT) return;
   await store.write(async (tx) => {
-    let locals = await readLocalAfter(tx, undefined, BATCH_SIZE);
-    while (locals.length > 0) {
+    await forEachBatch(tx, BATCH_SIZE, async (locals) => {
       await upgradeEntries(tx, locals);
       if (!stored) await rememberOwnWords(tx, locals);
-      locals = await readLocalAfter(tx, locals.at(-1)?.version, BATCH_SIZE);
-    }
+    });
     // It also skipped the entities that it did not know.
     if (!stored && (await readProgress(tx)).cursor !== '') await updateProgress(tx, { refetch: true });
     await writeValue(tx, 'format', DATA_FORMAT);
