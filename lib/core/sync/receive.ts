@@ -67,7 +67,8 @@ export async function receiveVersions(tx: Transaction, received: Change[]): Prom
     else if (!local && remote.entity === 'conflict' && remote.payload)
       await hearOfConflict(tx, remote.payload as PayloadOf<'conflict'>);
     versions.push(version);
-    passed.push(...wordsOnlyIn(local?.version, version));
+    // While attaching, nothing shows that the version which replaces these words was written with them in sight.
+    if (!local?.queued?.resent) passed.push(...wordsOnlyIn(local?.version, version));
   }
 
   await putVersions(tx, versions);

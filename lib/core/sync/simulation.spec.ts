@@ -7,7 +7,7 @@ const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 10);
 const SEEDS_PER_SERVER = 25;
 
 // Seeds that once found a fault, and so run in the quick set too.
-const PROVEN = [144];
+const PROVEN = [144, 261];
 
 const seeds = [...new Set([...Array.from({ length: SEEDS }, (_, index) => index + 1), ...PROVEN])];
 
