@@ -5,7 +5,7 @@ import { announceAdded, showNewRecord } from '@/lib/care/actions';
 import { addRecord } from '@/lib/care/edits';
 import { withDiaperChoice } from '@/lib/care/hooks';
 import { latestRecord, type CareRecord } from '@/lib/care/queries';
-import { newId } from '@/lib/core/device/ids';
+import { newOrderedId } from '@/lib/core/device/ids';
 import type { Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { useExit } from '@/lib/kit/forms/navigation';
@@ -21,7 +21,7 @@ interface NewRecordProps {
 
 function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRecord | null }): ReactElement {
   const exit = useExit();
-  const [id] = useState(newId);
+  const [id] = useState(newOrderedId);
   const [starting] = useState(() => startingValues(type, last));
   const usuallyWithDiaper = Boolean(recordDefinition(type).soils) && withDiaperChoice.get();
   return (

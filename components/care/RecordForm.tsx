@@ -12,6 +12,7 @@ import {
 import { typedMoment } from '@/domain/care/moments';
 import { fieldsOf, RECORD_NOTE, recordDefinition, type RecordType } from '@/domain/entities/record';
 import type { Units } from '@/domain/units';
+import { confirmTimes } from '@/lib/care/actions';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { CareRecord } from '@/lib/care/queries';
 import type { Transaction } from '@/lib/core/db/store';
@@ -27,6 +28,7 @@ import { OtherVersion } from '../kit/OtherVersion';
 import { Card, Column } from '../kit/Stacks';
 import { TextField } from '../kit/TextField';
 import { Toggle } from '../kit/Toggle';
+import { SameForAllSites } from './SameForAllSites';
 import { ValueField } from './ValueField';
 import { WhenFields } from './WhenFields';
 
@@ -128,6 +130,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       moment,
     );
     if (parsed.problems) return draft.refuse(parsed.problems);
+    if (!(await confirmTimes(typed.babyId, parsed.values, draft.opened))) return;
     const saving = { babyId: typed.babyId, withDiaper: draft.touched.withDiaper, opened: draft.opened };
     const result = await draft.commit((tx) => props.save(tx, parsed.values, saving));
     saved.current = true;
@@ -161,6 +164,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
                 autoFocus={props.autoFocus && index === 0 && starting[name] === undefined}
                 onChange={(value) => draft.update({ [name]: value }, sided ? amounts : [])}
               />
+              {type === 'jaundice' && <SameForAllSites typed={typed} site={name} onChange={draft.update} />}
               <OtherVersion draft={draft} fields={[name]} show={describeTheirs} />
             </Column>
           ))}

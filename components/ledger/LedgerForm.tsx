@@ -14,7 +14,7 @@ import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import { useDraft } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useToday } from '@/lib/kit/live/clock';
-import { formatDate } from '@/lib/kit/text/format';
+import { formatDate, THOUSANDS_MARK } from '@/lib/kit/text/format';
 import { passLedgerGate } from '@/lib/ledger/ledger';
 import { ChipGroup } from '../kit/Chips';
 import { DateField } from '../kit/DateField';
@@ -51,7 +51,7 @@ export function LedgerForm({ from, entry }: LedgerFormProps): ReactElement {
   async function save(): Promise<void> {
     // A second tap while the form slides away would count this entry against the month's limit.
     if (saved) return;
-    const { values, problems: found } = parseLedger(typed, today, opened?.date);
+    const { values, problems: found } = parseLedger(typed, today, opened?.date, THOUSANDS_MARK);
     if (found) return draft.refuse(found);
     const month = monthOf(values.date);
     const joinsMonth = !entry || monthOf(entry.date) !== month;

@@ -58,7 +58,8 @@ const DEFINITIONS = {
   formula: { fields: { ml: measured('amount', 'volume', RANGES.formula) }, repeats: ['ml'] },
   diaper: {
     fields: { wet: flag('wet'), dirty: flag('dirty'), kind: choice('kind', DIAPER_KINDS) },
-    unasked: { linkedRecordId: optional(idField, null) },
+    // The urine or stool record that logged it, and one of the other type that shares it.
+    unasked: { linkedRecordId: optional(idField, null), sharedWithId: optional(idField, null) },
     repeats: ['kind'],
     defaults: { wet: true, kind: DIAPER_KINDS[0] },
   },

@@ -48,14 +48,14 @@ test('bad input is explained and kept, and a backdated entry made offline lands 
   const page = await openPhone({ email: owner.email, time, path: '/ledger' });
   await expect(button(page, 'Next month')).toBeDisabled();
   const reconnect = await blockApi(page);
-  await fillEntry(page, '1,234');
+  await fillEntry(page, '1.234');
   await field(page, 'Date').fill('2024-03-07');
   await field(page, 'Note').fill('x'.repeat(201));
   await button(page, 'Save').click();
-  for (const message of ['Type 1234 or 1,23.', 'That day has not come yet', '1 character too long']) {
+  for (const message of ['Which amount is it?', 'That day has not come yet', '1 character too long']) {
     await expect(text(page, message)).toBeVisible();
   }
-  await expect(field(page, 'Amount')).toHaveValue('1,234');
+  await expect(field(page, 'Amount')).toHaveValue('1.234');
 
   await field(page, 'Amount').fill('1.234,50');
   await field(page, 'Date').fill('2024-01-31');

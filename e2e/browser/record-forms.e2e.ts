@@ -58,6 +58,48 @@ test('a stool logs its diaper, and deleting it asks about the diaper', async ({ 
   await expect(rows(page)).toHaveText([/Dirty/]);
 });
 
+test('one diaper serves urine and stool, one value three jaundice sites, and an overlapping sleep asks', async ({
+  openPhone,
+  owner,
+}) => {
+  await owner.store([record(owner, 'sleep', '2024-03-06T07:00:00Z', { endTime: '2024-03-06T09:00:00Z' })]);
+  const page = await openPhone({ email: owner.email, time });
+  const diapers = rows(page, /^Diaper, /);
+  await open(page, 'Urine');
+  await radio(page, 'Small').click();
+  await toggle(page, 'Also log diaper change').click();
+  await save(page);
+  await open(page, 'Stool');
+  for (const choice of ['Green', 'Small', 'Loose']) await radio(page, choice).click();
+  await save(page);
+  await expect(diapers).toHaveText([/Wet · Dirty/]);
+  await rows(page, /^Stool, /).click();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete, and mark the diaper only wet').click();
+  await expect(diapers).toHaveText([/Wet · Disposable/]);
+  await button(page, 'Undo').click();
+  await expect(diapers).toHaveText([/Wet · Dirty/]);
+
+  await open(page, 'Jaundice');
+  await fill(page, { Forehead: '12.5' });
+  await button(page, 'Use 12.5 for all three').click();
+  await expect(field(page, 'Cheek')).toHaveValue('12.5');
+  await save(page);
+  await expect(rows(page, /12.5 mg\/dL average$/)).toBeVisible();
+
+  await open(page, 'Sleep');
+  await fill(page, { 'Start time': '08:30', 'End time': '09:30' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('from 07:00 until 09:00');
+  await button(page, 'Cancel').click();
+  await expect(field(page, 'Start time')).toHaveValue('08:30');
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await rows(page, /^Sleep, 08:30/).click();
+  await fill(page, { Note: 'Asked once' });
+  await save(page);
+});
+
 test('each number saves at its limits; just past them the range is named and the text stays', async ({
   openPhone,
   owner,

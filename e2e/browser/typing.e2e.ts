@@ -1,5 +1,5 @@
 import { button, expect, field, test, text } from '../support/browser';
-import { fill, rows, save } from '../support/care';
+import { fill, radio, rows, save } from '../support/care';
 import { pickPhotos } from '../support/photos';
 
 const US_PHONE = { locale: 'en-US', timezoneId: 'America/New_York', time: '2025-12-27T03:00:00Z' };
@@ -45,6 +45,15 @@ test('a form reads other units and orders, and offers the readings of what is am
   await save(page);
   await expect(rows(page, /^Weight, 1:00 PM, 3.402 kg$/)).toBeVisible();
   await expect.poll(() => owner.entries('record')).toMatchObject([{ time: '2025-06-03T17:00:00.000Z' }]);
+
+  await page.goto('/ledger/new');
+  await radio(page, 'Food').click();
+  await fill(page, { Amount: '1.000' });
+  await button(page, 'Save').click();
+  await expect(button(page, /^Use /)).toHaveText(['Use 1000', 'Use 1.00']);
+  await fill(page, { Amount: '1,000' });
+  await button(page, 'Save').click();
+  await expect.poll(() => owner.entries('ledger')).toMatchObject([{ amount: 1000 }]);
 
   await page.goto('/diary/new');
   await pickPhotos(page, [Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1')], 'heic');

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { startingValues } from '@/domain/care/form';
+import { localDateOf } from '@/domain/calendar';
+import { startingValues, type RecordValues } from '@/domain/care/form';
 import type { Timer } from '@/domain/care/timers';
 import type { RecordType } from '@/domain/entities/record';
 import { newId } from '@/lib/core/device/ids';
@@ -8,13 +9,14 @@ import { ask, confirmDestroying } from '@/lib/kit/feedback/dialog';
 import { offerUndo } from '@/lib/kit/feedback/snackbar';
 import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import type { Exit } from '@/lib/kit/forms/navigation';
-import { deleteKeeping } from '@/lib/kit/forms/recently-deleted';
-import { formatTime } from '@/lib/kit/text/format';
+import { deleteKeeping, type SideEdit } from '@/lib/kit/forms/recently-deleted';
+import { formatDate, formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { unitsChoice } from '@/lib/kit/text/units';
 import { describeRecord, recordName } from './describe';
-import { addRecord } from './edits';
-import { linkedDiaper, type CareRecord } from './queries';
+import { leavingShared } from './diapers';
+import { addRecord, takeBackRecord } from './edits';
+import { linkedDiaper, overlappingSleep, type CareRecord } from './queries';
 import { viewTimeline } from './timeline';
 import { resumeTimer, stopTimer, type Stop } from './timers';
 
@@ -27,7 +29,7 @@ export function openRecord(id: string): void {
 }
 
 export function announceAdded(type: RecordType, ids: string[]): void {
-  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => deleteKeeping(tx, 'record', ids));
+  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => takeBackRecord(tx, ids));
 }
 
 /** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
@@ -46,24 +48,56 @@ export async function repeatRecord(last: CareRecord): Promise<void> {
   announceAdded(type, ids);
 }
 
+/** Whether to save. A sleep whose new times overlap another's would be counted twice, so that asks first. */
+export async function confirmTimes(
+  babyId: string,
+  { time, endTime }: RecordValues,
+  opened?: CareRecord,
+): Promise<boolean> {
+  const isUnmoved = opened?.babyId === babyId && opened.time === time && opened.endTime === endTime;
+  if (typeof endTime !== 'string' || isUnmoved) return true;
+  const other = await currentSession().store.read((db) =>
+    overlappingSleep(db, { id: opened?.id, babyId, time, endTime }),
+  );
+  if (!other) return true;
+  const answer = await ask({
+    title: t('care.overlap.title'),
+    message: t('care.overlap.body', {
+      date: formatDate(localDateOf(other.time)),
+      from: formatTime(other.time),
+      until: formatTime(other.endTime),
+    }),
+    choices: [{ label: t('care.overlap.save'), answer: true }],
+  });
+  return answer === true;
+}
+
 /** Asks first, and about a linked diaper too. Returns whether the record was deleted. */
 export async function deleteAfterAsking(record: CareRecord): Promise<boolean> {
   const { store } = currentSession();
   const diaper = await store.read((db) => linkedDiaper(db, record));
   const name = recordName(record.type);
   const summary = `${name}, ${formatTime(record.time)}: ${describeRecord(record, unitsChoice.get())}`;
-  const doomed = await ask<string[]>({
+  const ids = [record.id];
+  const leaving = diaper && (await store.read((db) => leavingShared(db, diaper, record)));
+  const withDiaper = leaving
+    ? {
+        label: t(leaving.changes.dirty === false ? 'care.delete.leaveWet' : 'care.delete.leaveDirty'),
+        answer: { ids, leaving },
+      }
+    : diaper && { label: t('care.delete.both'), answer: { ids: [...ids, diaper.id] } };
+  const doomed = await ask<{ ids: string[]; leaving?: SideEdit }>({
     title: t('care.delete.title'),
-    message: diaper ? t('care.delete.linked', { summary }) : summary,
-    choices: diaper
+    message: diaper ? t(leaving ? 'care.delete.shared' : 'care.delete.linked', { summary }) : summary,
+    choices: withDiaper
       ? [
-          { label: t('care.delete.both'), answer: [record.id, diaper.id], destructive: true },
-          { label: t('care.delete.keepDiaper'), answer: [record.id] },
+          { ...withDiaper, destructive: true },
+          { label: t('care.delete.keepDiaper'), answer: { ids } },
         ]
-      : [{ label: t('common.delete'), answer: [record.id], destructive: true }],
+      : [{ label: t('common.delete'), answer: { ids }, destructive: true }],
   });
   if (!doomed) return false;
-  await deleteWithUndo('record', doomed, t('care.delete.done', { name }));
+  await deleteWithUndo('record', doomed.ids, t('care.delete.done', { name }), doomed.leaving);
   return true;
 }
 

@@ -2,6 +2,7 @@ import { addDays, type CalendarDate } from '@/domain/calendar';
 import { previousMonthOf } from '@/domain/care/comparison';
 import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
 import { feedHorizon } from '@/domain/care/feeds';
+import { overlapPeriod, overlaps } from '@/domain/care/neighbours';
 import { startOf, type Timer, type TimerType } from '@/domain/care/timers';
 import { periodOfDays, type Period } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
@@ -27,7 +28,9 @@ export async function linkedDiaper(
   { id, babyId, type }: CareRecord,
 ): Promise<CareRecord<'diaper'> | null> {
   if (!isKnownType(type) || !recordDefinition(type).soils) return null;
-  return latestRecord(db, babyId, 'diaper', { where: ["payload ->> 'linkedRecordId' = ?", id] });
+  return latestRecord(db, babyId, 'diaper', {
+    where: ["? IN (payload ->> 'linkedRecordId', payload ->> 'sharedWithId')", id],
+  });
 }
 
 // A late edit from an offline phone can bring a stopped timer back. Its record, even a deleted one, outranks it.
@@ -64,6 +67,21 @@ export async function latestFeed(db: Reader, babyId: string, now: number): Promi
 
 export function recordsIn(db: Reader, babyId: string, period: Period): Promise<CareRecord[]> {
   return listEntries(db, 'record', { babyId, ...period });
+}
+
+/** Another sleep of the same baby that shares some of this one's time. */
+export async function overlappingSleep(
+  db: Reader,
+  sleep: { id?: string; babyId: string; time: string; endTime: string },
+): Promise<CareRecord<'sleep'> | null> {
+  const near = await listEntries(db, 'record', {
+    babyId: sleep.babyId,
+    kind: 'sleep',
+    ...overlapPeriod(sleep),
+  });
+  return (
+    (near as CareRecord<'sleep'>[]).find((other) => other.id !== sleep.id && overlaps(sleep, other)) ?? null
+  );
 }
 
 export interface EarlierRecords {

@@ -3,11 +3,16 @@ import { onForeground } from '@/lib/core/device/wakeups';
 import { currentSession, type Session } from '@/lib/core/session/state';
 import { offerUndo } from '@/lib/kit/feedback/snackbar';
 import { listsCaughtUp } from '@/lib/kit/live/queries';
-import { bringBack, deleteKeeping, eraseExpired } from './recently-deleted';
+import { bringBack, deleteKeeping, eraseExpired, type SideEdit } from './recently-deleted';
 
 /** What every bin does. Once the Undo has gone, Recently deleted still has the entries. */
-export async function deleteWithUndo(entity: EntityName, ids: string[], message: string): Promise<void> {
-  const id = await currentSession().store.write((tx) => deleteKeeping(tx, entity, ids));
+export async function deleteWithUndo(
+  entity: EntityName,
+  ids: string[],
+  message: string,
+  sideEdit?: SideEdit,
+): Promise<void> {
+  const id = await currentSession().store.write((tx) => deleteKeeping(tx, entity, ids, sideEdit));
   offerUndo(message, (tx) => bringBack(tx, id));
   await listsCaughtUp();
 }

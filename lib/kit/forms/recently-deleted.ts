@@ -14,6 +14,12 @@ const DELETED = 'family.deleted.';
 
 type AnyEntry = Payload & { id: string };
 
+/** A change to another entry of the same entity, which is made with a deletion and taken back with it. */
+export interface SideEdit {
+  entry: AnyEntry;
+  changes: Payload;
+}
+
 /** What one tap deleted: entries of one entity, or a draft. */
 interface Deletion {
   at: number;
@@ -22,6 +28,7 @@ interface Deletion {
   /** Other phones sweep these after a week, and the server then keeps their bytes for 30 days more. */
   photos: Entry<'photo'>[];
   discarded?: { key: string; draft: StoredDraft };
+  sideEdit?: SideEdit;
 }
 
 /** A card of Recently deleted. */
@@ -55,10 +62,20 @@ async function keep(tx: Transaction, deletion: Omit<Deletion, 'at' | 'photos'>):
   return id;
 }
 
+async function editIfThere(tx: Transaction, entity: EntityName, { entry, changes }: SideEdit): Promise<void> {
+  if (await findEntry(tx, entity, entry.id)) await editEntry(tx, entity, entry as Entry<EntityName>, changes);
+}
+
 /** Deletes entries and keeps a copy, whose id it returns. Their drafts stay, and so come back with them. */
-export async function deleteKeeping(tx: Transaction, entity: EntityName, ids: string[]): Promise<string> {
-  const id = await keep(tx, { entity, entries: await findAll(tx, entity, ids) });
+export async function deleteKeeping(
+  tx: Transaction,
+  entity: EntityName,
+  ids: string[],
+  sideEdit?: SideEdit,
+): Promise<string> {
+  const id = await keep(tx, { entity, entries: await findAll(tx, entity, ids), sideEdit });
   for (const entryId of ids) await deleteEntry(tx, entity, entryId);
+  if (sideEdit) await editIfThere(tx, entity, sideEdit);
   return id;
 }
 
@@ -90,10 +107,14 @@ async function revive(tx: Transaction, entity: EntityName, entry: AnyEntry, chan
 export async function bringBack(tx: Transaction, id: string): Promise<void> {
   const deletion = await readValue<Deletion>(tx, DELETED + id);
   if (!deletion) return;
-  const { entity, entries, photos, discarded } = deletion;
+  const { entity, entries, photos, discarded, sideEdit } = deletion;
   await writeValue(tx, DELETED + id, undefined);
   tx.announce(entity);
   for (const entry of entries) await revive(tx, entity, entry);
+  if (sideEdit) {
+    const { id: _, ...before } = sideEdit.entry;
+    await editIfThere(tx, entity, { entry: { ...sideEdit.entry, ...sideEdit.changes }, changes: before });
+  }
   // As a pending photo it is sent again by any phone that holds it, in case the server has let go of the bytes.
   for (const photo of photos) await revive(tx, 'photo', photo, { uploadState: 'pending' });
   if (!discarded) return;

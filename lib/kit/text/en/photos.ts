@@ -16,7 +16,8 @@ export const photos = {
   problems: {
     cameraDenied: 'The app may not use the camera. Allow it in settings, or choose from the library.',
     cameraFailed: 'The camera gave no photo. Try again, or choose from the library.',
-    libraryFailed: 'That could not be opened as a photo. Try again, or choose another.',
+    libraryFailed:
+      'That could not be opened as a photo. Try again, or choose another. If it is a HEIC from an iPhone, export it as a JPEG first.',
     unreadable: 'That could not be read as a photo. Choose another, such as a JPEG.',
     heic: 'This is a HEIC photo, which cannot be opened here. Add it from the iPhone, or export it as a JPEG first.',
     noSpace: 'The photo could not be stored. Free some storage on this phone and try again.',
