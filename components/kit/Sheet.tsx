@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isStrayTap } from '@/lib/kit/feedback/second-tap';
 import { useLook } from '@/lib/kit/theme/look';
 import { SPACE } from '@/lib/kit/theme/tokens';
 import { Scroller } from './Scroller';
@@ -38,7 +39,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       >
         <Pressable
           style={StyleSheet.absoluteFill}
-          onPress={onClose}
+          onPress={(event) => isStrayTap(event, title) || onClose()}
           accessible={false}
           tabIndex={-1}
           aria-hidden

@@ -2,6 +2,7 @@ import { useStyle, useThemeName, type StylePiece, type ViewStyle } from '@tamagu
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, type Role, type ViewStyle as NativeStyle } from 'react-native';
 import { playHaptic } from '@/lib/core/device/haptics';
+import { isStrayTap } from '@/lib/kit/feedback/second-tap';
 
 export interface TappableProps extends ViewStyle {
   /** The accessible name. */
@@ -14,7 +15,7 @@ export interface TappableProps extends ViewStyle {
   children: ReactNode;
 }
 
-/** The base of every control: named, large enough for a thumb, and visibly pressed. */
+/** The base of every control: named, large enough for a thumb, visibly pressed, and deaf to a stray second tap. */
 export function Tappable({
   label,
   onPress,
@@ -37,7 +38,8 @@ export function Tappable({
       aria-checked={checked}
       aria-selected={selected}
       disabled={disabled}
-      onPress={() => {
+      onPress={(event) => {
+        if (isStrayTap(event, label)) return;
         playHaptic('touch');
         onPress();
       }}

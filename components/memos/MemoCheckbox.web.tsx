@@ -1,5 +1,6 @@
 import { Checkbox } from 'expo-checkbox';
 import type { ReactElement } from 'react';
+import { isStrayTap } from '@/lib/kit/feedback/second-tap';
 import { useLook } from '@/lib/kit/theme/look';
 import { SIZE } from '@/lib/kit/theme/tokens';
 import type { MemoCheckboxProps } from './MemoCheckbox';
@@ -13,6 +14,11 @@ export function MemoCheckbox({ label, checked, onChange }: MemoCheckboxProps): R
   return (
     <label
       ref={(element) => element?.control?.setAttribute('aria-label', label)}
+      onClickCapture={(event) => {
+        if (!isStrayTap(event, label)) return;
+        event.preventDefault();
+        event.stopPropagation();
+      }}
       style={{ display: 'grid', placeItems: 'center', width: SIZE.target, minHeight: SIZE.target }}
     >
       <Checkbox

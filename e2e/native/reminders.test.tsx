@@ -148,6 +148,16 @@ test('coming days are off until switched on, and follow edits and a corrected bi
   await expectPending([['2024-07-10T09:00', 'Mila: 2nd birthday']]);
 });
 
+test('a deleted baby has no reminders until it is brought back', async () => {
+  const owner = await phoneWithReminder();
+  await waitFor(() => expect(pending()).toHaveLength(1));
+  const [{ id, ...baby }] = await owner.entries('baby');
+  await owner.store([change('baby', { ...baby, removedAt: at('10:30') }, { id, updatedAt: at('10:30') })]);
+  await expectPending([]);
+  await press('Bring back Mia');
+  await waitFor(() => expect(pending()).toMatchObject([[expect.any(String), 'Time to feed Mia']]));
+});
+
 test('of more than 64, the feed and the soonest are kept, and a new feed sets only one again', async () => {
   const minutesOn = (minutes) => new Date(Date.parse(at('10:40')) + minutes * 60_000).toISOString();
   const owner = await phoneWithReminder((user) =>

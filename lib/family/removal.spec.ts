@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS } from '@/domain/calendar';
 import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
@@ -5,7 +6,7 @@ import { dropConnections, isPush, syncAll, syncedPhone } from '@/e2e/support/hea
 import { eventually, photoPhone } from '@/e2e/support/photo-phone';
 import { servedPhoto, storePhoto } from '@/e2e/support/pictures';
 import { startDurableServer } from '@/e2e/support/server';
-import { everythingStored } from '@/e2e/support/stored-data';
+import { everythingStored, withDatabase } from '@/e2e/support/stored-data';
 import { bringBackBaby, listBabies, removeBaby } from './removal';
 
 let server, owner, partner, babyId, twinId, mum, dad;
@@ -168,6 +169,18 @@ test("a tombstone from release 0.1.1 makes no phone queue the baby's entries, an
   await pass(30);
   await dad.sync();
   expect(await dad.list('milestone', babyId)).toEqual([]);
+});
+
+test('so it does for a baby that was tombstoned before the server was updated', async () => {
+  await owner.store([change('baby', null, { id: babyId, deleted: true })]);
+  await withDatabase(server.env, async (db) => {
+    await db.schema.dropTable('removed_babies').execute();
+    await sql`delete from kysely_migration where name >= '005'`.execute(db);
+  });
+  await pass(0);
+  expect(await titlesOnServer()).toEqual(['Rolled over']);
+  await pass(30);
+  expect(await titlesOnServer()).toEqual([]);
 });
 
 test('an old backup does not erase a baby that was brought back since', async () => {
