@@ -9,6 +9,8 @@ export const BABY_NAME = { min: 1, max: 30 } as const;
 
 /** How long a deleted baby can be brought back, by the server's clock. */
 export const REMOVED_BABY_DAYS = 30;
+/** The data format that added `removedAt` and `removedBy`. */
+export const REMOVAL_FORMAT = 2;
 
 export const baby = defineEntity({
   schema: z.object({
@@ -21,7 +23,7 @@ export const baby = defineEntity({
     removedBy: optional(idField, null),
     authorId: authorField,
   }),
-  addedFields: { removedAt: 2, removedBy: 2 },
+  addedFields: { removedAt: REMOVAL_FORMAT, removedBy: REMOVAL_FORMAT },
   sortKey: (payload) => payload.birthDate,
   happenedAt: (payload) => payload.birthDate,
 });

@@ -88,6 +88,14 @@ test('deleting a baby takes its name, tells the family, and any caregiver can br
   await button(page, 'Bring back Mia').click();
   await expect(button(page, /^Mia, Born/)).toBeVisible();
   expect(await owner.entries('milestone')).toMatchObject([{ title: 'First smile' }]);
+
+  await page.route('**/account', async (route) => {
+    const account = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...account, format: undefined } });
+  });
+  await page.goto(`/settings/babies/edit/${owner.babyId}`);
+  await expect(text(page, 'once your server is updated')).toBeVisible();
+  await expect(button(page, 'Delete Mia')).toHaveCount(0);
 });
 
 test('the owner shares and renews the code, sees who joins, and removes them', async ({

@@ -52,6 +52,7 @@ export const family = {
     deleteBody:
       '{{name}} leaves every phone in the family, and everyone is told that you did it. For {{days}} days any of you can bring {{name}} back from Settings. After that, every record, milestone, diary entry and photo of {{name}} is erased.',
     deleted: '{{name}} was deleted.',
+    serverTooOld: 'A baby can be deleted once your server is updated. Ask whoever runs it.',
     removed: {
       byYou: 'You deleted {{name}}',
       byMember: '{{email}} deleted {{name}}',

@@ -5,8 +5,9 @@ import { BabyForm } from '@/components/family/BabyForm';
 import { DeleteButton } from '@/components/family/DeleteButton';
 import { Missing } from '@/components/kit/EmptyState';
 import { Page } from '@/components/kit/Page';
-import { REMOVED_BABY_DAYS } from '@/domain/entities/baby';
-import { useSession } from '@/lib/core/session/state';
+import { Text } from '@/components/kit/Text';
+import { REMOVAL_FORMAT, REMOVED_BABY_DAYS } from '@/domain/entities/baby';
+import { useAccount, useSession } from '@/lib/core/session/state';
 import { useBabies } from '@/lib/family/babies';
 import { bringBackBaby, removeBaby } from '@/lib/family/removal';
 import { attempt } from '@/lib/kit/feedback/actions';
@@ -16,6 +17,8 @@ import { goBack } from '@/lib/kit/forms/navigation';
 export default function EditBaby(): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
+  // An earlier server would drop the removal, and the baby would be hidden on this phone alone.
+  const canRemove = (useAccount().format ?? 1) >= REMOVAL_FORMAT;
   const { id } = useLocalSearchParams<{ id: string }>();
   const baby = useBabies().find((candidate) => candidate.id === id);
 
@@ -35,12 +38,18 @@ export default function EditBaby(): ReactElement {
   }
   return (
     <BabyForm baby={baby} backTo="/settings">
-      <DeleteButton
-        label={t('family.baby.delete', { name: baby.name })}
-        consequence={t('family.baby.deleteBody', { name: baby.name, days: REMOVED_BABY_DAYS })}
-        name={baby.name}
-        onDelete={() => attempt(() => remove(baby.name))}
-      />
+      {canRemove ? (
+        <DeleteButton
+          label={t('family.baby.delete', { name: baby.name })}
+          consequence={t('family.baby.deleteBody', { name: baby.name, days: REMOVED_BABY_DAYS })}
+          name={baby.name}
+          onDelete={() => attempt(() => remove(baby.name))}
+        />
+      ) : (
+        <Text size="small" color="quiet">
+          {t('family.baby.serverTooOld')}
+        </Text>
+      )}
     </BabyForm>
   );
 }
