@@ -169,7 +169,7 @@ const schemas = RECORD_TYPES.map(schemaOf) as [z.ZodObject, ...z.ZodObject[]];
 export const record = defineEntity({
   schema: z.discriminatedUnion('type', schemas) as z.ZodType as z.ZodType<RecordPayload>,
   anyType: common.extend({ type: z.string() }),
-  addedFields: { stoppedAt: 2 },
+  addedFields: { stoppedAt: 2, sharedWithId: 2 },
   // The feed or the sleep ended at the first Stop, whichever phone reaches the server first.
   outranks(ours, theirs) {
     const [our, their] = [ours, theirs].map((payload) => ('stoppedAt' in payload ? payload.stoppedAt : null));
