@@ -8,15 +8,16 @@ import { latestRecord, type CareRecord } from '@/lib/care/queries';
 import { newOrderedId } from '@/lib/core/device/ids';
 import type { Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
+import type { FormDraft } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useStored } from '@/lib/kit/live/queries';
-import { RecordForm } from './RecordForm';
+import { RecordForm, type RecordDraft } from './RecordForm';
 
 interface NewRecordProps {
   type: RecordType;
   baby: Baby;
   /** A timer to offer above the fields. */
-  timer?: ReactNode;
+  timer?(draft: FormDraft<RecordDraft>): ReactNode;
 }
 
 function FilledForm({ type, baby, timer, last }: NewRecordProps & { last: CareRecord | null }): ReactElement {

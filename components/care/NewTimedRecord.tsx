@@ -1,109 +1,136 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { elapsedSeconds, isForgotten, recordOfTimer, type Timer, type TimerType } from '@/domain/care/timers';
-import { announceAdded, discardAfterAsking, showNewRecord, stopAndAnnounce } from '@/lib/care/actions';
-import { formatDuration, recordName } from '@/lib/care/describe';
+import { parseTimerStart } from '@/domain/care/timer-corrections';
+import {
+  elapsedSeconds,
+  isForgotten,
+  splitForgotten,
+  type Timer,
+  type TimerType,
+} from '@/domain/care/timers';
+import type { Side } from '@/domain/entities/record';
+import { showNewRecord } from '@/lib/care/actions';
+import { formatDuration } from '@/lib/care/describe';
 import { useOpenTimer } from '@/lib/care/hooks';
-import { stopTimerAs } from '@/lib/care/timers';
+import {
+  announceStop,
+  describeStretches,
+  discardAfterAsking,
+  startAndAnnounce,
+} from '@/lib/care/timer-actions';
+import { beginTimer, stopTimerAs } from '@/lib/care/timers';
+import { useSession } from '@/lib/core/session/state';
 import type { Baby } from '@/lib/family/babies';
-import { useAction } from '@/lib/kit/feedback/actions';
-import { useExit, type Exit } from '@/lib/kit/forms/navigation';
+import type { FormDraft } from '@/lib/kit/forms/drafts';
+import { useExit } from '@/lib/kit/forms/navigation';
 import { useNow } from '@/lib/kit/live/clock';
-import { NewEntryBaby } from '../family/FormBaby';
-import { Button } from '../kit/Button';
-import { RemoveButton } from '../kit/FormPage';
-import { Page } from '../kit/Page';
+import { useEntry } from '@/lib/kit/live/queries';
+import type { Removal } from '../kit/FormPage';
 import { Column } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
 import { NewRecord } from './NewRecord';
-import { RecordForm } from './RecordForm';
+import { RecordForm, type RecordDraft } from './RecordForm';
+import { RunningTimer } from './RunningTimer';
 import { TimerCard } from './TimerCard';
 
-interface TimerProps {
-  timer: Timer;
+interface TimedProps {
+  type: TimerType;
   baby: Baby;
 }
 
-async function discard(exit: Exit, timer: Timer): Promise<void> {
-  if (await discardAfterAsking(timer)) exit.back();
-}
-
-/** Stops a timer through the form. A forgotten timer's lengths start empty. */
-function TypedTimer({ timer, baby }: TimerProps): ReactElement {
+/** Ends a timer through the record's form, with its length left empty. */
+function ForgottenTimer({ timer, removal }: { timer: Timer; removal: Removal }): ReactElement {
   const { t } = useTranslation();
   const exit = useExit();
   const [now] = useState(Date.now);
-  const [shown] = useState(() => recordOfTimer(timer, now));
-  const forgotten = isForgotten(timer, now);
+  const forgotten = splitForgotten(timer, now);
   return (
     <RecordForm
       type={timer.type}
-      babyId={baby.id}
+      babyId={timer.babyId}
       draftKey={`timer.${timer.id}`}
-      starting={forgotten ? { time: shown.time } : shown}
-      removal={{ label: t('care.timer.discard'), run: () => discard(exit, timer) }}
+      starting={{ time: forgotten.asked.time, note: timer.note }}
+      removal={removal}
       above={
-        forgotten && (
-          <Column backgroundColor="warmWash" borderRadius="field" padding="cozy">
-            <Text bold color="warm">
-              {t('care.timer.forgotten', { length: formatDuration(elapsedSeconds(timer, now)) })}
+        <Column backgroundColor="warmWash" borderRadius="field" padding="cozy" gap="tight">
+          <Text bold color="warm">
+            {t('care.timer.forgotten', { length: formatDuration(elapsedSeconds(timer, now)) })}
+          </Text>
+          {forgotten.others.length > 0 && (
+            <Text size="small" color="warm">
+              {t('care.timer.othersKept', { stretches: describeStretches(forgotten.others) })}
             </Text>
-          </Column>
-        )
+          )}
+        </Column>
       }
-      save={(tx, values) => stopTimerAs(tx, timer.id, shown, values)}
-      onSaved={() => {
+      save={(tx, values) => stopTimerAs(tx, timer, forgotten, values)}
+      onSaved={(stop) => {
         showNewRecord(exit, timer.id);
-        announceAdded(timer.type, [timer.id]);
+        if (stop.outcome === 'saved') announceStop(stop);
       }}
     />
   );
 }
 
-function RunningTimer({ timer, baby, onAdjust }: TimerProps & { onAdjust(): void }): ReactElement {
+/** Starts a timer from what the form below it holds. */
+function TimerOffer({ type, baby, draft }: TimedProps & { draft: FormDraft<RecordDraft> }): ReactElement {
   const { t } = useTranslation();
-  const exit = useExit();
-  const [stop] = useAction(async () => {
-    if ((await stopAndAnnounce(timer)) === 'forgotten') onAdjust();
-    else showNewRecord(exit, timer.id);
-  });
+  const { store } = useSession();
+
+  async function start(side: Side | null): Promise<void> {
+    // A sleep with a typed end is over, so it stays a draft of its own.
+    if (draft.touched.end?.time) return startAndAnnounce(baby.id, type, side);
+    const parsed = parseTimerStart(draft.touched, { type, side, birthDate: baby.birthDate }, store.now());
+    if (parsed.problems) return draft.refuse(parsed.problems);
+    const { note } = draft.values;
+    await draft.commit((tx) => beginTimer(tx, { babyId: baby.id, type, stretches: parsed.stretches, note }));
+  }
+
   return (
-    <Page
-      title={recordName(timer.type)}
-      backTo="/"
-      actions={<RemoveButton label={t('care.timer.discard')} run={() => discard(exit, timer)} />}
-      footer={<Button icon="checkmark" label={t('common.save')} onPress={stop} />}
-    >
-      <NewEntryBaby babyId={baby.id} />
-      <TimerCard babyId={baby.id} type={timer.type} timer={timer}>
-        <Button kind="outlined" icon="stop" label={t('care.timer.stop')} onPress={stop} />
-      </TimerCard>
-      <Button kind="plain" label={t('care.timer.adjust')} onPress={onAdjust} />
-    </Page>
+    <>
+      <TimerCard babyId={baby.id} type={type} timer={null} start={start} />
+      <Overline>{t('care.form.orType')}</Overline>
+    </>
   );
 }
 
+/** When another phone stops the timer that is on screen, leads to its record, as this phone's Stop does. */
+function useFollowToRecord(timer: Timer | null | undefined, enabled: boolean): void {
+  const exit = useExit();
+  const [shownId, setShownId] = useState('');
+  if (timer && timer.id !== shownId) setShownId(timer.id);
+  const record = useEntry('record', shownId);
+  const isSaved = enabled && timer === null && record?.id === shownId;
+  useEffect(() => {
+    if (isSaved) showNewRecord(exit, shownId);
+  }, [isSaved, exit, shownId]);
+}
+
 /** A new feed or sleep: by timer, or typed in. */
-export function NewTimedRecord({ type, baby }: { type: TimerType; baby: Baby }): ReactElement | null {
+export function NewTimedRecord({ type, baby }: TimedProps): ReactElement | null {
   const { t } = useTranslation();
+  const exit = useExit();
   const timer = useOpenTimer(baby.id, type);
-  const now = useNow();
-  const [adjusted, setAdjusted] = useState<Timer>();
+  const now = useNow(1000);
+  // Its form stays open with what was typed, even if another phone stops it.
+  const [forgotten, setForgotten] = useState<Timer>();
+  if (timer && !forgotten && isForgotten(timer, now)) setForgotten(timer);
+  useFollowToRecord(timer, !forgotten);
   if (timer === undefined) return null;
 
-  const typed = adjusted ?? (timer && isForgotten(timer, now) ? timer : undefined);
-  if (typed) return <TypedTimer key={typed.id} timer={typed} baby={baby} />;
-  if (timer) return <RunningTimer timer={timer} baby={baby} onAdjust={() => setAdjusted(timer)} />;
+  const removalOf = (doomed: Timer): Removal => ({
+    label: t('care.timer.discard'),
+    async run() {
+      if (await discardAfterAsking(doomed)) exit.back();
+    },
+  });
+  if (forgotten) return <ForgottenTimer timer={forgotten} removal={removalOf(forgotten)} />;
+  if (timer) return <RunningTimer key={timer.id} timer={timer} baby={baby} removal={removalOf(timer)} />;
   return (
     <NewRecord
       type={type}
       baby={baby}
-      timer={
-        <>
-          <TimerCard babyId={baby.id} type={type} timer={null} />
-          <Overline>{t('care.form.orType')}</Overline>
-        </>
-      }
+      timer={(draft) => <TimerOffer type={type} baby={baby} draft={draft} />}
     />
   );
 }

@@ -18,7 +18,7 @@ import type { CareRecord } from '@/lib/care/queries';
 import type { Transaction } from '@/lib/core/db/store';
 import { currentSession } from '@/lib/core/session/state';
 import { useBaby, useHasBaby } from '@/lib/family/babies';
-import { useDraft } from '@/lib/kit/forms/drafts';
+import { useDraft, type FormDraft } from '@/lib/kit/forms/drafts';
 import { useNow } from '@/lib/kit/live/clock';
 import { formatDate, formatTime, TWELVE_HOUR_CLOCK } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
@@ -35,7 +35,7 @@ import { WhenFields } from './WhenFields';
 type StartingValues = StoredValues & { time?: string; endTime?: string | null; note?: string };
 
 /** The type's own fields are beside these, by their names. */
-type RecordDraft = Omit<TypedRecord, 'values'> & {
+export type RecordDraft = Omit<TypedRecord, 'values'> & {
   babyId: string;
   withDiaper: boolean;
   [field: string]: unknown;
@@ -61,7 +61,7 @@ interface RecordFormProps<Result> {
   withDiaper?: boolean;
   /** Opens the keypad for the first field. */
   autoFocus?: boolean;
-  above?: ReactNode;
+  above?: ReactNode | ((draft: FormDraft<RecordDraft>) => ReactNode);
   removal?: Removal;
   save(tx: Transaction, values: RecordValues, saving: Saving): Promise<Result>;
   onSaved(result: Result, saving: Saving): void;
@@ -152,7 +152,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       removal={props.removal}
     >
       <FormBaby draft={draft} />
-      {props.above}
+      {typeof props.above === 'function' ? props.above(draft) : props.above}
       {fields.length > 0 && (
         <Card>
           {fields.map(([name, field], index) => (

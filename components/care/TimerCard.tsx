@@ -10,11 +10,13 @@ import {
 } from '@/domain/care/timers';
 import { SIDES, type Side } from '@/domain/entities/record';
 import { formatStopwatch } from '@/lib/care/describe';
-import { pauseTimer, startTimer } from '@/lib/care/timers';
+import { startAndAnnounce } from '@/lib/care/timer-actions';
+import { pauseTimer } from '@/lib/care/timers';
 import { useSession } from '@/lib/core/session/state';
-import { attempt } from '@/lib/kit/feedback/actions';
+import { useAction } from '@/lib/kit/feedback/actions';
 import { useNow, useToday } from '@/lib/kit/live/clock';
 import { formatMoment } from '@/lib/reminders/wording';
+import { IconButton } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
@@ -39,10 +41,20 @@ interface TimerCardProps {
   babyId: string;
   type: TimerType;
   timer: Timer | null;
+  /** Takes the place of a plain Start. */
+  start?(side: Side | null): Promise<void>;
+  /** Shows a pencil, which leads to the timer's own screen. */
+  onCorrect?(): void;
   children?: ReactNode;
 }
 
-function StartOrPause({ babyId, type, timer, side }: TimerCardProps & { side: Side | null }): ReactElement {
+function StartOrPause({
+  babyId,
+  type,
+  timer,
+  start,
+  side,
+}: TimerCardProps & { side: Side | null }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
   const running = timer !== null && isRunning(timer) && latestSide(timer) === side;
@@ -50,14 +62,14 @@ function StartOrPause({ babyId, type, timer, side }: TimerCardProps & { side: Si
     timer && !running && !side
       ? t('care.timer.resume')
       : t(`care.timer.${running ? 'pause' : 'start'}.${side ?? 'whole'}`);
+  const [press] = useAction(() => {
+    if (running) return store.write((tx) => pauseTimer(tx, babyId, type));
+    return start ? start(side) : startAndAnnounce(babyId, type, side);
+  });
   return (
     <Tappable
       label={label}
-      onPress={() =>
-        attempt(() =>
-          store.write((tx) => (running ? pauseTimer(tx, babyId, type) : startTimer(tx, babyId, type, side))),
-        )
-      }
+      onPress={press}
       flex={1}
       alignItems="center"
       justifyContent="center"
@@ -78,7 +90,7 @@ function StartOrPause({ babyId, type, timer, side }: TimerCardProps & { side: Si
   );
 }
 
-export function TimerCard({ children, ...props }: TimerCardProps): ReactElement {
+export function TimerCard({ children, onCorrect, ...props }: TimerCardProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { type, timer } = props;
@@ -95,7 +107,12 @@ export function TimerCard({ children, ...props }: TimerCardProps): ReactElement 
               text={t(isRunning(timer) ? 'care.timer.running' : 'care.timer.paused')}
             />
           </Row>
-          <Stopwatch timer={timer} size="giant" bold maxFontSizeMultiplier={1} />
+          <Row justifyContent="space-between" flexWrap="wrap">
+            <Stopwatch timer={timer} size="giant" bold maxFontSizeMultiplier={1} />
+            {onCorrect && (
+              <IconButton icon="create-outline" label={t('care.timer.adjust')} onPress={onCorrect} />
+            )}
+          </Row>
         </Column>
       )}
       <Row gap="snug" alignItems="stretch">

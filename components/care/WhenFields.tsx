@@ -15,7 +15,7 @@ import { TimeField } from '../kit/TimeField';
 
 const MINUTES_AGO = [0, 5, 15, 30];
 
-function Shortcut(props: { label: string; onPress(): void }): ReactElement {
+export function Shortcut(props: { label: string; onPress(): void }): ReactElement {
   return <Button kind="soft" flexGrow={1} minHeight="compact" paddingHorizontal="snug" {...props} />;
 }
 

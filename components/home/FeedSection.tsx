@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, MINUTE_MS } from '@/domain/calendar';
 import { feedHorizon, lastSideOf, otherSide } from '@/domain/care/feeds';
-import { repeatRecord, stopFromHome } from '@/lib/care/actions';
+import { openRecordForm, repeatRecord } from '@/lib/care/actions';
 import { describeRecord, formatAgo } from '@/lib/care/describe';
 import { latestFeed, latestRecord, openTimer, type CareRecord } from '@/lib/care/queries';
-import { startTimer } from '@/lib/care/timers';
-import { useSession } from '@/lib/core/session/state';
+import { startAndAnnounce, stopFromHome } from '@/lib/care/timer-actions';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { useNow, useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
@@ -58,7 +57,6 @@ function LastFeed({ feed }: { feed: CareRecord<'breast' | 'formula'> }): ReactEl
 /** Home's one big number and one wide button: the last feed and the next, or the feed that is being timed. */
 export function FeedSection({ babyId }: { babyId: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { store } = useSession();
   const state = useStored(['record', 'timer'], ['feeding', babyId, useNow()], async (db) => {
     const now = Date.now();
     const [feed, timer, breastfeed] = await Promise.all([
@@ -70,7 +68,7 @@ export function FeedSection({ babyId }: { babyId: string }): ReactElement | null
   });
   const [startOrStop] = useAction(async () => {
     if (state?.timer) await stopFromHome(state.timer);
-    else if (state) await store.write((tx) => startTimer(tx, babyId, 'breast', state.nextSide));
+    else if (state) await startAndAnnounce(babyId, 'breast', state.nextSide);
   });
   if (!state) return null;
 
@@ -79,7 +77,8 @@ export function FeedSection({ babyId }: { babyId: string }): ReactElement | null
     <Column gap="snug">
       <Overline>{t(timer ? 'care.home.feedingNow' : 'care.home.lastFeed')}</Overline>
       {timer ? (
-        <TimerCard babyId={babyId} type="breast" timer={timer}>
+        <TimerCard babyId={babyId} type="breast" timer={timer} onCorrect={() => openRecordForm('breast')}>
+          {timer.note.trim() !== '' && <Text numberOfLines={1}>{timer.note}</Text>}
           <NextReminder />
         </TimerCard>
       ) : (

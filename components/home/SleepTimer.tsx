@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isRunning } from '@/domain/care/timers';
-import { openRecordForm, stopFromHome } from '@/lib/care/actions';
+import { openRecordForm } from '@/lib/care/actions';
 import { useOpenTimer } from '@/lib/care/hooks';
+import { stopFromHome } from '@/lib/care/timer-actions';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { RecordEmblem } from '../care/Pictogram';
 import { Stopwatch } from '../care/TimerCard';

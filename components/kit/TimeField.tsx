@@ -28,7 +28,7 @@ function masked(typed: string): string {
   return formatWithMask({ text, mask: [...hours, ':', DIGIT, DIGIT] }).masked;
 }
 
-interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'problem' | 'hint' | 'onFocus'> {
+interface TimeFieldProps extends Pick<TextFieldProps, 'value' | 'problem' | 'hint' | 'onFocus' | 'onBlur'> {
   label?: string;
   /** `halfUnsaid`: the user has typed only digits, and any AM or PM in the text was there before. */
   onChangeText(text: string, halfUnsaid?: boolean): void;
@@ -61,8 +61,9 @@ export function TimeField({ label, value, onChangeText, ...field }: TimeFieldPro
       onChangeText={half ? typeOnTwelveHours : (typed) => onChangeText(masked(typed))}
       nameOffer={tidied}
       onOffer={(offer) => onChangeText(tidied(offer))}
-      onBlur={() => {
+      onBlur={(event) => {
         if (tidied(value) !== value) onChangeText(tidied(value), halfIn(tidied(value)) === halfIn(value));
+        field.onBlur?.(event);
       }}
       accessory={
         half && (

@@ -9,6 +9,8 @@ export interface EntityDefinition<Payload> {
   addedFields?: Record<string, number>;
   /** The fields that hold a person's own words, which never give way in silence. */
   typedFields?: string[];
+  /** The entry ends by becoming another. Words that its deletion crossed are set aside for that one, and raise no notice. */
+  handsOverWords?: boolean;
   /** Of two phones that each made the entry, whether the values of `ours` stand. Undefined leaves it to the later edit. */
   outranks?(ours: Payload, theirs: Payload): boolean | undefined;
   /** What the phone's lists are ordered and paged by. */
@@ -19,7 +21,7 @@ export interface EntityDefinition<Payload> {
   happenedAt?(payload: Payload): string;
   /** The one user who receives the entry; without it, the whole family does. */
   privateTo?(payload: Payload): string;
-  /** The entry holds nothing that was typed, so losing to a newer edit is not worth a notice. */
+  /** Losing to a newer edit is not worth a notice, except for `typedFields`. */
   losesQuietly?: boolean;
 }
 

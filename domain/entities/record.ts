@@ -63,7 +63,8 @@ const DEFINITIONS = {
     repeats: ['kind'],
     defaults: { wet: true, kind: DIAPER_KINDS[0] },
   },
-  sleep: { fields: {}, unasked: { stoppedAt }, lasts: true },
+  // A paused timer is saved as its stretches, and the later ones name the first.
+  sleep: { fields: {}, unasked: { stoppedAt, firstStretchId: optional(idField, null) }, lasts: true },
   urine: { fields: { amount: choice('amount', AMOUNTS) }, soils: 'wet' },
   stool: {
     fields: {
@@ -169,7 +170,7 @@ const schemas = RECORD_TYPES.map(schemaOf) as [z.ZodObject, ...z.ZodObject[]];
 export const record = defineEntity({
   schema: z.discriminatedUnion('type', schemas) as z.ZodType as z.ZodType<RecordPayload>,
   anyType: common.extend({ type: z.string() }),
-  addedFields: { stoppedAt: 2, sharedWithId: 2 },
+  addedFields: { stoppedAt: 2, sharedWithId: 2, firstStretchId: 2 },
   // The feed or the sleep ended at the first Stop, whichever phone reaches the server first.
   outranks(ours, theirs) {
     const [our, their] = [ours, theirs].map((payload) => ('stoppedAt' in payload ? payload.stoppedAt : null));

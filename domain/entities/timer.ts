@@ -15,8 +15,13 @@ export const timer = defineEntity({
     babyId: idField,
     type: z.enum(['breast', 'sleep']),
     stretches: z.array(stretch).min(1).max(500),
+    // As typed so far. The record's limit is checked at Stop, so that no key or paste is dropped.
+    note: optional(z.string(), ''),
     authorId: authorField,
   }),
+  addedFields: { note: 2 },
+  typedFields: ['note'],
+  handsOverWords: true,
   sortKey: (payload) => payload.stretches[0]?.from ?? '',
   kind: (payload) => payload.type,
   losesQuietly: true,

@@ -16,6 +16,13 @@ async function press(page, name, next) {
   await expect(button(page, next)).toBeVisible();
 }
 
+const stopwatch = (page) => page.getByRole('timer').first();
+
+async function stopAndSave(page) {
+  await button(page, 'Stop and save').click();
+  await expect(page).toHaveURL('/timeline');
+}
+
 const setVisibility = (page, value) =>
   page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -30,7 +37,7 @@ test('five minutes on screen and two in the background make seven, started and s
   await expect(figures(page, 'Breast. Today: 0 min.')).toBeVisible();
   await press(page, 'Start left side', 'Stop');
   await clock(page, '10:05');
-  await expect(page.getByRole('timer').first()).toHaveText('5:00');
+  await expect(stopwatch(page)).toHaveText('5:00');
   await setVisibility(page, 'hidden');
   await clock(page, '10:07');
   await setVisibility(page, 'visible');
@@ -51,14 +58,14 @@ test('a timer that began on an earlier day says which', async ({ openPhone, owne
   await expect(text(page, 'Started 6 Mar 2024, 10:00')).toBeVisible();
 });
 
-test('a timer outlives the app, and Save stops it', async ({ openPhone, owner }) => {
+test('a timer outlives the app, and is saved without a Pause', async ({ openPhone, owner }) => {
   const page = await openAtTen(openPhone, owner);
   await button(page, 'Breastfeeding').click();
   await press(page, 'Start right', 'Pause right');
   await clock(page, '10:12');
   await page.reload();
-  await expect(page.getByRole('timer').first()).toHaveText('12:00');
-  await save(page);
+  await expect(stopwatch(page)).toHaveText('12:00');
+  await stopAndSave(page);
   await expect.poll(() => owner.entries('record')).toMatchObject([{ leftSec: 0, rightSec: 720 }]);
 });
 
@@ -81,17 +88,128 @@ test('after both sides and a pause, Home names the last side and offers the othe
   await expect(figures(page, 'Breast. Today: 0 min.')).toBeVisible();
 });
 
-test('a running timer takes a note and a corrected length', async ({ openPhone, owner }) => {
+test('a sleep starts from what was typed, takes a new start while it runs, and leaves no draft', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openAtTen(openPhone, owner);
+  await button(page, 'Sleep').click();
+  await button(page, '15 min ago').click();
+  await fill(page, { Note: 'In the pram' });
+  await press(page, 'Start timer', 'Pause');
+  await clock(page, '10:30');
+  await stopAndSave(page);
+  await expect(rows(page, /^Sleep, 09:45, 45 min · until 10:30, In the pram$/)).toBeVisible();
+
+  await setTime(page, '2024-03-07T00:10:00Z');
+  await page.goto('/record/new/sleep');
+  await expect(field(page, 'Start time')).toHaveValue('00:10');
+  await expect(field(page, 'Note')).toHaveValue('');
+  await press(page, 'Start timer', 'Pause');
+  await field(page, 'Start time').click();
+  await page.keyboard.type('2350');
+  await expect(text(page, 'Started yesterday, 23:50')).toBeVisible();
+  await button(page, '5 min earlier').click();
+  await expect(field(page, 'Start time')).toHaveValue('23:45');
+  await setTime(page, '2024-03-07T00:20:00Z');
+  await expect(stopwatch(page)).toHaveText('35:00');
+
+  await fill(page, { 'Start time': '00:30' });
+  await button(page, 'Stop and save').click();
+  await expect(
+    text(page, 'A timer starts in the past, and counts 14 hours at most. Check the time.'),
+  ).toBeVisible();
+  await expect(text(page, 'Started yesterday, 23:45')).toBeVisible();
+  await expect(button(page, 'Pause')).toBeVisible();
+});
+
+test('a feed runs on while it is corrected, has one button to end it, and runs on after Undo', async ({
+  openPhone,
+  owner,
+}) => {
   const page = await openAtTen(openPhone, owner);
   await press(page, 'Start left side', 'Stop');
-  await clock(page, '10:12');
-  await button(page, 'Breastfeeding').click();
-  await button(page, 'Add a note or change the times').click();
-  await expect(field(page, 'Left')).toHaveValue('12');
-  await fill(page, { Right: '3', Note: 'Hiccups' });
-  await save(page);
-  await expect(rows(page, /^Breastfeeding, 10:00, Left 12 min · Right 3 min, Hiccups$/)).toBeVisible();
+  await clock(page, '10:03');
+  await press(page, 'Add a note or change the times', 'Stop and save');
+  await expect(page.getByRole('button', { name: /Stop|Save/ })).toHaveCount(1);
+  await expect(field(page, 'Left')).toHaveValue('3');
+  await clock(page, '10:15');
+  await stopAndSave(page);
+  await expect(rows(page, /^Breastfeeding, 10:00, Left 15 min$/)).toBeVisible();
+
+  await button(page, 'Undo').click();
+  await tab(page, 'Home').click();
+  await clock(page, '10:20');
+  await expect(stopwatch(page)).toHaveText('20:00');
+  await press(page, 'Add a note or change the times', 'Stop and save');
+  await field(page, 'Right').click();
+  await page.keyboard.type('500');
+  await field(page, 'Left').click();
+  await expect(text(page, 'Type from 0 to 120 minutes.')).toBeVisible();
+  await expect(text(page, 'Started 10:00')).toBeVisible();
+  await page.keyboard.type('12');
+  await fill(page, { Right: '3' });
+  await expect(stopwatch(page)).toHaveText('15:00');
+  await clock(page, '10:22');
+  await stopAndSave(page);
+  await expect(rows(page, /^Breastfeeding, 10:00, Left 14 min · Right 3 min$/)).toBeVisible();
   await expect.poll(() => owner.entries('timer')).toEqual([]);
+});
+
+test('a note shows on every phone as it is typed, and reaches the record also from an offline one', async ({
+  openPhone,
+  owner,
+  server,
+}) => {
+  const other = await openAtTen(openPhone, await coCaregiver(server.url, owner.family));
+  const page = await openAtTen(openPhone, owner);
+  await press(page, 'Start left side', 'Stop');
+  await press(page, 'Add a note or change the times', 'Stop and save');
+  await field(page, 'Note').pressSequentially('Had the hiccups');
+  await button(page, 'Back').click();
+  await expect(text(other, 'Had the hiccups')).toBeVisible();
+
+  await other.context().setOffline(true);
+  await press(other, 'Add a note or change the times', 'Stop and save');
+  await fill(other, { Note: 'Had the hiccups twice' });
+  await button(other, 'Back').click();
+  await clock(page, '10:10');
+  await press(page, 'Stop', 'Start right side');
+  await expect.poll(() => owner.entries('record')).toMatchObject([{ note: 'Had the hiccups' }]);
+  await other.context().setOffline(false);
+  for (const phone of [other, page]) {
+    await tab(phone, 'Timeline').click();
+    await expect(rows(phone, /^Breastfeeding, 10:00, Left 10 min, Had the hiccups twice/)).toBeVisible();
+  }
+  expect(await owner.entries('conflict')).toEqual([]);
+});
+
+test('a feed left paused is saved by the next Start, and a paused sleep as its stretches', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openAtTen(openPhone, owner);
+  await clock(page, '15:10');
+  await press(page, 'Start left side', 'Pause left');
+  await clock(page, '15:20');
+  await press(page, 'Pause left', 'Start left');
+  await clock(page, '20:00');
+  await press(page, 'Start right', 'Pause right');
+  await expect(page.getByText('Saved the feed of 15:10: Left 10 min. A new one has started.')).toBeVisible();
+  await expect(text(page, 'Started 20:00')).toBeVisible();
+
+  await clock(page, '21:00');
+  await button(page, 'Sleep').click();
+  await press(page, 'Start timer', 'Pause');
+  await setTime(page, '2024-03-07T01:00:00Z');
+  await press(page, 'Pause', 'Resume');
+  await setTime(page, '2024-03-07T02:00:00Z');
+  await press(page, 'Resume', 'Pause');
+  await setTime(page, '2024-03-07T07:00:00Z');
+  await stopAndSave(page);
+  await expect(page.getByText('Saved: 21:00–01:00, 02:00–07:00')).toBeVisible();
+  await expect(rows(page, /^Sleep, 21:00, 4 h · until 01:00$/)).toBeVisible();
+  await expect(rows(page, /^Sleep, 02:00, 5 h · until 07:00$/)).toBeVisible();
 });
 
 test('a timer left running overnight asks for the real length', async ({ openPhone, owner }) => {
@@ -112,16 +230,24 @@ test('a timer left running overnight asks for the real length', async ({ openPho
     .toMatchObject([{ time: from, leftSec: 1200, authorId: owner.userId }]);
 });
 
-test("a sleep timer is stopped from another caregiver's Home", async ({ openPhone, owner, server }) => {
+test("a sleep timer is stopped from another caregiver's Home, which says if it overlaps a sleep", async ({
+  openPhone,
+  owner,
+  server,
+}) => {
   const other = await openAtTen(openPhone, await coCaregiver(server.url, owner.family));
   const page = await openAtTen(openPhone, owner);
   await button(page, 'Sleep').click();
   await press(page, 'Start timer', 'Pause');
-  await button(page, 'Back').click();
 
   for (const phone of [page, other]) await clock(phone, '11:30');
+  await owner.store([record(owner, 'sleep', '2024-03-06T11:00:00Z', { endTime: '2024-03-06T11:10:00Z' })]);
+  await expect(figures(other, 'Sleep. Today: 10 min.')).toBeVisible();
   await button(other, 'Stop sleep timer').click();
-  await expect(figures(page, 'Sleep. Today: 1 h 30 min.')).toBeVisible();
+  await button(other, 'Save anyway').click();
+  await expect(rows(page, /^Sleep, 10:00, 1 h 30 min/)).toBeVisible();
+  await tab(page, 'Home').click();
+  await expect(figures(page, 'Sleep. Today: 1 h 40 min.')).toBeVisible();
   await expect(button(page, 'Stop sleep timer')).toBeHidden();
 });
 

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import { localDateOf } from '@/domain/calendar';
 import { startingValues, type RecordValues } from '@/domain/care/form';
-import type { Timer } from '@/domain/care/timers';
 import type { RecordType } from '@/domain/entities/record';
 import { newId } from '@/lib/core/device/ids';
 import { currentSession } from '@/lib/core/session/state';
-import { ask, confirmDestroying } from '@/lib/kit/feedback/dialog';
+import { ask } from '@/lib/kit/feedback/dialog';
 import { offerUndo } from '@/lib/kit/feedback/snackbar';
 import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import type { Exit } from '@/lib/kit/forms/navigation';
-import { deleteKeeping, type SideEdit } from '@/lib/kit/forms/recently-deleted';
+import type { SideEdit } from '@/lib/kit/forms/recently-deleted';
 import { formatDate, formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { unitsChoice } from '@/lib/kit/text/units';
@@ -18,7 +17,6 @@ import { leavingShared } from './diapers';
 import { addRecord, takeBackRecord } from './edits';
 import { linkedDiaper, overlappingSleep, type CareRecord } from './queries';
 import { viewTimeline } from './timeline';
-import { resumeTimer, stopTimer, type Stop } from './timers';
 
 export function openRecordForm(type: RecordType): void {
   router.navigate(`/record/new/${type}`);
@@ -99,30 +97,4 @@ export async function deleteAfterAsking(record: CareRecord): Promise<boolean> {
   if (!doomed) return false;
   await deleteWithUndo('record', doomed.ids, t('care.delete.done', { name }), doomed.leaving);
   return true;
-}
-
-export async function stopAndAnnounce(timer: Timer): Promise<Stop['outcome']> {
-  const stop = await currentSession().store.write((tx) => stopTimer(tx, timer));
-  if (stop.outcome === 'saved') {
-    const summary = describeRecord({ ...stop.record, note: '' }, unitsChoice.get());
-    offerUndo(t('care.timer.saved', { summary }), (tx) => resumeTimer(tx, stop.timer));
-  }
-  return stop.outcome;
-}
-
-/** A forgotten timer opens its form, which asks for the real length. */
-export async function stopFromHome(timer: Timer): Promise<void> {
-  if ((await stopAndAnnounce(timer)) === 'forgotten') openRecordForm(timer.type);
-  else viewTimeline({});
-}
-
-/** Returns whether the timer was discarded. */
-export async function discardAfterAsking({ id }: Timer): Promise<boolean> {
-  const sure = await confirmDestroying(
-    t('care.timer.discardTitle'),
-    t('care.timer.discardBody'),
-    t('care.timer.discard'),
-  );
-  if (sure) await currentSession().store.write((tx) => deleteKeeping(tx, 'timer', [id]));
-  return sure;
 }

@@ -8,6 +8,7 @@ import { periodOfDays, type Period } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
 import { isKnownType, recordDefinition, type RecordType } from '@/domain/entities/record';
 import { listEntries, type EntryFilter } from '@/lib/core/db/entries';
+import { readLocal } from '@/lib/core/db/outbox';
 import type { Reader } from '@/lib/core/db/store';
 
 export type CareRecord<Type extends RecordType = RecordType> = Extract<Entry<'record'>, { type: Type }>;
@@ -36,6 +37,10 @@ export async function linkedDiaper(
 // A late edit from an offline phone can bring a stopped timer back. Its record, even a deleted one, outranks it.
 const NOT_STOPPED =
   "NOT EXISTS (SELECT 1 FROM entries AS saved WHERE saved.entity = 'record' AND saved.id = entries.id)";
+
+export async function isStopped(db: Reader, timerId: string): Promise<boolean> {
+  return (await readLocal(db, [{ entity: 'record', id: timerId }])).length > 0;
+}
 
 /** If two offline phones each started one, the second shows once the first is stopped. */
 export async function openTimer(db: Reader, babyId: string, type: TimerType): Promise<Timer | null> {

@@ -1,3 +1,5 @@
+import { keepSettlingStops } from '@/lib/care/crossed-stops';
+import { takeNotesFromOldDrafts } from '@/lib/care/timer-notes';
 import { deleteSetAsideStore } from '@/lib/core/db/open';
 import { setCrashReportUser } from '@/lib/core/device/crash-reports';
 import { erasePickerCache } from '@/lib/core/device/picker-cache';
@@ -22,11 +24,13 @@ const crashWorker: SessionWorker = {
 
 export const sessionWorkers: SessionWorker[] = [
   { start: loadPreferences },
+  { start: takeNotesFromOldDrafts },
   { start: loadDrafts },
   { start: preloadBabies },
   { start: keepQueriesFresh },
   { start: keepErasingExpired },
   { start: tellOfLosses },
+  { start: keepSettlingStops },
   { start: keepSyncing },
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },

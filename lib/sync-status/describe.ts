@@ -18,6 +18,7 @@ const TYPED: { [Name in EntityName]?: Lines<Name> } = {
     formatInstant(record.time),
     record.note,
   ],
+  timer: ({ type, note }) => [recordName(type), note],
   milestone: ({ title, date, note }) => [title, formatDate(date), note],
   diary: ({ date, placeName, text }) => [formatDate(localDateOf(date)), placeName, text],
   memo: ({ text, dueAt }) => [text, dueAt && formatInstant(dueAt)],

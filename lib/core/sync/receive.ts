@@ -3,6 +3,7 @@ import { withDefaults } from '@/domain/entities/formats';
 import type { Change, ErrorBody, PushResult } from '@/domain/protocol';
 import { hearOfConflict, reportConflict } from '@/lib/core/db/conflicts';
 import { putVersions } from '@/lib/core/db/entries';
+import { setWordsAside } from '@/lib/core/db/handover';
 import { merge, type Merged, type Queued } from '@/lib/core/db/merge';
 import { addLostNotice, addNotice } from '@/lib/core/db/notices';
 import { dequeue, enqueue, entryKeyOf, markRefused, readLocal, type LocalEntry } from '@/lib/core/db/outbox';
@@ -57,10 +58,11 @@ export async function receiveVersions(tx: Transaction, received: Change[]): Prom
   for (const change of received) {
     const local = locals.get(entryKeyOf(change));
     const remote = completed(change, local);
+    const isHandover = await setWordsAside(tx, local, remote);
     let version = remote;
     if (local?.queued) {
       const merged = merge(local.version, local.queued, remote);
-      await reportLosses(tx, [local.version, local.queued, remote], merged);
+      if (!isHandover) await reportLosses(tx, [local.version, local.queued, remote], merged);
       merges.push(merged);
       version = merged.version;
     } else if (local && remote.updatedAt < local.version.updatedAt) continue;

@@ -142,7 +142,12 @@ export const care = {
     asleep: 'Asleep',
     sleepPaused: 'Sleep paused',
     saved: 'Saved: {{summary}}',
+    stopAndSave: 'Stop and save',
+    savedEarlier: 'Saved the feed of {{time}}: {{summary}}. A new one has started.',
+    stretch: '{{from}}–{{until}}',
     adjust: 'Add a note or change the times',
+    earlier: '{{minutes}} min earlier',
+    othersKept: 'Its other stretches are saved as they are: {{stretches}}.',
     forgotten: 'This timer has run for {{length}}. How long was it really?',
     discard: 'Discard timer',
     discardTitle: 'Discard this timer?',
@@ -198,6 +203,9 @@ export const care = {
     futureOnTwelveHours:
       'That time has not come yet. Check AM or PM, and if it was last night, tap Yesterday.',
     futureEnd: 'That end has not come yet. If the sleep began last night, tap Yesterday.',
+    timerStart: 'A timer starts in the past, and counts {{hours}} hours at most. Check the time.',
+    timerLength: 'A timer counts {{hours}} hours at most, both sides together.',
+    startAfterPause: 'That is after the first pause or change of side. Pick an earlier start.',
     sleepLength: 'A sleep ends after it starts, and lasts {{hours}} hours at most. Check both times.',
   },
 } as const;
