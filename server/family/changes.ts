@@ -4,14 +4,14 @@ import { requestErasure } from '../db/erasure';
 import { instantIn, type Database, type FamilyRow } from '../db/tables';
 import { Refusal } from '../errors';
 import { lockUser } from '../users';
-import { hasDeparted, recordDeparture } from './departures';
+import { hasDeparted, joiningTime, recordDeparture } from './departures';
 import { newInviteCode } from './invite-code';
 import { findFamily, touchProfile } from './queries';
 
 async function addMember(trx: Database, userId: string, familyId: string): Promise<void> {
   await trx
     .insertInto('members')
-    .values({ user_id: userId, family_id: familyId, joined_at: instantIn(0) })
+    .values({ user_id: userId, family_id: familyId, joined_at: await joiningTime(trx, familyId, userId) })
     .execute();
 }
 
@@ -106,15 +106,15 @@ export async function dropMember(
 
 /** However a member goes, the code that they know goes with them. */
 export async function removeMember(trx: Database, family: FamilyRow, userId: string): Promise<FamilyRow> {
-  await dropMember(trx, family, userId);
   await recordDeparture(trx, family.id, userId);
+  await dropMember(trx, family, userId);
   return renewInviteCode(trx, family);
 }
 
 /** Its members, entries and photo rows go with it. `eraseDeleted` then removes the files. */
 export async function deleteFamily(trx: Database, { id }: FamilyRow): Promise<void> {
+  await recordDeparture(trx, id);
   await trx.deleteFrom('families').where('id', '=', id).execute();
   await trx.insertInto('departed_families').values({ id }).execute();
-  await recordDeparture(trx, id);
   await requestErasure(trx);
 }

@@ -10,17 +10,40 @@ const hashOf = (familyId: string, userId = 'everyone'): string => sha256(`${fami
 // The end of an account is recorded as its departure from this.
 const ACCOUNTS = 'accounts';
 
-/** Without a user, the family itself was deleted. */
-export async function recordDeparture(trx: Database, familyId: string, userId?: string): Promise<void> {
+/** Phones compare departures with joinings, so the two keep their order even if the server's clock goes back. */
+function nowOrJustAfter(earlier?: string | null): string {
+  return new Date(Math.max(Date.now(), earlier ? Date.parse(earlier) + 1 : 0)).toISOString();
+}
+
+async function record(trx: Database, key_hash: string, departed_at: string): Promise<void> {
   await trx
     .insertInto('departures')
-    .values({ key_hash: hashOf(familyId, userId), departed_at: instantIn(0) })
+    .values({ key_hash, departed_at })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
+/** Comes before the members are deleted. Without a user, the family itself is. */
+export async function recordDeparture(trx: Database, familyId: string, userId?: string): Promise<void> {
+  const joined = await trx
+    .selectFrom('members')
+    .select(({ fn }) => fn.max('joined_at').as('at'))
+    .where('family_id', '=', familyId)
+    .executeTakeFirst();
+  await record(trx, hashOf(familyId, userId), nowOrJustAfter(joined?.at));
+}
+
+export async function joiningTime(trx: Database, familyId: string, userId: string): Promise<string> {
+  const departed = await trx
+    .selectFrom('departures')
+    .select(({ fn }) => fn.max('departed_at').as('at'))
+    .where('key_hash', '=', hashOf(familyId, userId))
+    .executeTakeFirst();
+  return nowOrJustAfter(departed?.at);
+}
+
 export function recordAccountDeletion(trx: Database, userId: string): Promise<void> {
-  return recordDeparture(trx, ACCOUNTS, userId);
+  return record(trx, hashOf(ACCOUNTS, userId), instantIn(0));
 }
 
 /** For a family that a backup brings back, whose phones would otherwise be told to clear it. */

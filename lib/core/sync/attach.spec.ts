@@ -1,7 +1,8 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { DAY_MS } from '@/domain/calendar';
 import { call, change, coCaregiver, ownerWithBaby, signedInUser } from '@/e2e/support/caller';
 import { dropConnections, headlessPhone, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { eventually, photoPhone } from '@/e2e/support/photo-phone';
@@ -146,6 +147,40 @@ test.each(Object.keys(departures))(
     await expectCleared(people.phone);
   },
 );
+
+describe('with a server whose clock has gone back 3 days', () => {
+  function setClockBack() {
+    vi.setSystemTime(Date.now() - 3 * DAY_MS);
+    onTestFinished(() => void vi.useRealTimers());
+  }
+
+  test.each(Object.keys(departures))('a phone whose user %s is cleared', async (how) => {
+    const people = await joinedAfterBackup();
+    setClockBack();
+    await departures[how](people);
+    await expectCleared(people.phone);
+  });
+
+  test('the owner’s phone does not make a deleted family anew', async () => {
+    const owner = await ownerWithBaby(server.url);
+    const phone = await syncedPhone(server.url, owner);
+    setClockBack();
+    await owner.send('DELETE', '/family');
+    await expectCleared(phone);
+    expect(await familyOf(owner)).toBeNull();
+  });
+
+  test('an earlier departure still does not count against a place that was taken up again', async () => {
+    const owner = await ownerWithBaby(server.url);
+    const relative = await coCaregiver(server.url, owner.family);
+    await remove(relative, relative);
+    const backup = await server.backUp();
+    setClockBack();
+    const phone = await joinAndLog(relative, { ...owner, family: await familyOf(owner) });
+    await restore(backup);
+    await expectWaiting(phone);
+  });
+});
 
 test('the co-caregiver of a family that is younger than the backup sends to the one made anew', async () => {
   const { owner, relative, ownerPhone, phone } = await familyYoungerThanBackup();
