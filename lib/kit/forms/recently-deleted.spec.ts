@@ -3,6 +3,7 @@ import { DAY_MS } from '@/domain/calendar';
 import { syncAll } from '@/e2e/support/headless-phone';
 import { familyWithPhoto } from '@/e2e/support/photo-phone';
 import { startServer } from '@/e2e/support/server';
+import { editEntry } from '@/lib/core/db/edits';
 import { readValues } from '@/lib/core/db/key-values';
 import { storeDraft } from './draft-store';
 import { deleteForGood, deleteKeeping, eraseExpired, listDeleted, restore } from './recently-deleted';
@@ -86,6 +87,17 @@ test("an entry that another caregiver's edit brought back is no longer listed", 
   await ben.edit('milestone', id, { note: 'Keep it' });
   await syncAll(ann, ben);
   expect(await listed(ann)).toEqual([]);
+});
+
+test('Delete for good ends every copy of an entry that came back and was deleted again', async () => {
+  const { ann, id, listed } = await family();
+  const opened = await ann.find('milestone', id);
+  await remove(ann, id);
+  await ann.store.write((tx) => editEntry(tx, 'milestone', opened));
+  await remove(ann, id);
+  const [item] = await listed(ann);
+  await ann.store.write((tx) => deleteForGood(tx, item));
+  expect([await listed(ann), await kept(ann)]).toEqual([[], {}]);
 });
 
 test('a draft is listed once its baby or its entry is gone', async () => {

@@ -177,8 +177,16 @@ export async function listDeleted(db: Reader, babyIds: string[], now: number): P
   ];
 }
 
-export async function deleteForGood(tx: Transaction, { id, entity, drafts }: DeletedItem): Promise<void> {
+export async function deleteForGood(tx: Transaction, item: DeletedItem): Promise<void> {
+  const { id, entity, entries, drafts } = item;
   await writeValue(tx, DELETED + id, undefined);
+  // An entry that came back and was deleted again has an earlier copy, which would take this one's place.
+  const isEnded = (copy: AnyEntry): boolean => entries.some((entry) => entry.id === copy.id);
+  for (const [otherId, other] of Object.entries(await readValues<Deletion>(tx, DELETED))) {
+    if (!other.entries.some(isEnded)) continue;
+    const left = other.entries.filter((copy) => !isEnded(copy));
+    await writeValue(tx, DELETED + otherId, left.length > 0 ? { ...other, entries: left } : undefined);
+  }
   for (const key of Object.keys(drafts)) {
     await storeDraft(tx, key, undefined);
     showDraft(key, undefined);
