@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { useSessionState } from '@/lib/core/session/state';
 import { BabiesContext, useStoredBabies } from '@/lib/family/babies';
 import { useNotificationTaps } from '@/lib/reminders/taps';
 import { Restoring } from '../sync-status/Restoring';
 import { AccountActions } from './AccountActions';
 import { BabyForm } from './BabyForm';
+import { DetachedCard } from './DetachedCard';
 import { RemovedBabies } from './RemovedBabies';
 
 interface FamilyGateProps {
@@ -15,12 +17,20 @@ interface FamilyGateProps {
 export function FamilyGate({ children }: FamilyGateProps): ReactElement {
   const [skipped, setSkipped] = useState(false);
   const { babies, restored } = useStoredBabies();
+  // No more history comes for a family that the server lacks.
+  const settled = useSessionState((state) => Boolean(state.account?.detached)) || restored;
   const hasBaby = babies.length > 0;
-  const open = hasBaby && (restored || skipped);
+  const open = hasBaby && (settled || skipped);
   useNotificationTaps(open);
 
-  const standIn = restored ? (
-    <BabyForm notice={<RemovedBabies />}>
+  const notices = (
+    <>
+      <DetachedCard />
+      <RemovedBabies />
+    </>
+  );
+  const standIn = settled ? (
+    <BabyForm notice={notices}>
       <AccountActions />
     </BabyForm>
   ) : (

@@ -110,6 +110,27 @@ test('a co-caregiver who signed up after the backup is told to join again, and t
   await expect.poll(() => servedPhoto(url, owner, photoId)).not.toBeNull();
 });
 
+test('a phone whose server loses the family during the first fetch offers the way back in', async ({
+  openPhone,
+  restorable,
+}) => {
+  const { url } = restorable;
+  const owner = await ownerWithBaby(url);
+  const { email, send } = await signedInUser(url);
+  restorable.backUp();
+  await send('POST', '/family/join', { inviteCode: owner.family.inviteCode });
+  const page = await openPhone({ baseURL: url });
+  await page.route(/\/sync(\?|$)/, (route) => route.abort());
+  await signIn(page, email);
+  await expect(text(page, "Fetching your family's entries")).toBeVisible();
+
+  await restorable.restore();
+  await page.unrouteAll();
+  await field(page, 'Invite code').fill((await owner.send('GET', '/account')).body.family.inviteCode);
+  await button(page, 'Join family').click();
+  await expect(page.getByRole('heading', { name: 'Mia' })).toBeVisible();
+});
+
 test('an owner whom the backup puts in an earlier family leaves it, and their own comes back', async ({
   openPhone,
   restorable,

@@ -12,6 +12,7 @@ import { connect } from '@/e2e/support/sqlite';
 import { forgetDepartures } from '@/e2e/support/stored-data';
 import { writeValue } from '@/lib/core/db/key-values';
 import { readAccount } from './account';
+import { rescueUnsent } from './rescue';
 
 let server;
 beforeEach(async () => void (server = await startDurableServer()));
@@ -97,6 +98,17 @@ test('so does one whose account was stored by release 0.1.0', async () => {
   const { user, family } = await phone.store.read(readAccount);
   await phone.store.write((tx) => writeValue(tx, 'account', { user, family }));
   await restore(backup);
+  await expectWaiting(phone);
+  await join(relative, await familyOf(owner));
+  await expectDelivered(phone, owner);
+});
+
+test('a damaged database gives up all of a family that cannot be fetched again', async () => {
+  const { owner, relative, backup, phone: damaged } = await joinedAfterBackup();
+  await restore(backup);
+  await expectWaiting(damaged);
+  const phone = await headlessPhone(server.url, relative);
+  await rescueUnsent(phone.store, damaged.store);
   await expectWaiting(phone);
   await join(relative, await familyOf(owner));
   await expectDelivered(phone, owner);
