@@ -22,6 +22,8 @@ it.each([
   ['2025-12-25 or so', 'dateOrder'],
   ['13/13/2025', 'dateMonth'],
   ['31/04/2025', 'dateDay'],
+  ['31/04/25', 'dateDay'],
+  ['23-02-29', 'dateDay'],
   ['Feb 30, 2025', 'dateDay'],
   ['2024-03', 'dateOrder'],
   ['2024-13-06', 'dateMonth'],
@@ -70,6 +72,10 @@ it('never reads a date as another, however a region writes it', () => {
     }),
     SEEDED,
   );
+});
+
+it('takes a number that no day can be as the year', () => {
+  expect(parseDate('25/12/99')).toEqual({ value: '1999-12-25' });
 });
 
 it('says how many days the month has', () => {

@@ -47,6 +47,8 @@ function monthOf(text: string): number {
   return (text.length >= 3 && MONTHS.findIndex((name) => name.startsWith(text)) + 1) || NaN;
 }
 
+const isDayOfSomeMonth = ([, , day]: Spelled): boolean => Number(day) >= 1 && Number(day) <= 31;
+
 function readInOrder([yearText, monthText, dayText]: Spelled): Parsed<CalendarDate> {
   const [year, month, day] = [yearOf(yearText), monthOf(monthText), Number(dayText)];
   if (!(year >= EARLIEST_YEAR) || Number.isNaN(month) || !/^\d\d?$/.test(dayText)) return refuse('dateOrder');
@@ -61,7 +63,13 @@ export function parseDate(typed: string): Parsed<CalendarDate> {
   const text = plainText(typed).toLowerCase();
   if (text === '') return refuse('required');
   const bare = text.replace(WEEKDAY, '').replace(TIME_OF_DAY, '').replace(ORDINAL, '$1');
-  const readings = ordersOf(bare).map(readInOrder);
+  const orders = ordersOf(bare);
+  const readings = orders.map(readInOrder);
+  // 31/04/25 is a slip in the day, and not 25 April 2031.
+  const slip = readings.find(
+    ({ problem }, at) => problem?.code === 'dateDay' && isDayOfSomeMonth(orders[at]!),
+  );
+  if (slip) return slip;
   const days = [...new Set(readings.flatMap(({ value }) => value ?? []))].sort();
   if (days.length > 1) return offer(days, 'dateAmbiguous');
   if (days[0]) return { value: days[0] };

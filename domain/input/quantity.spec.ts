@@ -61,6 +61,7 @@ test.each([
   ['1/0', 'number'],
   ['1e3', 'number'],
   ['Infinity', 'number'],
+  ['7 lb 1/2', 'number'],
   ['7 cm', 'unit'],
   ['7 lb 16 oz', 'parts'],
   ['7.5 lb 8 oz', 'parts'],
@@ -82,5 +83,6 @@ test.each([
   ['7:75', 'parts'],
   ['7:3', 'duration'],
   ['7 30', 'duration'],
+  ['1 h 1/2', 'duration'],
   ['7 ml', 'duration'],
 ])('the length %j is refused as %s', (typed, code) => expect(parseDuration(typed).problem?.code).toBe(code));

@@ -61,7 +61,9 @@ function sumOn(ladder: Ladder, terms: Term[]): Parsed<number> | undefined {
   for (const [index, term] of terms.entries()) {
     const step = stepOf(term, ladder, above);
     const isUnnamedStart = term.unit === '' && index < terms.length - 1;
-    if (!step || isUnnamedStart || (above && step.size >= above.size)) return undefined;
+    // 1 h 1/2 is not an hour and half a minute.
+    const isLooseFraction = term.unit === '' && sum > 0 && term.value > 0 && term.value < 1;
+    if (!step || isUnnamedStart || isLooseFraction || (above && step.size >= above.size)) return undefined;
     const amount = step.counted ? term.count : term.value;
     if (above) {
       const most = Math.round(above.size / step.size);
