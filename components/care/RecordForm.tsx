@@ -9,7 +9,7 @@ import {
   type TypedRecord,
   type TypedValue,
 } from '@/domain/care/form';
-import { typedMoment } from '@/domain/care/moments';
+import { mendedFields, typedMoment, type When } from '@/domain/care/moments';
 import { fieldsOf, RECORD_NOTE, recordDefinition, type RecordType } from '@/domain/entities/record';
 import type { Units } from '@/domain/units';
 import { confirmTimes } from '@/lib/care/actions';
@@ -118,6 +118,9 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   const saved = useRef(false);
   const describeTheirs = (): string | undefined => record && describeRecord(record, units);
 
+  const changeWhen = (when: Partial<When>): void =>
+    draft.update(when, mendedFields(typed, { ...typed, ...when }));
+
   async function save(): Promise<void> {
     // The form stays under the thumb while it slides away.
     if (saved.current) return;
@@ -144,8 +147,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       draft={draft}
       dated={{
         date: typed.start.date,
-        change: (date) =>
-          draft.update({ start: { ...typed.start, date, settled: 'date' } }, ['date', 'time']),
+        change: (date) => changeWhen({ start: { ...typed.start, date, settled: 'date' } }),
       }}
       save={save}
       saveDisabled={!hasBaby}
@@ -184,7 +186,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
         birthDate={birthDate}
         onFocus={() => setTappedAt(now)}
         problems={problems}
-        onChange={(when) => draft.update(when, when.start ? ['date', 'time', 'endTime'] : ['endTime'])}
+        onChange={changeWhen}
       >
         <OtherVersion
           draft={draft}

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addDays, localDateOf, MINUTE_MS, type CalendarDate } from '@/domain/calendar';
-import type { TypedRecord } from '@/domain/care/form';
-import { parseEnd, parseStart, typedMoment, withTypedTime } from '@/domain/care/moments';
+import { parseEnd, parseStart, typedMoment, withTypedTime, type When } from '@/domain/care/moments';
 import { sleepSeconds } from '@/domain/care/totals';
 import type { Problem, Problems } from '@/domain/input/parsed';
 import { formatDuration } from '@/lib/care/describe';
@@ -24,8 +23,6 @@ function onThisClock(problem?: Problem): Problem | undefined {
   const mayBeWrongHalf = TWELVE_HOUR_CLOCK && problem?.code === 'care.problems.future';
   return mayBeWrongHalf ? { code: 'care.problems.futureOnTwelveHours' } : problem;
 }
-
-type When = Pick<TypedRecord, 'start' | 'end'>;
 
 interface WhenFieldsProps extends When {
   /** Its date follows a typed time. A stored record keeps its date. */

@@ -48,6 +48,23 @@ export function withTypedTime(
   return { ...moment, time: last?.time ?? time, date: last?.date ?? moment.date, settled };
 }
 
+export interface When {
+  start: TypedMoment;
+  end?: TypedTime;
+}
+
+/** The fields whose messages a change may have mended. A time that cannot be read stays so on any day. */
+export function mendedFields(before: When, { start, end }: When): string[] {
+  const isMended = (was = '', time = ''): boolean => was !== time || !parseTime(time).problem;
+  const isStartMoved = start.date !== before.start.date || start.time !== before.start.time;
+  const mended = {
+    date: start.date !== before.start.date,
+    time: isStartMoved && isMended(before.start.time, start.time),
+    endTime: isMended(before.end?.time, end?.time),
+  };
+  return Object.entries(mended).flatMap(([field, is]) => (is ? field : []));
+}
+
 function shows(instant: string, { hour, minute }: ClockTime): boolean {
   const time = new Date(instant);
   return time.getHours() === hour && time.getMinutes() === minute;

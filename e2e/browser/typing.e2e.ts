@@ -39,8 +39,9 @@ test('a form reads other units and orders, and offers the readings of what is am
   await keyIn('Time', '13:00 am');
   await button(page, 'Save').click();
   await expect(button(page, 'Use March 6, 2025')).toBeVisible();
+  // Each message stays until its own field is mended.
   await button(page, 'Use June 3, 2025').click();
-  await button(page, 'Save').click();
+  await expect(button(page, 'Use March 6, 2025')).toBeHidden();
   await button(page, 'Use 1:00 PM').click();
   await save(page);
   await expect(rows(page, /^Weight, 1:00 PM, 3.402 kg$/)).toBeVisible();
