@@ -108,7 +108,8 @@ export function TimerCard({ children, onCorrect, ...props }: TimerCardProps): Re
             />
           </Row>
           <Row justifyContent="space-between" flexWrap="wrap">
-            <Stopwatch timer={timer} size="giant" bold maxFontSizeMultiplier={1} />
+            {/* It is large enough as it is, and any larger would leave an hour's digits no room. */}
+            <Stopwatch timer={timer} size="giant" fontFamily="bold" maxFontSizeMultiplier={1} />
             {onCorrect && (
               <IconButton icon="create-outline" label={t('care.timer.adjust')} onPress={onCorrect} />
             )}
