@@ -90,8 +90,24 @@ async function settleStops(tx: Transaction): Promise<void> {
   for (const { id } of await listEntries(tx, 'baby')) await dropLateStretches(tx, id);
 }
 
+/** Rehearses the settling as a read, up to its first write. Nearly every pull has nothing to settle. */
+function isUnsettled(store: Store): Promise<boolean> {
+  const run = (): Promise<number> => Promise.reject(new Error('There is something to write'));
+  const rehearsal = { userId: store.userId, now: store.now(), run, announce: () => undefined };
+  return store.read((db) =>
+    settleStops({ ...db, ...rehearsal }).then(
+      () => false,
+      () => true,
+    ),
+  );
+}
+
+async function settleIfNeeded(store: Store): Promise<void> {
+  if (await isUnsettled(store)) await store.write(settleStops);
+}
+
 export function keepSettlingStops({ store }: { store: Store }): () => void {
   return store.subscribe((topics) => {
-    if (topics.has('cursor')) store.write(settleStops).catch(console.error);
+    if (topics.has('cursor')) settleIfNeeded(store).catch(console.error);
   });
 }

@@ -213,6 +213,20 @@ test('the latest feed may be a running timer, but not one dated ahead by a wrong
   expect(await latest(5)).toEqual({ time: iso(0), record: null });
 });
 
+test('a pull with no crossed Stop in it opens no write besides its own', async () => {
+  await startShared('sleep');
+  await wake(mum, 240, 300);
+  await stop(600, mum, 'sleep');
+  await syncAll(mum, dad);
+  await mum.create('record', { babyId, type: 'formula', time: iso(600), ml: 90 });
+  await mum.sync();
+  const write = vi.spyOn(dad.store, 'write');
+  await dad.exchange.pull();
+  await dad.store.vacuum();
+  expect(await records(dad)).toHaveLength(3);
+  expect(write).toHaveBeenCalledOnce();
+});
+
 describe('corrections', () => {
   test("a running sleep's start moves back on every phone, and it runs on", async () => {
     await startShared('sleep');
@@ -438,6 +452,24 @@ describe('the note', () => {
       ]);
     });
   });
+
+  test.each(ORDERS)(
+    'that differs on two phones that both stop stays readable, with %s first online',
+    async (_, inOrder) => {
+      await startShared();
+      await note(4, mum, 'Hiccups');
+      await note(5, dad, 'Burped');
+      await stop(10, mum);
+      await stop(11, dad);
+      await syncAll(...inOrder(), ...inOrder());
+      for (const phone of [mum, dad])
+        expect(await records(phone)).toMatchObject([{ leftSec: 600, note: 'Burped' }]);
+      expect(await mum.notices()).toMatchObject([
+        { reason: 'lost', change: { payload: { note: 'Hiccups' } } },
+      ]);
+      expect(await dad.notices()).toMatchObject([{ reason: 'replaced' }]);
+    },
+  );
 
   test('that was corrected on the record does not come back from a phone that slept', async () => {
     const { id } = await startShared();
