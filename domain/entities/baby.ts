@@ -24,6 +24,7 @@ export const baby = defineEntity({
     authorId: authorField,
   }),
   addedFields: { removedAt: REMOVAL_FORMAT, removedBy: REMOVAL_FORMAT },
+  typedFields: ['name'],
   sortKey: (payload) => payload.birthDate,
   happenedAt: (payload) => payload.birthDate,
 });

@@ -4,6 +4,7 @@ import { change, coCaregiver, ownerWithBaby, signedInUser } from '../support/cal
 import { freshData } from '../support/fresh-data';
 import { pickPhotos } from '../support/photos';
 import { jpeg, servedPhoto } from '../support/pictures';
+import { steadyPort } from '../support/ports';
 import { runCommand, startServerProcess } from '../support/server-process';
 import { forgetDepartures } from '../support/stored-data';
 
@@ -14,7 +15,8 @@ const test = browserTest.extend<{
   restorable: async ({}, use) => {
     const data = await freshData();
     const backup = data.newFolder();
-    let server = await startServerProcess(data.env);
+    const PORT = await steadyPort();
+    let server = await startServerProcess({ ...data.env, PORT });
     await use({
       url: server.url,
       backUp: () => expect(runCommand(['backup', backup], data.env).status).toBe(0),
@@ -22,11 +24,11 @@ const test = browserTest.extend<{
         await server.stop();
         await forgetDepartures(data.env);
         expect(runCommand(['restore', backup, '--replace'], data.env).status).toBe(0);
-        server = await startServerProcess({ ...data.env, PORT: new URL(server.url).port });
+        server = await startServerProcess({ ...data.env, PORT });
       },
       async startOver() {
         await server.stop();
-        server = await startServerProcess({ PORT: new URL(server.url).port });
+        server = await startServerProcess({ PORT });
       },
     });
     await server.stop();

@@ -2,6 +2,7 @@ import { buildServer } from '@/server/app';
 import { backUp, restore } from '@/server/commands/backup';
 import { readSettings, type Mode } from '@/server/settings';
 import { freshData, freshDatabase } from './fresh-data';
+import { steadyPort } from './ports';
 
 /** The real server inside the test's process, on a free loopback port, with a database of its own unless `env` names one. */
 export async function startServer(env = {}, mode: Mode = 'local') {
@@ -24,7 +25,8 @@ export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
   const data = await freshData();
   const emptied = [];
   const env = { ...data.env, ...extraEnv };
-  let running = await startServer(env, mode);
+  const PORT = await steadyPort();
+  let running = await startServer({ ...env, PORT }, mode);
   const { url } = running;
 
   async function pause() {
@@ -33,7 +35,7 @@ export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
     await stopping?.stop();
   }
   async function resume() {
-    running ??= await startServer({ ...env, PORT: new URL(url).port }, mode);
+    running ??= await startServer({ ...env, PORT }, mode);
   }
 
   return {

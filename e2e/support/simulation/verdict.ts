@@ -86,11 +86,13 @@ export async function checkEndState({ phones, onServer, entries, everStored, rol
     expect(phone.refusals).toEqual([]);
     told.set(phone, await phone.notices());
   }
-  for (const { id, updatedAt, deleted } of everStored) {
+  for (const { entity, id, updatedAt, deleted } of everStored) {
     // A deletion whose answer was lost is still queued, and gives way to another that arrives first.
     const deletions = entries.find((entry) => entry.id === id)?.acts.filter(({ deletes }) => deletes);
     if (deleted && deletions?.length > 1) continue;
-    expect(onServer[id]?.updatedAt >= updatedAt, `${id} stayed behind after a restore`).toBe(true);
+    // Two phones may each report the same conflict, and either copy will do.
+    const earliest = entity === 'conflict' ? '' : updatedAt;
+    expect(onServer[id]?.updatedAt >= earliest, `${id} stayed behind after a restore`).toBe(true);
   }
   expect([...told.values()].flat().filter(({ reason }) => reason === 'refused')).toEqual([]);
   for (const entry of entries) {

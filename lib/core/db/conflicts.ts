@@ -28,7 +28,7 @@ export async function reportConflict(
   if (!version.payload || (await readLocal(tx, [key])).length > 0) return;
   const payload = withDefaults('conflict', {
     familyId: version.payload.familyId,
-    babyId: version.payload.babyId,
+    babyId: version.entity === 'baby' ? version.id : version.payload.babyId,
     entity: version.entity,
     entryId: version.id,
     field,

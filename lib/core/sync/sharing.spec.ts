@@ -214,6 +214,14 @@ describe('words that give way', () => {
     ]);
   });
 
+  test("include a baby's name", async () => {
+    const { mum, dad, babyId } = await couple();
+    await mum.edit('baby', babyId, { name: 'Mila' });
+    await dad.edit('baby', babyId, { name: 'Mya' });
+    await expectEverywhere([mum, dad], 'baby', babyId, { name: 'Mya' });
+    expect(await mum.notices()).toMatchObject([{ reason: 'lost', change: { payload: { name: 'Mila' } } }]);
+  });
+
   test('outlast a deletion by someone who had not seen them', async () => {
     const { mum, dad, id } = await couple();
     await mum.edit('milestone', id, { note: 'At the lamp' });
