@@ -5,6 +5,7 @@ import { deleteEntry } from '@/lib/core/db/edits';
 import { findEntry, listEntries, type EntryFilter } from '@/lib/core/db/entries';
 import { takeWordsAside, type WordsAside } from '@/lib/core/db/handover';
 import { readValues, writeValue } from '@/lib/core/db/key-values';
+import { UNDONE } from '@/lib/core/db/notices';
 import type { Store, Transaction } from '@/lib/core/db/store';
 import type { CareRecord } from './queries';
 import { addLateWords, noteHolderOf, wasTypedHere, type NoteHolder } from './timer-notes';
@@ -13,7 +14,6 @@ import { addLateWords, noteHolderOf, wasTypedHere, type NoteHolder } from './tim
 
 /** How far back Stops are compared, which keeps a pull quick with years of sleeps. */
 const COMPARED_MS = 30 * DAY_MS;
-const UNDONE = 'family.undoneStop.';
 
 interface Undone {
   babyId: string;
@@ -67,8 +67,8 @@ async function dropLateStretches(tx: Transaction, babyId: string): Promise<void>
     await giveWay(tx, { entity: 'record', entry }, entry.firstStretchId!);
 }
 
-export function rememberUndone(tx: Transaction, timerId: string, babyId: string): Promise<void> {
-  return writeValue(tx, UNDONE + timerId, { babyId, at: tx.now } satisfies Undone);
+export function rememberUndone(tx: Transaction, recordId: string, babyId: string): Promise<void> {
+  return writeValue(tx, UNDONE + recordId, { babyId, at: tx.now } satisfies Undone);
 }
 
 /** A timer that went on after Undo may also have been stopped under its old id, by a phone that knew of neither. */

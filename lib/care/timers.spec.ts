@@ -358,11 +358,9 @@ describe('a paused sleep', () => {
       await stop(660, dad, 'sleep');
       if (again) await stop(again, mum, 'sleep');
       now = START + 800 * 60_000;
-      await syncAll(...inOrder(), ...inOrder());
-      for (const phone of [mum, dad]) {
-        expect(await sleeps(phone)).toEqual([NIGHT[0], [iso(300), iso(end)]]);
-        expect(await timerOn(phone, 'sleep')).toBeNull();
-      }
+      await expectOnBoth(inOrder(), async (phone) =>
+        expect(await sleeps(phone)).toEqual([NIGHT[0], [iso(300), iso(end)]]),
+      );
     });
   });
 });
@@ -418,6 +416,20 @@ describe('the note', () => {
       await note(5, dad, 'Burped');
       await stop(10, dad);
       await expectNote(inOrder(), 'Burped\nHiccups');
+    });
+
+    test.each([
+      ['sent', true],
+      ['unsent', false],
+    ])('is not replaced by the stale copy that a later Stop saved, when it was %s', async (_how, isSent) => {
+      await startShared();
+      await note(1, dad, 'Hicups');
+      await syncAll(dad, mum);
+      await note(4, mum, 'Hiccups, twice');
+      if (isSent) await mum.sync();
+      await stop(10, mum);
+      await stop(11, dad);
+      await expectNote(inOrder(), 'Hiccups, twice');
     });
 
     test('follows the timer through Undo', async () => {

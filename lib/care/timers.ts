@@ -121,7 +121,9 @@ export async function resumeTimer(
   { timer: { id, ...timer }, records }: Saved,
 ): Promise<void> {
   const { note } = (await findEntry(tx, 'record', id)) ?? timer;
-  for (const record of records) await deleteEntry(tx, 'record', record.id);
+  for (const record of records) {
+    await deleteEntry(tx, 'record', record.id);
+    await rememberUndone(tx, record.id, timer.babyId);
+  }
   await createEntry(tx, 'timer', resumedIdOf(id), { ...timer, note });
-  await rememberUndone(tx, id, timer.babyId);
 }

@@ -2,8 +2,9 @@ import { definitionOf } from '@/domain/entities';
 import { isKnownEntity } from '@/domain/entities/formats';
 import type { Change } from '@/domain/protocol';
 import { readValue, readValues, writeValue } from './key-values';
-import type { LocalEntry } from './outbox';
-import type { Transaction } from './store';
+import { justAfter, type Queued } from './merge';
+import { readLocal, type LocalEntry } from './outbox';
+import type { Reader, Transaction } from './store';
 import { fingerprintOf, recallWords, textIn, wordsOnlyIn, type Words } from './words';
 
 const SET_ASIDE = 'family.handover.';
@@ -28,6 +29,21 @@ export async function setWordsAside(
     await writeValue(tx, name, { ...words, seen } satisfies WordsAside);
   }
   return true;
+}
+
+/** Where two phones each made a record of one timer, its newer words stand, whichever record was made later. */
+export async function rankWords(db: Reader, ours: Change, queued: Queued, theirs: Change): Promise<Queued> {
+  if (queued.base || ours.entity !== 'record') return queued;
+  const [timer] = await readLocal(db, [{ entity: 'timer', id: ours.id }]);
+  if (!timer) return queued;
+  const touched = { ...queued.touched };
+  for (const words of wordsOnlyIn(theirs, ours)) {
+    const { field } = words;
+    if ((await recallWords(db, fingerprintOf(words))) !== 'unseen')
+      touched[field] = justAfter(theirs.updatedAt, ours.updatedAt);
+    else if (textIn(ours, field) === timer.queued?.base?.payload?.[field]) delete touched[field];
+  }
+  return { ...queued, touched };
 }
 
 export async function takeWordsAside(tx: Transaction): Promise<WordsAside[]> {

@@ -1,5 +1,6 @@
 import { definitionOf } from '@/domain/entities';
 import type { Change } from '@/domain/protocol';
+import { readValue } from './key-values';
 import type { Reader, Transaction } from './store';
 
 /** A version that does not stand, kept so that the user can read it and put it back. */
@@ -27,7 +28,11 @@ export async function addNotice(
   tx.announce('notices', 'noticeAdded');
 }
 
+/** Names, by id, the records whose deletion only took back a Stop. Another phone's Stop may bring them back unannounced. */
+export const UNDONE = 'family.undoneStop.';
+
 export async function addLostNotice(tx: Transaction, change: Change, fields: string[] = []): Promise<void> {
+  if (change.deleted && (await readValue(tx, UNDONE + change.id))) return;
   if (!definitionOf(change.entity).losesQuietly) await addNotice(tx, { reason: 'lost', change, fields });
 }
 
