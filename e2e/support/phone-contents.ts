@@ -21,6 +21,7 @@ export async function contentsOf(store) {
     return {
       entries,
       waiting: await readWaiting(db, 100),
+      notSent: await readWaiting(db, 100, { refused: true }),
       notices: await listNotices(db),
       facts: await readValues(db, ''),
     };
