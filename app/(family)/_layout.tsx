@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FamilyGate } from '@/components/family/FamilyGate';
+import { FamilyGate, Gated } from '@/components/family/FamilyGate';
 import { CrashedScreen } from '@/components/kit/CrashedScreen';
 import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
 import { SCREEN_PRESENTATION } from '@/lib/core/device/stacking';
@@ -11,19 +11,20 @@ const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
 export default function FamilyLayout(): ReactElement {
   return (
     <FamilyGate>
-      {(standIn) => (
-        <Stack
-          // The navigator stays while the gate is shut; without one, the router would move to another address.
-          screenLayout={({ children }) => <HiddenWhenUnfocused>{standIn ?? children}</HiddenWhenUnfocused>}
-          screenListeners={({ route }) => (FORM_ROUTE.test(route.name) ? { focus: withdrawOffer } : {})}
-          // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
-          screenOptions={({ route }) => ({
-            headerShown: false,
-            presentation: SCREEN_PRESENTATION,
-            animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
-          })}
-        />
-      )}
+      <Stack
+        screenLayout={({ route, children }) => (
+          <HiddenWhenUnfocused>
+            {route.name === '(tabs)' ? children : <Gated>{children}</Gated>}
+          </HiddenWhenUnfocused>
+        )}
+        screenListeners={({ route }) => (FORM_ROUTE.test(route.name) ? { focus: withdrawOffer } : {})}
+        // Forms rise like modals but stay in the stack: on iOS a native modal would cover the dialog and snackbar.
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          presentation: SCREEN_PRESENTATION,
+          animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+        })}
+      />
     </FamilyGate>
   );
 }

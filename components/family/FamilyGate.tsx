@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useSessionState } from '@/lib/core/session/state';
 import { BabiesContext, useStoredBabies } from '@/lib/family/babies';
 import { useNotificationTaps } from '@/lib/reminders/taps';
@@ -8,13 +8,20 @@ import { BabyForm } from './BabyForm';
 import { DetachedCard } from './DetachedCard';
 import { RemovedBabies } from './RemovedBabies';
 
-interface FamilyGateProps {
-  /** `standIn` takes each screen's place while the gate is shut. */
-  children(standIn: ReactElement | null): ReactElement;
+/** What takes each screen's place while the gate is shut. */
+const StandInContext = createContext<ReactElement | null>(null);
+
+export function useGateIsOpen(): boolean {
+  return useContext(StandInContext) === null;
+}
+
+/** Goes around each screen. The navigators stay while the gate is shut, or the router would move to another address. */
+export function Gated({ children }: { children: ReactNode }): ReactNode {
+  return useContext(StandInContext) ?? children;
 }
 
 /** Holds the family's screens back until its history is on the phone and it has a baby. */
-export function FamilyGate({ children }: FamilyGateProps): ReactElement {
+export function FamilyGate({ children }: { children: ReactNode }): ReactElement {
   const [skipped, setSkipped] = useState(false);
   const { babies, restored } = useStoredBabies();
   // No more history comes for a family that the server lacks.
@@ -36,5 +43,9 @@ export function FamilyGate({ children }: FamilyGateProps): ReactElement {
   ) : (
     <Restoring onSkip={hasBaby ? () => setSkipped(true) : undefined} />
   );
-  return <BabiesContext value={babies}>{children(open ? null : standIn)}</BabiesContext>;
+  return (
+    <BabiesContext value={babies}>
+      <StandInContext value={open ? null : standIn}>{children}</StandInContext>
+    </BabiesContext>
+  );
 }

@@ -68,8 +68,6 @@ export const test = base.extend<
       // A phone holds a call open only once it has the family's history.
       const hasHistory = email && page.waitForRequest(/\/sync\?.*wait=[1-9]/, { timeout: 60_000 });
       await Promise.all([page.goto(path), hasHistory]);
-      // A tab that opens while the history arrives is left with Home's address, which a reload would follow.
-      if (email && path !== '/' && new URL(page.url()).pathname === '/') await page.goto(path);
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

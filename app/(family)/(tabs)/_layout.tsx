@@ -1,13 +1,19 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { Gated, useGateIsOpen } from '@/components/family/FamilyGate';
 import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
 import { TabBar } from '@/components/kit/TabBar';
 
 export default function TabsLayout(): ReactElement {
+  const open = useGateIsOpen();
   return (
     <Tabs
-      tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <HiddenWhenUnfocused>{children}</HiddenWhenUnfocused>}
+      tabBar={(props) => open && <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <HiddenWhenUnfocused>
+          <Gated>{children}</Gated>
+        </HiddenWhenUnfocused>
+      )}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="index" />
