@@ -44,7 +44,7 @@ process.env.TZ = 'Europe/London';
 module.exports = {
   projects: [project(getIOSPreset(), tests), project(getAndroidPreset(), androidTests)],
 
-  // Each worker translates the whole app for itself, so a second one pays only with cores to spare.
-  maxWorkers: '25%',
+  // Each worker translates the app for itself, and the other checks run beside these.
+  maxWorkers: '50%',
   testTimeout: 600_000,
 };

@@ -1,4 +1,3 @@
-import { constants, setPriority } from 'node:os';
 import { findChromium } from './chromium.mjs';
 import { buildIfStale, installIfMissing, run } from './prepare.mjs';
 
@@ -16,7 +15,7 @@ if (!findChromium()) {
 installIfMissing();
 buildIfStale();
 
-// Each one's output is printed whole, in this order.
+// The longest first. Each one's output is printed whole, in this order.
 const CHECKS = {
   browser: 'playwright test',
   native: 'jest',
@@ -26,11 +25,8 @@ const CHECKS = {
 };
 
 const { concurrently } = await import('concurrently');
-const { commands, result } = concurrently(
+const { result } = concurrently(
   Object.entries(CHECKS).map(([name, command]) => ({ name, command: `npx ${command}` })),
   { group: true, timings: true, prefix: 'none' },
 );
-// The native tests are one long line of work, and would finish last on an equal share of the cores.
-for (const { name, pid } of commands)
-  if (name !== 'native') setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
 await result.catch(() => (process.exitCode = 1));
