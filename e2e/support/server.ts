@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { buildServer } from '@/server/app';
 import { backUp, restore } from '@/server/commands/backup';
 import { readSettings, type Mode } from '@/server/settings';
@@ -33,6 +34,8 @@ export async function startDurableServer(extraEnv = {}, mode: Mode = 'local') {
     const stopping = running;
     running = undefined;
     await stopping?.stop();
+    // Lets `fetch` see its kept connections close, or it may send the next call down one of them.
+    for (let turn = 0; turn < 3; turn++) await setImmediate();
   }
   async function resume() {
     running ??= await startServer({ ...env, PORT }, mode);

@@ -107,6 +107,7 @@ export async function simulate(server, seed: number) {
     time += chance.pick([0, 1, 1000, 60_000]);
     await Promise.resolve(act(chance.pick(phones))).catch(tolerate);
     await settle();
+    if (crashes.length > 0) throw crashes[0];
   }
 
   while (!network.isQuiet()) await network.moveOne().then(() => settle());
