@@ -3,6 +3,8 @@ import { Keyboard, ScrollView, TextInput, View, type ViewStyle } from 'react-nat
 import { SPACE } from '@/lib/kit/theme/tokens';
 import { RevealContext } from './FieldFrame';
 
+const AT_ONCE_MS = 100;
+
 interface ScrollerProps {
   contentStyle: ViewStyle;
   children: ReactNode;
@@ -14,14 +16,17 @@ export function Scroller({ contentStyle, children }: ScrollerProps): ReactElemen
   const content = useRef<View>(null);
   const shown = useRef({ top: 0, height: 0 });
   const lastFocused = useRef<unknown>(null);
-  const revealing = useRef(false);
+  const revealed = useRef(Infinity);
 
-  // Several fields may be refused at once; the first one to ask is the topmost.
+  // Several fields may ask at once, in any order, and the topmost wins.
   const reveal = useCallback((field: View, above: number = SPACE.wide) => {
-    if (revealing.current || !content.current) return;
-    revealing.current = true;
-    queueMicrotask(() => (revealing.current = false));
-    field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - above }));
+    if (!content.current) return;
+    field.measureLayout(content.current, (_x, y) => {
+      if (y >= revealed.current) return;
+      revealed.current = y;
+      setTimeout(() => (revealed.current = Infinity), AT_ONCE_MS);
+      scroller.current?.scrollTo({ y: y - above });
+    });
   }, []);
 
   // Android does this itself when the keyboard takes its room, but iOS does not.

@@ -87,9 +87,9 @@ export async function checkEndState({ phones, onServer, entries, everStored, rol
     told.set(phone, await phone.notices());
   }
   for (const { entity, id, updatedAt, deleted } of everStored) {
-    // A deletion whose answer was lost is still queued, and gives way to another that arrives first.
-    const deletions = entries.find((entry) => entry.id === id)?.acts.filter(({ deletes }) => deletes);
-    if (deleted && deletions?.length > 1) continue;
+    // A deletion whose answer was lost is still queued, and gives way to its own Undo or another that arrives first.
+    const acts = entries.find((entry) => entry.id === id)?.acts ?? [];
+    if (deleted && acts.filter(({ deletes, undoes }) => deletes || undoes).length > 1) continue;
     // Two phones may each report the same conflict, and either copy will do.
     const earliest = entity === 'conflict' ? '' : updatedAt;
     expect(onServer[id]?.updatedAt >= earliest, `${id} stayed behind after a restore`).toBe(true);
