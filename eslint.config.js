@@ -16,7 +16,7 @@ const inFolder = (folder, names) => names.split(' ').map((name) => `./${folder}/
 // Each folder of lib/ may use only those after it. docs/architecture.md has the picture.
 const SUBJECTS = inFolder(
   'lib',
-  'startup sync-status reminders ledger memos diary keepsakes milestones doctor growth care photos membership family',
+  'startup sync-status imports archive reminders ledger memos diary keepsakes milestones doctor trends growth care photos membership family',
 );
 const LIB_ORDER = [
   ...SUBJECTS,

@@ -5,7 +5,7 @@ import { definitionOf, ENTITY_NAMES, type EntityName, type Payload } from '.';
  * Raised by each release that adds a field, a choice, a record type or an entity. Release 0.1.1 has format 1.
  * A later format only adds, so whatever this release knows of an entry keeps its meaning.
  */
-export const DATA_FORMAT = 2;
+export const DATA_FORMAT = 3;
 
 export interface ParsedPayload {
   /** The fields that this release knows, with their defaults. Null if one breaks a rule. */

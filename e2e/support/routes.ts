@@ -1,6 +1,4 @@
-const RECORD_TYPES = 'jaundice height weight head breast formula stool urine sleep temp pump diaper'.split(
-  ' ',
-);
+import { RECORD_TYPES } from '@/domain/entities/record';
 
 /** The screens that need no entry, and so can also be seen empty. */
 export const LIST_ROUTES = [

@@ -1,3 +1,5 @@
+import { archive } from './archive';
+import { birth } from './birth';
 import { care } from './care';
 import { common } from './common';
 import { crash } from './crash';
@@ -5,7 +7,10 @@ import { deleted } from './deleted';
 import { diary } from './diary';
 import { doctor } from './doctor';
 import { family } from './family';
+import { fromPhotos } from './from-photos';
 import { growth } from './growth';
+import { home } from './home';
+import { imports } from './imports';
 import { keepsakes } from './keepsakes';
 import { ledger } from './ledger';
 import { membership } from './membership';
@@ -17,16 +22,22 @@ import { problems } from './problems';
 import { reminders } from './reminders';
 import { settings } from './settings';
 import { sync } from './sync';
+import { trends } from './trends';
 
 export const en = {
-  family,
+  archive,
+  birth,
   care,
   common,
   crash,
   deleted,
   diary,
   doctor,
+  family,
+  fromPhotos,
   growth,
+  home,
+  imports,
   keepsakes,
   ledger,
   membership,
@@ -38,4 +49,5 @@ export const en = {
   reminders,
   settings,
   sync,
+  trends,
 };
