@@ -51,16 +51,19 @@ export function keepQueriesFresh({ store }: Session): () => void {
 /**
  * Reads from the database, and again after each write to one of `topics`. `key` names the query and all it depends on.
  * The result is undefined only until the first read; under a new key the old one stays until the new is there.
+ * A long read is `paused` while its screen is covered, so that no save waits behind it.
  */
 export function useStored<Result extends NonNullable<unknown> | null>(
   topics: Topic[],
   key: unknown[],
   read: (db: Reader) => Promise<Result>,
+  { paused = false }: { paused?: boolean } = {},
 ): Result | undefined {
   const { store } = useSession();
   return useQuery<Result>({
     queryKey: [topics, ...key],
     queryFn: () => store.read(read),
+    enabled: !paused,
     placeholderData: keepPreviousData,
   }).data;
 }

@@ -19,6 +19,9 @@ const DATE_STYLES = {
   full: formatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
   long: formatter({ day: 'numeric', month: 'long', year: 'numeric' }),
   short: formatter({ day: 'numeric', month: 'short', year: 'numeric' }),
+  dayAndMonth: formatter({ day: 'numeric', month: 'short' }),
+  withWeekday: formatter({ weekday: 'short', day: 'numeric', month: 'short' }),
+  initial: formatter({ weekday: 'narrow' }),
   month: formatter({ month: 'long', year: 'numeric' }),
 };
 

@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Baby Growth Log',
-  tabs: { home: 'Home', timeline: 'Timeline', milestones: 'Milestones', more: 'More' },
+  tabs: { home: 'Home', timeline: 'Timeline', trends: 'Trends', milestones: 'Milestones', more: 'More' },
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
