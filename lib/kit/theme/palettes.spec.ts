@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { palettes } from './palettes';
+import { TINTS } from './tints';
 
 // WCAG 2.2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -18,6 +19,10 @@ function contrast(first, second) {
 const SURFACES = ['ground', 'card', 'accentWash', 'warmWash', 'alertWash'];
 const TEXT_PAIRS = [
   ...['ink', 'quiet', 'accent', 'warm', 'alert'].flatMap((ink) => SURFACES.map((surface) => [ink, surface])),
+  ...Object.values(TINTS).flatMap(({ ink, wash }) => [
+    ...['ground', 'card', wash].map((surface) => [ink, surface]),
+    ...['ink', 'quiet'].map((text) => [text, wash]),
+  ]),
   ['onAccent', 'accent'],
   ['onAlert', 'alert'],
   ['onSnackbar', 'snackbar'],
