@@ -19,6 +19,37 @@ export function fittedWithin({ width, height }: Dimensions, longestSide: number)
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
+// Beyond these, as in a screenshot or a panorama, a whole photo would be a sliver.
+const TALLEST = 3 / 4;
+const WIDEST = 2;
+
+/** The width of a photo's frame over its height. Square while the photo's size is unknown. */
+export function shapeOf(photo: Dimensions | null | undefined, tallest = TALLEST): number {
+  return photo ? Math.min(Math.max(photo.width / photo.height, tallest), WIDEST) : 1;
+}
+
+export interface Shaped {
+  shape: number;
+}
+
+/** How wide photos are side by side, at a height of 1. */
+export function spanOf(photos: Shaped[]): number {
+  return photos.reduce((sum, { shape }) => sum + shape, 0);
+}
+
+/** Breaks photos, in their order, into at most `count` rows of about one span. */
+export function evenRows<Photo extends Shaped>(photos: Photo[], count: number): Photo[][] {
+  const rows: Photo[][] = [];
+  let rest = photos;
+  for (let left = Math.max(1, count); rest.length > 0; left -= 1) {
+    let room = spanOf(rest) / left;
+    const fitting = rest.filter(({ shape }) => (room -= shape) > -shape / 2 + 1e-9).length;
+    rows.push(rest.slice(0, Math.max(1, fitting)));
+    rest = rest.slice(Math.max(1, fitting));
+  }
+  return rows;
+}
+
 /** A clock that was never set runs from 1970 or 1980, before there were digital cameras, or starts again at 2000. */
 const isUnsetClock = (day: CalendarDate): boolean => day < '1990' || day === '2000-01-01';
 

@@ -7,13 +7,16 @@ import { StoredPhoto } from './StoredPhoto';
 interface RemovablePhotoProps extends ComponentProps<typeof StoredPhoto> {
   removeLabel: string;
   onRemove(): void;
+  /** What a tap on the photo itself does. */
+  tap?: { label: string; onPress(): void };
 }
 
 /** A photo in a form, with a cross in its corner. */
-export function RemovablePhoto({ removeLabel, onRemove, ...photo }: RemovablePhotoProps): ReactElement {
+export function RemovablePhoto({ removeLabel, onRemove, tap, ...photo }: RemovablePhotoProps): ReactElement {
+  const picture = <StoredPhoto borderRadius="field" {...photo} />;
   return (
     <Column>
-      <StoredPhoto borderRadius="field" {...photo} />
+      {tap ? <Tappable {...tap}>{picture}</Tappable> : picture}
       <Tappable
         label={removeLabel}
         onPress={onRemove}

@@ -8,6 +8,7 @@ import { Downloads } from './downloads';
 import { PICKED } from './entries';
 import { fileNameOf } from './file-names';
 import { resendAfterRestore } from './resend';
+import { PhotoDimensions } from './dimensions';
 import { sweepDaily } from './sweep';
 import { Uploads } from './uploads';
 
@@ -17,6 +18,7 @@ const LONGEST_UPKEEP_RETRY_MS = 300_000;
 export class PhotoService {
   readonly uploads: Uploads;
   readonly downloads: Downloads;
+  readonly dimensions: PhotoDimensions;
   private readonly stopping = new AbortController();
   private readonly upkeep = new RetryingJob(() => this.keepUp(), LONGEST_UPKEEP_RETRY_MS);
   private unsubscribe?: () => void;
@@ -27,6 +29,7 @@ export class PhotoService {
   ) {
     this.uploads = new Uploads(session.store, session.api, folder, this.stopping.signal);
     this.downloads = new Downloads(session.api, folder);
+    this.dimensions = new PhotoDimensions(session.store);
   }
 
   start(): void {
@@ -36,6 +39,7 @@ export class PhotoService {
       if (topics.has('photo')) {
         this.uploads.refresh().catch(() => this.uploads.retry());
         this.downloads.retry();
+        this.dimensions.lookAgain();
       }
     });
     this.wake();

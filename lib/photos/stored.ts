@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { PhotoSize } from '@/domain/photos';
+import { useShallow } from 'zustand/react/shallow';
+import type { Dimensions, PhotoSize } from '@/domain/photos';
 import { currentSession, useSession } from '@/lib/core/session/state';
 import type { UnsentState } from './uploads';
 import { countUnsent } from './usage';
@@ -19,6 +20,28 @@ export function usePhotoUri(id: string | null, size: PhotoSize): string | undefi
     };
   }, [downloads, id, size]);
   return shown;
+}
+
+/** In the order of `ids`. Undefined until it has been looked up, and null for a photo whose entry has not arrived. */
+export function usePhotoDimensions(ids: string[]): (Dimensions | null | undefined)[] {
+  const { dimensions } = photosOf(useSession());
+  useEffect(() => dimensions.lookUp(ids), [dimensions, ids]);
+  return useStore(
+    dimensions.known,
+    useShallow((known) => ids.map((id) => known[id])),
+  );
+}
+
+/** Holds back a list's new items until their covers' sizes are known, so that no row changes height once drawn. */
+export function useWithCoverSizes<Item extends { photoId: string | null }>(
+  items: Item[] | undefined,
+): Item[] | undefined {
+  const isKnown = !usePhotoDimensions(items?.flatMap(({ photoId }) => photoId ?? []) ?? []).includes(
+    undefined,
+  );
+  const [shown, setShown] = useState(isKnown ? items : undefined);
+  if (isKnown && shown !== items) setShown(items);
+  return isKnown ? items : shown;
 }
 
 export function useUnsentState(id: string): UnsentState | undefined {
