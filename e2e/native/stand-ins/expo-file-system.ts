@@ -45,7 +45,30 @@ class Place {
   move = async (destination, options?) => this.moveSync(destination, options);
 }
 
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
+
 export class File extends Place {
+  get size() {
+    return this.exists ? fs.statSync(this.path).size : 0;
+  }
+
+  open(mode) {
+    const descriptor = fs.openSync(this.path, mode === 'r' ? fs.constants.O_RDONLY : fs.constants.O_WRONLY);
+    return {
+      offset: 0,
+      readBytes(length) {
+        const bytes = new Uint8Array(length);
+        const count = fs.readSync(descriptor, bytes, 0, length, this.offset);
+        this.offset += count;
+        return bytes.slice(0, count);
+      },
+      writeBytes(bytes) {
+        this.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, this.offset);
+      },
+      close: () => fs.closeSync(descriptor),
+    };
+  }
+
   create({ overwrite = false } = {}) {
     fs.writeFileSync(this.path, '', { flag: overwrite ? 'w' : 'wx' });
   }

@@ -2,6 +2,8 @@ export const FILE_KINDS = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   jpg: { mimeType: 'image/jpeg', UTI: 'public.jpeg' },
+  ics: { mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 } as const;
 
 export type FileKind = keyof typeof FILE_KINDS;

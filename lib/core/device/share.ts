@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -13,7 +13,21 @@ export interface PdfSource {
   html(margin: number): string;
 }
 
+/** A file too large for memory, which is written piece by piece. */
+export interface StreamedFile {
+  append(bytes: Uint8Array): Promise<void>;
+  finish(): Promise<void>;
+  /** Only after `finish`. */
+  share(): Promise<void>;
+  discard(): Promise<void>;
+}
+
 const folder = (): Directory => new Directory(Paths.cache, 'exports');
+const zipFolder = (): Directory => new Directory(folder(), 'zip');
+
+function openShareSheet(file: File, title: string, kind: FileKind): Promise<void> {
+  return shareAsync(file.uri, { ...FILE_KINDS[kind], dialogTitle: title });
+}
 
 // The file stays in the cache afterwards, since the app that receives it may read it much later.
 async function share(
@@ -25,7 +39,7 @@ async function share(
   const file = new File(folder(), fileName(title, kind));
   if (file.exists) file.delete();
   await fill(file);
-  await shareAsync(file.uri, { ...FILE_KINDS[kind], dialogTitle: title });
+  await openShareSheet(file, title, kind);
 }
 
 export async function sharePdf({ title, paper, margin, html }: PdfSource): Promise<void> {
@@ -40,16 +54,50 @@ export async function sharePdf({ title, paper, margin, html }: PdfSource): Promi
   await share(title, 'pdf', (file) => new File(uri).move(file));
 }
 
-export function shareCsv(title: string, text: string): Promise<void> {
-  return share(title, 'csv', (file) => {
+export function shareText(title: string, kind: FileKind, text: string): Promise<void> {
+  return share(title, kind, (file) => {
     file.create();
     file.write(text);
   });
 }
 
+export function shareCsv(title: string, text: string): Promise<void> {
+  return shareText(title, 'csv', text);
+}
+
 /** Takes over the temporary JPEG at `uri`. */
 export function sharePicture(title: string, uri: string): Promise<void> {
   return share(title, 'jpg', (file) => new File(uri).move(file));
+}
+
+/** Leaves the file at `uri` where it is. */
+export function shareCopy(title: string, kind: FileKind, uri: string): Promise<void> {
+  return share(title, kind, (file) => new File(uri).copy(file));
+}
+
+export async function eraseZip(): Promise<void> {
+  if (zipFolder().exists) zipFolder().delete();
+}
+
+/** It may take gigabytes, so it replaces the one before. */
+export async function startZip(title: string): Promise<StreamedFile> {
+  await eraseZip();
+  zipFolder().create({ intermediates: true });
+  const file = new File(zipFolder(), fileName(title, 'zip'));
+  file.create();
+  const handle = file.open(FileMode.WriteOnly);
+  let isOpen = true;
+  async function finish(): Promise<void> {
+    if (!isOpen) return;
+    isOpen = false;
+    handle.close();
+  }
+  return {
+    append: async (bytes) => handle.writeBytes(bytes),
+    finish,
+    share: () => openShareSheet(file, title, 'zip'),
+    discard: () => finish().finally(eraseZip),
+  };
 }
 
 export async function eraseSharedFiles(): Promise<void> {

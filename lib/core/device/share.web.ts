@@ -1,9 +1,14 @@
-import { FILE_KINDS, fileName, fileStem } from './file-names';
-import type { PdfSource } from './share';
+import { FILE_KINDS, fileName, fileStem, type FileKind } from './file-names';
+import type { PdfSource, StreamedFile } from './share';
+
+/** In the browser's private file system. */
+const ZIP_FILE = 'export.zip';
 
 // Browsers do not say when they have finished with either, so each is kept until the next.
 let printFrame: HTMLIFrameElement | undefined;
 let downloadUrl: string | undefined;
+
+let zipStream: WritableStreamDefaultWriter | undefined;
 
 function download(name: string, content: Blob): void {
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
@@ -29,15 +34,59 @@ export async function sharePdf({ title, margin, html }: PdfSource): Promise<void
   document.title = appTitle;
 }
 
-export async function shareCsv(title: string, text: string): Promise<void> {
-  download(fileName(title, 'csv'), new Blob([text], { type: FILE_KINDS.csv.mimeType }));
+export async function shareText(title: string, kind: FileKind, text: string): Promise<void> {
+  download(fileName(title, kind), new Blob([text], { type: FILE_KINDS[kind].mimeType }));
 }
 
-export async function sharePicture(title: string, uri: string): Promise<void> {
-  download(fileName(title, 'jpg'), await (await fetch(uri)).blob());
+export function shareCsv(title: string, text: string): Promise<void> {
+  return shareText(title, 'csv', text);
+}
+
+export function sharePicture(title: string, uri: string): Promise<void> {
+  return shareCopy(title, 'jpg', uri);
+}
+
+export async function shareCopy(title: string, kind: FileKind, uri: string): Promise<void> {
+  download(fileName(title, kind), await (await fetch(uri)).blob());
+}
+
+export async function eraseZip(): Promise<void> {
+  // A file that is open for writing cannot be removed.
+  await zipStream?.abort().catch(() => undefined);
+  zipStream = undefined;
+  await (await navigator.storage.getDirectory()).removeEntry(ZIP_FILE).catch((error: DOMException) => {
+    if (error.name !== 'NotFoundError') throw error;
+  });
+}
+
+/** For Safari before 26, which cannot write to a file from a page. */
+function gatherZip(name: string): StreamedFile {
+  let parts: Blob[] = [];
+  return {
+    append: async (bytes) => void parts.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
+    finish: async () => undefined,
+    share: async () => download(name, new Blob(parts, { type: FILE_KINDS.zip.mimeType })),
+    discard: async () => void (parts = []),
+  };
+}
+
+export async function startZip(title: string): Promise<StreamedFile> {
+  const name = fileName(title, 'zip');
+  if (!('createWritable' in FileSystemFileHandle.prototype)) return gatherZip(name);
+  await eraseZip();
+  const file = await (await navigator.storage.getDirectory()).getFileHandle(ZIP_FILE, { create: true });
+  const stream = (await file.createWritable()).getWriter();
+  zipStream = stream;
+  return {
+    append: (bytes) => stream.write(bytes),
+    finish: () => stream.close(),
+    share: async () => download(name, await file.getFile()),
+    discard: eraseZip,
+  };
 }
 
 export async function eraseSharedFiles(): Promise<void> {
   printFrame?.remove();
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+  await eraseZip();
 }
