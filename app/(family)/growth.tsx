@@ -12,9 +12,9 @@ import { ListPage } from '@/components/kit/ListPage';
 import { Page } from '@/components/kit/Page';
 import { Column } from '@/components/kit/Stacks';
 import { Overline } from '@/components/kit/Text';
-import { SEXES } from '@/domain/entities/baby';
 import { GROWTH_MEASURES } from '@/domain/growth/measurements';
 import { useBaby } from '@/lib/family/babies';
+import { isCharted } from '@/lib/growth/describe';
 import { useMeasurements } from '@/lib/growth/queries';
 import { useUnits } from '@/lib/kit/text/units';
 
@@ -23,7 +23,7 @@ export default function Growth(): ReactElement {
   const params = useLocalSearchParams();
   const measure = GROWTH_MEASURES.find((name) => name === params.measure) ?? 'weight';
   const baby = useBaby();
-  const curve = { baby, measure, units: useUnits() };
+  const units = useUnits();
   const { items, loadMore } = useMeasurements(baby, measure);
   const latest = items?.[0];
   const add = {
@@ -31,7 +31,7 @@ export default function Growth(): ReactElement {
     onPress: () => router.push(`/record/new/${measure}`),
   };
 
-  if (!SEXES.includes(baby.sex)) {
+  if (!isCharted(baby)) {
     return (
       <Page title={t('growth.title')} backTo="/more">
         <BabySwitcher />
@@ -40,11 +40,12 @@ export default function Growth(): ReactElement {
     );
   }
 
+  const curve = { baby, measure, units };
   return (
     <ListPage
       title={t('growth.title')}
       backTo="/more"
-      actions={latest && <ExportButton />}
+      actions={latest && <ExportButton baby={baby} />}
       items={items}
       loadMore={loadMore}
       renderItem={(measurement) => <MeasurementRow curve={curve} measurement={measurement} />}

@@ -1,12 +1,12 @@
 import type { Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BABY_DEFAULTS } from '@/domain/entities/baby';
 import { BLANK_BABY, parseBaby, type TypedBaby } from '@/domain/family/baby-form';
 import { createEntry, editEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import { useFamily } from '@/lib/core/session/state';
 import { useBabies, type Baby } from '@/lib/family/babies';
-import { NOT_REMOVED } from '@/lib/family/removal';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useDraft } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
@@ -48,7 +48,7 @@ export function BabyForm({ baby, backTo, notice, children }: BabyFormProps): Rea
     await draft.commit((tx) =>
       opened
         ? editEntry(tx, 'baby', opened, values)
-        : createEntry(tx, 'baby', id, { ...values, ...NOT_REMOVED, familyId: family.id }),
+        : createEntry(tx, 'baby', id, { ...BABY_DEFAULTS, ...values, familyId: family.id }),
     );
     showSnackbar({ message: t('family.baby.saved', { name: values.name }) });
     if (backTo) exit.back(backTo);

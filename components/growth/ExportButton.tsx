@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/lib/core/session/state';
-import { useBaby } from '@/lib/family/babies';
+import type { ChartedBaby } from '@/lib/growth/describe';
 import { growthDocument } from '@/lib/growth/document';
 import { useExport, shareDocument } from '@/lib/kit/documents/exporting';
 import { today } from '@/lib/kit/live/clock';
@@ -9,10 +9,9 @@ import { useUnits } from '@/lib/kit/text/units';
 import { passGate } from '@/lib/membership/gate';
 import { IconButton } from '../kit/Button';
 
-export function ExportButton(): ReactElement {
+export function ExportButton({ baby }: { baby: ChartedBaby }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
-  const baby = useBaby();
   const units = useUnits();
   const [exportCurves, busy] = useExport(async () => {
     if (!passGate('growthExports')) return;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addDays } from '../calendar';
 import { defineEntity } from './definition';
 import { authorField, dateField, idField, instantField, optional, textField } from './fields';
 
@@ -12,19 +13,44 @@ export const REMOVED_BABY_DAYS = 30;
 /** The data format that added `removedAt` and `removedBy`. */
 export const REMOVAL_FORMAT = 2;
 
+/** The data format that added `born`, `dueDate` and `portrait`. */
+export const EXPECTING_FORMAT = 3;
+
+/** How far ahead a due date can lie. */
+export const FARTHEST_DUE_DAYS = 300;
+
 export const baby = defineEntity({
-  schema: z.object({
-    familyId: idField,
-    name: textField(BABY_NAME),
-    sex: z.enum(SEXES),
-    birthDate: dateField,
-    /** Hides the baby. It is no tombstone, since on seeing one release 0.1.1 deletes the baby's entries. */
-    removedAt: optional(instantField, null),
-    removedBy: optional(idField, null),
-    authorId: authorField,
-  }),
-  addedFields: { removedAt: REMOVAL_FORMAT, removedBy: REMOVAL_FORMAT },
+  schema: z
+    .object({
+      familyId: idField,
+      name: textField(BABY_NAME),
+      sex: optional(z.enum(SEXES), null),
+      /** The due date stands in for it until the birth. */
+      birthDate: dateField,
+      /** Only a person sets it: passing the due date is no birth. */
+      born: optional(z.boolean(), true),
+      dueDate: optional(dateField, null),
+      /** A photo that the family picked, and the milestone that holds it. Without one, the birth's cover serves. */
+      portrait: optional(z.object({ milestoneId: idField, photoId: idField }), null),
+      /** Hides the baby. It is no tombstone, since on seeing one release 0.1.1 deletes the baby's entries. */
+      removedAt: optional(instantField, null),
+      removedBy: optional(idField, null),
+      authorId: authorField,
+    })
+    .superRefine(({ born, sex }, context) => {
+      if (born && !sex) context.addIssue({ code: 'invalid_value', path: ['sex'], values: [...SEXES] });
+    }),
+  addedFields: {
+    removedAt: REMOVAL_FORMAT,
+    removedBy: REMOVAL_FORMAT,
+    born: EXPECTING_FORMAT,
+    dueDate: EXPECTING_FORMAT,
+    portrait: EXPECTING_FORMAT,
+  },
   typedFields: ['name'],
   sortKey: (payload) => payload.birthDate,
-  happenedAt: (payload) => payload.birthDate,
+  happenedAt: ({ born, birthDate }) => (born ? birthDate : addDays(birthDate, -FARTHEST_DUE_DAYS)),
 });
+
+/** What a new baby has besides its family, name, sex and birth date. */
+export const BABY_DEFAULTS = { born: true, dueDate: null, portrait: null, removedAt: null, removedBy: null };

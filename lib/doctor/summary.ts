@@ -35,7 +35,7 @@ export function exportTitle(baby: Baby, days: Days): string {
 function heading(baby: Baby, days: Days, today: CalendarDate, zone: string): Html {
   const last = notBeforeBirth(baby.birthDate, days.last);
   const about = t('doctor.summary.about', {
-    sex: t(`doctor.summary.sexes.${baby.sex}`),
+    sex: baby.sex && t(`doctor.summary.sexes.${baby.sex}`),
     born: formatDate(baby.birthDate),
     age: formatAge(baby.birthDate, last),
     last: formatDate(last),

@@ -1,3 +1,4 @@
+import { BABY_DEFAULTS } from '@/domain/entities/baby';
 import type { BabyDetails } from '@/domain/family/baby-form';
 import type { Problem } from '@/domain/input/parsed';
 import { parseCode } from '@/domain/input/text';
@@ -8,7 +9,6 @@ import { createEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
 import type { Session } from '@/lib/core/session/state';
 import { updateProgress } from '@/lib/core/sync/progress';
-import { NOT_REMOVED } from './removal';
 
 /**
  * The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them.
@@ -20,7 +20,7 @@ export async function startFamily({ api, exchange }: Session, baby: BabyDetails)
   let added = false;
   await exchange.refreshAccount(async (tx, { user, family }) => {
     if (!isEmpty || family?.ownerId !== user.id) return;
-    await createEntry(tx, 'baby', newId(), { ...baby, ...NOT_REMOVED, familyId: family.id });
+    await createEntry(tx, 'baby', newId(), { ...BABY_DEFAULTS, ...baby, familyId: family.id });
     // A new family has no history to wait for.
     await updateProgress(tx, { fetched: 1 });
     added = true;

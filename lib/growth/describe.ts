@@ -1,3 +1,4 @@
+import { SEXES, type Sex } from '@/domain/entities/baby';
 import type { ChartInput, ChartLabel } from '@/domain/growth/chart';
 import { rankOf } from '@/domain/growth/lms';
 import { MEASURED_AS, type GrowthMeasure, type Measurement } from '@/domain/growth/measurements';
@@ -8,9 +9,16 @@ import { t } from '@/lib/kit/text/i18n';
 import { formatMeasure } from '@/lib/kit/text/units';
 import { growthTable } from './tables';
 
+/** A baby that WHO has curves for. */
+export type ChartedBaby = Baby & { sex: Sex };
+
+export function isCharted(baby: Baby): baby is ChartedBaby {
+  return baby.born && SEXES.some((sex) => sex === baby.sex);
+}
+
 /** Whose curve it is, of what, and in which units. */
 export interface Curve {
-  baby: Baby;
+  baby: ChartedBaby;
   measure: GrowthMeasure;
   units: Units;
 }

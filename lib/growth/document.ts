@@ -4,12 +4,18 @@ import { GROWTH_MEASURES, type Measurement } from '@/domain/growth/measurements'
 import { spanFor, type ChartSpan } from '@/domain/growth/spans';
 import type { Units } from '@/domain/units';
 import type { Reader } from '@/lib/core/db/store';
-import type { Baby } from '@/lib/family/babies';
 import { markup, type Html } from '@/lib/kit/documents/html';
 import { INKS, type Printable } from '@/lib/kit/documents/page';
 import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
-import { chartCaption, describeMeasurement, labelText, referenceOf, type Curve } from './describe';
+import {
+  chartCaption,
+  describeMeasurement,
+  labelText,
+  referenceOf,
+  type ChartedBaby,
+  type Curve,
+} from './describe';
 import { readMeasurements } from './queries';
 
 const STYLE = `
@@ -83,7 +89,7 @@ function table(all: Series[]): Html {
 /** The curve of each measure that has entries, up to the baby's age and all on one page; then every value. */
 export async function growthDocument(
   db: Reader,
-  baby: Baby,
+  baby: ChartedBaby,
   units: Units,
   today: CalendarDate,
 ): Promise<Printable> {

@@ -12,7 +12,7 @@ export const formatInstant = (instant: string | number): string =>
 type Lines<Name extends EntityName> = (payload: PayloadOf<Name>, units: Units) => (string | null)[];
 
 const TYPED: { [Name in EntityName]?: Lines<Name> } = {
-  baby: ({ name, sex, birthDate }) => [name, t(`family.baby.${sex}`), formatDate(birthDate)],
+  baby: ({ name, sex, birthDate }) => [name, sex && t(`family.baby.${sex}`), formatDate(birthDate)],
   record: (record, units) => [
     `${recordName(record.type)}: ${describeRecord(record, units)}`,
     formatInstant(record.time),
