@@ -17,8 +17,8 @@ export interface EntityDefinition<Payload> {
   sortKey(payload: Payload): string;
   /** A second indexed column, to filter lists by. */
   kind?(payload: Payload): string | null;
-  /** A date or instant that may not lie in the future. */
-  happenedAt?(payload: Payload): string;
+  /** A date or instant that may not lie in the future. Undefined for what is yet to happen. */
+  happenedAt?(payload: Payload): string | undefined;
   /** The one user who receives the entry; without it, the whole family does. */
   privateTo?(payload: Payload): string;
   /** Losing to a newer edit is not worth a notice, except for `typedFields`. */

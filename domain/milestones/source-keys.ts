@@ -1,7 +1,9 @@
 // A milestone's `sourceKey` names the suggestion or the computed day that it was saved from.
 export const FIRST_PREFIX = 'first:';
 export const DAY_PREFIX = 'day:';
+export const BIRTH_KEY = 'birth';
 
+/** A baby has each such day once, and its date follows from another. */
 export function isComputedDay(sourceKey: string | null): boolean {
-  return sourceKey?.startsWith(DAY_PREFIX) ?? false;
+  return sourceKey === BIRTH_KEY || (sourceKey?.startsWith(DAY_PREFIX) ?? false);
 }

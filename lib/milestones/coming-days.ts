@@ -10,6 +10,7 @@ import {
 } from '@/domain/milestones/days';
 import type { Reader } from '@/lib/core/db/store';
 import { dayHref } from './links';
+import { NOT_PLANNED } from './queries';
 import { dayTitle } from './words';
 
 export type Milestone = Entry<'milestone'>;
@@ -41,7 +42,7 @@ export async function readAnniversaries(
     const rows = await db.all<{ id: string; payload: string }>(
       `SELECT id, payload FROM entries INDEXED BY milestones_by_day_of_year
        WHERE entity = 'milestone' AND deleted = 0 AND payload ->> 'anniversary' AND baby_id = ?
-         AND substr(sort_key, 6) BETWEEN ? AND ? AND sort_key < ?
+         AND ${NOT_PLANNED} AND substr(sort_key, 6) BETWEEN ? AND ? AND sort_key < ?
        ORDER BY substr(sort_key, 6), sort_key, id LIMIT ?`,
       babyId,
       year === firstYear ? monthAndDay(from) : '01-01',

@@ -1,23 +1,8 @@
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar';
-import {
-  anniversaryOf,
-  bySoonest,
-  nextAnniversary,
-  ownDay,
-  ownDaysIn,
-  parseDayKey,
-  type ComputedDay,
-  type OwnDay,
-} from '@/domain/milestones/days';
-import { findEntry } from '@/lib/core/db/entries';
+import { bySoonest, nextAnniversary, ownDaysIn, type OwnDay } from '@/domain/milestones/days';
 import type { Reader } from '@/lib/core/db/store';
-import {
-  describeDays,
-  readAnniversaries,
-  type BabyDates,
-  type ComingDay,
-  type Milestone,
-} from './coming-days';
+import { describeDays, readAnniversaries, type BabyDates, type ComingDay } from './coming-days';
+import { computeDay } from './queries';
 
 // Far enough for a newborn's list to reach Day 1,000.
 const OWN_DAYS_AHEAD_MONTHS = 36;
@@ -68,14 +53,6 @@ export async function readPassedDays(db: Reader, baby: BabyDates, today: Calenda
   });
   const own = ownDaysIn(baby.birthDate, { from: baby.birthDate, until });
   return describeDays(db, baby.id, [...own, ...anniversaries].sort(bySoonest).reverse());
-}
-
-async function computeDay(db: Reader, baby: BabyDates, key: string): Promise<ComputedDay<Milestone> | null> {
-  const address = parseDayKey(key);
-  if (!address) return null;
-  if (address.kind !== 'anniversary') return ownDay(baby.birthDate, address.kind, address.count);
-  const milestone = await findEntry(db, 'milestone', address.milestoneId);
-  return milestone?.babyId === baby.id ? anniversaryOf(milestone, address.count) : null;
 }
 
 /** Null when the key names no day of this baby's. */

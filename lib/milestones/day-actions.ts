@@ -1,30 +1,19 @@
 import { router } from 'expo-router';
-import { newOrderedId } from '@/lib/core/device/ids';
 import { currentSession } from '@/lib/core/session/state';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { t } from '@/lib/kit/text/i18n';
-import { readSavedSources, type ComingDay } from './coming-days';
-import { addMilestone } from './edits';
+import type { ComingDay } from './coming-days';
+import { saveMilestone } from './edits';
 import { editHref } from './links';
 import { fittedDayTitle } from './words';
 
 /** Saves a day that has come as a milestone, once however often it is asked. */
 export async function saveDay(babyId: string, day: ComingDay): Promise<void> {
   const title = fittedDayTitle(day);
-  const id = await currentSession().store.write(async (tx) => {
-    const savedId = (await readSavedSources(tx, babyId, [day.key])).get(day.key);
-    if (savedId) return savedId;
-    const added = newOrderedId();
-    await addMilestone(tx, babyId, added, {
-      title,
-      date: day.date,
-      note: '',
-      photoId: null,
-      sourceKey: day.key,
-    });
-    return added;
-  });
+  const { id } = await currentSession().store.write((tx) =>
+    saveMilestone(tx, babyId, { title, date: day.date, sourceKey: day.key }),
+  );
   showSnackbar({
     message: t('milestones.saved', { title }),
     action: { label: t('milestones.addPhoto'), run: () => router.push(editHref(id)) },

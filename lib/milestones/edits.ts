@@ -1,33 +1,115 @@
+import { v5 } from 'uuid';
+import type { CalendarDate } from '@/domain/calendar';
 import type { PayloadOf } from '@/domain/entities';
-import { createEntry, editEntry } from '@/lib/core/db/edits';
-import type { Transaction } from '@/lib/core/db/store';
+import { joinedNotes } from '@/domain/entities/milestone';
+import { BIRTH_KEY, isComputedDay } from '@/domain/milestones/source-keys';
+import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
+import { findEntry } from '@/lib/core/db/entries';
+import { readLocal } from '@/lib/core/db/outbox';
+import type { Reader, Transaction } from '@/lib/core/db/store';
+import { newOrderedId } from '@/lib/core/device/ids';
 import { attachPhotos } from '@/lib/photos/entries';
 import type { Milestone } from './coming-days';
+import { computeDay, findSavedDay } from './queries';
 import { sourceFor } from './suggestions';
 
-export type MilestoneFields = Pick<
-  PayloadOf<'milestone'>,
-  'title' | 'date' | 'note' | 'photoId' | 'sourceKey'
->;
+type Fields = PayloadOf<'milestone'>;
 
-export async function addMilestone(
+export type MilestoneFields = Pick<Fields, 'title' | 'date'> &
+  Partial<Pick<Fields, 'note' | 'photoIds' | 'sourceKey' | 'planned' | 'anniversary'>>;
+
+export interface SavedMilestone {
+  id: string;
+  /** The day as it was, if it had been saved already and was added to. */
+  before: Milestone | null;
+  after: Milestone;
+}
+
+/**
+ * The same on every phone, so that two who save one day make one entry. An id that has been used is passed over:
+ * its entry may have gone to another baby, or wait in Recently deleted.
+ */
+async function freeDayId(db: Reader, babyId: string, sourceKey: string): Promise<string> {
+  let id = v5(sourceKey, babyId);
+  while ((await readLocal(db, [{ entity: 'milestone', id }])).length > 0) id = v5(sourceKey, id);
+  return id;
+}
+
+async function computeDate(db: Reader, babyId: string, key: string): Promise<CalendarDate | null> {
+  const baby = await findEntry(db, 'baby', babyId);
+  if (!baby) return null;
+  return key === BIRTH_KEY ? baby.birthDate : ((await computeDay(db, baby, key))?.date ?? null);
+}
+
+/** Adds a milestone. A computed day that is saved already gains the note and the photos instead. */
+export async function saveMilestone(
   tx: Transaction,
   babyId: string,
-  id: string,
-  fields: MilestoneFields,
-): Promise<void> {
-  await attachPhotos(tx, [fields.photoId]);
-  const sourceKey = sourceFor(fields.title, fields.sourceKey);
-  await createEntry(tx, 'milestone', id, { ...fields, sourceKey, babyId, anniversary: true });
+  {
+    title,
+    date,
+    note = '',
+    photoIds = [],
+    planned = false,
+    anniversary = true,
+    sourceKey: begunFrom = null,
+  }: MilestoneFields,
+  ordinaryId = newOrderedId(),
+): Promise<SavedMilestone> {
+  await attachPhotos(tx, photoIds);
+  const sourceKey = sourceFor(title, begunFrom);
+  const dayKey = isComputedDay(sourceKey) ? sourceKey : null;
+  const saved = async (id: string, before: Milestone | null): Promise<SavedMilestone> => ({
+    id,
+    before,
+    after: (await findEntry(tx, 'milestone', id))!,
+  });
+
+  const before = dayKey ? await findSavedDay(tx, babyId, dayKey) : null;
+  const notes = before ? joinedNotes(before.note, note.trim()) : undefined;
+  if (before && notes !== undefined) {
+    const both = [...new Set([...before.photoIds, ...photoIds])];
+    await editEntry(tx, 'milestone', before, {
+      note: notes,
+      photoIds: both,
+      planned: planned && before.planned,
+    });
+    return saved(before.id, before);
+  }
+
+  const id = dayKey ? await freeDayId(tx, babyId, dayKey) : ordinaryId;
+  const computedDate = dayKey && (await computeDate(tx, babyId, dayKey));
+  await createEntry(tx, 'milestone', id, {
+    babyId,
+    title,
+    date: (dayKey === BIRTH_KEY && computedDate) || date,
+    note,
+    photoIds,
+    photoId: null,
+    listedCoverId: null,
+    sourceKey,
+    computedDate,
+    planned,
+    anniversary,
+  });
+  return saved(id, null);
+}
+
+/** Takes back what `saveMilestone` did. A day that was there before keeps what others have added since. */
+export async function unsaveMilestone(tx: Transaction, { id, before, after }: SavedMilestone): Promise<void> {
+  if (!before) return deleteEntry(tx, 'milestone', id);
+  const { note, photoIds, planned } = before;
+  if (await findEntry(tx, 'milestone', id))
+    await editEntry(tx, 'milestone', after, { note, photoIds, planned });
 }
 
 export async function changeMilestone(
   tx: Transaction,
   opened: Milestone,
-  fields: MilestoneFields & { babyId?: string },
+  changes: Partial<Fields>,
 ): Promise<void> {
-  await attachPhotos(tx, [fields.photoId]);
-  const sourceKey =
-    fields.title === opened.title ? opened.sourceKey : sourceFor(fields.title, fields.sourceKey);
-  await editEntry(tx, 'milestone', opened, { ...fields, sourceKey });
+  const { title, photoId, photoIds, sourceKey: begunFrom } = { ...opened, ...changes };
+  await attachPhotos(tx, [photoId, ...photoIds]);
+  const sourceKey = title === opened.title ? opened.sourceKey : sourceFor(title, begunFrom);
+  await editEntry(tx, 'milestone', opened, { ...changes, sourceKey });
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { notBeforeBirth } from '@/domain/age';
 import type { CalendarDate } from '@/domain/calendar';
 import { isBeforePregnancy, parseMilestone, type TypedMilestone } from '@/domain/milestones/form';
+import { photoIdsOf } from '@/domain/photos';
 import { newOrderedId } from '@/lib/core/device/ids';
 import { useBaby, type Baby } from '@/lib/family/babies';
 import { ask } from '@/lib/kit/feedback/dialog';
@@ -10,10 +11,12 @@ import { useToday } from '@/lib/kit/live/clock';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import type { Milestone } from './coming-days';
-import { addMilestone, changeMilestone, type MilestoneFields } from './edits';
+import { changeMilestone, saveMilestone } from './edits';
 import { editHref } from './links';
 
-interface MilestoneDraft extends MilestoneFields {
+interface MilestoneDraft extends TypedMilestone {
+  photoId: string | null;
+  sourceKey: string | null;
   babyId: string;
   photoTakenOn: CalendarDate | null;
 }
@@ -81,10 +84,10 @@ export function useMilestoneForm(babyId: string, edited?: Milestone): MilestoneF
     if (!isSettled && isBeforePregnancy(birthDate, date) && !(await confirmEarly(birthDate, date)))
       return null;
     const fields = { ...parsed.values, photoId: values.photoId, sourceKey: values.sourceKey };
-    await draft.commit((tx) =>
+    await draft.commit<unknown>((tx) =>
       opened
         ? changeMilestone(tx, opened, { ...fields, babyId: values.babyId })
-        : addMilestone(tx, babyId, id, fields),
+        : saveMilestone(tx, babyId, { ...fields, photoIds: photoIdsOf(fields) }, id),
     );
     return parsed.values;
   }

@@ -10,3 +10,7 @@ export function milestoneHref(id: string): string {
 export function editHref(id: string): string {
   return `/milestones/edit/${id}`;
 }
+
+export function photoHref(id: string, photoId: string): string {
+  return `/milestones/photo/${id}?photo=${photoId}`;
+}

@@ -4,6 +4,7 @@ import { storyRows, type StoryRow } from '@/domain/milestones/story';
 import { listEntries } from '@/lib/core/db/entries';
 import { usePagedEntries, useStored } from '@/lib/kit/live/queries';
 import type { BabyDates, Milestone } from './coming-days';
+import { storyFilter } from './queries';
 
 export interface Story {
   /** Undefined until the first page is read; empty when no milestone matches. */
@@ -15,7 +16,7 @@ export interface Story {
 function useMatches(babyId: string, query: string | null): Milestone[] | undefined {
   const searching = query !== null;
   const all = useStored(['milestone'], ['searched', babyId, searching], async (db) =>
-    searching ? listEntries(db, 'milestone', { babyId }) : null,
+    searching ? listEntries(db, 'milestone', storyFilter(babyId)) : null,
   );
   const search = useMemo(() => all && searchIn(all), [all]);
   return useMemo(() => (query?.trim() ? search?.(query) : undefined), [search, query]);
@@ -23,7 +24,7 @@ function useMatches(babyId: string, query: string | null): Milestone[] | undefin
 
 /** `query` is null while the search is closed. */
 export function useStory({ id, birthDate }: BabyDates, query: string | null): Story {
-  const { items: pages, hasMore, loadMore } = usePagedEntries('milestone', { babyId: id });
+  const { items: pages, hasMore, loadMore } = usePagedEntries('milestone', storyFilter(id));
   const matches = useMatches(id, query);
   const items = matches ?? pages;
   const birth = matches ? 'hidden' : hasMore ? 'whenReached' : 'shown';

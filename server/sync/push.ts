@@ -61,7 +61,7 @@ export async function applyChanges(
   { changes, format, cursor }: { changes: unknown[]; format: number; cursor: string },
 ): Promise<{ familyId: string; results: PushResult[] }> {
   const now = Date.now();
-  const checked = changes.map((change) => validateChange(change, now));
+  const checked = changes.map(validateChange);
 
   return inTransaction(db, async (trx) => {
     const family = await lockFamily(trx, userId, checked.length);
@@ -86,7 +86,7 @@ export async function applyChanges(
       const stored = known.get(entryKeyOf(change));
       const json = change.deleted
         ? null
-        : payloadToStore(change, JSON.parse(stored?.payload ?? '{}'), format);
+        : payloadToStore(change, JSON.parse(stored?.payload ?? '{}'), format, now);
       if (json !== null && typeof json !== 'string') return json;
       if (stored?.updated_at === updatedAt && stored.payload === json) return { id, status: 200 };
       if (stored && !supersedes(change, stored)) return { id, status: 409, current: changeOf(stored) };

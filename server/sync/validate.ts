@@ -38,7 +38,7 @@ function nestsDeeper(value: unknown, levels: number): boolean {
 }
 
 /** Checks one change against the data model, and gives it back normalised or gives its refusal. */
-export function validateChange(sent: unknown, now: number): CheckedChange | PushResult {
+export function validateChange(sent: unknown): CheckedChange | PushResult {
   const sentId = (sent as { id?: unknown } | null)?.id;
   const { data: change, error } = envelope.safeParse(sent);
   if (error) return invalid(sentId, describeIssues(error));
@@ -52,16 +52,16 @@ export function validateChange(sent: unknown, now: number): CheckedChange | Push
   if (nestsDeeper(given, DEEPEST_NESTING))
     return invalid(sentId, `nests over ${DEEPEST_NESTING} levels deep`);
 
-  const payload = { ...parsed.known, ...named.data } as Payload;
-  const happenedAt = definitionOf(change.entity).happenedAt?.(payload);
-  if (happenedAt && Date.parse(happenedAt) > now + FUTURE_ALLOWANCE_HOURS * HOUR_MS) {
-    return invalid(sentId, `${happenedAt} is in the future`);
-  }
-  return { ...change, payload, parsed, given };
+  return { ...change, payload: { ...parsed.known, ...named.data } as Payload, parsed, given };
 }
 
 /** The JSON to store over `stored`, from a sender of that format. No release drops what it does not know. */
-export function payloadToStore(change: CheckedChange, stored: Payload, format: number): string | PushResult {
+export function payloadToStore(
+  change: CheckedChange,
+  stored: Payload,
+  format: number,
+  now: number,
+): string | PushResult {
   const { entity, id, given, parsed } = change;
   const isNewChoice = (field: string): boolean =>
     !(field in stored && isSameValue(given[field], stored[field]));
@@ -69,11 +69,18 @@ export function payloadToStore(change: CheckedChange, stored: Payload, format: n
     return invalid(id, describeIssues(parsed.error));
 
   const payload = { ...change.payload };
-  const { addedFields } = definitionOf(entity);
+  const { addedFields, happenedAt } = definitionOf(entity);
+  let isCompleted = false;
   for (const [field, value] of Object.entries({ ...stored, ...given })) {
     const senderLacks = !(field in given) && (addedFields?.[field] ?? 1) > format;
     if (senderLacks || !(field in payload)) payload[field] = value;
+    isCompleted ||= senderLacks;
   }
+  // What the sender changed may bear on the fields that it lacks, as a new cover does on the list of photos.
+  if (isCompleted) Object.assign(payload, parsePayload(entity, payload).known);
+  const happened = happenedAt?.(payload);
+  if (happened && Date.parse(happened) > now + FUTURE_ALLOWANCE_HOURS * HOUR_MS)
+    return invalid(id, `${happened} is in the future`);
   // These are the change's own, or the server's to set.
   for (const field of ['id', 'updatedAt', 'deleted', 'authorId']) delete payload[field];
   const json = JSON.stringify(payload);

@@ -28,14 +28,25 @@ export function justAfter(previous: string, wanted: string): string {
 const isIdList = (value: unknown): value is string[] =>
   Array.isArray(value) && value.every((item) => typeof item === 'string');
 
-/** The fields that an edit changed, and as `field/id` each id that it put into a list or took out. */
+/**
+ * The fields that an edit changed, as `field/id` each id that it put into a list or took out,
+ * and `field/order` if it did more to the order than to add at the end.
+ */
 export function editedParts(before: Payload, after: Payload): string[] {
   return differingFields(before, after).flatMap((field) => {
     const [had, has] = [before[field] ?? [], after[field]];
     if (!isIdList(had) || !isIdList(has)) return [field];
     const moved = [...had, ...has].filter((id) => had.includes(id) !== has.includes(id));
-    return [field, ...moved.map((id) => `${field}/${id}`)];
+    const appended = [...new Set([...had.filter((id) => has.includes(id)), ...has])];
+    const parts = isSameValue(appended, has) ? moved : [...moved, 'order'];
+    return [field, ...parts.map((part) => `${field}/${part}`)];
   });
+}
+
+function mixedIds(their: string[], our: string[], isEdited: (part: string) => boolean): string[] {
+  const kept = [...their.filter((id) => !isEdited(id) || our.includes(id)), ...our.filter(isEdited)];
+  const leading = isEdited('order') ? our.filter((id) => kept.includes(id)) : [];
+  return [...new Set([...leading, ...kept])];
 }
 
 /** Lays the named parts of `ours` over `theirs`. Two lists of ids mix, so that nobody's photo is lost. */
@@ -43,11 +54,8 @@ export function layOver(theirs: Payload, ours: Payload, parts: string[]): Payloa
   const laid = { ...theirs };
   for (const field of differingFields(ours, theirs).filter((name) => parts.includes(name))) {
     const [our, their] = [ours[field], theirs[field]];
-    const moved = (id: string): boolean => parts.includes(`${field}/${id}`);
-    laid[field] =
-      isIdList(our) && isIdList(their)
-        ? [...new Set([...their.filter((id) => !moved(id) || our.includes(id)), ...our.filter(moved)])]
-        : our;
+    const isEdited = (part: string): boolean => parts.includes(`${field}/${part}`);
+    laid[field] = isIdList(our) && isIdList(their) ? mixedIds(their, our, isEdited) : our;
   }
   return laid;
 }
