@@ -6,7 +6,8 @@ import { useSyncTrouble } from '@/lib/sync-status/summary';
 import { SignOutButton } from '../family/SignOutButton';
 import { Button } from '../kit/Button';
 import { Page } from '../kit/Page';
-import { Card, Column } from '../kit/Stacks';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Card } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 
 /** Stands in for the app while the family's history arrives. `onSkip` is offered if that stalls. */
@@ -30,19 +31,7 @@ export function Restoring({ onSkip }: { onSkip?(): void }): ReactElement {
         <Text size="lead" bold>
           {t('sync.restore.title')}
         </Text>
-        <Column
-          accessible
-          role="progressbar"
-          aria-label={t('sync.restore.title')}
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          height="dot"
-          borderRadius="pill"
-          backgroundColor="accentWash"
-        >
-          <Column width={`${percent}%`} height="dot" borderRadius="pill" backgroundColor="accent" />
-        </Column>
+        <ProgressBar label={t('sync.restore.title')} percent={percent} />
         <Text color="quiet">{t('sync.restore.percent', { percent })}</Text>
         {trouble && <Text>{t(trouble === 'storage' ? 'sync.trouble.storage' : 'sync.restore.paused')}</Text>}
       </Card>

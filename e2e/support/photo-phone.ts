@@ -18,6 +18,7 @@ function memoryFolder(files: Map<string, Buffer>) {
     has: async (key) => files.has(key),
     open: async (key) => (files.has(key) ? { uri: key, close() {} } : null),
     measure: (key) => sharp(files.get(key)).metadata(),
+    read: async (key) => files.get(key),
     readBase64: async (key) => files.get(key).toString('base64'),
     formPart: async (key) => new Blob([files.get(key)]),
     write: async (key, bytes) => void files.set(key, Buffer.from(bytes)),

@@ -14,6 +14,7 @@ export interface PhotoFolder {
   has(key: string): Promise<boolean>;
   open(key: string): Promise<OpenedFile | null>;
   measure(key: string): Promise<Dimensions>;
+  read(key: string): Promise<Uint8Array>;
   readBase64(key: string): Promise<string>;
   /** The file as this platform's FormData takes it. */
   formPart(key: string): Promise<Blob>;
@@ -34,6 +35,7 @@ export function openPhotoFolder(storageId: string): PhotoFolder {
       return exists ? { uri, close() {} } : null;
     },
     measure: (key) => Image.getSize(fileAt(key).uri),
+    read: (key) => fileAt(key).bytes(),
     readBase64: (key) => fileAt(key).base64(),
     // React Native streams a part of this shape from disk.
     formPart: async (key) => ({ uri: fileAt(key).uri, name: key, type: 'image/jpeg' }) as unknown as Blob,

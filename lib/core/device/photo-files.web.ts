@@ -30,6 +30,7 @@ export function openPhotoFolder(storageId: string): PhotoFolder {
       return { uri, close: () => URL.revokeObjectURL(uri) };
     },
     measure: async (key) => createImageBitmap(await read(key)),
+    read: async (key) => new Uint8Array(await (await read(key)).arrayBuffer()),
     readBase64: async (key) => (await dataUrlOf(await read(key))).replace(/^[^,]*,/, ''),
     formPart: read,
     write: (key, bytes) => set(key, new Blob([bytes], { type: 'image/jpeg' }), files),
