@@ -29,6 +29,7 @@ export function Button({ kind = 'main', icon, text, busy, ...props }: ButtonProp
   const { colors } = useLook();
   return (
     <Tappable
+      springs
       flexDirection="row"
       alignItems="center"
       justifyContent="center"
@@ -58,7 +59,14 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
 
 export function IconButton({ icon, color, ...props }: IconButtonProps): ReactElement {
   return (
-    <Tappable width="target" alignItems="center" justifyContent="center" borderRadius="pill" {...props}>
+    <Tappable
+      springs
+      width="target"
+      alignItems="center"
+      justifyContent="center"
+      borderRadius="pill"
+      {...props}
+    >
       <Icon name={icon} color={color} />
     </Tappable>
   );

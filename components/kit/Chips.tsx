@@ -17,6 +17,7 @@ interface ChipProps {
 export function Chip({ label, onPress, role = 'button', checked, leading }: ChipProps): ReactElement {
   return (
     <Tappable
+      springs
       label={label}
       role={role}
       checked={role === 'button' ? undefined : Boolean(checked)}

@@ -1,8 +1,14 @@
 import { useStyle, useThemeName, type StylePiece, type ViewStyle } from '@tamagui/core';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type Role, type ViewStyle as NativeStyle } from 'react-native';
+import { Platform, Pressable, type Role, type ViewStyle as NativeStyle } from 'react-native';
 import { playHaptic } from '@/lib/core/device/haptics';
 import { isStrayTap } from '@/lib/kit/feedback/second-tap';
+import { useLook } from '@/lib/kit/theme/look';
+import { useReducedMotion } from '@/lib/kit/theme/motion';
+import { SpringPressable } from './SpringPressable';
+
+// Android rounds a ripple only when it is drawn in front, on a view that clips.
+const CLIPPED = { overflow: 'hidden' } as const;
 
 export interface TappableProps extends ViewStyle {
   /** The accessible name. */
@@ -12,6 +18,8 @@ export interface TappableProps extends ViewStyle {
   checked?: boolean;
   selected?: boolean;
   disabled?: boolean;
+  /** It gives under the finger. A list's rows do not, so that they stay cheap to draw. */
+  springs?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +31,7 @@ export function Tappable({
   checked,
   selected,
   disabled,
+  springs,
   children,
   ...tokens
 }: TappableProps): ReactElement {
@@ -31,8 +40,12 @@ export function Tappable({
   // Tamagui resolves the tokens of a plain object too, though its types name only static pieces.
   const sized = { minHeight: 'target', minWidth: 'compact', ...tokens } as unknown as StylePiece;
   const style = useStyle(sized) as NativeStyle;
+  const { colors } = useLook();
+  const moves = !useReducedMotion();
+  const ripples = moves && Platform.OS === 'android';
+  const Surface = springs && moves ? SpringPressable : Pressable;
   return (
-    <Pressable
+    <Surface
       role={role}
       aria-label={label}
       aria-checked={checked}
@@ -43,9 +56,14 @@ export function Tappable({
         playHaptic('touch');
         onPress();
       }}
-      style={({ pressed }) => [style, (disabled || pressed) && { opacity: disabled ? 0.45 : 0.65 }]}
+      android_ripple={ripples ? { color: colors.ripple, foreground: true } : undefined}
+      style={({ pressed }: { pressed: boolean }) => [
+        style,
+        ripples ? CLIPPED : pressed && { opacity: 0.65 },
+        disabled && { opacity: 0.45 },
+      ]}
     >
       {children}
-    </Pressable>
+    </Surface>
   );
 }

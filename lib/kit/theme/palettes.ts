@@ -56,6 +56,7 @@ const light = {
   snackbarAccent: '#86E0C8',
   scrim: 'rgba(8,20,17,0.55)',
   shade: 'rgba(18,60,52,0.10)',
+  ripple: 'rgba(8,20,17,0.18)',
 };
 
 export type Palette = typeof light;
@@ -92,6 +93,7 @@ const dark: Palette = {
   snackbarAccent: '#86E0C8',
   scrim: 'rgba(0,0,0,0.7)',
   shade: 'rgba(0,0,0,0.3)',
+  ripple: 'rgba(255,255,255,0.2)',
 };
 
 export const palettes = {
