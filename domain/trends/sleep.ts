@@ -5,7 +5,7 @@ import type { RecordOf, RecordPayload } from '../entities/record';
 export const NIGHT_HOURS = { from: 19, until: 7 } as const;
 
 // A longer gap between two sleeps means that one was not logged.
-const LONGEST_AWAKE_MS = 16 * HOUR_MS;
+export const LONGEST_AWAKE_MS = 16 * HOUR_MS;
 
 export type Sleep = Pick<RecordOf<'sleep'>, 'time' | 'endTime'>;
 
