@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import type { PhotoSource } from '@/lib/core/device/photo-picker';
-import { CAMERA_DENIED, type Picking } from '@/lib/photos/picking';
+import { CAMERA_DENIED, describeBatch, type Picking } from '@/lib/photos/picking';
 import { Button } from '../kit/Button';
 import { Row } from '../kit/Stacks';
 
@@ -18,8 +18,8 @@ interface SourceButtonsProps {
 
 export function SourceButtons({ picking, onPress }: SourceButtonsProps): ReactElement {
   const { t } = useTranslation();
-  if (picking.busy)
-    return <Button kind="soft" busy disabled label={t('photos.preparing')} onPress={() => {}} />;
+  if (picking.batch)
+    return <Button kind="soft" busy disabled label={describeBatch(picking.batch)} onPress={() => {}} />;
   return (
     <Row gap="tight" flexWrap="wrap">
       {SOURCES.map(([source, icon]) => (

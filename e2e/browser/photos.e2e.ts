@@ -26,7 +26,7 @@ test('a photo is resized, turned upright and stripped of its tags, and a small o
     Buffer.from('not a picture'),
     await jpeg(),
   ]);
-  await expect(text(page, 'That could not be read as a photo.')).toBeVisible();
+  await expect(text(page, '1.jpeg could not be read as a photo.')).toBeVisible();
   await expect(photo(page, 'Photo 2')).toBeVisible();
   await button(page, 'Save').click();
   await uploadedPhotos(owner, 2);

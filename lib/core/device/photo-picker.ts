@@ -8,9 +8,9 @@ import {
 } from 'expo-image-picker';
 
 export type PhotoSource = 'camera' | 'library';
-export type ChosenImage = ImagePickerAsset;
+export type ChosenImage = Pick<ImagePickerAsset, 'uri' | 'fileName' | 'mimeType' | 'exif'>;
 
-// Full quality, so that the picture is compressed only once, when it is resized.
+// At full quality the library's files are copied, not decoded, and a picture is compressed only when it is resized.
 const OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1, exif: true };
 
 /** Gives no images when the user cancels. The system's library picker needs no permission. */

@@ -1,34 +1,38 @@
 import { parse } from 'exifr';
-import { fittedWithin, PHOTO_FORMATS, type PhotoSize } from '@/domain/photos';
 import type { ChosenImage } from './photo-picker';
 import type { PreparedImage } from './photo-resizer';
+import { resizeOnCanvas, type Versions } from './photo-resizer-canvas';
 
-// The browser's own canvas, since expo-image-manipulator's web build resamples in JavaScript and freezes the page.
-async function encode(original: ImageBitmap, size: PhotoSize): Promise<PreparedImage['versions'][PhotoSize]> {
-  const { longestSide, quality } = PHOTO_FORMATS[size];
-  const { width, height } = fittedWithin(original, longestSide);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d');
-  if (!context) throw new Error('The browser gave no canvas.');
-  // JPEG has no transparency, and would show it as black.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(original, 0, 0, width, height);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-  return { bytes: new Uint8Array(await jpeg.arrayBuffer()), width, height };
+const idleWorkers: Worker[] = [];
+
+/** On the page's own thread, drawing 12 megapixels would hold the screen for a tenth of a second and more. */
+function resizeInWorker(file: Blob): Promise<Versions | null> {
+  return new Promise((resolve, reject) => {
+    const worker = idleWorkers.pop() ?? new Worker(new URL('./photo-resizer-worker', window.location.href));
+    worker.onmessage = ({ data }: MessageEvent<Versions | null>) => {
+      idleWorkers.push(worker);
+      resolve(data);
+    };
+    worker.onerror = (event) => {
+      event.preventDefault();
+      worker.terminate();
+      reject(new Error(event.message));
+    };
+    worker.postMessage(file);
+  });
 }
 
-export async function prepareImage({ uri }: ChosenImage): Promise<PreparedImage> {
-  const file = await (await fetch(uri)).blob();
+export async function prepareImage({ uri }: ChosenImage): Promise<PreparedImage | null> {
+  const file = await fetch(uri)
+    .then((answer) => answer.blob())
+    .catch(() => null);
   URL.revokeObjectURL(uri);
-  const original = await createImageBitmap(file);
-  try {
-    const versions = { full: await encode(original, 'full'), thumb: await encode(original, 'thumb') };
+  if (!file) return null;
+  const [versions, tags] = await Promise.all([
+    // The worker's script comes from the server, which may be out of reach.
+    resizeInWorker(file).catch(() => resizeOnCanvas(file)),
     // exifr rejects formats that carry no tags, such as GIF.
-    const tags = await parse(file, { pick: ['DateTimeOriginal'], reviveValues: false }).catch(() => null);
-    return { versions, exifTime: tags?.DateTimeOriginal };
-  } finally {
-    original.close();
-  }
+    parse(file, { pick: ['DateTimeOriginal'], reviveValues: false }).catch(() => null),
+  ]);
+  return versions && { versions, exifTime: tags?.DateTimeOriginal };
 }
