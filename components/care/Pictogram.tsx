@@ -7,12 +7,13 @@ import { Icon, type IconName } from '../kit/Icon';
 import { Column } from '../kit/Stacks';
 
 // What Ionicons lacks is drawn in its manner: round outlines of 1.5 on a grid of 24.
+const BOTTLE = {
+  outline:
+    'M9 7.5c0-1.6 1.6-1.7 1.6-3V3.4a1.4 1.4 0 0 1 2.8 0v1.1c0 1.3 1.6 1.4 1.6 3M7.5 7.5h9v2.5h-9zM8 10l-1 2v8a2 2 0 0 0 2 2h6a2 2 0 0 0 2-2v-8l-1-2M7 14.5h3.5M7 18h3.5',
+};
 const PICTURES: Record<RecordType, IconName | { outline: string }> = {
   breast: 'heart-outline',
-  formula: {
-    outline:
-      'M9 7.5c0-1.6 1.6-1.7 1.6-3V3.4a1.4 1.4 0 0 1 2.8 0v1.1c0 1.3 1.6 1.4 1.6 3M7.5 7.5h9v2.5h-9zM8 10l-1 2v8a2 2 0 0 0 2 2h6a2 2 0 0 0 2-2v-8l-1-2M7 14.5h3.5M7 18h3.5',
-  },
+  formula: BOTTLE,
   diaper: {
     outline:
       'M3.5 5h17a1 1 0 0 1 1 1v4.5a9.5 9.5 0 0 1-19 0V6a1 1 0 0 1 1-1zM2.5 8.5H7M17 8.5h4.5M2.7 12.3c4 0 6.5 2.8 6.5 7.2M21.3 12.3c-4 0-6.5 2.8-6.5 7.2',
@@ -38,6 +39,18 @@ const PICTURES: Record<RecordType, IconName | { outline: string }> = {
       'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM4.5 7h15M3.2 10.5h17.6M9 13.5v.5M15 13.5v.5M10 17q2 1.4 4 0',
   },
   jaundice: 'sunny-outline',
+  bottle: BOTTLE,
+  solids: {
+    outline: 'M3 12h18a8 8 0 0 1-5 7.4V21H8v-1.6A8 8 0 0 1 3 12zM13.5 12l6.5-8.5M6 12a3.8 3.8 0 0 1 7.5 0',
+  },
+  medicine: {
+    outline: 'M4.5 13l8.5-8.5a4.6 4.6 0 0 1 6.5 6.5L11 19.5A4.6 4.6 0 0 1 4.5 13zM8.75 8.75l6.5 6.5',
+  },
+  vaccine: {
+    outline:
+      'M14 6l4 4-8.5 8.5h-4v-4zM12.5 4.5l7 7M16 8l3.5-3.5M17.5 2.5l4 4M5.5 18.5l-3 3M11 9l1.7 1.7M8.3 11.7l1.7 1.7',
+  },
+  activity: 'balloon-outline',
 };
 
 /** Decoration only, like `Icon`. */

@@ -2,8 +2,10 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, MINUTE_MS } from '@/domain/calendar';
 import {
+  isAsked,
   parseRecord,
   typedValue,
+  valueOf,
   type RecordValues,
   type StoredValues,
   type TypedRecord,
@@ -77,7 +79,7 @@ function typedFields(
   const end = endTime ? typedMoment(endTime, TWELVE_HOUR_CLOCK) : { time: '', source: null };
   return {
     ...Object.fromEntries(
-      fieldsOf(type).map(([name, field]) => [name, typedValue(field, stored[name], units)]),
+      fieldsOf(type).map(([name, field]) => [name, typedValue(field, valueOf(name, field, stored), units)]),
     ),
     start: typedMoment(stored.time ?? now, TWELVE_HOUR_CLOCK),
     end: recordDefinition(type).lasts ? end : undefined,
@@ -110,7 +112,12 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       babyId: entry?.babyId ?? babyId,
       withDiaper,
     }),
-    contentFields: ['note', 'end', ...amounts],
+    contentFields: [
+      'note',
+      'end',
+      ...amounts,
+      ...fields.flatMap(([name, field]) => ('limit' in field ? name : [])),
+    ],
   });
   const { values: typed, problems } = draft;
   const { birthDate } = useBaby(typed.babyId);
@@ -157,19 +164,21 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
       {typeof props.above === 'function' ? props.above(draft) : props.above}
       {fields.length > 0 && (
         <Card>
-          {fields.map(([name, field], index) => (
-            <Column key={name} gap="snug">
-              <ValueField
-                field={field}
-                value={typed[name] as TypedValue}
-                problem={problems[name]}
-                autoFocus={props.autoFocus && index === 0 && starting[name] === undefined}
-                onChange={(value) => draft.update({ [name]: value }, sided ? amounts : [])}
-              />
-              {type === 'jaundice' && <SameForAllSites typed={typed} site={name} onChange={draft.update} />}
-              <OtherVersion draft={draft} fields={[name]} show={describeTheirs} />
-            </Column>
-          ))}
+          {fields
+            .filter(([name]) => isAsked(type, name, typed))
+            .map(([name, field], index) => (
+              <Column key={name} gap="snug">
+                <ValueField
+                  field={field}
+                  value={typed[name] as TypedValue}
+                  problem={problems[name]}
+                  autoFocus={props.autoFocus && index === 0 && starting[name] === undefined}
+                  onChange={(value) => draft.update({ [name]: value }, sided ? amounts : [])}
+                />
+                {type === 'jaundice' && <SameForAllSites typed={typed} site={name} onChange={draft.update} />}
+                <OtherVersion draft={draft} fields={[name]} show={describeTheirs} />
+              </Column>
+            ))}
           {soils && (
             <Toggle
               label={t('care.form.withDiaper')}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { RECORD_TYPES, type RecordType } from '@/domain/entities/record';
+import { DEFAULT_TILES, type RecordType } from '@/domain/entities/record';
 import { recordName } from '@/lib/care/describe';
 import { useLook } from '@/lib/kit/theme/look';
 import { CARD_SURFACE, Row } from '../kit/Stacks';
@@ -23,7 +23,7 @@ export const RecordGrid = memo(function RecordGrid({
   const roomy = width / (useLook().textScale * fontScale) >= FOUR_COLUMNS_FROM;
   return (
     <Row role="group" aria-label={t('care.home.add')} flexWrap="wrap" alignItems="stretch" gap="tight">
-      {RECORD_TYPES.map((type) => (
+      {DEFAULT_TILES.map((type) => (
         <Tappable
           key={type}
           {...CARD_SURFACE}

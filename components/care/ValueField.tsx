@@ -106,7 +106,9 @@ export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
   const label = t(`care.fields.${field.label}`);
   if (field.kind === 'flag') return <Toggle label={label} value={value === true} onChange={onChange} />;
   if (field.kind === 'measure') return <MeasureInput field={field} {...props} />;
-  if (field.kind === 'minutes') {
+  if (field.kind === 'words' || field.kind === 'list')
+    return <TextField label={label} value={value as string} problem={problem} onChangeText={onChange} />;
+  if (field.kind === 'minutes' || field.kind === 'length') {
     return (
       <TextField
         {...KEYPAD}
@@ -130,7 +132,7 @@ export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
       options={options}
       value={value}
       problem={problem}
-      onChange={onChange}
+      onChange={(chosen) => onChange(field.optional && chosen === value ? null : chosen)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, MINUTE_MS } from '@/domain/calendar';
-import { feedHorizon, lastSideOf, otherSide } from '@/domain/care/feeds';
+import { feedHorizon, isBottle, lastSideOf, otherSide, type FeedType } from '@/domain/care/feeds';
 import { openRecordForm, repeatRecord } from '@/lib/care/actions';
 import { describeRecord, formatAgo } from '@/lib/care/describe';
 import { latestFeed, latestRecord, openTimer, type CareRecord } from '@/lib/care/queries';
@@ -19,7 +19,7 @@ import { Card, Column, Row } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
 import { NextReminder } from '../reminders/NextReminder';
 
-function LastFeed({ feed }: { feed: CareRecord<'breast' | 'formula'> }): ReactElement {
+function LastFeed({ feed }: { feed: CareRecord<FeedType> }): ReactElement {
   const { t } = useTranslation();
   const values = describeRecord(feed, useUnits());
   const side = feed.type === 'breast' && lastSideOf(feed);
@@ -37,7 +37,7 @@ function LastFeed({ feed }: { feed: CareRecord<'breast' | 'formula'> }): ReactEl
       <Figure text={formatAgo(sinceMs / 1000)} />
       <Row justifyContent="space-between" gap="tight">
         <Text>{values}</Text>
-        {feed.type === 'formula' && (
+        {isBottle(feed.type) && (
           <Button
             kind="soft"
             icon="repeat"

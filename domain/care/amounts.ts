@@ -16,7 +16,7 @@ import {
   UNIT_CHOICES,
   type Unit,
 } from '../units';
-import type { MeasureField, MinutesField } from './fields';
+import type { MeasureField } from './fields';
 
 /** A number as typed. Only pounds have a second box, for the ounces. */
 export interface TypedAmount {
@@ -82,7 +82,8 @@ export function parseAmount(typed: TypedAmount, field: MeasureField, unit: Unit)
   const { value: quantity, problem } = parseBoxes(typed, field, unit);
   if (problem) return { problem };
   const { value } = quantity;
-  if (quantity.unit === 'ml' && !Number.isInteger(value)) return refuse('care.problems.wholeMl');
+  if (quantity.unit === 'ml' && !Number.isInteger(field.tenths ? rounded(value * 10, 6) : value))
+    return refuse(field.tenths ? 'care.problems.tenthsOfMl' : 'care.problems.wholeMl');
 
   const stored = toStored(value, quantity.unit);
   if (value >= 0 && within(stored, field.range)) return { value: stored };
@@ -97,7 +98,7 @@ export function typedMinutes(seconds: number): TypedAmount {
   return { text: String(rounded(seconds / 60, 1)) };
 }
 
-export function parseMinutes({ text }: TypedAmount, { range }: MinutesField): Parsed<number> {
+export function parseMinutes({ text }: TypedAmount, { range }: { range: Range }): Parsed<number> {
   const seconds = parseDuration(text);
   return seconds.problem || within(seconds.value, range)
     ? seconds

@@ -130,7 +130,7 @@ test('one side may be left empty, but not both', () => {
   });
   expect(parse('breast', {}).problems.leftSec.code).toBe('care.problems.noSide');
   expect(parse('pump', { values: { rightMl: { text: '0' } } }).problems.leftMl.code).toBe(
-    'care.problems.noSide',
+    'care.problems.noPumping',
   );
 });
 

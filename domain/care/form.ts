@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendar';
 import { isSameValue } from '../entities';
 import {
   fieldsOf,
-  hasTotal,
+  lengthSeconds,
   RECORD_NOTE,
   recordDefinition,
   type RecordField,
@@ -14,6 +14,7 @@ import { parseText } from '../input/text';
 import type { Units } from '../units';
 import { parseAmount, parseMinutes, typedAmount, typedMinutes, type TypedAmount } from './amounts';
 import { notTooEarly, parseEnd, parseStart, type TypedMoment, type TypedTime } from './moments';
+import { listText, parseList } from './names';
 
 /** Stored values by the names of their fields. */
 export type StoredValues = Record<string, unknown>;
@@ -46,51 +47,89 @@ export function startingValues(type: RecordType, last: RecordPayload | null): St
   const { fields, defaults, repeats = [] } = recordDefinition(type);
   const repeated = Object.entries(last ?? {}).filter(
     // A later release's choice is not one that this release can save.
-    ([name, value]) => repeats.includes(name) && fields[name]?.schema.safeParse(value).success,
+    ([name, value]) =>
+      repeats.includes(name) && value !== null && fields[name]?.schema.safeParse(value).success,
   );
   return { ...defaults, ...Object.fromEntries(repeated) };
+}
+
+/** Whether a field applies, given the record's other values. */
+export function isAsked(type: RecordType, name: string, values: StoredValues): boolean {
+  const flag = recordDefinition(type).onlyWith?.[name];
+  return flag === undefined || values[flag] === true;
+}
+
+/** A field's stored value, but a length in seconds. */
+export function valueOf(name: string, field: RecordField, stored: StoredValues): unknown {
+  return field.kind === 'length' ? lengthSeconds(stored) : stored[name];
 }
 
 export function typedValue(field: RecordField, stored: unknown, units: Units): TypedValue {
   if (field.kind === 'flag') return stored === true;
   if (field.kind === 'choice') return typeof stored === 'string' ? stored : null;
-  if (typeof stored !== 'number') return { text: '' };
-  return field.kind === 'minutes' ? typedMinutes(stored) : typedAmount(stored, units[field.measure]);
+  if (field.kind === 'words') return typeof stored === 'string' ? stored : '';
+  if (field.kind === 'list') return Array.isArray(stored) ? listText(stored) : '';
+  const isUnsaid = stored === 0 && (field.label === 'either' || field.kind === 'length');
+  if (typeof stored !== 'number' || isUnsaid) return { text: '' };
+  return field.kind === 'measure' ? typedAmount(stored, units[field.measure]) : typedMinutes(stored);
 }
 
 function parseValue(
   name: string,
   field: RecordField,
   typed: TypedRecord,
-  context: FormContext,
+  { type, opened, units }: FormContext,
 ): Parsed<unknown> {
-  const { type, opened, units } = context;
-  const untouched = typedValue(field, opened[name], units);
-  const value = typed.values[name] ?? untouched;
+  const stored = valueOf(name, field, opened);
+  const untouched = typedValue(field, stored, units);
+  const { [name]: value = untouched } = typed.values;
   if (field.kind === 'flag') return { value };
-  if (field.kind === 'choice') return parseChoice(value);
-  // Showing a value rounds it, so reading it back could change it.
-  if (opened[name] !== undefined && isSameValue(value, untouched)) return { value: opened[name] };
+  if (field.kind === 'choice') return field.optional ? { value } : parseChoice(value);
+  if (field.kind === 'words') return parseText(value as string, field.limit);
+  // Showing a value rounds it, so reading it back could change it. Another milk may have other rules, though.
+  const isRetyped = (opened.type ?? type) !== type && !field.schema.safeParse(stored).success;
+  if (stored !== undefined && isSameValue(value, untouched) && !isRetyped) return { value: stored };
+  if (field.kind === 'list') return parseList(value as string, field);
 
   const amount = value as TypedAmount;
-  if (recordDefinition(type).sided && plainText(amount.text) === '') return { value: 0 };
-  return field.kind === 'minutes'
-    ? parseMinutes(amount, field)
-    : parseAmount(amount, field, units[field.measure]);
+  const mayBeEmpty = recordDefinition(type).sided || field.kind === 'length';
+  if (mayBeEmpty && plainText(amount.text) === '') return { value: 0 };
+  return field.kind === 'measure'
+    ? parseAmount(amount, field, units[field.measure])
+    : parseMinutes(amount, field);
+}
+
+type ParsedFields = Record<string, Parsed<unknown>>;
+
+function sideProblems(fields: ParsedFields, { type, opened }: FormContext): ParsedFields {
+  const [left, right, either] = Object.keys(fields) as [string, string, string];
+  if (Object.values(fields).every(({ value }) => value === 0))
+    return { [left]: refuse(fields.endTime ? 'care.problems.noPumping' : 'care.problems.noSide') };
+  // A total beside its own sides would count twice. An entry that came with both keeps them.
+  const hasBoth = (amount: (name: string) => unknown): boolean =>
+    Boolean(amount(either) && (amount(left) || amount(right)));
+  const isTwice = hasBoth((name) => fields[name]!.value) && !hasBoth((name) => opened[name]);
+  return isTwice ? { [either]: refuse('care.problems.sidesAndTotal') } : {};
 }
 
 /** Problems are named after the type's fields, or `date`, `time`, `endTime` and `note`. */
 export function parseRecord(typed: TypedRecord, context: FormContext, now: number): ParsedForm<RecordValues> {
   const { type, birthDate } = context;
-  const own = fieldsOf(type).map(([name, field]) => [name, parseValue(name, field, typed, context)] as const);
-  const fields: Record<string, Parsed<unknown>> = Object.fromEntries(own);
-  const amounts = Object.fromEntries(own.map(([name, { value }]) => [name, value]));
-  if (recordDefinition(type).sided && !hasTotal(type, amounts))
-    fields[own[0]![0]] = refuse('care.problems.noSide');
+  const fields: ParsedFields = {};
+  const read: StoredValues = {};
+  for (const [name, field] of fieldsOf(type)) {
+    fields[name] = isAsked(type, name, read) ? parseValue(name, field, typed, context) : { value: null };
+    read[name] = fields[name].value;
+  }
+  if (recordDefinition(type).sided) Object.assign(fields, sideProblems(fields, context));
 
   const start = parseStart(typed.start, birthDate, now);
   if (context.moved && start.date.value) start.date = notTooEarly(start.date.value, birthDate);
   if (typed.end && start.time.value) fields.endTime = parseEnd(typed.end, start.time.value, now);
+  if (typeof read.endTime === 'number' && start.time.value) {
+    const end = new Date(Date.parse(start.time.value) + Math.round(read.endTime * 1000));
+    fields.endTime = { value: read.endTime > 0 ? end.toISOString() : null };
+  }
 
   const parsed = parseForm<StoredValues>({ ...fields, ...start, note: parseText(typed.note, RECORD_NOTE) });
   if (parsed.problems) return parsed;

@@ -80,7 +80,7 @@ export function resumedIdOf(timerId: string): string {
 }
 
 export type TimedRecord = { id: string; babyId: string; time: string; note: string; stoppedAt: string } & (
-  | { type: 'breast'; endTime: null; leftSec: number; rightSec: number; lastSide: Side }
+  | { type: 'breast'; endTime: null; leftSec: number; rightSec: number; eitherSec: number; lastSide: Side }
   | { type: 'sleep'; endTime: string; firstStretchId: string | null }
 );
 
@@ -95,7 +95,7 @@ export function recordsOfTimer(timer: Timer, now: number): [TimedRecord, ...Time
     const lastSide = latestSide(timer) ?? 'left';
     const seconds = { left: elapsedSeconds(timer, now, 'left'), right: elapsedSeconds(timer, now, 'right') };
     if (seconds.left + seconds.right === 0) seconds[lastSide] = 1;
-    const sides = { leftSec: seconds.left, rightSec: seconds.right, lastSide };
+    const sides = { leftSec: seconds.left, rightSec: seconds.right, eitherSec: 0, lastSide };
     return [{ ...common, type: 'breast', time: startOf(timer), endTime: null, ...sides }];
   }
 

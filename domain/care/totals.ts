@@ -1,13 +1,19 @@
 import { addDays, DAY_MS, localDateOf, localInstantOf, type CalendarDate } from '../calendar';
 import type { RecordOf, RecordPayload } from '../entities/record';
-import { rounded, roundedIn, shownValue, type Units } from '../units';
+import { rounded, roundedIn, shownValue, typedValueIn, type Units } from '../units';
 
 export interface Totals {
+  /** At the breast and by bottle. */
   feeds: number;
   breastSeconds: number;
   /** Milk is summed as its rows are shown, in the unit that is shown. */
   formula: number;
+  /** By bottle, like `otherMilk`. */
+  breastMilk: number;
+  otherMilk: number;
   pumped: number;
+  /** Of solids. */
+  meals: number;
   sleepSeconds: number;
   diapers: number;
   wetDiapers: number;
@@ -20,7 +26,10 @@ export const NO_TOTALS: Readonly<Totals> = {
   feeds: 0,
   breastSeconds: 0,
   formula: 0,
+  breastMilk: 0,
+  otherMilk: 0,
   pumped: 0,
+  meals: 0,
   sleepSeconds: 0,
   diapers: 0,
   wetDiapers: 0,
@@ -28,6 +37,9 @@ export const NO_TOTALS: Readonly<Totals> = {
   urines: 0,
   stools: 0,
 };
+
+/** The totals that are in the unit of volume. */
+export const VOLUME_TOTALS: (keyof Totals)[] = ['formula', 'breastMilk', 'otherMilk', 'pumped'];
 
 /** Instants, `from` inclusive and `before` exclusive. */
 export interface Period {
@@ -39,14 +51,27 @@ export function sleepSeconds({ time, endTime }: Pick<RecordOf<'sleep'>, 'time' |
   return (Date.parse(endTime) - Date.parse(time)) / 1000;
 }
 
+const sumOf = (amounts: number[]): number => amounts.reduce((sum, amount = 0) => sum + amount, 0);
+
 function shareOf(record: RecordPayload, { volume }: Units): Partial<Totals> {
   switch (record.type) {
     case 'breast':
-      return { feeds: 1, breastSeconds: record.leftSec + record.rightSec };
+      return { feeds: 1, breastSeconds: sumOf([record.leftSec, record.rightSec, record.eitherSec]) };
     case 'formula':
       return { feeds: 1, formula: shownValue(record.ml, volume) };
+    case 'bottle':
+      return {
+        feeds: 1,
+        [record.milk === 'breast' ? 'breastMilk' : 'otherMilk']: typedValueIn(record.ml, volume),
+      };
     case 'pump':
-      return { pumped: shownValue(record.leftMl, volume) + shownValue(record.rightMl, volume) };
+      return {
+        pumped: sumOf(
+          [record.leftMl, record.rightMl, record.eitherMl].map((ml = 0) => shownValue(ml, volume)),
+        ),
+      };
+    case 'solids':
+      return { meals: 1 };
     case 'sleep':
       return { sleepSeconds: sleepSeconds(record) };
     case 'diaper':
@@ -90,11 +115,11 @@ export function isLogged(totals: Totals, name: keyof Totals): boolean {
 export function dailyAverage(days: Totals[], name: keyof Totals, units: Units): number | null {
   const amounts = days.filter((totals) => isLogged(totals, name)).map((totals) => totals[name]);
   if (amounts.length === 0) return null;
-  const meanOf = (shown: number[]): number => shown.reduce((sum, amount) => sum + amount) / shown.length;
+  const meanOf = (shown: number[]): number => sumOf(shown) / shown.length;
   if (name === 'breastSeconds' || name === 'sleepSeconds')
     return Math.round(meanOf(amounts.map(wholeMinutes))) * 60;
   const mean = meanOf(amounts);
-  return name === 'formula' || name === 'pumped' ? roundedIn(mean, units.volume) : rounded(mean, 1);
+  return VOLUME_TOTALS.includes(name) ? roundedIn(mean, units.volume) : rounded(mean, 1);
 }
 
 export function wholeMinutes(seconds: number): number {

@@ -22,6 +22,11 @@ export function openRecordForm(type: RecordType): void {
   router.navigate(`/record/new/${type}`);
 }
 
+/** The medicine form, filled in from this dose. Nothing is logged until Save. */
+export function doseAgainLink(id: string): `/record/new/medicine?${string}` {
+  return `/record/new/medicine?again=${id}`;
+}
+
 export function openRecord(id: string): void {
   router.navigate(`/record/edit/${id}`);
 }

@@ -1,9 +1,18 @@
 import { DAY_MS, padded } from '@/domain/calendar';
 import { jaundiceAverage, type Reading } from '@/domain/care/comparison';
+import { isAsked, valueOf } from '@/domain/care/form';
+import { listText } from '@/domain/care/names';
 import { sleepSeconds, wholeMinutes, type Totals } from '@/domain/care/totals';
-import { isKnownType, type RecordPayload, type RecordType } from '@/domain/entities/record';
+import {
+  isKnownType,
+  recordDefinition,
+  reportedFields,
+  type RecordField,
+  type RecordPayload,
+  type RecordType,
+} from '@/domain/entities/record';
 import type { Account } from '@/domain/protocol';
-import { quantityText, type Units } from '@/domain/units';
+import { METRIC, quantityText, typedValueIn, type Units } from '@/domain/units';
 import { formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { formatMeasure } from '@/lib/kit/text/units';
@@ -42,52 +51,52 @@ function briefOr(format: (seconds: number) => string, seconds: number): string {
   return seconds < 60 ? t('care.duration.seconds', { seconds: Math.round(seconds) }) : format(seconds);
 }
 
-function sides(left: number, right: number, format: (amount: number) => string): (string | false)[] {
-  return [
-    left > 0 && t('care.onSide.left', { amount: format(left) }),
-    right > 0 && t('care.onSide.right', { amount: format(right) }),
-  ];
+/** One field's value in words. Empty where nothing was said. */
+export function describeField(record: RecordPayload, name: string, field: RecordField, units: Units): string {
+  const value = valueOf(name, field, record);
+  const isUnsaid = value === 0 && (recordDefinition(record.type).sided || field.kind === 'length');
+  if (value === null || value === undefined || isUnsaid || !isAsked(record.type, name, record)) return '';
+  switch (field.kind) {
+    case 'flag':
+      return value ? t(`care.fields.${field.label}`) : '';
+    case 'choice':
+      // A later release's choice has no words here.
+      return t(`care.options.${value as (typeof field.options)[number]}`, { defaultValue: String(value) });
+    case 'words':
+      return value as string;
+    case 'list':
+      return listText(value as string[]);
+    case 'minutes':
+      return briefOr(formatMinutes, value as number);
+    case 'length':
+      return briefOr(formatDuration, value as number);
+    case 'measure': {
+      if (!field.tenths) return formatMeasure(field.measure, value as number, units);
+      // A few drops would read as 0 fl oz.
+      const unit =
+        typedValueIn(value as number, units[field.measure]) > 0
+          ? units[field.measure]
+          : METRIC[field.measure];
+      return quantityText(typedValueIn(value as number, unit), unit);
+    }
+  }
 }
 
 function partsOf(record: RecordPayload, units: Units): (string | false)[] {
-  switch (record.type) {
-    case 'breast':
-      return sides(record.leftSec, record.rightSec, (seconds) => briefOr(formatMinutes, seconds));
-    case 'formula':
-      return [formatMeasure('volume', record.ml, units)];
-    case 'pump':
-      return sides(record.leftMl, record.rightMl, (ml) => formatMeasure('volume', ml, units));
-    case 'sleep':
-      return [
-        briefOr(formatDuration, sleepSeconds(record)),
-        t('care.until', { time: formatTime(record.endTime) }),
-      ];
-    case 'diaper':
-      return [
-        record.wet && t('care.fields.wet'),
-        record.dirty && t('care.fields.dirty'),
-        !record.wet && !record.dirty && t('care.dry'),
-        t(`care.options.${record.kind}`),
-      ];
-    case 'urine':
-      return [t(`care.options.${record.amount}`)];
-    case 'stool':
-      return [
-        ...[record.color, record.amount, record.form].map((option) => t(`care.options.${option}`)),
-        record.curds && t('care.fields.curds'),
-      ];
-    case 'temp':
-      return [formatMeasure('temperature', record.celsius, units)];
-    case 'weight':
-      return [formatMeasure('weight', record.kg, units)];
-    case 'height':
-    case 'head':
-      return [formatMeasure('length', record.cm, units)];
-    case 'jaundice':
-      return [t('care.average', { amount: quantityText(jaundiceAverage(record, units), units.bilirubin) })];
-    default:
-      return [t('care.later.update')];
-  }
+  if (!isKnownType(record.type)) return [t('care.later.update')];
+  if (record.type === 'jaundice')
+    return [t('care.average', { amount: quantityText(jaundiceAverage(record, units), units.bilirubin) })];
+  if (record.type === 'sleep')
+    return [
+      briefOr(formatDuration, sleepSeconds(record)),
+      t('care.until', { time: formatTime(record.endTime) }),
+    ];
+  const parts = reportedFields(record.type).map(([name, field]) => {
+    const amount = describeField(record, name, field, units);
+    const { label } = field;
+    return amount && (label === 'left' || label === 'right') ? t(`care.onSide.${label}`, { amount }) : amount;
+  });
+  return [record.type === 'diaper' && !record.wet && !record.dirty && t('care.dry'), ...parts];
 }
 
 function joined(parts: (string | false)[]): string {
@@ -105,6 +114,8 @@ export function describeTotals(totals: Totals, units: Units): string {
   return joined([
     totals.breastSeconds > 0 && t('care.totals.breastOf', { amount: formatMinutes(totals.breastSeconds) }),
     totals.formula > 0 && t('care.totals.formulaOf', { amount: volume(totals.formula) }),
+    totals.breastMilk > 0 && t('care.totals.breastMilkOf', { amount: volume(totals.breastMilk) }),
+    totals.otherMilk > 0 && t('care.totals.otherMilkOf', { amount: volume(totals.otherMilk) }),
     totals.pumped > 0 && t('care.totals.pumpOf', { amount: volume(totals.pumped) }),
     totals.diapers > 0 && t('care.totals.diapersOf', { count: totals.diapers }),
     totals.sleepSeconds > 0 && t('care.totals.sleepOf', { amount: formatDuration(totals.sleepSeconds) }),

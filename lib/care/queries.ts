@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from '@/domain/calendar';
 import { previousMonthOf } from '@/domain/care/comparison';
 import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
-import { feedHorizon } from '@/domain/care/feeds';
+import { FEED_TYPES, feedHorizon, type FeedType } from '@/domain/care/feeds';
 import { overlapPeriod, overlaps } from '@/domain/care/neighbours';
 import { startOf, type Timer, type TimerType } from '@/domain/care/timers';
 import { periodOfDays, type Period } from '@/domain/care/totals';
@@ -23,6 +23,16 @@ export async function latestRecord<Type extends RecordType>(
   return (record as CareRecord<Type> | undefined) ?? null;
 }
 
+export async function latestOfTypes<Type extends RecordType>(
+  db: Reader,
+  babyId: string,
+  types: readonly Type[],
+  filter: EntryFilter = {},
+): Promise<CareRecord<Type> | null> {
+  const latest = await Promise.all(types.map((type) => latestRecord(db, babyId, type, filter)));
+  return latest.reduce((a, b) => (b && (!a || b.time > a.time) ? b : a), null);
+}
+
 /** The diaper that was logged along with a urine or stool record. */
 export async function linkedDiaper(
   db: Reader,
@@ -35,7 +45,7 @@ export async function linkedDiaper(
 }
 
 // A late edit from an offline phone can bring a stopped timer back. Its record, even a deleted one, outranks it.
-const NOT_STOPPED =
+export const NOT_STOPPED =
   "NOT EXISTS (SELECT 1 FROM entries AS saved WHERE saved.entity = 'record' AND saved.id = entries.id)";
 
 export async function isStopped(db: Reader, timerId: string): Promise<boolean> {
@@ -52,19 +62,18 @@ export interface LatestFeed {
   /** When the feed started. */
   time: string;
   /** Null while the feed is still being timed. */
-  record: CareRecord<'breast' | 'formula'> | null;
+  record: CareRecord<FeedType> | null;
 }
 
 /** Depends on the topics `record` and `timer`. */
 export async function latestFeed(db: Reader, babyId: string, now: number): Promise<LatestFeed | null> {
   const before = feedHorizon(now);
-  const [breast, formula, timers] = await Promise.all([
-    latestRecord(db, babyId, 'breast', { before }),
-    latestRecord(db, babyId, 'formula', { before }),
+  const [record, timers] = await Promise.all([
+    latestOfTypes(db, babyId, FEED_TYPES, { before }),
     listEntries(db, 'timer', { babyId, kind: 'breast', before, where: [NOT_STOPPED], limit: 1 }),
   ]);
   const feeds: LatestFeed[] = [
-    ...[breast, formula].flatMap((record) => (record ? [{ time: record.time, record }] : [])),
+    ...(record ? [{ time: record.time, record }] : []),
     ...timers.map((timer) => ({ time: startOf(timer), record: null })),
   ];
   return feeds.sort((a, b) => Date.parse(b.time) - Date.parse(a.time))[0] ?? null;

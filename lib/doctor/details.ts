@@ -1,11 +1,13 @@
+import type { BabyDates } from '@/domain/age';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
 import { JAUNDICE_SITES, jaundiceAverage } from '@/domain/care/comparison';
 import type { RecordType } from '@/domain/entities/record';
 import { numberText, symbolOf, typedValueIn, type Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { CareRecord } from '@/lib/care/queries';
+import { formatBabyAge, formatCorrectedAge } from '@/lib/family/ages';
 import { markup, type Html } from '@/lib/kit/documents/html';
-import { formatAge, formatDate, formatTime } from '@/lib/kit/text/format';
+import { formatDate, formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { GROWTH_TYPES } from './queries';
 import { section, type TableColumn } from './tables';
@@ -17,12 +19,14 @@ export function isListed({ type, note }: CareRecord): boolean {
   return note !== '' || LISTED.includes(type);
 }
 
+/** With the corrected age, for a baby born early. */
+export function formatAges(baby: BabyDates, date: CalendarDate): string {
+  const [age, corrected] = [formatBabyAge(baby, date), formatCorrectedAge(baby, date)];
+  return corrected ? t('doctor.summary.ages', { age, corrected }) : age;
+}
+
 /** `records` are those that `isListed` accepts. */
-export function detailSections(
-  records: CareRecord[],
-  birthDate: CalendarDate,
-  units: Units,
-): (Html | false)[] {
+export function detailSections(records: CareRecord[], baby: BabyDates, units: Units): (Html | false)[] {
   function ofTypes<Type extends RecordType>(...types: Type[]): CareRecord<Type>[] {
     return records.filter((record): record is CareRecord<Type> => types.includes(record.type as Type));
   }
@@ -52,7 +56,7 @@ export function detailSections(
 
   const age: TableColumn<CareRecord> = {
     heading: t('doctor.columns.age'),
-    cell: ({ time }) => formatAge(birthDate, localDateOf(time)),
+    cell: ({ time }) => formatAges(baby, localDateOf(time)),
   };
   const entry: TableColumn<CareRecord> = {
     heading: t('doctor.columns.type'),

@@ -17,7 +17,7 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA = /^[\s\p{C}\p{M}]*[=+\-@＝＋－＠]|^[\t\r]/u;
 const NUMBER = /^[\d,]+$/;
 
-type Cell = string | number | null;
+export type Cell = string | number | null;
 
 interface Column {
   heading: string;
@@ -87,7 +87,7 @@ function columnsIn(units: Units): Column[] {
     ),
     columnOf('stool', t('care.fields.curds'), null, (stool) => yesOrNo(stool.curds)),
     columnOf('urine', t('care.fields.amount'), null, (urine) => t(`care.options.${urine.amount}`)),
-    columnOf('diaper', t('care.fields.kind'), null, (diaper) => t(`care.options.${diaper.kind}`)),
+    columnOf('diaper', t('care.fields.kind'), null, ({ kind }) => kind && t(`care.options.${kind}`)),
     ...(['wet', 'dirty'] as const).map((field) =>
       columnOf('diaper', t(`care.fields.${field}`), null, (diaper) => yesOrNo(diaper[field])),
     ),
@@ -107,6 +107,10 @@ function lines(rows: Cell[][], decimalComma: boolean): string {
   });
 }
 
+export function csvOf(rows: Cell[][], decimalComma: boolean): string {
+  return BYTE_ORDER_MARK + lines(rows, decimalComma);
+}
+
 /** One row for each record, oldest first. */
 export async function spreadsheetOf(
   store: Store,
@@ -116,10 +120,10 @@ export async function spreadsheetOf(
   decimalComma: boolean,
 ): Promise<string> {
   const columns = columnsIn(units);
-  const parts = [lines([columns.map(({ heading }) => heading)], decimalComma)];
+  const parts = [csvOf([columns.map(({ heading }) => heading)], decimalComma)];
   await readInStretches(store, babyId, days, (records) => {
     const rows = records.map((record) => columns.map(({ cell }) => cell(record)));
     if (rows.length > 0) parts.push(lines(rows, decimalComma));
   });
-  return BYTE_ORDER_MARK + parts.join('\r\n');
+  return parts.join('\r\n');
 }

@@ -1,4 +1,4 @@
-import { notBeforeBirth } from '@/domain/age';
+import { correctionEnd, notBeforeBirth } from '@/domain/age';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
 import { totalsByDay, type Totals } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
@@ -6,12 +6,13 @@ import type { Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { CareRecord } from '@/lib/care/queries';
 import type { Store } from '@/lib/core/db/store';
+import { formatBornOrDue, formatGestation } from '@/lib/family/ages';
 import { markup, type Html } from '@/lib/kit/documents/html';
 import { INKS, type Printable } from '@/lib/kit/documents/page';
-import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { dailyTotals } from './daily-totals';
-import { detailSections, isListed } from './details';
+import { detailSections, formatAges, isListed } from './details';
 import { formatDays, type Days } from './period';
 import { latestGrowth, readInStretches } from './queries';
 
@@ -32,28 +33,34 @@ export function exportTitle(baby: Baby, days: Days): string {
   return t('doctor.file', { name: baby.name, ...days });
 }
 
-function heading(baby: Baby, days: Days, today: CalendarDate, zone: string): Html {
-  const last = notBeforeBirth(baby.birthDate, days.last);
-  const about = t('doctor.summary.about', {
-    sex: baby.sex && t(`doctor.summary.sexes.${baby.sex}`),
-    born: formatDate(baby.birthDate),
-    age: formatAge(baby.birthDate, last),
+function about(baby: Baby, days: Days): string {
+  const { born, sex, birthDate, dueDate } = baby;
+  if (!born || !sex) return formatBornOrDue(baby);
+  const [date, last] = [formatDate(birthDate), notBeforeBirth(birthDate, days.last)];
+  const gestation = dueDate && correctionEnd(baby) && formatGestation(dueDate, birthDate);
+  return t('doctor.summary.about', {
+    sex: t(`doctor.summary.sexes.${sex}`),
+    born: gestation ? t('doctor.summary.early', { date, gestation }) : date,
+    age: formatAges(baby, last),
     last: formatDate(last),
   });
+}
+
+function heading(baby: Baby, days: Days, today: CalendarDate, zone: string): Html {
   return markup`<header>
     <h2>${t('doctor.summary.heading')} · ${formatDays(days)}</h2>
     <h1>${baby.name}</h1>
-    <p>${about}</p>
+    <p>${about(baby, days)}</p>
     <p class="aside">${t('doctor.summary.source', { app: t('common.appName'), date: formatDate(today), zone })}</p>
   </header>`;
 }
 
-function latestTiles(records: CareRecord[], birthDate: CalendarDate, units: Units): Html | false {
+function latestTiles(records: CareRecord[], baby: Baby, units: Units): Html | false {
   const tiles = records.map((record) => {
     const date = localDateOf(record.time);
     const when = t('doctor.summary.measuredOn', {
       date: formatDate(date, 'short'),
-      age: formatAge(birthDate, date),
+      age: formatAges(baby, date),
     });
     return markup`<div>${recordName(record.type)} <b>${describeRecord(record, units)}</b> <p class="aside">${when}</p></div>`;
   });
@@ -78,9 +85,9 @@ export async function summaryOf(
     title: exportTitle(baby, days),
     style: STYLE,
     body: markup`${heading(baby, days, today, zone)}<main>
-      ${latestTiles(latest, baby.birthDate, units)}
+      ${latestTiles(latest, baby, units)}
       ${dailyTotals(totals, units, today)}
-      ${detailSections(listed, baby.birthDate, units)}
+      ${detailSections(listed, baby, units)}
     </main>`,
   };
 }
