@@ -2,7 +2,7 @@ import { DATA_FORMAT, withDefaults } from '@/domain/entities/formats';
 import type { Version } from '@/domain/protocol';
 import { putVersions } from '@/lib/core/db/entries';
 import { readValue, writeValue } from '@/lib/core/db/key-values';
-import { enqueue, forEachBatch, type EntryKey, type LocalEntry } from '@/lib/core/db/outbox';
+import { forEachBatch, type EntryKey, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Store, Transaction } from '@/lib/core/db/store';
 import { rememberWords, wordsOnlyIn } from '@/lib/core/db/words';
 import { readProgress, updateProgress } from './progress';
@@ -18,12 +18,11 @@ async function upgradeEntries(tx: Transaction, locals: LocalEntry[]): Promise<vo
     tx,
     locals.map(({ version }) => upgraded(version, version)),
   );
-  await enqueue(
-    tx,
-    locals.flatMap(({ version: { entity, id }, queued }) =>
-      queued?.base ? [{ ...queued, entity, id, base: upgraded({ entity, id }, queued.base) }] : [],
-    ),
-  );
+  for (const { version, queued } of locals) {
+    if (!queued?.base) continue;
+    const base = JSON.stringify(upgraded(version, queued.base));
+    await tx.run('UPDATE outbox SET base = ? WHERE entity = ? AND id = ?', base, version.entity, version.id);
+  }
 }
 
 /** Release 0.1.1 did not note who typed what, so the words of the user's own entries count as theirs. */
