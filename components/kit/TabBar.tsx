@@ -9,6 +9,7 @@ import { Text } from './Text';
 const TABS = [
   { route: 'index', name: 'home', icon: 'home' },
   { route: 'timeline', name: 'timeline', icon: 'list' },
+  { route: 'trends', name: 'trends', icon: 'stats-chart' },
   { route: 'milestones', name: 'milestones', icon: 'star' },
   { route: 'more', name: 'more', icon: 'ellipsis-horizontal' },
 ] as const;

@@ -4,6 +4,7 @@ import { RECORD_TYPES } from '@/domain/entities/record';
 export const LIST_ROUTES = [
   '/',
   '/timeline',
+  '/trends',
   '/milestones',
   '/milestones/upcoming',
   '/milestones/passed',
