@@ -28,8 +28,9 @@ export class Downloads {
       const key = fileNameOf(id, size);
       file = await this.folder.open(key);
       if (!file) {
-        await this.fetch(id, size, () => wanted);
-        file = await this.folder.open(key);
+        await this.fetch(id, size, () => wanted).catch(() => undefined);
+        // A photo from an archive has no thumbnail until the server has made one.
+        file = (await this.folder.open(key)) ?? (await this.folder.open(fileNameOf(id, 'full')));
       }
       if (!file) throw new Error('The photo has not arrived.');
       this.forget(job);

@@ -1,6 +1,6 @@
 import type { PayloadOf } from '@/domain/entities';
 import type { Dimensions } from '@/domain/photos';
-import { createEntry, editEntry } from '@/lib/core/db/edits';
+import { createEntry, deleteEntries, editEntry } from '@/lib/core/db/edits';
 import { findEntry } from '@/lib/core/db/entries';
 import { readValue, writeValue } from '@/lib/core/db/key-values';
 import type { Transaction } from '@/lib/core/db/store';
@@ -32,6 +32,18 @@ export async function attachPhotos(tx: Transaction, ids: (string | null)[]): Pro
     const picked = id && (await readValue<Dimensions>(tx, PICKED + id));
     if (picked) await addPhotoEntry(tx, id, picked);
   }
+}
+
+/** Takes back `attachPhotos`: the photos stop uploading, leave the family, and are this phone's picked ones again. */
+export async function detachPhotos(tx: Transaction, ids: string[]): Promise<void> {
+  for (const id of ids) {
+    const photo = await findEntry(tx, 'photo', id);
+    if (photo) await writeValue(tx, PICKED + id, { width: photo.width, height: photo.height });
+  }
+  await deleteEntries(
+    tx,
+    ids.map((id) => ({ entity: 'photo', id })),
+  );
 }
 
 /** Leaves a photo that was deleted meanwhile as it is. */

@@ -68,6 +68,14 @@ export class PhotoService {
     );
   }
 
+  /** Takes back `keep`, for a picture that nothing has used. */
+  async drop(id: string): Promise<void> {
+    for (const key of [fileNameOf(id, 'full'), fileNameOf(id, 'thumb')]) {
+      if (await this.folder.has(key)) await this.folder.remove(key);
+    }
+    await this.session.store.write((tx) => writeValue(tx, PICKED + id, undefined));
+  }
+
   private async keepUp(): Promise<void> {
     // Both jobs rely on having just synced.
     if ((await this.session.store.read(readAccount))?.detached) return;
