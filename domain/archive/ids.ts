@@ -17,3 +17,5 @@ export function idMaskOf(ownerId: string): (id: string) => string {
     return `${id.slice(0, 20)}${first}-${rest.join('')}`;
   };
 }
+
+export const ANY_ID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;

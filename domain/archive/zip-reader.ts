@@ -15,6 +15,7 @@ export interface ZipEntry {
   name: string;
   /** After unpacking. Reading stops with an error as soon as there is more, so a limit can rely on this. */
   size: number;
+  crc32: number;
   bytes(): Promise<Uint8Array<ArrayBuffer>>;
 }
 
@@ -161,5 +162,10 @@ export async function isZip(file: ReadableFile): Promise<boolean> {
 export async function listZip(file: ReadableFile): Promise<ZipEntry[]> {
   return listingsOf(await readDirectory(file))
     .filter(({ name }) => !NOT_A_FILE.test(name))
-    .map((listing) => ({ name: listing.name, size: listing.size, bytes: () => unpack(file, listing) }));
+    .map((listing) => ({
+      name: listing.name,
+      size: listing.size,
+      crc32: listing.crc,
+      bytes: () => unpack(file, listing),
+    }));
 }
