@@ -8,14 +8,13 @@ import { ChipGroup } from '@/components/kit/Chips';
 import { ProblemText } from '@/components/kit/FieldFrame';
 import { Page } from '@/components/kit/Page';
 import { Card } from '@/components/kit/Stacks';
-import { BLANK_BABY, parseBaby, type TypedBaby } from '@/domain/family/baby-form';
+import { BLANK_BABY, type TypedBaby } from '@/domain/family/baby-form';
 import { callProblem } from '@/lib/core/api/trouble';
 import { useSession } from '@/lib/core/session/state';
-import { joinByCode, startFamily } from '@/lib/family/changes';
+import { checkBaby, joinByCode, startFamily } from '@/lib/family/changes';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useProblems } from '@/lib/kit/forms/field-problems';
-import { today } from '@/lib/kit/live/clock';
 
 const WAYS = ['create', 'join'] as const;
 
@@ -29,7 +28,7 @@ export default function FamilySetup(): ReactElement {
   const { problems, show, clear } = useProblems<keyof TypedBaby | 'inviteCode' | 'call'>();
 
   async function create(): Promise<void> {
-    const parsed = parseBaby(baby, today());
+    const parsed = checkBaby(baby);
     if (parsed.problems) return show(parsed.problems);
     await startFamily(session, parsed.values).then(
       (added) =>

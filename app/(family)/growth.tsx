@@ -1,15 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotBornYet } from '@/components/birth/WithBirth';
 import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { CurveCard } from '@/components/growth/CurveCard';
 import { ExportButton } from '@/components/growth/ExportButton';
 import { MeasurementRow } from '@/components/growth/MeasurementRow';
-import { MeasureTabs } from '@/components/growth/MeasureTabs';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { ListPage } from '@/components/kit/ListPage';
 import { Page } from '@/components/kit/Page';
+import { Segments } from '@/components/kit/Segments';
 import { Column } from '@/components/kit/Stacks';
 import { Overline } from '@/components/kit/Text';
 import { GROWTH_MEASURES } from '@/domain/growth/measurements';
@@ -35,7 +36,11 @@ export default function Growth(): ReactElement {
     return (
       <Page title={t('growth.title')} backTo="/more">
         <BabySwitcher />
-        <EmptyState icon="help-outline" title={t('care.later.update')} />
+        {baby.born ? (
+          <EmptyState icon="help-outline" title={t('care.later.update')} />
+        ) : (
+          <NotBornYet baby={baby} body={t('growth.notBorn')} />
+        )}
       </Page>
     );
   }
@@ -52,7 +57,11 @@ export default function Growth(): ReactElement {
       top={
         <Column gap="snug">
           <BabySwitcher />
-          <MeasureTabs value={measure} onChange={(chosen) => router.setParams({ measure: chosen })} />
+          <Segments
+            options={GROWTH_MEASURES.map((value) => ({ value, label: t(`growth.measure.${value}.tab`) }))}
+            value={measure}
+            onChange={(chosen) => router.setParams({ measure: chosen })}
+          />
           {latest && <CurveCard key={`${baby.id} ${measure}`} curve={curve} latest={latest} />}
           {latest && <Overline marginTop="tight">{t('growth.measurements')}</Overline>}
         </Column>

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { localDateOf, type CalendarDate } from '@/domain/calendar';
+import { localDateOf } from '@/domain/calendar';
 import { excerptOf, type DiaryEntry } from '@/domain/diary/form';
-import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { formatBabyAge } from '@/lib/family/ages';
+import type { Baby } from '@/lib/family/babies';
+import { formatDate } from '@/lib/kit/text/format';
 import { useNotSent } from '@/lib/sync-status/summary';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
@@ -14,15 +16,15 @@ import { MoodLine } from './MoodLine';
 
 interface DiaryCardProps {
   entry: DiaryEntry;
-  birthDate: CalendarDate;
+  baby: Baby;
 }
 
-export const DiaryCard = memo(function DiaryCard({ entry, birthDate }: DiaryCardProps): ReactElement {
+export const DiaryCard = memo(function DiaryCard({ entry, baby }: DiaryCardProps): ReactElement {
   const { t } = useTranslation();
   const { id, mood, subject, placeName, photoIds } = entry;
   const notSent = useNotSent(id);
   const day = localDateOf(entry.date);
-  const [date, age, excerpt] = [formatDate(day), formatAge(birthDate, day), excerptOf(entry.text)];
+  const [date, age, excerpt] = [formatDate(day), formatBabyAge(baby, day), excerptOf(entry.text)];
   const moodName = mood && t(`diary.moods.${mood}`);
   const details = [
     subject !== 'baby' && t(`diary.subjects.${subject}`),

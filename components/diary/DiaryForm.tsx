@@ -5,13 +5,14 @@ import { DIARY_TEXT, MOODS, SUBJECTS } from '@/domain/entities/diary';
 import { parseText } from '@/domain/input/text';
 import { newOrderedId } from '@/lib/core/device/ids';
 import { addDiaryEntry, changeDiaryEntry } from '@/lib/diary/entries';
+import { formatBabyAge } from '@/lib/family/ages';
 import { useBabies, useBaby, useHasBaby } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { deleteWithUndo } from '@/lib/kit/forms/deleting';
 import { useDraft } from '@/lib/kit/forms/drafts';
 import { useExit } from '@/lib/kit/forms/navigation';
 import { useToday } from '@/lib/kit/live/clock';
-import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { formatDate } from '@/lib/kit/text/format';
 import { FormBaby, movedMessage } from '../family/FormBaby';
 import { ChipGroup } from '../kit/Chips';
 import { DateField } from '../kit/DateField';
@@ -126,7 +127,7 @@ export function DiaryForm({ babyId, entry }: { babyId: string; entry?: DiaryEntr
         latest={today}
         problem={problems.date}
         describe={(day) =>
-          t('diary.dateAndAge', { date: formatDate(day, 'full'), age: formatAge(baby.birthDate, day) })
+          t('diary.dateAndAge', { date: formatDate(day, 'full'), age: formatBabyAge(baby, day) })
         }
         onChangeText={(date) => update({ date })}
       />

@@ -20,7 +20,7 @@ export function EntryList({ baby, ...page }: ListProps): ReactElement {
       {...page}
       items={items}
       loadMore={loadMore}
-      renderItem={(entry) => <DiaryCard entry={entry} birthDate={baby.birthDate} />}
+      renderItem={(entry) => <DiaryCard entry={entry} baby={baby} />}
     />
   );
 }

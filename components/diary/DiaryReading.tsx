@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
 import type { DiaryEntry } from '@/domain/diary/form';
+import { formatBabyAge } from '@/lib/family/ages';
 import { useBaby } from '@/lib/family/babies';
-import { formatAge } from '@/lib/kit/text/format';
 import { Card, Column } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { inRows, PhotoRow } from '../photos/PhotoGrid';
@@ -13,11 +13,11 @@ import { MoodLine } from './MoodLine';
 /** An entry's whole text, and all of its photos. */
 export function DiaryReading({ entry }: { entry: DiaryEntry }): ReactElement {
   const { t } = useTranslation();
-  const { name, birthDate } = useBaby(entry.babyId);
+  const baby = useBaby(entry.babyId);
   const { mood, subject, text, placeName, photoIds } = entry;
   const details = [
-    name,
-    formatAge(birthDate, localDateOf(entry.date)),
+    baby.name,
+    formatBabyAge(baby, localDateOf(entry.date)),
     subject !== 'baby' && t(`diary.subjects.${subject}`),
     placeName,
   ];

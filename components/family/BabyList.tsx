@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatBornOrDue } from '@/lib/family/ages';
 import { useBabies } from '@/lib/family/babies';
-import { formatDate } from '@/lib/kit/text/format';
 import { passGate } from '@/lib/membership/gate';
 import { Button } from '../kit/Button';
 import { LinkRow } from '../kit/LinkRow';
@@ -13,13 +13,13 @@ export function BabyList(): ReactElement {
   const babies = useBabies();
   return (
     <>
-      {babies.map(({ id, name, birthDate }) => (
+      {babies.map((baby) => (
         <LinkRow
-          key={id}
+          key={baby.id}
           icon="happy-outline"
-          title={name}
-          detail={t('settings.born', { date: formatDate(birthDate) })}
-          onPress={() => router.push(`/settings/babies/edit/${id}`)}
+          title={baby.name}
+          detail={formatBornOrDue(baby)}
+          onPress={() => router.push(`/settings/babies/edit/${baby.id}`)}
         />
       ))}
       <RemovedBabies />

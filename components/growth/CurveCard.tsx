@@ -1,13 +1,19 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { daysBetween } from '@/domain/calendar';
-import type { Measurement } from '@/domain/growth/measurements';
+import { curveAgeOn, type Measurement } from '@/domain/growth/measurements';
 import { CHART_SPANS, spanFor, type ChartSpan } from '@/domain/growth/spans';
-import { chartCaption, describeMeasurement, type Curve } from '@/lib/growth/describe';
+import {
+  chartCaption,
+  describeCorrection,
+  describeMeasurement,
+  mayNeedDueDate,
+  type Curve,
+} from '@/lib/growth/describe';
 import { readMeasurements } from '@/lib/growth/queries';
 import { useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
-import { IconButton } from '../kit/Button';
+import { Button, IconButton } from '../kit/Button';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { GrowthChart } from './GrowthChart';
@@ -18,12 +24,13 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
   const { baby, measure } = curve;
   const today = useToday();
   const [chosen, choose] = useState<ChartSpan>();
-  const span = chosen ?? spanFor(daysBetween(baby.birthDate, today));
+  const span = chosen ?? spanFor(curveAgeOn(baby, today));
   const [narrower, wider] = [-1, 1].map((step) => CHART_SPANS[CHART_SPANS.indexOf(span) + step]);
   const measurements = useStored(['record'], ['growth', baby, measure, span], (db) =>
     readMeasurements(db, baby, measure, span),
   );
   const words = describeMeasurement(curve, latest);
+  const correction = describeCorrection(baby);
 
   return (
     <Card gap="tight">
@@ -43,6 +50,13 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
           {words.meaning}
         </Text>
       </Column>
+      {mayNeedDueDate(curve, latest) && (
+        <Button
+          kind="plain"
+          label={t('growth.addDueDate')}
+          onPress={() => router.push(`/settings/babies/edit/${baby.id}?early=1`)}
+        />
+      )}
       <GrowthChart curve={curve} measurements={measurements} span={span} />
       <Row>
         <IconButton
@@ -61,6 +75,7 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
           onPress={() => choose(wider)}
         />
       </Row>
+      {correction && <Text size="small">{correction}</Text>}
       <Text size="small" color="quiet">
         {t('growth.legend', { caption: chartCaption(curve) })}
       </Text>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { correctedFrom } from '@/domain/age';
 import type { CalendarDate } from '@/domain/calendar';
 import { monthsOld } from '@/domain/milestones/firsts';
 import { motorBar, type MotorFirst } from '@/domain/milestones/motor';
+import { formatCorrectedAge } from '@/lib/family/ages';
 import type { Baby } from '@/lib/family/babies';
 import { formatAge } from '@/lib/kit/text/format';
 import { SIZE } from '@/lib/kit/theme/tokens';
@@ -18,7 +20,9 @@ interface MotorWindowProps {
 /** The baby's age on WHO's window. It looks and reads the same inside the window and outside it. */
 export function MotorWindow({ first, baby, date }: MotorWindowProps): ReactElement {
   const { t } = useTranslation();
-  const months = monthsOld(baby.birthDate, date);
+  const dueDate = correctedFrom(baby, date);
+  const months = Math.max(0, monthsOld(dueDate ?? baby.birthDate, date));
+  const age = formatCorrectedAge(baby, date) ?? formatAge(baby.birthDate, date);
   const { from, until, length } = motorBar(first, months);
   const share = (span: number): `${number}%` => `${(span / length) * 100}%`;
   return (
@@ -29,7 +33,7 @@ export function MotorWindow({ first, baby, date }: MotorWindowProps): ReactEleme
       <Row>
         <Column flexGrow={months} />
         <Text size="small" bold color="warm">
-          {t('milestones.motor.marker', { name: baby.name, age: formatAge(baby.birthDate, date) })}
+          {t('milestones.motor.marker', { name: baby.name, age })}
         </Text>
         <Column flexGrow={length - months} />
       </Row>
@@ -57,7 +61,7 @@ export function MotorWindow({ first, baby, date }: MotorWindowProps): ReactEleme
         </Row>
         <Row justifyContent="space-between">
           <Text size="small" color="quiet">
-            {t('milestones.motor.birth')}
+            {t(dueDate ? 'birth.motor.start' : 'milestones.motor.birth')}
           </Text>
           <Text size="small" color="quiet">
             {t('milestones.motor.months', { months: length })}
@@ -71,6 +75,11 @@ export function MotorWindow({ first, baby, date }: MotorWindowProps): ReactEleme
           until,
         })}
       </Text>
+      {dueDate && (
+        <Text size="small" color="quiet">
+          {t('birth.motor.corrected', { name: baby.name })}
+        </Text>
+      )}
     </Card>
   );
 }

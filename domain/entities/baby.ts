@@ -13,7 +13,7 @@ export const REMOVED_BABY_DAYS = 30;
 /** The data format that added `removedAt` and `removedBy`. */
 export const REMOVAL_FORMAT = 2;
 
-/** The data format that added `born`, `dueDate` and `portrait`. */
+/** The data format that added `born`, `dueDate`, `birthTime` and `portrait`. */
 export const EXPECTING_FORMAT = 3;
 
 /** How far ahead a due date can lie. */
@@ -30,6 +30,8 @@ export const baby = defineEntity({
       /** Only a person sets it: passing the due date is no birth. */
       born: optional(z.boolean(), true),
       dueDate: optional(dateField, null),
+      /** As the clock showed it at the place of birth, so that it reads the same in every zone. */
+      birthTime: optional(z.iso.time({ precision: -1, error: 'must be a time such as 04:12' }), null),
       /** A photo that the family picked, and the milestone that holds it. Without one, the birth's cover serves. */
       portrait: optional(z.object({ milestoneId: idField, photoId: idField }), null),
       /** Hides the baby. It is no tombstone, since on seeing one release 0.1.1 deletes the baby's entries. */
@@ -45,6 +47,7 @@ export const baby = defineEntity({
     removedBy: REMOVAL_FORMAT,
     born: EXPECTING_FORMAT,
     dueDate: EXPECTING_FORMAT,
+    birthTime: EXPECTING_FORMAT,
     portrait: EXPECTING_FORMAT,
   },
   typedFields: ['name'],
@@ -53,4 +56,11 @@ export const baby = defineEntity({
 });
 
 /** What a new baby has besides its family, name, sex and birth date. */
-export const BABY_DEFAULTS = { born: true, dueDate: null, portrait: null, removedAt: null, removedBy: null };
+export const BABY_DEFAULTS = {
+  born: true,
+  dueDate: null,
+  birthTime: null,
+  portrait: null,
+  removedAt: null,
+  removedBy: null,
+};

@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { isSameName, parseBaby } from './baby-form';
 
-const born = (birthDate) => ({ name: ' Mia ', sex: 'girl' as const, birthDate });
+const born = (birthDate, dueDate = '') => ({
+  name: ' Mia ',
+  sex: 'girl' as const,
+  born: true,
+  birthDate,
+  dueDate,
+});
 
 test('a birth date may not be after today', () => {
   expect(parseBaby(born('2024-03-06'), '2024-03-06').values).toMatchObject({ name: 'Mia' });

@@ -1,14 +1,23 @@
-import { BABY_DEFAULTS } from '@/domain/entities/baby';
-import type { BabyDetails } from '@/domain/family/baby-form';
-import type { Problem } from '@/domain/input/parsed';
+import { BABY_DEFAULTS, EXPECTING_FORMAT } from '@/domain/entities/baby';
+import { parseBaby, type BabyDetails, type TypedBaby } from '@/domain/family/baby-form';
+import type { ParsedForm, Problem } from '@/domain/input/parsed';
 import { parseCode } from '@/domain/input/text';
 import { createFamily, joinFamily, pullChanges } from '@/lib/core/api/calls';
 import { errorCodeOf, type Api } from '@/lib/core/api/client';
 import { callProblem } from '@/lib/core/api/trouble';
 import { createEntry } from '@/lib/core/db/edits';
 import { newId } from '@/lib/core/device/ids';
-import type { Session } from '@/lib/core/session/state';
+import { useSessionState, type Session } from '@/lib/core/session/state';
 import { updateProgress } from '@/lib/core/sync/progress';
+import { today } from '@/lib/kit/live/clock';
+
+/** Reads a baby's form. An earlier server would refuse an expected baby, and with it every entry of that baby. */
+export function checkBaby(typed: TypedBaby, stored?: BabyDetails): ParsedForm<BabyDetails> {
+  const serverFormat = useSessionState.getState().account?.format ?? 1;
+  if (!typed.born && stored?.born !== false && serverFormat < EXPECTING_FORMAT)
+    return { problems: { dueDate: { code: 'birth.problems.serverTooOld' } } };
+  return parseBaby(typed, today(), stored);
+}
 
 /**
  * The family and its first baby reach the phone together, so the baby that was typed cannot be lost between them.

@@ -1,8 +1,15 @@
+import { correctionEnd } from '@/domain/age';
 import { SEXES, type Sex } from '@/domain/entities/baby';
 import type { ChartInput, ChartLabel } from '@/domain/growth/chart';
-import { rankOf } from '@/domain/growth/lms';
-import { MEASURED_AS, type GrowthMeasure, type Measurement } from '@/domain/growth/measurements';
+import { BANDS, rankOf } from '@/domain/growth/lms';
+import {
+  dayOfLifeFor,
+  MEASURED_AS,
+  type GrowthMeasure,
+  type Measurement,
+} from '@/domain/growth/measurements';
 import { symbolOf, type Units } from '@/domain/units';
+import { formatCorrectedAge, formatGestation } from '@/lib/family/ages';
 import type { Baby } from '@/lib/family/babies';
 import { formatAge, formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
@@ -23,24 +30,57 @@ export interface Curve {
   units: Units;
 }
 
-export function describeMeasurement(
-  { baby, measure, units }: Curve,
-  { date, ageDays, value }: Measurement,
-): Record<'date' | 'age' | 'value' | 'rank' | 'meaning', string> {
+function describeRank(
+  { baby, measure }: Curve,
+  { ageDays, value }: Measurement,
+  isCorrected: boolean,
+): Record<'rank' | 'meaning', string> {
+  if (isCorrected && ageDays < 0)
+    return { rank: t('growth.rank.beforeDue'), meaning: t('growth.meaning.beforeDue') };
   const rank = rankOf(growthTable(measure, baby.sex), ageDays, value);
+  if (rank === 'outsideAges') return { rank: t('growth.rank.outsideAges'), meaning: '' };
   const among = {
     rank,
     children: t(`growth.children.${baby.sex}`),
+    age: t(isCorrected ? 'growth.meaning.correctedAge' : 'growth.meaning.age'),
     less: t(`growth.measure.${measure}.less`),
   };
+  return typeof rank === 'number'
+    ? { rank: t('growth.percentile', { rank }), meaning: t('growth.meaning.within', among) }
+    : { rank: t(`growth.rank.${rank}`), meaning: t(`growth.meaning.${rank}`, among) };
+}
+
+export function describeMeasurement(
+  curve: Curve,
+  measurement: Measurement,
+): Record<'date' | 'age' | 'value' | 'rank' | 'meaning', string> {
+  const { baby, measure, units } = curve;
+  const day = dayOfLifeFor(baby, measurement.date);
+  const [age, corrected] = [formatAge(baby.birthDate, day), formatCorrectedAge(baby, day)];
   return {
-    date: formatDate(date, 'short'),
-    age: formatAge(baby.birthDate, ageDays === 0 ? baby.birthDate : date),
-    value: formatMeasure(MEASURED_AS[measure], value, units),
-    rank: typeof rank === 'number' ? t('growth.percentile', { rank }) : t(`growth.rank.${rank}`),
-    meaning:
-      rank === 'outsideAges' ? '' : t(`growth.meaning.${typeof rank === 'number' ? 'within' : rank}`, among),
+    date: formatDate(measurement.date, 'short'),
+    age: corrected ? t('growth.bothAges', { age, corrected }) : age,
+    value: formatMeasure(MEASURED_AS[measure], measurement.value, units),
+    ...describeRank(curve, measurement, corrected !== null),
   };
+}
+
+/** Why and for how long the curves use the corrected age. Null for a baby born at term. */
+export function describeCorrection(baby: Baby): string | null {
+  const { name, birthDate, dueDate } = baby;
+  const end = correctionEnd(baby);
+  if (!dueDate || !end) return null;
+  const gestation = formatGestation(dueDate, birthDate);
+  return t('growth.correction', { name, gestation, due: formatDate(dueDate), end: formatDate(end) });
+}
+
+const FIRST_TWO_YEARS_DAYS = 730;
+
+/** Whether a measurement lies under every curve, for a baby whose age a due date might correct. */
+export function mayNeedDueDate({ baby, measure }: Curve, { ageDays, value }: Measurement): boolean {
+  if (baby.dueDate || ageDays > FIRST_TWO_YEARS_DAYS) return false;
+  const rank = rankOf(growthTable(measure, baby.sex), ageDays, value);
+  return rank === 'below' || (typeof rank === 'number' && rank < BANDS[0].percentile);
 }
 
 export function referenceOf({ baby, measure, units }: Curve): Pick<ChartInput, 'table' | 'unit'> {
@@ -48,7 +88,7 @@ export function referenceOf({ baby, measure, units }: Curve): Pick<ChartInput, '
 }
 
 export function chartCaption(curve: Curve): string {
-  return t('growth.caption', {
+  return t(correctionEnd(curve.baby) ? 'growth.correctedCaption' : 'growth.caption', {
     measure: t(`growth.measure.${curve.measure}.name`),
     unit: symbolOf(referenceOf(curve).unit),
     children: t(`growth.children.${curve.baby.sex}`),

@@ -1,15 +1,17 @@
-import { daysBetween, type CalendarDate } from '@/domain/calendar';
+import type { CalendarDate } from '@/domain/calendar';
 import { layOutChart, type ChartSize } from '@/domain/growth/chart';
-import { GROWTH_MEASURES, type Measurement } from '@/domain/growth/measurements';
+import { curveAgeOn, GROWTH_MEASURES, type Measurement } from '@/domain/growth/measurements';
 import { spanFor, type ChartSpan } from '@/domain/growth/spans';
 import type { Units } from '@/domain/units';
 import type { Reader } from '@/lib/core/db/store';
+import { formatBornOrDue } from '@/lib/family/ages';
 import { markup, type Html } from '@/lib/kit/documents/html';
 import { INKS, type Printable } from '@/lib/kit/documents/page';
 import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import {
   chartCaption,
+  describeCorrection,
   describeMeasurement,
   labelText,
   referenceOf,
@@ -93,7 +95,7 @@ export async function growthDocument(
   units: Units,
   today: CalendarDate,
 ): Promise<Printable> {
-  const span = spanFor(daysBetween(baby.birthDate, today));
+  const span = spanFor(curveAgeOn(baby, today));
   const all: Series[] = [];
   for (const measure of GROWTH_MEASURES) {
     const measurements = await readMeasurements(db, baby, measure);
@@ -101,10 +103,11 @@ export async function growthDocument(
   }
   const size = { width: all.length > 1 ? 330 : 680, height: 290, fontSize: 11 };
   const title = t('growth.document.title', { name: baby.name });
-  const dates = t('growth.document.dates', { born: formatDate(baby.birthDate), today: formatDate(today) });
+  const dates = t('growth.document.dates', { born: formatBornOrDue(baby), today: formatDate(today) });
+  const correction = describeCorrection(baby);
   return {
     title,
-    body: markup`<h1>${title}</h1><p class="quiet">${dates}<br>${t('growth.credit')}</p>${all.map((series) => section(series, span, size))}${table(all)}`,
+    body: markup`<h1>${title}</h1><p class="quiet">${dates}<br>${correction !== null && markup`${correction}<br>`}${t('growth.credit')}</p>${all.map((series) => section(series, span, size))}${table(all)}`,
     style: STYLE,
   };
 }

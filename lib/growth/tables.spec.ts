@@ -48,7 +48,13 @@ describe('percentiles', () => {
 
   test("a birth weight that a relative's zone puts on the day before counts as the day of birth", () => {
     const time = new Date(2023, 11, 31, 20).toISOString();
-    expect(measurementOf({ type: 'weight', kg: 3.3, time } as never, '2024-01-01').ageDays).toBe(0);
+    expect(
+      measurementOf({ type: 'weight', kg: 3.3, time } as never, {
+        birthDate: '2024-01-01',
+        dueDate: null,
+        born: true,
+      }).ageDays,
+    ).toBe(0);
   });
 });
 

@@ -1,6 +1,5 @@
 export const settings = {
   babies: 'Babies',
-  born: 'Born {{date}}',
   family: 'Family',
   members: {
     owner: 'Owner',
