@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSameName } from '@/domain/family/baby-form';
 import { plainText, type Problem } from '@/domain/input/parsed';
 import { callProblem } from '@/lib/core/api/trouble';
+import { useBabies } from '@/lib/family/babies';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { Button } from '../kit/Button';
 import { Sheet } from '../kit/Sheet';
@@ -31,9 +33,20 @@ function Confirmation({
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<Problem>();
   const [submit, busy] = useAction(() => onDelete().catch((error) => setProblem(callProblem(error))));
+  // Without a baby, the family's screens are shut.
+  const offersExport = useBabies().length > 0 && !name;
+
+  function exportFirst(): void {
+    onClose();
+    router.push('/export');
+  }
+
   return (
     <Sheet title={label} onClose={onClose}>
       <Text color="quiet">{consequence}</Text>
+      {offersExport && (
+        <Button kind="soft" icon="archive-outline" label={t('archive.exportFirst')} onPress={exportFirst} />
+      )}
       <TextField
         label={t('family.deleting.type', { word: name ?? WORD })}
         value={typed}

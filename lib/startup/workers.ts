@@ -1,6 +1,8 @@
+import { exportWorker } from '@/lib/archive/exporting';
 import { keepSettlingStops } from '@/lib/care/crossed-stops';
 import { takeNotesFromOldDrafts } from '@/lib/care/timer-notes';
 import { deleteSetAsideStore } from '@/lib/core/db/open';
+import { eraseChosenFiles } from '@/lib/core/device/chosen-files';
 import { setCrashReportUser } from '@/lib/core/device/crash-reports';
 import { erasePickerCache } from '@/lib/core/device/picker-cache';
 import { eraseSharedFiles } from '@/lib/core/device/share';
@@ -35,7 +37,9 @@ export const sessionWorkers: SessionWorker[] = [
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },
   { erase: erasePickerCache },
+  { erase: eraseChosenFiles },
   crashWorker,
+  exportWorker,
   membershipWorker,
   photoWorker,
   reminderWorker,

@@ -50,7 +50,7 @@ export const archive = {
     diary: '{{name}}’s diary',
     missingPhoto: 'A photo could not be fetched.',
   },
-  files: { care: 'Care {{name}}', baby: 'Babies', photo: 'Photos' },
+  sheets: { record: 'Care {{name}}', baby: 'Babies' },
   // In the order of the spreadsheets' columns.
   columns: {
     date: 'Date',
