@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { CalendarDate } from '@/domain/calendar';
+import type { PhotoDay } from '@/domain/milestones/from-photos/days';
+import {
+  EMPTY_ROLL,
+  joinRolls,
+  MOST_AT_ONCE,
+  placePhotos,
+  type Roll,
+} from '@/domain/milestones/from-photos/roll';
+import { useSession } from '@/lib/core/session/state';
+import { useBabies, type Baby } from '@/lib/family/babies';
+import { showSnackbar } from '@/lib/kit/feedback/snackbar';
+import { readDraft } from '@/lib/kit/forms/draft-store';
+import { useDraft, type FormDraft } from '@/lib/kit/forms/drafts';
+import { useExit } from '@/lib/kit/forms/navigation';
+import { useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
+import { t } from '@/lib/kit/text/i18n';
+import { usePicking, type Picking } from '@/lib/photos/picking';
+import { photosOf } from '@/lib/photos/worker';
+import { readUnsavedFirsts } from '../suggestions';
+import { repeatFinder } from './repeats';
+import { datesIn, daysOfRoll, readJoinable, saveRoll, unsaveRoll, type SavedRoll } from './story';
+
+const HREF = '/milestones/from-photos';
+
+export interface RollDraft extends Roll {
+  babyId: string;
+  /** How many of the photos last chosen have yet to be resized. */
+  remaining: number;
+  /** How many of them were there already. */
+  repeats: number;
+  forTwins: boolean;
+}
+
+export interface RollForm {
+  draft: FormDraft<RollDraft>;
+  /** Undefined until the story has been read. */
+  days: PhotoDay[] | undefined;
+  twins: Baby[];
+  today: CalendarDate;
+  picking: Picking;
+  choose(): void;
+  /** Leaves the screen, unless some photos are still waiting. */
+  save(): Promise<void>;
+}
+
+export function useRollForm(baby: Baby): RollForm {
+  const session = useSession();
+  const photos = photosOf(session);
+  const today = useToday();
+  const exit = useExit();
+  const twins = useBabies().filter(({ id, birthDate }) => id !== baby.id && birthDate === baby.birthDate);
+  const key = `milestone.fromPhotos.${baby.id}`;
+  const draft = useDraft<RollDraft, unknown>({
+    key,
+    href: HREF,
+    babyId: baby.id,
+    typed: () => ({ ...EMPTY_ROLL, babyId: baby.id, remaining: 0, repeats: 0, forTwins: false }),
+    contentFields: ['photoIds', 'remaining'],
+  });
+  const roll = draft.values;
+  const dates = datesIn(roll);
+  const joinable = useStored(['milestone'], ['joinable', baby, dates, today], (db) =>
+    readJoinable(db, baby, dates, today),
+  );
+  const firsts = useStored(['milestone'], ['unsavedFirsts', baby.id], (db) => readUnsavedFirsts(db, baby.id));
+  const days =
+    dates.length === 0 || (joinable && firsts)
+      ? daysOfRoll(roll, baby, joinable ?? [], today, firsts)
+      : undefined;
+  // Otherwise the days would find themselves in the story while the screen slides away.
+  const [beingSaved, setBeingSaved] = useState<PhotoDay[]>();
+
+  const [isRepeat] = useState(() => repeatFinder(session.store, photos.folder, baby.id));
+  const picking = usePicking({
+    scope: baby.id,
+    onRemaining: (remaining) => draft.update({ remaining }),
+    async onPicked(photo) {
+      // The screen may have been left, so its own values may be old.
+      if (await isRepeat(photo, { ...EMPTY_ROLL, ...readDraft(key)?.touched })) {
+        draft.update(({ repeats }) => ({ repeats: repeats + 1 }));
+        await photos.drop(photo.id);
+      } else draft.update((current) => placePhotos(current, [photo.id], photo.takenOn));
+    },
+  });
+
+  async function undo(saved: SavedRoll): Promise<void> {
+    await session.store.write((tx) => unsaveRoll(tx, saved));
+    draft.reopen({ forTwins: roll.forTwins });
+    draft.update((current) => joinRolls(roll, current));
+    router.navigate(HREF);
+  }
+
+  async function save(): Promise<void> {
+    if (beingSaved) return;
+    setBeingSaved(days);
+    const saved = await draft
+      .commit((tx) => saveRoll(tx, roll, [baby, ...(roll.forTwins ? twins : [])], today))
+      .catch((error: unknown) => {
+        setBeingSaved(undefined);
+        throw error;
+      });
+    if (saved.waiting.photoIds.length > 0) {
+      draft.reopen({ ...saved.waiting, forTwins: roll.forTwins });
+      setBeingSaved(undefined);
+    } else exit.to('/milestones');
+    const message = t('fromPhotos.saved', { count: saved.count });
+    showSnackbar({
+      message: saved.notForTwins
+        ? t('fromPhotos.twinFull', { saved: message, count: saved.notForTwins })
+        : message,
+      action: { label: t('common.undo'), run: () => undo(saved) },
+    });
+  }
+
+  function choose(): void {
+    draft.update({ repeats: 0 });
+    picking.pick('library', MOST_AT_ONCE);
+  }
+
+  return { draft, days: beingSaved ?? days, twins, today, picking, choose, save };
+}
