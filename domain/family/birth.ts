@@ -1,3 +1,4 @@
+import { v5 } from 'uuid';
 import { parseAmount, typedAmount, type TypedAmount } from '../care/amounts';
 import { localDateOf, localInstantOf, padded, type CalendarDate } from '../calendar';
 import type { Entry } from '../entities';
@@ -13,6 +14,10 @@ import { gestationProblem, parseBirthDate } from './baby-form';
 export const BIRTH_RECORD_TYPES = { kg: 'weight', cm: 'height' } as const;
 export type BirthMeasure = keyof typeof BIRTH_RECORD_TYPES;
 export const BIRTH_MEASURES = Object.keys(BIRTH_RECORD_TYPES) as BirthMeasure[];
+
+export function birthRecordIdOf(babyId: string, name: BirthMeasure): string {
+  return v5(`birth:${name}`, babyId);
+}
 
 export type BirthMoment = Pick<Entry<'baby'>, 'birthDate' | 'birthTime'>;
 

@@ -1,9 +1,9 @@
-import { v5 } from 'uuid';
 import { addDays, localInstantOf } from '@/domain/calendar';
 import type { Entry } from '@/domain/entities';
 import {
   BIRTH_MEASURES,
   BIRTH_RECORD_TYPES,
+  birthRecordIdOf,
   birthRecordTime,
   stampOf,
   type BirthMeasure,
@@ -35,7 +35,7 @@ export async function findBirthRecord(
 /** The same on every phone, so that two who type the birth weight make one record. A used id is passed over. */
 async function freeRecordId(db: Reader, babyId: string, name: BirthMeasure): Promise<string> {
   let id = babyId;
-  do id = v5(`birth:${name}`, id);
+  do id = birthRecordIdOf(id, name);
   while ((await readLocal(db, [{ entity: 'record', id }])).length > 0);
   return id;
 }

@@ -1,8 +1,7 @@
-import { v5 } from 'uuid';
 import type { CalendarDate } from '@/domain/calendar';
 import type { PayloadOf } from '@/domain/entities';
 import { joinedNotes } from '@/domain/entities/milestone';
-import { BIRTH_KEY, isComputedDay } from '@/domain/milestones/source-keys';
+import { BIRTH_KEY, dayIdOf, isComputedDay } from '@/domain/milestones/source-keys';
 import { createEntry, deleteEntry, editEntry } from '@/lib/core/db/edits';
 import { findEntry } from '@/lib/core/db/entries';
 import { readLocal } from '@/lib/core/db/outbox';
@@ -30,8 +29,8 @@ export interface SavedMilestone {
  * its entry may have gone to another baby, or wait in Recently deleted.
  */
 async function freeDayId(db: Reader, babyId: string, sourceKey: string): Promise<string> {
-  let id = v5(sourceKey, babyId);
-  while ((await readLocal(db, [{ entity: 'milestone', id }])).length > 0) id = v5(sourceKey, id);
+  let id = dayIdOf(babyId, sourceKey);
+  while ((await readLocal(db, [{ entity: 'milestone', id }])).length > 0) id = dayIdOf(id, sourceKey);
   return id;
 }
 
