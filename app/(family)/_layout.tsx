@@ -7,6 +7,8 @@ import { SCREEN_PRESENTATION } from '@/lib/core/device/stacking';
 import { withdrawOffer } from '@/lib/kit/feedback/snackbar';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
+/** The tabs gate their own screens, and a family without a baby still has memos and a ledger to export. */
+const UNGATED = ['(tabs)', 'export'];
 
 export default function FamilyLayout(): ReactElement {
   return (
@@ -14,7 +16,7 @@ export default function FamilyLayout(): ReactElement {
       <Stack
         screenLayout={({ route, children }) => (
           <HiddenWhenUnfocused>
-            {route.name === '(tabs)' ? children : <Gated>{children}</Gated>}
+            {UNGATED.includes(route.name) ? children : <Gated>{children}</Gated>}
           </HiddenWhenUnfocused>
         )}
         screenListeners={({ route }) => (FORM_ROUTE.test(route.name) ? { focus: withdrawOffer } : {})}

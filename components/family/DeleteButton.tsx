@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { isSameName } from '@/domain/family/baby-form';
 import { plainText, type Problem } from '@/domain/input/parsed';
 import { callProblem } from '@/lib/core/api/trouble';
-import { useBabies } from '@/lib/family/babies';
+import { useSessionState } from '@/lib/core/session/state';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { Button } from '../kit/Button';
 import { Sheet } from '../kit/Sheet';
@@ -33,8 +33,7 @@ function Confirmation({
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<Problem>();
   const [submit, busy] = useAction(() => onDelete().catch((error) => setProblem(callProblem(error))));
-  // Without a baby, the family's screens are shut.
-  const offersExport = useBabies().length > 0 && !name;
+  const offersExport = useSessionState((state) => Boolean(state.account?.family)) && !name;
 
   function exportFirst(): void {
     onClose();
