@@ -7,10 +7,22 @@ interface SegmentsProps<Value> extends Pick<TextProps, 'size'> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** For a card's own switch, which must not outshine the screen's. */
+  quiet?: boolean;
 }
 
+const FILLED = { backgroundColor: 'accent' } as const;
+const OUTLINED = { backgroundColor: 'card', borderWidth: 1.5, borderColor: 'accent' } as const;
+
 /** Switches between a few views of one thing. */
-export function Segments<Value>({ options, value, onChange, size }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value>({
+  options,
+  value,
+  onChange,
+  size,
+  quiet,
+}: SegmentsProps<Value>): ReactElement {
+  const chosen = quiet ? OUTLINED : FILLED;
   return (
     <Row role="tablist" flexWrap="wrap" backgroundColor="accentWash" borderRadius="card">
       {options.map((option) => (
@@ -25,9 +37,10 @@ export function Segments<Value>({ options, value, onChange, size }: SegmentsProp
           justifyContent="center"
           paddingHorizontal={size === 'small' ? 'tight' : 'snug'}
           borderRadius="card"
-          backgroundColor={option.value === value ? 'accent' : undefined}
+          minHeight={quiet ? 'compact' : 'target'}
+          {...(option.value === value && chosen)}
         >
-          <Text bold size={size} color={option.value === value ? 'onAccent' : 'accent'}>
+          <Text bold size={size} color={option.value === value && !quiet ? 'onAccent' : 'accent'}>
             {option.label}
           </Text>
         </Tappable>

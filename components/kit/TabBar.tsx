@@ -44,7 +44,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               paddingVertical="tight"
             >
               <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-              <Text size="small" bold color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {/* Five names fill a small phone, so the large-text switch leaves them be. */}
+              <Text
+                size="small"
+                fontFamily="bold"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
                 {t(`common.tabs.${name}`)}
               </Text>
             </Tappable>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendar';
 import { viewTimeline } from '@/lib/care/timeline';
 import { formatDay } from '@/lib/kit/text/format';
+import { SPACE } from '@/lib/kit/theme/tokens';
 import type { ChartView, TrendSection } from '@/lib/trends/trends';
 import { IconButton } from '../kit/Button';
 import { Segments } from '../kit/Segments';
@@ -68,7 +69,7 @@ export function TrendCard({
 
   return (
     <Card role="region" aria-label={title} paddingTop="hair">
-      <Row justifyContent="space-between" marginRight="-snug" marginBottom="-snug">
+      <Row justifyContent="space-between" marginRight={-SPACE.snug} marginBottom={-SPACE.snug}>
         <Overline>{title}</Overline>
         <IconButton
           icon={asList ? 'stats-chart-outline' : 'list-outline'}
@@ -76,7 +77,9 @@ export function TrendCard({
           onPress={() => setAsList(!asList)}
         />
       </Row>
-      {options.length > 1 && <Segments size="small" options={options} value={view.name} onChange={choose} />}
+      {options.length > 1 && (
+        <Segments quiet size="small" options={options} value={view.name} onChange={choose} />
+      )}
       {asList ? (
         <DayList {...shown} />
       ) : (

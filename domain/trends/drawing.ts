@@ -163,10 +163,10 @@ export function drawBars<Series>(
     sideBySide ? 0 : amounts.slice(0, place).reduce((sum, { byDay }) => sum + (byDay[day] ?? 0), 0);
   const tops = amounts.flatMap(({ byDay }, place) => byDay.map((amount, day) => under(place, day) + amount));
   const plot = plotOf(canvas, { levels: roundLevels(0, Math.max(0, ...tops), unit), text });
-  const share = sideBySide ? 0.8 / amounts.length : 0.8;
+  const share = 0.7 / (sideBySide ? amounts.length : 1);
   const layers = amounts.map(({ series, byDay }, place) => {
     const bars = byDay.map((amount, day) => {
-      const [left, base] = [plot.x(day + 0.1 + (sideBySide ? place * share : 0)), under(place, day)];
+      const [left, base] = [plot.x(day + 0.15 + (sideBySide ? place * share : 0)), under(place, day)];
       return amount > 0 ? box(left, plot.y(base + amount), plot.column * share, plot.y(base)) : '';
     });
     return { series, path: bars.join('') };

@@ -40,7 +40,9 @@ test('Trends shows the week against the one before, reads as a list, and opens a
   await tab(page, 'Bottles').click();
   for (const chart of ['Feeds', 'Temperature']) await button(page, `Show ${chart} as a list`).click();
   await expect(button(page, /3 Mar\. Formula 120 ml\. Breast milk 90 ml$/)).toBeVisible();
-  await expect(button(page, /5 Mar\. 08:00 · 38\.4 °C\. 08:10 · <b>Paracetamol · 2\.5 ml$/)).toBeVisible();
+  await expect(
+    button(page, /Yesterday\. 08:00 · 38\.4 °C\. 08:10 · <b>Paracetamol · 2\.5 ml$/),
+  ).toBeVisible();
 
   const nap = card('The rhythm').getByTestId('naps');
   await nap.scrollIntoViewIfNeeded();

@@ -10,13 +10,13 @@ export interface SeriesLook {
   shape?: 'dot' | 'diamond';
 }
 
-const PALE = 0.5;
+const PALE = 0.55;
 
 const LOOKS = {
-  night: { color: 'sleep', opacity: 0.85 },
-  naps: { color: 'sleep', opacity: 0.42 },
-  longest: { color: 'sleep', opacity: 0.85 },
-  awake: { color: 'sleep', opacity: 0.85 },
+  night: { color: 'sleep' },
+  naps: { color: 'sleep', opacity: PALE },
+  longest: { color: 'sleep' },
+  awake: { color: 'sleep' },
   feeds: { color: 'feed' },
   feedMarks: { color: 'feed', shape: 'dot' },
   breastSeconds: { color: 'feed' },
