@@ -3,14 +3,14 @@ import { addSampleFamily, SAMPLE_YEAR } from '../../scripts/sample/family';
 import { expect, test, text } from '../support/browser';
 
 const SHOTS = [
-  { name: 'home', path: '/', shows: 'Last side' },
+  { name: 'home', path: '/', shows: 'Last feed' },
   { name: 'milestones', path: '/milestones', shows: 'First steps' },
   { name: 'coming-days', path: '/milestones/upcoming', shows: '1st birthday' },
   { name: 'timeline-dark', path: '/timeline', shows: 'Today', dark: true },
 ];
 
 test("the README's screenshots", async ({ openPhone, server }) => {
-  const { email } = await addSampleFamily(server.url, 'demo@example.com', SAMPLE_YEAR);
+  const { email } = await addSampleFamily(server.url, 'demo@example.com', { ...SAMPLE_YEAR, timer: true });
   const page = await openPhone({ email, deviceScaleFactor: 2 });
   for (const { name, path, shows, dark } of SHOTS) {
     await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
