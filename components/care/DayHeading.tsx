@@ -10,6 +10,8 @@ import { useUnits } from '@/lib/kit/text/units';
 import { Column } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
 
+const wrappingBetweenFigures = (line: string): string => line.replace(/([^·]) /g, '$1\u00a0');
+
 /** The totals are the whole day's, whatever the list's filter and however much of the day it has loaded. */
 export const DayHeading = memo(function DayHeading({
   babyId,
@@ -25,7 +27,7 @@ export const DayHeading = memo(function DayHeading({
     <Column paddingTop="tight" gap="hair">
       <Overline>{formatDay(day, useToday(), 'full')}</Overline>
       <Text size="small" color="quiet">
-        {records ? describeTotals(totalsOf(records, units), units) : ' '}
+        {records ? wrappingBetweenFigures(describeTotals(totalsOf(records, units), units)) : ' '}
       </Text>
     </Column>
   );

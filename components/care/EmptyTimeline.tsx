@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openRecordForm } from '@/lib/care/actions';
 import { recordName } from '@/lib/care/describe';
+import { ALL_TILES } from '@/lib/care/tiles';
 import { useTimelineView } from '@/lib/care/timeline';
 import { EmptyState } from '../kit/EmptyState';
 import { RecordGrid } from './RecordGrid';
@@ -11,7 +12,8 @@ export function EmptyTimeline(): ReactElement {
   const { t } = useTranslation();
   const { type, lastDay } = useTimelineView();
   const [choosing, setChoosing] = useState(false);
-  if (choosing && !type) return <RecordGrid onPick={openRecordForm} />;
+  if (choosing && !type)
+    return <RecordGrid label={t('home.tiles.add')} types={ALL_TILES} onPick={openRecordForm} />;
 
   const nothing = type
     ? t('care.timeline.emptyOfType', { name: recordName(type) })
@@ -21,7 +23,10 @@ export function EmptyTimeline(): ReactElement {
       icon="list-outline"
       title={lastDay ? t('care.timeline.emptyUpTo') : nothing}
       body={t(type ? 'care.timeline.emptyOfTypeBody' : 'care.timeline.emptyBody')}
-      action={{ label: t('care.home.add'), onPress: () => (type ? openRecordForm(type) : setChoosing(true)) }}
+      action={{
+        label: t('home.tiles.add'),
+        onPress: () => (type ? openRecordForm(type) : setChoosing(true)),
+      }}
     />
   );
 }

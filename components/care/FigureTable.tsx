@@ -7,13 +7,24 @@ interface FigureTableProps {
   columns: string[];
   cellWidth: `${number}%`;
   rows: { name: string; cells: string[] }[];
+  /** One figure that belongs to no column. */
+  last?: { name: string; figure: string } | null;
 }
 
 /** A narrow cell wraps as "12 h / 35 min" or "24.5 / fl oz". */
-const withUnitsAttached = (cell: string): string => cell.replace(/(\D \d+|[a-z]) (?=[a-z])/g, '$1\u00a0');
+export const withUnitsAttached = (cell: string): string =>
+  cell.replace(/(\D \d+|[a-z]) (?=[a-z])/g, '$1\u00a0');
+
+const LINE = {
+  accessible: true,
+  role: 'group',
+  paddingTop: 'tight',
+  borderTopWidth: 1,
+  borderColor: 'rule',
+} as const;
 
 /** A labelled card of figures. A screen reader hears each row as one sentence. */
-export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProps): ReactElement {
+export function FigureTable({ title, columns, cellWidth, rows, last }: FigureTableProps): ReactElement {
   return (
     <Column role="region" aria-label={title} gap="snug">
       <Overline>{title}</Overline>
@@ -37,12 +48,8 @@ export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProp
         {rows.map(({ name, cells }) => (
           <Row
             key={name}
-            accessible
-            role="group"
+            {...LINE}
             aria-label={`${name}. ${cells.map((cell, index) => `${columns[index]}: ${cell}`).join('. ')}`}
-            paddingTop="tight"
-            borderTopWidth={1}
-            borderColor="rule"
           >
             <Text flex={1}>{name}</Text>
             {cells.map((cell, index) => (
@@ -52,6 +59,14 @@ export function FigureTable({ title, columns, cellWidth, rows }: FigureTableProp
             ))}
           </Row>
         ))}
+        {last && (
+          <Row {...LINE} aria-label={`${last.name}: ${last.figure}`} gap="snug">
+            <Text flex={1}>{last.name}</Text>
+            <Text bold flexShrink={0}>
+              {last.figure}
+            </Text>
+          </Row>
+        )}
       </Card>
     </Column>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { isKnownType, type RecordType } from '@/domain/entities/record';
 import { useLook } from '@/lib/kit/theme/look';
+import { tintOf } from '@/lib/kit/theme/tints';
 import { SIZE } from '@/lib/kit/theme/tokens';
 import { Icon, type IconName } from '../kit/Icon';
 import { Column } from '../kit/Stacks';
@@ -56,14 +57,15 @@ const PICTURES: Record<RecordType, IconName | { outline: string }> = {
 /** Decoration only, like `Icon`. */
 export function Pictogram({ type }: { type: RecordType }): ReactElement {
   const { colors } = useLook();
+  const { ink } = tintOf(type);
   const picture = isKnownType(type) ? PICTURES[type] : 'help-outline';
-  if (typeof picture === 'string') return <Icon name={picture} />;
+  if (typeof picture === 'string') return <Icon name={picture} color={ink} />;
   return (
     <Svg width={SIZE.icon} height={SIZE.icon} viewBox="0 0 24 24" aria-hidden>
       <Path
         d={picture.outline}
         fill="none"
-        stroke={colors.accent}
+        stroke={colors[ink]}
         strokeWidth={1.5}
         strokeLinecap="round"
         strokeLinejoin="round"
@@ -78,7 +80,7 @@ export function RecordEmblem({ type }: { type: RecordType }): ReactElement {
       width="emblem"
       height="emblem"
       borderRadius="field"
-      backgroundColor="accentWash"
+      backgroundColor={tintOf(type).wash}
       alignItems="center"
       justifyContent="center"
     >

@@ -1,8 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { RECORD_TYPES } from '@/domain/entities/record';
+import type { RecordType } from '@/domain/entities/record';
 import { recordName } from '@/lib/care/describe';
+import { ALL_TILES } from '@/lib/care/tiles';
 import { useTimelineView, viewTimeline, type TimelineView } from '@/lib/care/timeline';
 import { useEntry } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
@@ -13,6 +14,8 @@ import { Chip } from '../kit/Chips';
 import { Column, Row } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { ResultCard } from './ResultCard';
+
+const FILTERS = ALL_TILES.flatMap((type): RecordType[] => (type === 'formula' ? [type, 'bottle'] : [type]));
 
 /** One line of chips that scrolls sideways, out to the edges of its page or card. */
 function ChipStrip({ children }: { children: ReactNode }): ReactElement {
@@ -37,14 +40,16 @@ function SavedResult({ id, babyId }: { id: string; babyId: string }): ReactEleme
 
 const TypeFilter = memo(function TypeFilter({ type, lastDay }: TimelineView): ReactElement {
   const { t } = useTranslation();
+  const nameOf = (option: RecordType): string =>
+    option === 'bottle' ? t('home.otherBottles') : recordName(option);
   return (
     <Column role="radiogroup" aria-label={t('care.timeline.filter')}>
       <ChipStrip>
-        {[undefined, ...RECORD_TYPES].map((option) => (
+        {[undefined, ...FILTERS].map((option) => (
           <Chip
             key={option ?? 'all'}
             role="radio"
-            label={option ? recordName(option) : t('care.timeline.all')}
+            label={option ? nameOf(option) : t('care.timeline.all')}
             checked={option === type}
             onPress={() => viewTimeline({ type: option, lastDay })}
           />

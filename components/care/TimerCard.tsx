@@ -90,12 +90,15 @@ function StartOrPause({
   );
 }
 
+const ON_HOME = { gap: 'tight', paddingTop: 'snug', paddingBottom: 'tight' } as const;
+
 export function TimerCard({ children, onCorrect, ...props }: TimerCardProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { type, timer } = props;
+  const running = type === 'breast' ? 'home.feed.now' : 'care.timer.running';
   return (
-    <Card>
+    <Card {...(children ? ON_HOME : null)}>
       {timer && (
         <Column>
           <Row justifyContent="space-between" flexWrap="wrap" gap="tight">
@@ -104,7 +107,7 @@ export function TimerCard({ children, onCorrect, ...props }: TimerCardProps): Re
             </Text>
             <StatusPill
               waiting={!isRunning(timer)}
-              text={t(isRunning(timer) ? 'care.timer.running' : 'care.timer.paused')}
+              text={t(isRunning(timer) ? running : 'care.timer.paused')}
             />
           </Row>
           <Row justifyContent="space-between" flexWrap="wrap">

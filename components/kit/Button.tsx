@@ -15,7 +15,7 @@ const KINDS = {
   plainDestructive: { ink: 'alert', surface: {} },
 } as const;
 
-interface ButtonProps extends Omit<TappableProps, 'children'> {
+export interface ButtonProps extends Omit<TappableProps, 'children'> {
   kind?: keyof typeof KINDS;
   icon?: IconName;
   /** What the button shows, where that is shorter than its accessible name. */

@@ -8,6 +8,7 @@ import {
 } from '@/domain/care/timers';
 import type { Side } from '@/domain/entities/record';
 import { currentSession } from '@/lib/core/session/state';
+import { chosenBaby } from '@/lib/family/babies';
 import { confirmDestroying } from '@/lib/kit/feedback/dialog';
 import { offerUndo, showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { deleteKeeping } from '@/lib/kit/forms/recently-deleted';
@@ -65,8 +66,10 @@ export async function stopAndAnnounce(timer: Timer): Promise<Stop['outcome'] | '
 
 /** A timer that cannot be saved as it is opens its form, which says why. */
 export async function stopFromHome(timer: Timer): Promise<void> {
-  if ((await stopAndAnnounce(timer)) === 'ask') openRecordForm(timer.type);
-  else viewTimeline({});
+  if ((await stopAndAnnounce(timer)) !== 'ask') return viewTimeline({});
+  // It may be a sibling's.
+  await chosenBaby.set(timer.babyId);
+  openRecordForm(timer.type);
 }
 
 /** Returns whether the timer was discarded. */

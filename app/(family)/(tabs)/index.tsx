@@ -1,30 +1,67 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RecordGrid } from '@/components/care/RecordGrid';
-import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { RemovalNews } from '@/components/family/RemovedBabies';
-import { FeedSection } from '@/components/home/FeedSection';
+import { CareFacts } from '@/components/home/CareFacts';
+import { FeedCard } from '@/components/home/FeedCard';
 import { HomeHeading } from '@/components/home/HomeHeading';
 import { HomeTotals } from '@/components/home/HomeTotals';
-import { SleepTimer } from '@/components/home/SleepTimer';
+import { MainButton } from '@/components/home/MainButton';
+import { OtherRecords } from '@/components/home/OtherRecords';
+import { Siblings } from '@/components/home/Siblings';
 import { Page } from '@/components/kit/Page';
+import { Column, Row } from '@/components/kit/Stacks';
 import { HomeMilestones } from '@/components/milestones/HomeMilestones';
 import { ClockNotice } from '@/components/sync-status/ClockNotice';
 import { SyncBadge } from '@/components/sync-status/SyncBadge';
 import { openRecordForm } from '@/lib/care/actions';
+import { readGlance } from '@/lib/care/glance';
+import { useHomeTiles } from '@/lib/care/tiles';
 import { useBaby } from '@/lib/family/babies';
+import { useNow, useToday } from '@/lib/kit/live/clock';
+import { useStored } from '@/lib/kit/live/queries';
+
+function DailyCare(): ReactElement {
+  const { t } = useTranslation();
+  const baby = useBaby();
+  const tiles = useHomeTiles(baby.id);
+  const glance = useStored(
+    ['record', 'timer'],
+    ['glance', baby.id, baby.birthDate, useToday(), useNow()],
+    (db) => readGlance(db, baby, Date.now()),
+    { paused: !useIsFocused() },
+  );
+  return (
+    <>
+      <Column gap="snug">
+        {glance && (
+          <>
+            <Column gap="tight">
+              <FeedCard glance={glance} />
+              <CareFacts glance={glance} />
+            </Column>
+            <Row gap="tight" alignItems="stretch">
+              <MainButton glance={glance} />
+              <OtherRecords />
+            </Row>
+          </>
+        )}
+        <RecordGrid label={t('home.tiles.add')} types={tiles} onPick={openRecordForm} />
+        <HomeMilestones />
+      </Column>
+      <ClockNotice />
+      {glance && <HomeTotals glance={glance} tiles={tiles} />}
+    </>
+  );
+}
 
 export default function Home(): ReactElement {
-  const { id } = useBaby();
   return (
     <Page inTabs title={<HomeHeading />} actions={<SyncBadge />}>
-      <BabySwitcher />
+      <Siblings />
       <RemovalNews />
-      <FeedSection babyId={id} />
-      <SleepTimer babyId={id} />
-      <RecordGrid onPick={openRecordForm} />
-      <ClockNotice />
-      <HomeMilestones />
-      <HomeTotals babyId={id} />
+      <DailyCare />
     </Page>
   );
 }

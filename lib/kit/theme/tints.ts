@@ -1,4 +1,4 @@
-import { isKnownType, type RecordType } from '@/domain/entities/record';
+import { isKnownType, recordDefinition, type RecordGroup, type RecordType } from '@/domain/entities/record';
 import type { ColorName } from './palettes';
 
 /** A colour for marks and text, and the pale ground that goes behind it. */
@@ -14,30 +14,9 @@ export const TINTS = {
   diaper: { ink: 'diaper', wash: 'diaperWash' },
   health: { ink: 'health', wash: 'healthWash' },
   measure: { ink: 'measure', wash: 'measureWash' },
-} as const satisfies Record<string, Tint>;
-
-const PLAIN: Tint = { ink: 'quiet', wash: 'ground' };
-
-const TINT_BY_TYPE = {
-  breast: TINTS.feed,
-  formula: TINTS.feed,
-  bottle: TINTS.feed,
-  pump: TINTS.feed,
-  solids: TINTS.feed,
-  sleep: TINTS.sleep,
-  diaper: TINTS.diaper,
-  urine: TINTS.diaper,
-  stool: TINTS.diaper,
-  temp: TINTS.health,
-  jaundice: TINTS.health,
-  medicine: TINTS.health,
-  vaccine: TINTS.health,
-  weight: TINTS.measure,
-  height: TINTS.measure,
-  head: TINTS.measure,
-  activity: PLAIN,
-};
+  other: { ink: 'quiet', wash: 'ground' },
+} as const satisfies Record<RecordGroup, Tint>;
 
 export function tintOf(type: RecordType): Tint {
-  return isKnownType(type) ? TINT_BY_TYPE[type] : PLAIN;
+  return TINTS[isKnownType(type) ? recordDefinition(type).group : 'other'];
 }

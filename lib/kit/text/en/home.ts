@@ -1,1 +1,57 @@
-export const home = {} as const;
+export const home = {
+  feed: {
+    last: 'Last feed',
+    lastMeal: 'Last meal',
+    now: 'Feeding now',
+    before: 'Feed before: {{moment}} · {{values}}',
+    none: 'No feeds yet',
+    noneHint: 'Start the timer, or tap Formula below.',
+    noneHintForToddler: 'For a meal, tap Other and then Solids.',
+    at: '{{day}}, {{time}}',
+    endedOn: { left: 'Last side: left', right: 'Last side: right' },
+  },
+  main: {
+    startSide: { left: 'Start left side', right: 'Start right side' },
+    again: 'Same again',
+    againLabel: {
+      formula: 'Same again: log {{values}} of formula now',
+      bottle: 'Same again: log {{values}} now',
+    },
+    meal: 'Log a meal',
+    startSleep: 'Start sleep',
+    stopSleep: 'Woke up',
+  },
+  glance: {
+    none: 'None yet',
+    diaper: 'Last diaper',
+    diapers: { wet: 'Wet diaper', dirty: 'Dirty diaper', both: 'Wet, dirty diaper', dry: 'Dry diaper' },
+    lastDiaper: 'Last change: {{what}}',
+    awake: 'Awake',
+    lastSleep: 'Last sleep',
+    lastDose: 'Last dose: {{what}}',
+    doses: '{{count}} doses in 24 h',
+    fever: 'Fever · {{reading}}',
+    feverSince: 'Then {{reading}}',
+  },
+  sibling: {
+    breast: { running: '{{name}} is feeding', paused: '{{name}}: feed paused', stop: "Stop {{name}}'s feed" },
+    sleep: { running: '{{name}} is asleep', paused: '{{name}}: sleep paused', stop: "Stop {{name}}'s sleep" },
+  },
+  tiles: {
+    add: 'Add a record',
+    otherShort: 'Other',
+    other: 'Other records',
+    allShown: 'Every record has its tile on Home.',
+    choose: 'Choose tiles for Home',
+    choosing: "Tiles on {{name}}'s Home",
+    choosingHint: 'For this phone. The rest stay under Other.',
+    done: 'Done',
+  },
+  totals: {
+    feeds: 'Feeds',
+    meals: 'Meals',
+    lastNight: "Last night's sleep",
+    tonight: "Tonight's sleep so far",
+  },
+  otherBottles: 'Other bottles',
+} as const;

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAwakeSince, type RecentFever, type RecentMedicine } from '@/domain/care/glance';
+import type { RecordType } from '@/domain/entities/record';
+import { doseAgainLink, openRecordForm } from '@/lib/care/actions';
+import { describeRecord, formatDuration } from '@/lib/care/describe';
+import type { Glance } from '@/lib/care/glance';
+import { useNow } from '@/lib/kit/live/clock';
+import { useUnits } from '@/lib/kit/text/units';
+import { FeverLine } from '../care/FeverLine';
+import { Row } from '../kit/Stacks';
+import { Fact, PastFact, TimerFact, useSecondsSince, type FactProps } from './Fact';
+
+/** A tap on a fact logs the next of its kind. */
+function leadingTo(type: RecordType): Pick<FactProps, 'type' | 'onPress'> {
+  return { type, onPress: () => openRecordForm(type) };
+}
+
+function LastDiaper({ diaper }: Pick<Glance, 'diaper'>): ReactElement {
+  const { t } = useTranslation();
+  if (!diaper)
+    return <Fact {...leadingTo('diaper')} title={t('home.glance.diaper')} value={t('home.glance.none')} />;
+  const { wet, dirty, time } = diaper;
+  const what = t(`home.glance.diapers.${dirty ? (wet ? 'both' : 'dirty') : wet ? 'wet' : 'dry'}`);
+  return (
+    <PastFact
+      {...leadingTo('diaper')}
+      title={what}
+      spoken={t('home.glance.lastDiaper', { what })}
+      time={time}
+    />
+  );
+}
+
+function Awake({ wokeAt }: { wokeAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const seconds = useSecondsSince(wokeAt);
+  if (!isAwakeSince(wokeAt, useNow()))
+    return <PastFact {...leadingTo('sleep')} title={t('home.glance.lastSleep')} time={wokeAt} />;
+  return <Fact {...leadingTo('sleep')} title={t('home.glance.awake')} value={formatDuration(seconds)} />;
+}
+
+function AwakeOrAsleep({ timers, wokeAt }: Pick<Glance, 'timers' | 'wokeAt'>): ReactElement {
+  const { t } = useTranslation();
+  if (timers.sleep) {
+    const words = {
+      running: t('care.timer.asleep'),
+      paused: t('care.timer.sleepPaused'),
+      stop: t('care.timer.stopSleep'),
+    };
+    return <TimerFact timer={timers.sleep} words={words} onPress={() => openRecordForm('sleep')} />;
+  }
+  if (wokeAt) return <Awake wokeAt={wokeAt} />;
+  return <Fact {...leadingTo('sleep')} title={t('home.glance.lastSleep')} value={t('home.glance.none')} />;
+}
+
+function LastDose({ dose, count }: RecentMedicine): ReactElement {
+  const { t } = useTranslation();
+  const what = describeRecord(dose, useUnits());
+  return (
+    <PastFact
+      type="medicine"
+      title={what}
+      spoken={t('home.glance.lastDose', { what })}
+      time={dose.time}
+      detail={count > 1 ? t('home.glance.doses', { count }) : undefined}
+      onPress={() => router.navigate(doseAgainLink(dose.id))}
+    />
+  );
+}
+
+function Fever({ reading, since }: RecentFever): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  return (
+    <PastFact
+      {...leadingTo('temp')}
+      title={t('home.glance.fever', { reading: describeRecord(reading, units) })}
+      time={reading.time}
+      detail={since ? t('home.glance.feverSince', { reading: describeRecord(since, units) }) : undefined}
+    />
+  );
+}
+
+/** The last diaper and the sleep always, and doses and a fever while they are recent. */
+export function CareFacts({ glance }: { glance: Glance }): ReactElement {
+  const { diaper, timers, wokeAt, medicines, fever } = glance;
+  return (
+    <>
+      <Row flexWrap="wrap" alignItems="stretch" gap="tight">
+        <LastDiaper diaper={diaper} />
+        <AwakeOrAsleep timers={timers} wokeAt={wokeAt} />
+        {medicines.map((medicine) => (
+          <LastDose key={medicine.dose.id} {...medicine} />
+        ))}
+        {fever && <Fever {...fever} />}
+      </Row>
+      {fever && <FeverLine reading={fever.reading} />}
+    </>
+  );
+}
