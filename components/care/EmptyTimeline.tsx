@@ -4,6 +4,8 @@ import { openRecordForm } from '@/lib/care/actions';
 import { recordName } from '@/lib/care/describe';
 import { ALL_TILES } from '@/lib/care/tiles';
 import { useTimelineView } from '@/lib/care/timeline';
+import { useBaby } from '@/lib/family/babies';
+import { NotBornYet } from '../birth/WithBirth';
 import { EmptyState } from '../kit/EmptyState';
 import { RecordGrid } from './RecordGrid';
 
@@ -12,6 +14,8 @@ export function EmptyTimeline(): ReactElement {
   const { t } = useTranslation();
   const { type, lastDay } = useTimelineView();
   const [choosing, setChoosing] = useState(false);
+  const baby = useBaby();
+  if (!baby.born) return <NotBornYet baby={baby} />;
   if (choosing && !type)
     return <RecordGrid label={t('home.tiles.add')} types={ALL_TILES} onPick={openRecordForm} />;
 

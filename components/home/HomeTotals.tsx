@@ -28,6 +28,8 @@ export function HomeTotals({ glance, tiles }: { glance: Glance; tiles: RecordTyp
     [t('care.totals.diapers'), 'diapers', String, 'diaper'],
     [t('care.fields.wet'), 'wetDiapers', String, 'diaper'],
     [t('care.fields.dirty'), 'dirtyDiapers', String, 'diaper'],
+    [t('care.types.urine'), 'urines', String],
+    [t('care.types.stool'), 'stools', String],
     [t('care.types.sleep'), 'sleepSeconds', formatDuration, 'sleep'],
   ];
   const shown = lines.filter(

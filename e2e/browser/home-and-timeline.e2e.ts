@@ -7,7 +7,10 @@ const hoursAgo = (hours) => new Date(Date.parse(time) - hours * 3_600_000).toISO
 const diaper = (owner, hours, kind) =>
   record(owner, 'diaper', hoursAgo(hours), { kind, wet: true, dirty: false });
 
-test('from Home, the same bottle takes one tap and a wet diaper two', async ({ openPhone, owner }) => {
+test('from Home, the same bottle takes one tap, a wet diaper two, and a sleep of 15 minutes ago three', async ({
+  openPhone,
+  owner,
+}) => {
   await owner.store([
     record(owner, 'formula', hoursAgo(3), { ml: 120, note: 'Fussy' }),
     diaper(owner, 3, 'cloth'),
@@ -34,6 +37,9 @@ test('from Home, the same bottle takes one tap and a wet diaper two', async ({ o
   await tab(page, 'Home').click();
   expect(await tapsFor('Diaper', 'Save')).toBe(2);
   await expect(rows(page, /^Diaper, 10:\d\d, Wet · Cloth$/)).toBeVisible();
+  await tab(page, 'Home').click();
+  expect(await tapsFor('Sleep', '15 min ago', 'Start timer')).toBe(3);
+  await expect(page.getByRole('timer')).toHaveText(/^1[56]:\d\d$/);
 });
 
 test('Home stays right as the night passes, without a reload', async ({ openPhone, owner }) => {

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ExpectingHome } from '@/components/birth/ExpectingHome';
 import { RecordGrid } from '@/components/care/RecordGrid';
 import { RemovalNews } from '@/components/family/RemovedBabies';
 import { CareFacts } from '@/components/home/CareFacts';
@@ -57,11 +58,12 @@ function DailyCare(): ReactElement {
 }
 
 export default function Home(): ReactElement {
+  const { born } = useBaby();
   return (
     <Page inTabs title={<HomeHeading />} actions={<SyncBadge />}>
       <Siblings />
       <RemovalNews />
-      <DailyCare />
+      {born ? <DailyCare /> : <ExpectingHome />}
     </Page>
   );
 }
