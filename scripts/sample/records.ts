@@ -97,7 +97,10 @@ function dailyCare({ awake, nightWakings, sleeps }: Routine, age: number, random
   }
   if (random.chance(0.4)) {
     const [amount, form] = [random.pick(AMOUNTS), age < 215 ? 'soft' : 'formed'];
-    events.push([later(awake[1]!.from, 2), { type: 'stool', color: stoolColor(age), amount, form }]);
+    events.push([
+      later(awake[1]!.from, 2),
+      { type: 'stool', color: stoolColor(age), amount, form, curds: false },
+    ]);
   }
   if (age < 7) events.push([later(morning.from, 2), { type: 'urine', amount: random.pick(AMOUNTS) }]);
   return events;
