@@ -12,6 +12,7 @@ import { birthHref } from '@/lib/milestones/birth';
 import { readUnsavedFirsts } from '@/lib/milestones/suggestions';
 import { Button } from '../kit/Button';
 import { LinkRow } from '../kit/LinkRow';
+import { ProgressBar } from '../kit/ProgressBar';
 import { Section } from '../kit/Section';
 import { Card, Column } from '../kit/Stacks';
 import { Text } from '../kit/Text';
@@ -38,19 +39,8 @@ function Countdown({ dueDate }: { dueDate: CalendarDate }): ReactElement {
       </Text>
       {gestation > 0 && (
         <>
-          <Column
-            aria-hidden
-            alignSelf="stretch"
-            marginVertical="tight"
-            borderRadius="pill"
-            backgroundColor="rule"
-          >
-            <Column
-              width={`${Math.min(100, (100 * gestation) / PREGNANCY_DAYS)}%`}
-              height="dot"
-              borderRadius="pill"
-              backgroundColor="accent"
-            />
+          <Column aria-hidden alignSelf="stretch" marginVertical="tight">
+            <ProgressBar label={left} percent={Math.min(100, (100 * gestation) / PREGNANCY_DAYS)} />
           </Column>
           <Text size="small" color="quiet" textAlign="center">
             {t('birth.expecting.along', { gestation: formatGestation(dueDate, today) })}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from '../calendar';
+import { addDays, HOUR_MS } from '../calendar';
 import { defineEntity } from './definition';
 import { authorField, dateField, idField, instantField, optional, textField } from './fields';
 
@@ -18,6 +18,8 @@ export const EXPECTING_FORMAT = 3;
 
 /** How far ahead a due date can lie. */
 export const FARTHEST_DUE_DAYS = 300;
+
+const FURTHEST_ZONE_MS = 14 * HOUR_MS;
 
 export const baby = defineEntity({
   schema: z
@@ -49,6 +51,11 @@ export const baby = defineEntity({
     dueDate: EXPECTING_FORMAT,
     birthTime: EXPECTING_FORMAT,
     portrait: EXPECTING_FORMAT,
+  },
+  // Earlier releases know only a birth date. One that has come announces the birth; a later one is a new due date.
+  impliedByEdit(stored, { birthDate, sex }, now) {
+    if (stored.born !== false || birthDate === stored.birthDate) return {};
+    return sex && Date.parse(birthDate) <= now + FURTHEST_ZONE_MS ? { born: true } : { dueDate: birthDate };
   },
   typedFields: ['name'],
   sortKey: (payload) => payload.birthDate,

@@ -7,6 +7,8 @@ export interface EntityDefinition<Payload> {
   anyType?: z.ZodType<Record<string, unknown>>;
   /** The data format that added each field, for those that format 1 lacks. An earlier sender cannot drop them. */
   addedFields?: Record<string, number>;
+  /** What an earlier sender's edit of `stored` says of the fields that it lacks. */
+  impliedByEdit?(stored: Payload, edited: Payload, now: number): Partial<Payload>;
   /** The fields that hold a person's own words, which never give way in silence. */
   typedFields?: string[];
   /** The entry ends by becoming another. Words that its deletion crossed are set aside for that one, and raise no notice. */

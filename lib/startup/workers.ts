@@ -8,6 +8,7 @@ import { erasePickerCache } from '@/lib/core/device/picker-cache';
 import { eraseSharedFiles } from '@/lib/core/device/share';
 import type { SessionWorker } from '@/lib/core/session/state';
 import { preloadBabies } from '@/lib/family/babies';
+import { keepSettlingBirthRecords } from '@/lib/family/birth-records';
 import { keepErasingExpired } from '@/lib/kit/forms/deleting';
 import { loadDrafts } from '@/lib/kit/forms/draft-store';
 import { loadPreferences } from '@/lib/kit/live/preferences';
@@ -33,6 +34,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: keepErasingExpired },
   { start: tellOfLosses },
   { start: keepSettlingStops },
+  { start: keepSettlingBirthRecords },
   { start: keepSyncing },
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },

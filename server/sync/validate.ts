@@ -69,7 +69,7 @@ export function payloadToStore(
     return invalid(id, describeIssues(parsed.error));
 
   const payload = { ...change.payload };
-  const { addedFields, happenedAt } = definitionOf(entity);
+  const { addedFields, impliedByEdit, happenedAt } = definitionOf(entity);
   let isCompleted = false;
   for (const [field, value] of Object.entries({ ...stored, ...given })) {
     const senderLacks = !(field in given) && (addedFields?.[field] ?? 1) > format;
@@ -77,7 +77,11 @@ export function payloadToStore(
     isCompleted ||= senderLacks;
   }
   // What the sender changed may bear on the fields that it lacks, as a new cover does on the list of photos.
-  if (isCompleted) Object.assign(payload, parsePayload(entity, payload).known);
+  if (isCompleted) {
+    for (const [field, value] of Object.entries(impliedByEdit?.(stored, payload, now) ?? {}))
+      if (!(field in given)) payload[field] = value;
+    Object.assign(payload, parsePayload(entity, payload).known);
+  }
   const happened = happenedAt?.(payload);
   if (happened && Date.parse(happened) > now + FUTURE_ALLOWANCE_HOURS * HOUR_MS)
     return invalid(id, `${happened} is in the future`);
