@@ -8,10 +8,12 @@ import { ChipGroup } from '@/components/kit/Chips';
 import { ProblemText } from '@/components/kit/FieldFrame';
 import { Page } from '@/components/kit/Page';
 import { Card } from '@/components/kit/Stacks';
+import { Toggle } from '@/components/kit/Toggle';
 import { BLANK_BABY, type TypedBaby } from '@/domain/family/baby-form';
 import { callProblem } from '@/lib/core/api/trouble';
 import { useSession } from '@/lib/core/session/state';
 import { checkBaby, joinByCode, startFamily } from '@/lib/family/changes';
+import { importAfterSetup } from '@/lib/imports/navigation';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { useProblems } from '@/lib/kit/forms/field-problems';
@@ -24,6 +26,7 @@ export default function FamilySetup(): ReactElement {
   const [way, setWay] = useState<(typeof WAYS)[number]>('create');
   const [baby, setBaby] = useState(BLANK_BABY);
   const [inviteCode, setInviteCode] = useState('');
+  const [imports, setImports] = useState(false);
   const [showsAccount, setShowsAccount] = useState(false);
   const { problems, show, clear } = useProblems<keyof TypedBaby | 'inviteCode' | 'call'>();
 
@@ -43,7 +46,10 @@ export default function FamilySetup(): ReactElement {
     if (problem) show({ inviteCode: problem });
   }
 
-  const [submit, busy] = useAction(way === 'create' ? create : join);
+  const [submit, busy] = useAction(() => {
+    importAfterSetup(way === 'create' && imports);
+    return way === 'create' ? create() : join();
+  });
 
   return (
     <Page
@@ -62,14 +68,24 @@ export default function FamilySetup(): ReactElement {
         onChange={setWay}
       />
       {way === 'create' ? (
-        <BabyFields
-          baby={baby}
-          problems={problems}
-          onChange={(changes) => {
-            setBaby({ ...baby, ...changes });
-            clear(changes);
-          }}
-        />
+        <>
+          <BabyFields
+            baby={baby}
+            problems={problems}
+            onChange={(changes) => {
+              setBaby({ ...baby, ...changes });
+              clear(changes);
+            }}
+          />
+          <Card>
+            <Toggle
+              label={t('imports.atSetup.label')}
+              hint={t('imports.atSetup.hint')}
+              value={imports}
+              onChange={setImports}
+            />
+          </Card>
+        </>
       ) : (
         <Card>
           <InviteCodeField

@@ -1,6 +1,7 @@
 import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { useSessionState } from '@/lib/core/session/state';
 import { BabiesContext, useStoredBabies } from '@/lib/family/babies';
+import { useImportAfterSetup } from '@/lib/imports/navigation';
 import { useNotificationTaps } from '@/lib/reminders/taps';
 import { Restoring } from '../sync-status/Restoring';
 import { AccountActions } from './AccountActions';
@@ -29,6 +30,7 @@ export function FamilyGate({ children }: { children: ReactNode }): ReactElement 
   const hasBaby = babies.length > 0;
   const open = hasBaby && (settled || skipped);
   useNotificationTaps(open);
+  useImportAfterSetup(open);
 
   const notices = (
     <>

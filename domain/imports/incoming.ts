@@ -6,6 +6,8 @@ export interface Incoming {
   entity: EntityName;
   id: string;
   payload: Payload;
+  /** Of a row that is the whole family's: its ids under the other babies, one of whom may have it already. */
+  otherIds?: string[];
 }
 
 /** A row that cannot be kept or, without a line, a whole file. */
@@ -15,6 +17,8 @@ export interface LeftOut {
   /** What the row says, so that it can be typed in by hand. */
   text?: string;
   problem: Problem;
+  /** The rest of the row is kept. */
+  inPart?: boolean;
 }
 
 /** All that some files give, in the order of writing. */
@@ -28,6 +32,10 @@ export interface Child {
   key: string;
   /** Empty where the files name none. */
   name: string;
+  /** Tells a child without a name from the others. */
+  file?: string;
+  /** Of a child of an archive: the ids that it would have, were it in this family already. */
+  ownIds?: string[];
 }
 
 /** Places a child of an archive as a baby that the import adds. */

@@ -58,12 +58,24 @@ function readInOrder([yearText, monthText, dayText]: Spelled): Parsed<CalendarDa
   return { value: dateOf({ year, month, day }) };
 }
 
+const withoutExtras = (text: string): string =>
+  text.replace(WEEKDAY, '').replace(TIME_OF_DAY, '').replace(ORDINAL, '$1');
+
+export const DATE_ORDERS = ['yearFirst', 'dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateReadings = Partial<Record<DateOrder, CalendarDate>>;
+
+/** The day that a text names in each order in which it names one. */
+export function dateReadings(typed: string): DateReadings {
+  const readings = ordersOf(withoutExtras(plainText(typed).toLowerCase())).map(readInOrder);
+  return Object.fromEntries(readings.flatMap(({ value }, at) => (value ? [[DATE_ORDERS[at], value]] : [])));
+}
+
 /** Reads any spelling that can be only one day. 03/06/2024 is March to some and June to others, so both are offered. */
 export function parseDate(typed: string): Parsed<CalendarDate> {
   const text = plainText(typed).toLowerCase();
   if (text === '') return refuse('required');
-  const bare = text.replace(WEEKDAY, '').replace(TIME_OF_DAY, '').replace(ORDINAL, '$1');
-  const orders = ordersOf(bare);
+  const orders = ordersOf(withoutExtras(text));
   const readings = orders.map(readInOrder);
   // 31/04/25 is a slip in the day, and not 25 April 2031.
   const slip = readings.find(

@@ -26,7 +26,7 @@ const TYPED: { [Name in EntityName]?: Lines<Name> } = {
 };
 
 /** What the user typed into an entry, a field to a line. */
-export function describeEntry({ entity, payload }: Change, units: Units): string {
+export function describeEntry({ entity, payload }: Pick<Change, 'entity' | 'payload'>, units: Units): string {
   const linesOf = TYPED[entity] as Lines<EntityName> | undefined;
   const lines = payload && linesOf?.(payload as PayloadOf<EntityName>, units);
   return lines?.filter(Boolean).join('\n') ?? '';

@@ -1,6 +1,7 @@
 import type { Payload } from '@/domain/entities';
 import type { Change } from '@/domain/protocol';
 import { putVersions } from './entries';
+import { isImported } from './imported';
 import { editedParts, justAfter, type Queued } from './merge';
 import { enqueue, type EntryKey, type LocalEntry } from './outbox';
 import type { Transaction } from './store';
@@ -28,7 +29,9 @@ function stamp({ local, ...edit }: Edit, now: string): Stamped[] {
   if (fields.length === 0) return [];
 
   const updatedAt = previous ? justAfter(previous.updatedAt, now) : now;
-  const queued = local?.queued ?? { base: previous ?? null, touched: {} };
+  const first = { ...local?.queued, base: previous ?? null, touched: {} };
+  // An edit starts from the imported row even while that is unsent, since another phone may have sent the same row.
+  const queued = previous && isImported(previous) ? first : (local?.queued ?? first);
   const touched = { ...queued.touched, ...Object.fromEntries(fields.map((field) => [field, updatedAt])) };
   const item = { ...queued, entity: edit.entity, id: edit.id, touched };
   return [{ previous, version: { ...edit, updatedAt }, item }];

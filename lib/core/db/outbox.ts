@@ -1,5 +1,5 @@
 import type { EntityName } from '@/domain/entities';
-import type { Change } from '@/domain/protocol';
+import type { Change, Version } from '@/domain/protocol';
 import type { Queued } from './merge';
 import type { Reader, Transaction } from './store';
 
@@ -27,6 +27,9 @@ interface LocalRow extends EntryKey {
 const COLUMNS = 'entity, id, updated_at, deleted, payload, base, touched, resent';
 const IS_LISTED = '(entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
+/** An import's changes wait from this position on, and the user's own before it. */
+export const IMPORTS_FROM = 2 ** 40;
+
 const listOf = (keys: EntryKey[]): string => JSON.stringify(keys.map(({ entity, id }) => [entity, id]));
 
 function localOf({ entity, id, updated_at, deleted, payload, base, touched, resent }: LocalRow): LocalEntry {
@@ -53,6 +56,16 @@ function localOf({ entity, id, updated_at, deleted, payload, base, touched, rese
 export async function readLocal(db: Reader, keys: EntryKey[]): Promise<LocalEntry[]> {
   const statement = `SELECT ${COLUMNS} FROM entries LEFT JOIN outbox USING (entity, id) WHERE ${IS_LISTED}`;
   return (await db.all<LocalRow>(statement, listOf(keys))).map(localOf);
+}
+
+export type EntryState = EntryKey & { updatedAt: string; deleted: 0 | 1 };
+
+/** `readLocal` without the payloads. */
+export function readStates(db: Reader, keys: EntryKey[]): Promise<EntryState[]> {
+  return db.all(
+    `SELECT entity, id, updated_at AS updatedAt, deleted FROM entries WHERE ${IS_LISTED}`,
+    listOf(keys),
+  );
 }
 
 /** Every entry on the phone, a batch at a time. In the file's own order, which is many times quicker to write to. */
@@ -110,11 +123,31 @@ export function countWaitingByEntity(db: Reader): Promise<{ entity: EntityName; 
 export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Promise<void> {
   if (items.length === 0) return;
   await tx.run(
-    `INSERT INTO outbox (entity, id, base, touched, resent)
-     SELECT value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched', value ->> 'resent'
+    `INSERT INTO outbox (position, entity, id, base, touched, resent)
+     SELECT (SELECT coalesce(max(position), 0) FROM outbox WHERE position < ${IMPORTS_FROM}) + 1 + key,
+       value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched', value ->> 'resent'
      FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched, resent = excluded.resent, refusal = NULL`,
+     ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched, resent = excluded.resent, refusal = NULL,
+       position = iif(excluded.touched = '{}', position, min(position, excluded.position))`,
     JSON.stringify(items),
+  );
+  tx.announce('outbox');
+}
+
+/** Queues behind all that the user does, now or later. No part counts as touched, so giving way raises no notice. */
+export async function enqueueImported(
+  tx: Transaction,
+  keys: EntryKey[],
+  base: Version | null,
+): Promise<void> {
+  if (keys.length === 0) return;
+  await tx.run(
+    `INSERT OR REPLACE INTO outbox (position, entity, id, base, touched)
+     SELECT (SELECT max(coalesce(max(position), 0), ${IMPORTS_FROM}) FROM outbox) + 1 + key,
+       value ->> 0, value ->> 1, ?, '{}'
+     FROM json_each(?)`,
+    base && JSON.stringify(base),
+    listOf(keys),
   );
   tx.announce('outbox');
 }

@@ -16,6 +16,7 @@ export type Topic =
   | EntityName
   | 'account'
   | 'cursor'
+  | 'imports'
   | 'notices'
   | 'noticeAdded'
   /** The queue moved at all. */

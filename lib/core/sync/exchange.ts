@@ -11,6 +11,7 @@ import {
   pushChanges,
 } from '@/lib/core/api/calls';
 import { errorCodeOf, type Api } from '@/lib/core/api/client';
+import { isImported } from '@/lib/core/db/imported';
 import { readWaiting, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Reader, Store, Transaction } from '@/lib/core/db/store';
 import { attach, clearFamily, readAccount, readAttachedFamily, saveAccount, vacuumIfDue } from './account';
@@ -109,7 +110,9 @@ export class Exchange {
     const [sent, waiting] = await this.store.read((db) =>
       Promise.all([readPosition(db), readWaiting(db, this.batchSize)]),
     );
-    return this.send(sent, waiting);
+    // The user's own changes travel without an import's, which would hold them up on a slow link.
+    const own = waiting.findLastIndex(({ version }) => !isImported(version)) + 1;
+    return this.send(sent, own > 0 ? waiting.slice(0, own) : waiting);
   }
 
   /** Pulls to the end, then sends all that waits and has not been refused. */

@@ -1,5 +1,5 @@
 import { deleteEntries } from '@/lib/core/db/edits';
-import { readLocal, type EntryKey } from '@/lib/core/db/outbox';
+import { IMPORTS_FROM, readLocal, type EntryKey } from '@/lib/core/db/outbox';
 import type { Transaction } from '@/lib/core/db/store';
 import { addLostNotice } from '@/lib/core/db/notices';
 
@@ -7,7 +7,7 @@ import { addLostNotice } from '@/lib/core/db/notices';
 export async function deleteOrphans(tx: Transaction): Promise<void> {
   const keys = await tx.all<EntryKey>(
     `SELECT entity, id FROM outbox CROSS JOIN entries USING (entity, id)
-     WHERE touched <> '{}' AND deleted = 0
+     WHERE position < ${IMPORTS_FROM} AND touched <> '{}' AND deleted = 0
        AND baby_id IN (SELECT id FROM entries WHERE entity = 'baby' AND deleted = 1)`,
   );
   if (keys.length === 0) return;

@@ -4,6 +4,7 @@ import type { Change, ErrorBody, PushResult } from '@/domain/protocol';
 import { hearOfConflict, reportConflict } from '@/lib/core/db/conflicts';
 import { putVersions } from '@/lib/core/db/entries';
 import { rankWords, setWordsAside } from '@/lib/core/db/handover';
+import { isImported, rankImported } from '@/lib/core/db/imported';
 import { merge, type Merged, type Queued } from '@/lib/core/db/merge';
 import { addLostNotice, addNotice } from '@/lib/core/db/notices';
 import { dequeue, enqueue, entryKeyOf, markRefused, readLocal, type LocalEntry } from '@/lib/core/db/outbox';
@@ -61,9 +62,12 @@ export async function receiveVersions(tx: Transaction, received: Change[]): Prom
     const isHandover = await setWordsAside(tx, local, remote);
     let version = remote;
     if (local?.queued) {
-      const queued = await rankWords(tx, local.version, local.queued, remote);
+      const queued = isImported(local.version)
+        ? rankImported(local.version, local.queued, remote)
+        : await rankWords(tx, local.version, local.queued, remote);
       const merged = merge(local.version, queued, remote);
-      if (!isHandover) await reportLosses(tx, [local.version, queued, remote], merged);
+      const isTyped = !isImported(local.version) || !isImported(remote);
+      if (isTyped && !isHandover) await reportLosses(tx, [local.version, queued, remote], merged);
       merges.push(merged);
       version = merged.version;
     } else if (local && remote.updatedAt < local.version.updatedAt) continue;
