@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotBornYet } from '@/components/birth/WithBirth';
 import { DiaperTable } from '@/components/care/DiaperTable';
 import { BabySwitcher } from '@/components/family/BabySwitcher';
 import { EmptyState } from '@/components/kit/EmptyState';
@@ -14,7 +15,8 @@ import { useStored } from '@/lib/kit/live/queries';
 
 export default function Diapers(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useBaby();
+  const baby = useBaby();
+  const { id, born } = baby;
   const today = useToday();
   const recent = useStored(['record'], ['diapers', id, today], (db) => recentDiapers(db, id, today));
   return (
@@ -30,7 +32,8 @@ export default function Diapers(): ReactElement {
           </Text>
         </>
       )}
-      {recent === null && (
+      {recent === null && !born && <NotBornYet baby={baby} />}
+      {recent === null && born && (
         <EmptyState
           icon="layers-outline"
           title={t('care.diapers.empty')}

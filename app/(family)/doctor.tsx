@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NotBornYet } from '@/components/birth/WithBirth';
 import { ExportButtons } from '@/components/doctor/ExportButtons';
 import { PeriodContents } from '@/components/doctor/PeriodContents';
 import { PeriodFields } from '@/components/doctor/PeriodFields';
@@ -30,7 +31,7 @@ export default function Doctor(): ReactElement {
       <BabySwitcher />
       <Text color="quiet">{t('doctor.intro', { name: baby.name })}</Text>
       <PeriodFields period={period} />
-      {contents && <PeriodContents {...contents} />}
+      {contents && (hasNothing && !baby.born ? <NotBornYet baby={baby} /> : <PeriodContents {...contents} />)}
     </Page>
   );
 }

@@ -35,6 +35,7 @@ export function BabyFields({ baby, problems, arriving, settled, onChange }: Baby
   const { born } = baby;
   const birthDate = parseDate(baby.birthDate).value;
   const showsDueDate = !born || wantsDueDate || baby.dueDate !== '';
+  const mayBeDueDate = problems.birthDate?.code === 'dateFuture' && !settled && !baby.dueDate;
   const sexes = SEXES.map((sex) => ({ value: sex, label: t(`family.baby.${sex}`) }));
 
   function describeDueDate(dueDate: CalendarDate): string {
@@ -73,7 +74,7 @@ export function BabyFields({ baby, problems, arriving, settled, onChange }: Baby
           <DateField
             label={t('family.baby.birthDate')}
             value={baby.birthDate}
-            problem={problems.birthDate}
+            problem={mayBeDueDate ? { code: 'birth.problems.notCome' } : problems.birthDate}
             latest={today}
             onChangeText={(typed) => onChange({ birthDate: typed })}
           />

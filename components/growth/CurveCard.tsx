@@ -31,12 +31,14 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
   );
   const words = describeMeasurement(curve, latest);
   const correction = describeCorrection(baby);
+  // In the weeks before the due date an empty chart would only push the weighings off the screen.
+  const hasReachedCurves = !correction || latest.ageDays >= 0;
 
   return (
     <Card gap="tight">
       <Column accessible>
         <Text size="small" color="quiet">
-          {t('growth.latest', words)}
+          {t(correction ? 'growth.latestCorrected' : 'growth.latest', words)}
         </Text>
         <Row justifyContent="space-between" flexWrap="wrap" columnGap="snug">
           <Text size="page" bold>
@@ -57,28 +59,34 @@ export function CurveCard({ curve, latest }: { curve: Curve; latest: Measurement
           onPress={() => router.push(`/settings/babies/edit/${baby.id}?early=1`)}
         />
       )}
-      <GrowthChart curve={curve} measurements={measurements} span={span} />
-      <Row>
-        <IconButton
-          icon="remove-circle-outline"
-          label={t('growth.narrower')}
-          disabled={!narrower}
-          onPress={() => choose(narrower)}
-        />
-        <Text bold flex={1} textAlign="center" aria-live="polite">
-          {t('growth.span', { months: span.months })}
-        </Text>
-        <IconButton
-          icon="add-circle-outline"
-          label={t('growth.wider')}
-          disabled={!wider}
-          onPress={() => choose(wider)}
-        />
-      </Row>
+      {hasReachedCurves && (
+        <>
+          <GrowthChart curve={curve} measurements={measurements} span={span} />
+          <Row>
+            <IconButton
+              icon="remove-circle-outline"
+              label={t('growth.narrower')}
+              disabled={!narrower}
+              onPress={() => choose(narrower)}
+            />
+            <Text bold flex={1} textAlign="center" aria-live="polite">
+              {t('growth.span', { months: span.months })}
+            </Text>
+            <IconButton
+              icon="add-circle-outline"
+              label={t('growth.wider')}
+              disabled={!wider}
+              onPress={() => choose(wider)}
+            />
+          </Row>
+        </>
+      )}
       {correction && <Text size="small">{correction}</Text>}
-      <Text size="small" color="quiet">
-        {t('growth.legend', { caption: chartCaption(curve) })}
-      </Text>
+      {hasReachedCurves && (
+        <Text size="small" color="quiet">
+          {t('growth.legend', { caption: chartCaption(curve) })}
+        </Text>
+      )}
     </Card>
   );
 }

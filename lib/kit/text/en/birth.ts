@@ -14,15 +14,16 @@ export const birth = {
     expecting: 'Not born yet',
     alreadyBorn: 'Already born',
     early: 'Born early?',
-    sexOpen: 'Not known yet',
+    sexOpen: 'Not known',
     nickname: 'A nickname will do for now.',
     whyDueDate: 'For a birth before 37 weeks, growth and movement are then judged by the corrected age.',
     bornAt: '{{date}} · born at {{gestation}}',
     twinOf: 'Twin of {{name}}',
   },
   problems: {
+    notCome: 'That day has not come yet. If it is the due date, tap “Not born yet”.',
     tooFar: 'That is more than {{days}} days ahead. Check the year and the month.',
-    longPast: 'That day is long past. Check the year, or choose “Already born”.',
+    longPast: 'That day is long past. Check the year, or tap “Already born”.',
     tooEarly: 'The due date would mean a birth before week {{week}}. Check both dates.',
     tooLate: 'The due date would mean a birth after week {{week}}. Check both dates.',
     serverTooOld:

@@ -27,6 +27,7 @@ export const growth = {
   addDueDate: 'Born early? Add the due date',
   notBorn: 'The curves start at birth.',
   latest: 'Latest: {{date}} · {{age}}',
+  latestCorrected: 'Latest: {{date}}\n{{age}}',
   when: '{{date}} · {{age}}',
   children: { boy: 'boys', girl: 'girls' },
   caption: '{{measure}} ({{unit}}) by month of age, among {{children}}',
