@@ -54,9 +54,9 @@ export async function sheetOf(records, { units = METRIC, days = MARCH, decimalCo
 }
 
 /** The summary's source, and each of its tables as lines of cells. */
-export async function summaryWith(records, units = METRIC) {
-  const printed = { today: '2024-03-06', zone: 'Europe/London' };
-  const { source } = (await summaryOf(await phoneWith(records), baby, MARCH, units, printed)).body;
+export async function summaryWith(records, units = METRIC, { days = MARCH } = {}) {
+  const printed = { today: days.last, zone: 'Europe/London' };
+  const { source } = (await summaryOf(await phoneWith(records), baby, days, units, printed)).body;
   const tables = [...source.matchAll(/<table aria-label="(.*?)">(.*?)<\/table>/gs)].map(([, name, rows]) => [
     name,
     rows

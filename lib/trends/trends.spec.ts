@@ -167,7 +167,9 @@ inEveryZone(() => {
           const shown = (name) => words.find((line) => line.startsWith(name))?.slice(name.length + 1) ?? '–';
           const row = formatDate(date, 'short');
           for (const name of ['Feeds', 'Formula', 'Breast milk', 'Other milk', 'Wet', 'Dirty', 'Pumped'])
-            expect(shown(name), name).toBe(printed(row, name));
+            if (head.includes(name)) expect(shown(name), name).toBe(printed(row, name));
+            // The PDF leaves out a column of nothing but zeros.
+            else expect(shown(name), name).toMatch(/^(–|0)( |$)/);
           expect(shown('At the breast')).toBe(printed(row, 'Breast'));
           expect(minutesIn(charts.total?.wordsOn(date).join() ?? '')).toBe(minutesIn(printed(row, 'Sleep')));
           const inTimeline = String(describeTotals(onHome, units)).replace(/\s/g, ' ');
