@@ -16,7 +16,8 @@ interface DiaperTableProps {
 export function DiaperTable({ diapers, days, today }: DiaperTableProps): ReactElement {
   const { t } = useTranslation();
   const kinds = DIAPER_KINDS.filter((kind) => diapers.some((diaper) => diaper.kind === kind));
-  const groups = kinds.length === 1 ? kinds : [...kinds, undefined];
+  const groups =
+    diapers.every(({ kind }) => kind === kinds[0]) && kinds.length > 0 ? kinds : [...kinds, undefined];
   const averaged = days > 1;
 
   return (

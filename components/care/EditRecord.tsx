@@ -36,16 +36,16 @@ function EditForm({ record, withDiaper }: Found): ReactElement {
       draftKey={record.id}
       record={record}
       withDiaper={withDiaper}
-      above={<ResultCard record={record} />}
+      above={readingOf(record) && <ResultCard record={record} />}
       removal={{ label: t('care.delete.action'), run: remove }}
-      save={(tx, values, { opened = record, babyId, withDiaper: wanted }) =>
-        changeRecord(tx, opened, { ...values, babyId }, wanted)
+      save={(tx, values, { opened = record, babyId, type, withDiaper: wanted }) =>
+        changeRecord(tx, opened, { ...values, babyId, type }, wanted)
       }
-      onSaved={(_, { babyId }) => {
+      onSaved={(_, { babyId, type }) => {
         const moved = movedMessage(babies, record.babyId, babyId);
         if (!moved && readingOf(record)) useTimelineView.setState({ savedId: record.id });
         exit.to('/timeline');
-        showSnackbar({ message: moved ?? t('care.saved', { name: recordName(record.type) }) });
+        showSnackbar({ message: moved ?? t('care.saved', { name: recordName(type) }) });
       }}
     />
   );

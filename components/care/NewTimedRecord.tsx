@@ -11,7 +11,7 @@ import {
 import type { Side } from '@/domain/entities/record';
 import { showNewRecord } from '@/lib/care/actions';
 import { formatDuration } from '@/lib/care/describe';
-import { useOpenTimer } from '@/lib/care/hooks';
+import { useOpenTimer, useSiblings } from '@/lib/care/hooks';
 import {
   announceStop,
   describeStretches,
@@ -29,7 +29,8 @@ import type { Removal } from '../kit/FormPage';
 import { Column } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
 import { NewRecord } from './NewRecord';
-import { RecordForm, type RecordDraft } from './RecordForm';
+import type { RecordDraft } from './RecordFields';
+import { RecordForm } from './RecordForm';
 import { RunningTimer } from './RunningTimer';
 import { TimerCard } from './TimerCard';
 
@@ -76,14 +77,21 @@ function ForgottenTimer({ timer, removal }: { timer: Timer; removal: Removal }):
 function TimerOffer({ type, baby, draft }: TimedProps & { draft: FormDraft<RecordDraft> }): ReactElement {
   const { t } = useTranslation();
   const { store } = useSession();
+  const babies = [baby, ...useSiblings(baby.id, draft.values.alsoFor)];
 
   async function start(side: Side | null): Promise<void> {
     // A sleep with a typed end is over, so it stays a draft of its own.
-    if (draft.touched.end?.time) return startAndAnnounce(baby.id, type, side);
+    if (draft.touched.end?.time) {
+      for (const { id } of babies) await startAndAnnounce(id, type, side);
+      return;
+    }
     const parsed = parseTimerStart(draft.touched, { type, side, birthDate: baby.birthDate }, store.now());
     if (parsed.problems) return draft.refuse(parsed.problems);
     const { note } = draft.values;
-    await draft.commit((tx) => beginTimer(tx, { babyId: baby.id, type, stretches: parsed.stretches, note }));
+    await draft.commit(async (tx) => {
+      for (const { id } of babies)
+        await beginTimer(tx, { babyId: id, type, stretches: parsed.stretches, note });
+    });
   }
 
   return (

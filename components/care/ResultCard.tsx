@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
 import { readingOf, type Reading } from '@/domain/care/comparison';
-import { describeDifference, describeReading, recordName } from '@/lib/care/describe';
-import { earlierRecords, type CareRecord } from '@/lib/care/queries';
+import { describeDifference, describeReading, describeShare, recordName } from '@/lib/care/describe';
+import { earlierRecords } from '@/lib/care/earlier';
+import type { CareRecord } from '@/lib/care/queries';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
 import { IconButton } from '../kit/Button';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
+import { FeverLine } from './FeverLine';
 import { Figure } from './Figure';
 
 interface ComparisonProps {
@@ -17,10 +19,17 @@ interface ComparisonProps {
   reading: Reading;
   earlier: CareRecord | null;
   /** Shown when there is nothing to compare with. */
-  otherwise: string;
+  otherwise?: string;
+  describe?: typeof describeDifference;
 }
 
-function Comparison({ label, reading, earlier, otherwise }: ComparisonProps): ReactElement {
+function Comparison({
+  label,
+  reading,
+  earlier,
+  otherwise,
+  describe = describeDifference,
+}: ComparisonProps): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const before = earlier && readingOf(earlier);
@@ -28,7 +37,7 @@ function Comparison({ label, reading, earlier, otherwise }: ComparisonProps): Re
     <Column role="group" aria-label={label} paddingTop="snug" borderTopWidth={1} borderColor="rule">
       <Row justifyContent="space-between" flexWrap="wrap" columnGap="snug">
         <Text color="quiet">{label}</Text>
-        <Text bold>{before ? describeDifference(reading, before, units) : otherwise}</Text>
+        <Text bold>{before ? describe(reading, before, units) : otherwise}</Text>
       </Row>
       {before && (
         <Text size="small" color="quiet">
@@ -50,7 +59,7 @@ interface ResultCardProps {
 function Result({ record, reading, onClose }: ResultCardProps & { reading: Reading }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
-  const earlier = useStored(['record'], ['earlier', record.id, record.time], (db) =>
+  const earlier = useStored(['record', 'baby'], ['earlier', record.id, record.time], (db) =>
     earlierRecords(db, record),
   );
   return (
@@ -74,6 +83,14 @@ function Result({ record, reading, onClose }: ResultCardProps & { reading: Readi
           otherwise={t('care.result.first')}
         />
       )}
+      {earlier?.birth && (
+        <Comparison
+          label={t('care.result.birth')}
+          reading={reading}
+          earlier={earlier.birth}
+          describe={describeShare}
+        />
+      )}
       {earlier && reading.monthly && (
         <Comparison
           label={t('care.result.previousMonth')}
@@ -86,8 +103,9 @@ function Result({ record, reading, onClose }: ResultCardProps & { reading: Readi
   );
 }
 
-/** A reading beside the earlier ones. Other types of record have no card. */
+/** A reading beside the earlier ones, or the line on a young baby's fever. Other types of record have no card. */
 export function ResultCard(props: ResultCardProps): ReactElement | null {
+  if (props.record.type === 'temp') return <FeverLine reading={props.record} />;
   const reading = readingOf(props.record);
   return reading && <Result key={props.record.id} {...props} reading={reading} />;
 }

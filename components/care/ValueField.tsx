@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isWholeWeight, parseAmount, typedAmount, type TypedAmount } from '@/domain/care/amounts';
-import type { TypedValue } from '@/domain/care/form';
-import type { RecordField } from '@/domain/entities/record';
+import type { FormField, TypedValue } from '@/domain/care/form';
 import type { Problem } from '@/domain/input/parsed';
 import { parseQuantity } from '@/domain/input/quantity';
 import { measureText, OUNCE_NAMES, symbolOf } from '@/domain/units';
@@ -40,12 +39,13 @@ function swatchOf(option: string): ReactElement | undefined {
 
 const KEYPAD = { inputMode: 'decimal', selectTextOnFocus: true } as const;
 
-interface ValueFieldProps<Field = RecordField> {
+interface ValueFieldProps<Field = FormField> {
   field: Field;
   value: TypedValue;
   problem?: Problem;
   /** Opens the keypad at once. */
   autoFocus?: boolean;
+  hint?: string;
   onChange(value: TypedValue): void;
 }
 
@@ -54,8 +54,9 @@ function MeasureInput({
   value,
   problem,
   autoFocus,
+  hint,
   onChange,
-}: ValueFieldProps<Extract<RecordField, { kind: 'measure' }>>): ReactElement {
+}: ValueFieldProps<Extract<FormField, { kind: 'measure' }>>): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits()[field.measure];
   const amount = value as TypedAmount;
@@ -77,9 +78,7 @@ function MeasureInput({
         autoFocus={autoFocus}
         value={amount.text}
         hint={
-          converted === undefined
-            ? undefined
-            : t('care.form.readAs', { amount: measureText(converted, unit) })
+          converted === undefined ? hint : t('care.form.readAs', { amount: measureText(converted, unit) })
         }
         problem={aboutOunces ? undefined : problem}
         onChangeText={(text) => onChange(isWholeWeight(text) ? { text } : { ...amount, text })}
@@ -102,12 +101,21 @@ function MeasureInput({
 /** The control for one of a record type's own fields. */
 export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value, problem, onChange } = props;
+  const { value, problem, hint, onChange } = props;
   const label = t(`care.fields.${field.label}`);
   if (field.kind === 'flag') return <Toggle label={label} value={value === true} onChange={onChange} />;
   if (field.kind === 'measure') return <MeasureInput field={field} {...props} />;
   if (field.kind === 'words' || field.kind === 'list')
-    return <TextField label={label} value={value as string} problem={problem} onChangeText={onChange} />;
+    return (
+      <TextField
+        label={label}
+        value={value as string}
+        hint={hint}
+        autoCorrect={field.kind === 'list'}
+        problem={problem}
+        onChangeText={onChange}
+      />
+    );
   if (field.kind === 'minutes' || field.kind === 'length') {
     return (
       <TextField
@@ -116,6 +124,7 @@ export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
         unit={t('care.duration.minuteSymbol')}
         autoFocus={props.autoFocus}
         value={(value as TypedAmount).text}
+        hint={hint}
         problem={problem}
         onChangeText={(text) => onChange({ text })}
       />
@@ -129,10 +138,12 @@ export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
   return (
     <ChipGroup<TypedValue>
       label={label}
-      options={options}
+      options={field.isSetting ? [{ value: null, label: t('care.options.off') }, ...options] : options}
       value={value}
       problem={problem}
-      onChange={(chosen) => onChange(field.optional && chosen === value ? null : chosen)}
+      onChange={(chosen) =>
+        onChange(field.optional && !field.staysChosen && chosen === value ? null : chosen)
+      }
     />
   );
 }

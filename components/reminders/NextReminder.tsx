@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBaby } from '@/lib/family/babies';
 import { useNow } from '@/lib/kit/live/clock';
 import { usePreference } from '@/lib/kit/live/preferences';
 import { daySetting } from '@/lib/reminders/days';
+import { useDoseReminders } from '@/lib/reminders/doses';
 import { useFeedReminder } from '@/lib/reminders/feeds';
 import { describeFeedReminder, isDue } from '@/lib/reminders/wording';
 import { Icon } from '../kit/Icon';
@@ -17,6 +18,7 @@ export function NextReminder(): ReactElement {
   const { t } = useTranslation();
   const reminder = useFeedReminder(useBaby().id);
   const days = usePreference(daySetting);
+  const doses = useDoseReminders({ paused: !useIsFocused() });
   const now = useNow();
   const due = reminder !== undefined && isDue(reminder, now);
   // The line holds its place until it is read, so that the tiles below never move under a thumb.
@@ -42,7 +44,7 @@ export function NextReminder(): ReactElement {
         </Text>
         <Icon name="chevron-forward" color={due ? 'warm' : 'quiet'} />
       </Tappable>
-      {(reminder?.enabled || days.enabled) && <PermissionBanner />}
+      {(reminder?.enabled || days.enabled || doses.length > 0) && <PermissionBanner />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { addMonths, localDateOf, localInstantOf } from '../calendar';
+import { addMonths, localDateOf, localInstantOf, type CalendarDate } from '../calendar';
 import type { RecordOf, RecordPayload } from '../entities/record';
 import { roundedIn, shownValue, typedValueIn, type Measure, type Units } from '../units';
 import type { Period } from './totals';
@@ -45,4 +45,9 @@ export function previousMonthOf(time: string): Period {
     from: localInstantOf(addMonths(firstDay, -1)).toISOString(),
     before: localInstantOf(firstDay).toISOString(),
   };
+}
+
+/** A weight of the first month is also compared with the birth weight. */
+export function isNewbornWeight({ type, time }: RecordPayload, birthDate: CalendarDate): boolean {
+  return type === 'weight' && localDateOf(time) <= addMonths(birthDate, 1);
 }

@@ -24,6 +24,8 @@ export type ChoiceField<Label = string, Option = string | null> = Described<'cho
   options: readonly NonNullable<Option>[];
   /** It may be left unsaid. */
   optional?: boolean;
+  /** A second tap does not take the choice back, although it is optional. */
+  staysChosen?: boolean;
 };
 export type FlagField<Label = string> = Described<'flag', Label, boolean>;
 export type WordsField<Label = string> = Described<'words', Label, string> & { limit: TextLimit };

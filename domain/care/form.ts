@@ -13,6 +13,8 @@ import { parseChoice, parseForm, plainText, refuse, type Parsed, type ParsedForm
 import { parseText } from '../input/text';
 import type { Units } from '../units';
 import { parseAmount, parseMinutes, typedAmount, typedMinutes, type TypedAmount } from './amounts';
+import { isBottle, MILKS } from './feeds';
+import { choice } from './fields';
 import { notTooEarly, parseEnd, parseStart, type TypedMoment, type TypedTime } from './moments';
 import { listText, parseList } from './names';
 
@@ -53,6 +55,23 @@ export function startingValues(type: RecordType, last: RecordPayload | null): St
   return { ...defaults, ...Object.fromEntries(repeated) };
 }
 
+const ANY_MILK = choice('milk', MILKS);
+
+export type FormField = RecordField | typeof ANY_MILK;
+
+/** What a type's form shows. All bottles share one, whose milk settles the type. */
+export function formFields(type: RecordType): [name: string, field: FormField][] {
+  return isBottle(type)
+    ? [...fieldsOf(type).filter(([name]) => name !== 'milk'), ['milk', ANY_MILK]]
+    : fieldsOf(type);
+}
+
+/** The type that a form saves, given what it holds. */
+export function savedType(type: RecordType, { milk }: StoredValues): RecordType {
+  if (!isBottle(type)) return type;
+  return milk === 'formula' ? 'formula' : 'bottle';
+}
+
 /** Whether a field applies, given the record's other values. */
 export function isAsked(type: RecordType, name: string, values: StoredValues): boolean {
   const flag = recordDefinition(type).onlyWith?.[name];
@@ -60,18 +79,30 @@ export function isAsked(type: RecordType, name: string, values: StoredValues): b
 }
 
 /** A field's stored value, but a length in seconds. */
-export function valueOf(name: string, field: RecordField, stored: StoredValues): unknown {
+export function valueOf(name: string, field: FormField, stored: StoredValues): unknown {
   return field.kind === 'length' ? lengthSeconds(stored) : stored[name];
 }
 
-export function typedValue(field: RecordField, stored: unknown, units: Units): TypedValue {
+/** A side can truly be 0, but a total or a length of 0 was left empty. */
+export function isUnsaid(field: FormField, value: number): boolean {
+  return value === 0 && (field.label === 'either' || field.kind === 'length');
+}
+
+export function typedValue(field: FormField, stored: unknown, units: Units): TypedValue {
   if (field.kind === 'flag') return stored === true;
   if (field.kind === 'choice') return typeof stored === 'string' ? stored : null;
   if (field.kind === 'words') return typeof stored === 'string' ? stored : '';
   if (field.kind === 'list') return Array.isArray(stored) ? listText(stored) : '';
-  const isUnsaid = stored === 0 && (field.label === 'either' || field.kind === 'length');
-  if (typeof stored !== 'number' || isUnsaid) return { text: '' };
+  if (typeof stored !== 'number' || isUnsaid(field, stored)) return { text: '' };
   return field.kind === 'measure' ? typedAmount(stored, units[field.measure]) : typedMinutes(stored);
+}
+
+/** What the form's own fields show of stored values. */
+export function typedValues(type: RecordType, stored: StoredValues, units: Units): TypedRecord['values'] {
+  const values = (stored.type ?? type) === 'formula' ? { ...stored, milk: 'formula' } : stored;
+  return Object.fromEntries(
+    formFields(type).map(([name, field]) => [name, typedValue(field, valueOf(name, field, values), units)]),
+  );
 }
 
 function parseValue(
@@ -87,7 +118,7 @@ function parseValue(
   if (field.kind === 'choice') return field.optional ? { value } : parseChoice(value);
   if (field.kind === 'words') return parseText(value as string, field.limit);
   // Showing a value rounds it, so reading it back could change it. Another milk may have other rules, though.
-  const isRetyped = (opened.type ?? type) !== type && !field.schema.safeParse(stored).success;
+  const isRetyped = isBottle(type) && opened.type !== type && !field.schema.safeParse(stored).success;
   if (stored !== undefined && isSameValue(value, untouched) && !isRetyped) return { value: stored };
   if (field.kind === 'list') return parseList(value as string, field);
 

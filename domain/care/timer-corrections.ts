@@ -75,6 +75,7 @@ export interface TypedBeforeStart {
   start?: TypedMoment;
   leftSec?: TypedAmount;
   rightSec?: TypedAmount;
+  eitherSec?: TypedAmount;
 }
 
 /** A new timer that goes on from what was typed. Problems are named after the form's fields. */
@@ -83,6 +84,8 @@ export function parseTimerStart(
   { type, side, birthDate }: { type: TimerType; side: Side | null; birthDate: CalendarDate },
   now: number,
 ): { stretches: Stretches; problems?: undefined } | { problems: Problems<string> } {
+  if (plainText(typed.eitherSec?.text ?? '') !== '')
+    return { problems: { eitherSec: { code: 'care.problems.timerBySide' } } };
   const timer = { type, stretches: started([], side, now) };
   const { date, time } = typed.start ? parseStart(typed.start, birthDate, now) : {};
   if (date?.problem) return { problems: { date: date.problem } };

@@ -45,7 +45,7 @@ const STOOL_FORMS = ['watery', 'loose', 'soft', 'formed', 'hard'] as const;
 export const DIAPER_KINDS = ['disposable', 'cloth', 'pull-up'] as const;
 const BOTTLE_MILKS = ['breast', 'other'] as const;
 export const REACTIONS = ['loved', 'liked', 'neutral', 'disliked', 'allergic'] as const;
-const DOSE_REMINDERS = ['2h', '3h', '4h', '6h', '8h', '12h', 'daily'] as const;
+export const DOSE_REMINDERS = ['2h', '3h', '4h', '6h', '8h', '12h', 'daily'] as const;
 
 export type RecordGroup = 'feed' | 'sleep' | 'diaper' | 'health' | 'measure' | 'other';
 export type Side = (typeof SIDES)[number];
@@ -67,6 +67,8 @@ export interface RecordDefinition {
   defaults?: Record<string, string | boolean>;
   /** Fields that are asked, and count, only while a flag is set. */
   onlyWith?: Record<string, string>;
+  /** It counts in a day's totals, which stand for it in the doctor's summary. Any other type gets a table there. */
+  totalled?: boolean;
   /** One form can save it for several babies. */
   forSiblings?: boolean;
   /** It can also log a diaper, which is marked so. */
@@ -90,21 +92,29 @@ const ON_HOME = {
     },
     unasked: { lastSide: optional(z.enum(SIDES), null), stoppedAt },
     sided: true,
+    totalled: true,
   },
-  formula: { group: 'feed', fields: { ml: measured('amount', 'volume', RANGES.formula) }, repeats: ['ml'] },
+  formula: {
+    group: 'feed',
+    fields: { ml: measured('amount', 'volume', RANGES.formula) },
+    repeats: ['ml'],
+    totalled: true,
+  },
   diaper: {
     group: 'diaper',
     fields: {
       wet: flag('wet'),
       dirty: flag('dirty'),
       color: optionalChoice('color', STOOL_COLORS),
-      kind: optionalChoice('kind', DIAPER_KINDS),
+      // Only an import leaves it unsaid.
+      kind: { ...optionalChoice('kind', DIAPER_KINDS), staysChosen: true },
     },
     // The urine or stool record that logged it, and one of the other type that shares it.
     unasked: { linkedRecordId: optional(idField, null), sharedWithId: optional(idField, null) },
     onlyWith: { color: 'dirty' },
     repeats: ['kind'],
     forSiblings: true,
+    totalled: true,
     defaults: { wet: true, kind: DIAPER_KINDS[0] },
   },
   // A paused timer is saved as its stretches, and the later ones name the first.
@@ -113,9 +123,10 @@ const ON_HOME = {
     fields: {},
     unasked: { stoppedAt, firstStretchId: optional(idField, null) },
     lasts: true,
+    totalled: true,
     forSiblings: true,
   },
-  urine: { group: 'diaper', fields: { amount: choice('amount', AMOUNTS) }, soils: 'wet' },
+  urine: { group: 'diaper', fields: { amount: choice('amount', AMOUNTS) }, soils: 'wet', totalled: true },
   stool: {
     group: 'diaper',
     fields: {
@@ -135,6 +146,7 @@ const ON_HOME = {
       endTime: length(RANGES.length),
     },
     sided: true,
+    totalled: true,
   },
   temp: { group: 'health', fields: { celsius: measured('temperature', 'temperature', RANGES.temp) } },
   weight: {
@@ -167,6 +179,8 @@ const DEFINITIONS = {
       milk: choice('milk', BOTTLE_MILKS),
     },
     repeats: ['ml', 'milk'],
+    defaults: { milk: 'other' },
+    totalled: true,
   },
   solids: {
     group: 'feed',
@@ -174,6 +188,7 @@ const DEFINITIONS = {
       foods: list('foods', RECORD_NAME, MOST_FOODS),
       reaction: optionalChoice('reaction', REACTIONS),
     },
+    totalled: true,
   },
   medicine: {
     group: 'health',
@@ -303,7 +318,7 @@ export const record = defineEntity({
     const [our, their] = [ours, theirs].map((payload) => ('stoppedAt' in payload ? payload.stoppedAt : null));
     return !our || our === their ? undefined : Boolean(their && our < their);
   },
-  typedFields: ['note'],
+  typedFields: ['note', 'name', 'dose'],
   sortKey: (payload) => payload.time,
   kind: (payload) => payload.type,
   happenedAt: (payload) =>

@@ -31,6 +31,7 @@ test("the PDF and the spreadsheet are made offline, on the phone's clock, with n
   const cells = (table) => paper.getByRole('table', { name: table }).getByRole('cell');
   await expect(paper.getByText('Girl, born 1 January 2024 · 2m 5d on 6 March 2024')).toBeVisible();
   await expect(cells('Daily totals')).toHaveText(['4 Mar 2024', '1', '90 ml']);
+  await expect(paper.getByRole('img', { name: 'The rhythm' })).toBeVisible();
   await expect(cells('Temperature')).toHaveText(['5 Mar 2024', '09:00', '38.0 °C', note]);
 
   const { name, bytes } = await downloadedBy(page, () => button(page, 'Share spreadsheet').click());

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ownerWithBaby } from '../support/caller';
-import { openPhone, press, server, setClock, type } from './support/phone';
+import { go, openPhone, press, server, setClock, type } from './support/phone';
 
 test('a timer counts the time in the background, and its feed joins the totals', async () => {
   const owner = await ownerWithBaby(server.url);
@@ -49,4 +49,31 @@ test("the phone's back button leads from a saved record to Home, not to its form
   await act(async () => router.back());
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
+});
+
+test('solids and a vaccine are added from their lists, and an activity by one of its usual names', async () => {
+  const owner = await ownerWithBaby(server.url);
+  await openPhone({ email: owner.email, time: '2024-07-06T10:00:00Z', path: '/foods' });
+  await press('Log solids');
+  await type('Foods', 'Pear, oats, pear');
+  await press('Save');
+  await screen.findByText('Pear, oats');
+
+  await go('/vaccines');
+  await press('Add a vaccine');
+  await type('Name', 'Rotavirus');
+  await type('Date', '2024-03-01');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Vaccine, / });
+
+  await go('/record/new/activity');
+  await press('Tummy time', 'radio');
+  await type('Length', '5');
+  await press('Save');
+  await screen.findByText('Tummy time · 5 min');
+
+  await go('/foods');
+  expect(await screen.findByRole('button', { name: 'Pear, Once, on 6 Jul 2024' })).toBeOnTheScreen();
+  await go('/vaccines');
+  expect(await screen.findByRole('button', { name: 'Rotavirus, 1 March 2024 · 2m' })).toBeOnTheScreen();
 });

@@ -285,3 +285,32 @@ test("when the owner deletes the account, the co-caregiver's notifications go", 
   await screen.findByRole('button', { name: 'Create family' });
   await waitFor(() => expect([system.pending.size, system.shown.size]).toEqual([0, 0]));
 });
+
+test("a partner's daily dose reminds this phone, until the next dose moves it or it is turned off", async () => {
+  const owner = await ownerWithBaby(server.url);
+  const partner = await coCaregiver(server.url, owner.family);
+  const dose = { babyId: owner.babyId, type: 'medicine', name: 'Vitamin D', remind: 'daily' };
+  await partner.store([change('record', { ...dose, time: '2024-03-05T08:00:00.000Z' }, old)]);
+  await openPhone({ email: owner.email, time: at('07:00') });
+  await waitFor(() => expect(pending()).toHaveLength(7));
+  expect(pending()[0]).toEqual(['2024-03-06T08:00', 'Reminder for Mia: Vitamin D']);
+  expect(system.channels.has('doses')).toBe(Platform.OS === 'android');
+
+  setClock(at('10:00'));
+  system.deliver();
+  await reschedule();
+  expect(system.shown.size).toBe(1);
+  await go('/record/new/medicine');
+  await screen.findByRole('radio', { name: 'Vitamin D' });
+  await type('Name', 'vitamin d');
+  await screen.findByText('Last dose: 26 h ago');
+  await press('Save');
+  await waitFor(() => expect(system.shown.size).toBe(0));
+  expect(pending()[0]).toEqual(['2024-03-07T10:00', 'Reminder for Mia: vitamin d']);
+
+  await go('/reminders');
+  await press('Turn off the reminder of vitamin d');
+  await expectPending([]);
+  await press('Undo');
+  await waitFor(() => expect(pending()).toHaveLength(7));
+});

@@ -13,6 +13,8 @@ export const LIST_ROUTES = [
   '/diary',
   '/memos',
   '/ledger',
+  '/foods',
+  '/vaccines',
   '/diapers',
   '/doctor',
   '/deleted',

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { localDateOf } from '@/domain/calendar';
 import { startingValues, type RecordValues } from '@/domain/care/form';
+import { listText } from '@/domain/care/names';
 import type { RecordType } from '@/domain/entities/record';
 import { newId } from '@/lib/core/device/ids';
 import { currentSession } from '@/lib/core/session/state';
@@ -31,8 +32,11 @@ export function openRecord(id: string): void {
   router.navigate(`/record/edit/${id}`);
 }
 
-export function announceAdded(type: RecordType, ids: string[]): void {
-  offerUndo(t('care.saved', { name: recordName(type) }), (tx) => takeBackRecord(tx, ids));
+export function announceAdded(type: RecordType, ids: string[], siblings: { name: string }[] = []): void {
+  const words = { name: recordName(type), siblings: listText(siblings.map(({ name }) => name)) };
+  offerUndo(t(siblings.length > 0 ? 'care.savedAlsoFor' : 'care.saved', words), (tx) =>
+    takeBackRecord(tx, ids),
+  );
 }
 
 /** Leaves a form for the top of the Timeline, with no filter that could hide the new record. */
@@ -51,11 +55,11 @@ export async function repeatRecord(last: CareRecord): Promise<void> {
   announceAdded(type, ids);
 }
 
-/** Whether to save. A sleep whose new times overlap another's would be counted twice, so that asks first. */
+/** Whether to save. A sleep whose new times overlap another's would be counted twice, so that asks first, with a sibling's `name`. */
 export async function confirmTimes(
   babyId: string,
   { time, endTime }: RecordValues,
-  opened?: CareRecord,
+  { opened, name }: { opened?: CareRecord; name?: string } = {},
 ): Promise<boolean> {
   const isUnmoved = opened?.babyId === babyId && opened.time === time && opened.endTime === endTime;
   if (typeof endTime !== 'string' || isUnmoved) return true;
@@ -64,7 +68,7 @@ export async function confirmTimes(
   );
   if (!other) return true;
   const answer = await ask({
-    title: t('care.overlap.title'),
+    title: name ? t('care.overlap.titleFor', { name }) : t('care.overlap.title'),
     message: t('care.overlap.body', {
       date: formatDate(localDateOf(other.time)),
       from: formatTime(other.time),

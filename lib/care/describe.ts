@@ -1,4 +1,4 @@
-import { DAY_MS, padded } from '@/domain/calendar';
+import { DAY_MS, localDateOf, padded } from '@/domain/calendar';
 import { jaundiceAverage, type Reading } from '@/domain/care/comparison';
 import { isAsked, valueOf } from '@/domain/care/form';
 import { listText } from '@/domain/care/names';
@@ -12,10 +12,11 @@ import {
   type RecordType,
 } from '@/domain/entities/record';
 import type { Account } from '@/domain/protocol';
-import { METRIC, quantityText, typedValueIn, type Units } from '@/domain/units';
-import { formatTime } from '@/lib/kit/text/format';
+import { METRIC, quantityText, rounded, typedValueIn, type Units } from '@/domain/units';
+import { formatDate, formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { formatMeasure } from '@/lib/kit/text/units';
+import type { Food } from './foods';
 
 export function recordName(type: RecordType): string {
   return t(isKnownType(type) ? `care.types.${type}` : 'care.later.name');
@@ -51,6 +52,13 @@ function briefOr(format: (seconds: number) => string, seconds: number): string {
   return seconds < 60 ? t('care.duration.seconds', { seconds: Math.round(seconds) }) : format(seconds);
 }
 
+type Option = Extract<RecordField, { kind: 'choice' }>['options'][number];
+
+/** A later release's choice has no words here. */
+function optionName(option: Option): string {
+  return t(`care.options.${option}`, { defaultValue: option });
+}
+
 /** One field's value in words. Empty where nothing was said. */
 export function describeField(record: RecordPayload, name: string, field: RecordField, units: Units): string {
   const value = valueOf(name, field, record);
@@ -60,8 +68,7 @@ export function describeField(record: RecordPayload, name: string, field: Record
     case 'flag':
       return value ? t(`care.fields.${field.label}`) : '';
     case 'choice':
-      // A later release's choice has no words here.
-      return t(`care.options.${value as (typeof field.options)[number]}`, { defaultValue: String(value) });
+      return optionName(value as Option);
     case 'words':
       return value as string;
     case 'list':
@@ -99,7 +106,7 @@ function partsOf(record: RecordPayload, units: Units): (string | false)[] {
   return [record.type === 'diaper' && !record.wet && !record.dirty && t('care.dry'), ...parts];
 }
 
-function joined(parts: (string | false)[]): string {
+export function joined(parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -132,6 +139,24 @@ export function describeDifference({ measure, valueIn }: Reading, earlier: Readi
   if (change === 0) return t('care.result.same');
   const amount = quantityText(Math.abs(change), units[measure]);
   return t(change > 0 ? 'care.result.up' : 'care.result.down', { amount });
+}
+
+/** "down 0.2 kg (5.9%)". */
+export function describeShare(reading: Reading, earlier: Reading, units: Units): string {
+  const change = describeDifference(reading, earlier, units);
+  const percent = rounded(Math.abs(reading.valueIn(units) / earlier.valueIn(units) - 1) * 100, 1);
+  return percent === 0 ? change : t('care.result.share', { change, percent });
+}
+
+/** "Possible allergy on 6 Mar 2024 · Liked it". */
+export function describeReactions({ reactions }: Food): string {
+  return joined(
+    reactions.map(({ reaction, time }) =>
+      reaction === 'allergic'
+        ? t('care.foods.allergyOn', { date: formatDate(localDateOf(time), 'short') })
+        : optionName(reaction),
+    ),
+  );
 }
 
 /** Who logged a record. Someone who logs alone is not told that it was them. */

@@ -7,7 +7,8 @@ import { startServer } from '@/e2e/support/server';
 import { bringBack, deleteKeeping } from '@/lib/kit/forms/recently-deleted';
 import { leavingShared } from './diapers';
 import { addRecord, changeRecord, takeBackRecord } from './edits';
-import { earlierRecords, overlappingSleep } from './queries';
+import { earlierRecords } from './earlier';
+import { overlappingSleep } from './queries';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
 

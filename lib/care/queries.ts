@@ -1,5 +1,4 @@
 import { addDays, type CalendarDate } from '@/domain/calendar';
-import { previousMonthOf } from '@/domain/care/comparison';
 import { DIAPER_PERIODS } from '@/domain/care/diaper-use';
 import { FEED_TYPES, feedHorizon, type FeedType } from '@/domain/care/feeds';
 import { overlapPeriod, overlaps } from '@/domain/care/neighbours';
@@ -96,22 +95,6 @@ export async function overlappingSleep(
   return (
     (near as CareRecord<'sleep'>[]).find((other) => other.id !== sleep.id && overlaps(sleep, other)) ?? null
   );
-}
-
-export interface EarlierRecords {
-  previous: CareRecord | null;
-  previousMonth: CareRecord | null;
-}
-
-export async function earlierRecords(
-  db: Reader,
-  { babyId, type, time, id }: CareRecord,
-): Promise<EarlierRecords> {
-  const [previous, previousMonth] = await Promise.all([
-    latestRecord(db, babyId, type, { after: { sortKey: time, id } }),
-    latestRecord(db, babyId, type, previousMonthOf(time)),
-  ]);
-  return { previous, previousMonth };
 }
 
 /** Null where no diaper was ever logged. */

@@ -7,6 +7,8 @@ import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { section, type TableColumn } from './tables';
 
+const MOST_ROOMY_COLUMNS = 9;
+
 type Day = [date: CalendarDate, totals: Totals];
 type Row = { label: string; figure(name: keyof Totals): number | null; bold?: boolean };
 
@@ -67,5 +69,8 @@ export function dailyTotals(days: Day[], units: Units, today: CalendarDate): Htm
     [column(t('doctor.columns.date'), (row) => row.label), ...columns],
     rows,
   );
-  return table && markup`${table}<p class="aside">${t('doctor.summary.dailyNote')}</p>`;
+  const look = names.length > MOST_ROOMY_COLUMNS ? 'crowded' : '';
+  return (
+    table && markup`<div class="${look}">${table}</div><p class="aside">${t('doctor.summary.dailyNote')}</p>`
+  );
 }

@@ -2,7 +2,10 @@ import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { addDays } from '@/domain/calendar';
+import { RECORD_TYPES, reportedFields, type RecordField } from '@/domain/entities/record';
+import { METRIC } from '@/domain/units';
 import { baby, formula, IMPERIAL, MARCH, phoneWith, sheetOf, summaryWith } from '@/e2e/support/doctor';
+import { describeRecord } from '@/lib/care/describe';
 import { daysOf, parseDays } from './period';
 import { countByType, logStart } from './queries';
 
@@ -64,7 +67,64 @@ const READINGS = [
   { type: 'stool', time: '2024-03-05T09:00', color: 'green', amount: 'small', form: 'loose', curds: true },
 ];
 
+describe.each(RECORD_TYPES)('a record of the type %s', (type) => {
+  const endTime = new Date('2024-03-02T09:30').toISOString();
+  function sampleOf(field: RecordField) {
+    if (field.kind === 'choice') return field.options[0];
+    if (field.kind === 'measure' || field.kind === 'minutes') return field.range.max;
+    return { flag: true, words: '=<i>', list: ['=<i>'], length: endTime }[field.kind];
+  }
+  const fields = reportedFields(type).map(([name, field]) => [name, sampleOf(field)]);
+  const record = { type, time: '2024-03-02T09:00', endTime, ...Object.fromEntries(fields) };
+
+  it('has a line, a row in the summary, and a cell for each field, with its words as text', async () => {
+    expect(describeRecord(record, METRIC)).not.toMatch(/^$|care\./);
+    const { tables, source } = await summaryWith([record]);
+    expect(Object.values(tables).join()).toContain('2 Mar 2024');
+    expect(source).not.toContain('<i>');
+    const cells = Object.values((await sheetOf([record])).rows[0]);
+    expect(cells.slice(4).length).toBeGreaterThanOrEqual(Math.max(1, fields.length));
+    expect(cells.filter((cell) => cell.startsWith('='))).toEqual([]);
+  });
+});
+
 describe('the summary', () => {
+  it('keeps the milks apart', async () => {
+    const { tables } = await summaryWith([
+      formula('2024-03-01T08:00', 90),
+      { type: 'bottle', time: '2024-03-01T10:00', ml: 2.5, milk: 'breast' },
+      { type: 'bottle', time: '2024-03-01T12:00', ml: 60, milk: 'other' },
+    ]);
+    expect(tables['Daily totals']).toEqual([
+      'Date | Feeds | Formula | Breast milk | Other milk',
+      '1 Mar 2024 | 3 | 90 ml | 2.5 ml | 60 ml',
+    ]);
+  });
+
+  it("carries every vaccine and allergy whatever the period, and the period's doses and stool colors", async () => {
+    const { tables } = await summaryWith([
+      { type: 'vaccine', time: '2024-01-02T09:00', name: 'Hepatitis B' },
+      { type: 'vaccine', time: '2024-03-01T09:00', name: 'Rotavirus' },
+      { type: 'solids', time: '2024-02-01T09:00', foods: ['Egg'], reaction: 'allergic' },
+      { type: 'solids', time: '2024-02-02T09:00', foods: ['pear', 'Oats'] },
+      { type: 'solids', time: '2024-03-02T09:00', foods: ['Pear'], reaction: 'liked' },
+      { type: 'solids', time: '2024-03-07T09:00', foods: ['Pear'] },
+      { type: 'medicine', time: '2024-02-01T09:00', name: 'Vitamin D' },
+      { type: 'medicine', time: '2024-03-01T10:00', name: 'Paracetamol', dose: '2.5 ml', remind: '6h' },
+      { type: 'diaper', time: '2024-03-03T09:00', wet: false, dirty: true, color: 'white' },
+    ]);
+    expect(tables).toMatchObject({
+      Vaccine: ['Date | Age | Name', '2 Jan 2024 | 1d | Hepatitis B', '1 Mar 2024 | 2m | Rotavirus'],
+      Foods: [
+        'Name | First eaten | Times in all | Reaction',
+        'Egg | 1 Feb 2024 | 1 | Possible allergy on 1 Feb 2024',
+        'Pear | 2 Feb 2024 | 2 | Liked it',
+      ],
+      Medicine: ['Date | Time | Name | Dose', '1 Mar 2024 | 10:00 | Paracetamol | 2.5 ml'],
+      Stool: [expect.any(String), '3 Mar 2024 | 09:00 | White | – | – | –'],
+    });
+  });
+
   it('totals each day, and averages the finished ones', async () => {
     const { tables } = await summaryWith([
       formula('2024-03-01T08:00', 90),

@@ -9,7 +9,7 @@ import type { Days } from './period';
 
 const DAYS_PER_READ = 60;
 
-export const GROWTH_TYPES = ['weight', 'height', 'head'] as const;
+const GROWTH_TYPES = ['weight', 'height', 'head'] as const;
 
 /** The day of birth, or that of an earlier record. */
 export async function logStart(db: Reader, baby: Entry<'baby'>): Promise<CalendarDate> {

@@ -1,13 +1,23 @@
 import { unparse } from 'papaparse';
 import { localDateOf } from '@/domain/calendar';
-import { JAUNDICE_SITES, jaundiceAverage } from '@/domain/care/comparison';
-import { sleepSeconds } from '@/domain/care/totals';
-import type { RecordOf, RecordPayload, RecordType } from '@/domain/entities/record';
+import { jaundiceAverage } from '@/domain/care/comparison';
+import { isUnsaid, valueOf } from '@/domain/care/form';
+import {
+  lengthSeconds,
+  RECORD_TYPES,
+  recordDefinition,
+  reportedFields,
+  type RecordField,
+  type RecordOf,
+  type RecordPayload,
+  type RecordType,
+} from '@/domain/entities/record';
 import { timeText } from '@/domain/input/time';
-import { rounded, shownValue, symbolOf, typedValueIn, type Unit, type Units } from '@/domain/units';
+import { rounded, shownValue, symbolOf, typedValueIn, type Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import type { Store } from '@/lib/core/db/store';
 import { t } from '@/lib/kit/text/i18n';
+import { fieldText, isLoneMeasure } from './details';
 import type { Days } from './period';
 import { readInStretches } from './queries';
 
@@ -38,59 +48,52 @@ function columnOf<Type extends RecordType>(
   };
 }
 
-function measured<Type extends RecordType>(
-  type: Type,
-  part: string | null,
-  unit: Unit,
-  stored: (record: RecordOf<Type>) => number,
-): Column {
-  return columnOf(type, part, symbolOf(unit), (record) => shownValue(stored(record), unit));
+const inMinutes = (seconds: number): number => rounded(seconds / 60, 2);
+
+function unitOf(field: RecordField, units: Units): string | null {
+  if (field.kind === 'measure') return symbolOf(units[field.measure]);
+  return 'range' in field ? t('doctor.columns.minutes') : null;
 }
 
-function timed<Type extends RecordType>(
-  type: Type,
-  part: string | null,
-  seconds: (record: RecordOf<Type>) => number,
-): Column {
-  return columnOf(type, part, t('doctor.columns.minutes'), (record) => rounded(seconds(record) / 60, 2));
+function cellOf(record: RecordPayload, name: string, field: RecordField, units: Units): Cell {
+  const value = valueOf(name, field, record);
+  if (typeof value !== 'number') return fieldText(record, name, field, units) || null;
+  if (isUnsaid(field, value)) return null;
+  if (field.kind !== 'measure') return inMinutes(value);
+  const hasEveryDigit = field.tenths || field.measure === 'bilirubin';
+  return (hasEveryDigit ? typedValueIn : shownValue)(value, units[field.measure]);
+}
+
+/** One for each of the type's fields. A lone measurement needs no name but its type's. */
+function columnsOfType(type: RecordType, units: Units): Column[] {
+  const fields = reportedFields(type);
+  const columns = fields.map(([name, field]) => {
+    const part = field.label === 'either' ? t('doctor.columns.noSide') : t(`care.fields.${field.label}`);
+    return columnOf(type, isLoneMeasure(type) ? null : part, unitOf(field, units), (record) =>
+      cellOf(record, name, field, units),
+    );
+  });
+  if (recordDefinition(type).lasts)
+    columns.push(
+      columnOf(type, null, t('doctor.columns.minutes'), (record) => inMinutes(lengthSeconds(record))),
+    );
+  if (type === 'jaundice')
+    columns.push(
+      columnOf(type, t('doctor.columns.average'), symbolOf(units.bilirubin), (reading) =>
+        jaundiceAverage(reading, units),
+      ),
+    );
+  return columns;
 }
 
 function columnsIn(units: Units): Column[] {
-  const yesOrNo = (answer: boolean): string => t(answer ? 'doctor.yes' : 'doctor.no');
-  const [left, right] = [t('care.fields.left'), t('care.fields.right')];
   return [
     { heading: t('doctor.columns.date'), cell: ({ time }) => localDateOf(time) },
     { heading: t('doctor.columns.time'), cell: ({ time }) => timeText(time, false) },
     { heading: t('doctor.columns.type'), cell: ({ type }) => recordName(type) },
     { heading: t('doctor.columns.details'), cell: (record) => describeRecord(record, units) },
     { heading: t('doctor.columns.note'), cell: ({ note }) => note || null },
-    timed('breast', left, (feed) => feed.leftSec),
-    timed('breast', right, (feed) => feed.rightSec),
-    measured('formula', null, units.volume, (feed) => feed.ml),
-    measured('pump', left, units.volume, (pump) => pump.leftMl),
-    measured('pump', right, units.volume, (pump) => pump.rightMl),
-    timed('sleep', null, sleepSeconds),
-    measured('temp', null, units.temperature, (reading) => reading.celsius),
-    measured('weight', null, units.weight, (reading) => reading.kg),
-    measured('height', null, units.length, (reading) => reading.cm),
-    measured('head', null, units.length, (reading) => reading.cm),
-    ...JAUNDICE_SITES.map((site) =>
-      columnOf('jaundice', t(`care.fields.${site}`), symbolOf(units.bilirubin), (reading) =>
-        typedValueIn(reading[site], units.bilirubin),
-      ),
-    ),
-    columnOf('jaundice', t('doctor.columns.average'), symbolOf(units.bilirubin), (reading) =>
-      jaundiceAverage(reading, units),
-    ),
-    ...(['color', 'amount', 'form'] as const).map((field) =>
-      columnOf('stool', t(`care.fields.${field}`), null, (stool) => t(`care.options.${stool[field]}`)),
-    ),
-    columnOf('stool', t('care.fields.curds'), null, (stool) => yesOrNo(stool.curds)),
-    columnOf('urine', t('care.fields.amount'), null, (urine) => t(`care.options.${urine.amount}`)),
-    columnOf('diaper', t('care.fields.kind'), null, ({ kind }) => kind && t(`care.options.${kind}`)),
-    ...(['wet', 'dirty'] as const).map((field) =>
-      columnOf('diaper', t(`care.fields.${field}`), null, (diaper) => yesOrNo(diaper[field])),
-    ),
+    ...RECORD_TYPES.flatMap((type) => columnsOfType(type, units)),
   ];
 }
 

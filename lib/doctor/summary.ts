@@ -1,18 +1,21 @@
 import { correctionEnd, notBeforeBirth } from '@/domain/age';
 import { localDateOf, type CalendarDate } from '@/domain/calendar';
-import { totalsByDay, type Totals } from '@/domain/care/totals';
+import { periodOfDays, totalsByDay, type Totals } from '@/domain/care/totals';
 import type { Entry } from '@/domain/entities';
 import type { Units } from '@/domain/units';
 import { describeRecord, recordName } from '@/lib/care/describe';
+import { foodsOf } from '@/lib/care/foods';
 import type { CareRecord } from '@/lib/care/queries';
+import { listEntries } from '@/lib/core/db/entries';
 import type { Store } from '@/lib/core/db/store';
 import { formatBornOrDue, formatGestation } from '@/lib/family/ages';
 import { markup, type Html } from '@/lib/kit/documents/html';
 import { INKS, type Printable } from '@/lib/kit/documents/page';
 import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
+import { rhythmSection } from '@/lib/trends/document';
 import { dailyTotals } from './daily-totals';
-import { detailSections, formatAges, isListed } from './details';
+import { detailSections, foodsSection, formatAges, isListed } from './details';
 import { formatDays, type Days } from './period';
 import { latestGrowth, readInStretches } from './queries';
 
@@ -22,7 +25,10 @@ const STYLE = `
   header { padding-bottom: 10pt; border-bottom: 1.5pt solid ${INKS.accent}; }
   header h2 { margin: 0 0 2pt; }
   th, td { white-space: nowrap; padding: 3pt 5pt; }
-  td.typed { width: 100%; white-space: pre-wrap; }
+  th { white-space: normal; }
+  .crowded table { font-size: 8pt; }
+  .crowded th, .crowded td { padding: 3pt; }
+  td.typed { min-width: 80pt; white-space: pre-wrap; }
   .tiles { display: flex; margin-right: -8pt; }
   .tiles div { width: 33.3%; margin-right: 8pt; padding: 8pt 10pt; border-radius: 8pt; background: ${INKS.ground}; }
   .tiles b { display: block; font-size: 16pt; }
@@ -75,18 +81,30 @@ export async function summaryOf(
   { today, zone }: { today: CalendarDate; zone: string },
 ): Promise<Printable> {
   const totals: [CalendarDate, Totals][] = [];
-  const listed: CareRecord[] = [];
+  // The vaccines are listed whole, whatever the period.
+  const listed = await store.read((db) =>
+    listEntries(db, 'record', { babyId: baby.id, kind: 'vaccine', oldestFirst: true }),
+  );
   await readInStretches(store, baby.id, days, (records) => {
     totals.push(...totalsByDay(records, units));
-    listed.push(...records.filter(isListed));
+    listed.push(...records.filter((record) => record.type !== 'vaccine' && isListed(record)));
   });
-  const latest = await store.read((db) => latestGrowth(db, baby.id, days.last));
+  const { from, before } = periodOfDays(days.first, days.last);
+  const [latest, rhythm, foods] = await store.read((db) =>
+    Promise.all([
+      latestGrowth(db, baby.id, days.last),
+      rhythmSection(db, baby.id, days),
+      foodsOf(db, baby.id, before),
+    ]),
+  );
   return {
     title: exportTitle(baby, days),
     style: STYLE,
     body: markup`${heading(baby, days, today, zone)}<main>
       ${latestTiles(latest, baby, units)}
+      ${rhythm}
       ${dailyTotals(totals, units, today)}
+      ${foodsSection(foods, from)}
       ${detailSections(listed, baby, units)}
     </main>`,
   };

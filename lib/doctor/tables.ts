@@ -3,7 +3,7 @@ import { markup, type Html } from '@/lib/kit/documents/html';
 export interface TableColumn<Row> {
   heading: string;
   cell(row: Row): string | Html;
-  /** Words that a user wrote take the room that the other columns leave. */
+  /** Words that a user wrote wrap, and share the room that the other columns leave. */
   typed?: boolean;
 }
 

@@ -4,6 +4,7 @@ import { justPassed, MOST_PENDING, soonest, LONGEST_DELAY_MS } from '@/domain/re
 import type { Reader, Store } from '@/lib/core/db/store';
 import {
   clearNotifications,
+  dismissNotification,
   prepareNotifications,
   SHOWS_WITHOUT_PERMISSION,
   type NotificationSetup,
@@ -15,6 +16,7 @@ import { formatTime } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { listDueMemos } from '@/lib/memos/memos';
 import { daySetting, planDays } from './days';
+import { planDoses } from './doses';
 import { readFeedReminder } from './feeds';
 import { feedNotificationId, localReminders } from './local';
 import { PendingNotifications } from './pending';
@@ -38,11 +40,14 @@ interface Plan {
   /** Each baby's feeding reminder, or null where there is none. */
   feeds: { babyId: string; dueAt: number | null }[];
   others: PlannedNotification[];
+  /** The ids of those to take away if they still show. */
+  answered: string[];
 }
 
 const NOTIFICATION_SETUP: NotificationSetup = {
   channels: {
     feeds: { name: t('reminders.channels.feeds'), urgent: true },
+    doses: { name: t('reminders.channels.doses'), urgent: true },
     days: { name: t('reminders.channels.days'), urgent: false },
     memos: { name: t('reminders.channels.memos'), urgent: true },
   },
@@ -50,7 +55,7 @@ const NOTIFICATION_SETUP: NotificationSetup = {
     showSnackbar({ message, action: { label: t('reminders.notification.open'), run } }),
 };
 
-const NOTHING: Plan = { feeds: [], others: [] };
+const NOTHING: Plan = { feeds: [], others: [], answered: [] };
 
 /** Makes the phone's notifications match the database. The phone has one set of them, so its work takes turns. */
 class Scheduler {
@@ -58,6 +63,7 @@ class Scheduler {
   private pending?: PendingNotifications;
   /** Wording the days is the costly part of a pass, and logging a feed does not change them. */
   private days?: { key: string; planned: PlannedNotification[] };
+  private dismissed: string[] = [];
   private readonly turns = new Mutex();
 
   /** Without a store, passes do nothing. */
@@ -98,7 +104,9 @@ class Scheduler {
     usePermission.setState({ permission });
 
     const deliverable = permission === 'granted' || SHOWS_WITHOUT_PERMISSION;
-    const { feeds, others } = deliverable ? await store.read((db) => this.plan(db, Date.now())) : NOTHING;
+    const { feeds, others, answered } = deliverable
+      ? await store.read((db) => this.plan(db, Date.now()))
+      : NOTHING;
     const wanted = new Set([
       ...feeds.map(({ babyId }) => feedNotificationId(babyId)),
       ...others.map(({ id }) => id),
@@ -109,16 +117,28 @@ class Scheduler {
       await (dueAt === null ? reminders.cancel(babyId) : reminders.schedule(babyId, new Date(dueAt)));
     }
     for (const planned of others) await pending.put(planned);
+    for (const id of answered) if (!this.dismissed.includes(id)) await dismissNotification(id);
+    this.dismissed = answered;
   }
 
   private async plan(db: Reader, now: number): Promise<Plan> {
     const feeds: Plan['feeds'] = [];
-    for (const { id } of await listBabies(db)) {
+    const babies = await listBabies(db);
+    for (const { id } of babies) {
       feeds.push({ babyId: id, dueAt: (await readFeedReminder(db, id, now)).dueAt });
     }
-    const candidates = [...(await planMemos(db, now)), ...(await this.plannedDays(db, now))];
+    const doses = await Promise.all(babies.map((baby) => planDoses(db, baby, now)));
+    const candidates = [
+      ...doses.flatMap(({ planned }) => planned),
+      ...(await planMemos(db, now)),
+      ...(await this.plannedDays(db, now)),
+    ];
     const room = MOST_PENDING - feeds.filter(({ dueAt }) => dueAt !== null).length;
-    return { feeds, others: [...justPassed(candidates, now), ...soonest(candidates, now, room)] };
+    return {
+      feeds,
+      others: [...justPassed(candidates, now), ...soonest(candidates, now, room)],
+      answered: doses.flatMap(({ answered }) => answered),
+    };
   }
 
   private async plannedDays(db: Reader, now: number): Promise<PlannedNotification[]> {

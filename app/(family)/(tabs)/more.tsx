@@ -11,6 +11,8 @@ const DESTINATIONS = [
   ['diary', 'book-outline'],
   ['memos', 'checkbox-outline'],
   ['ledger', 'wallet-outline'],
+  ['foods', 'nutrition-outline'],
+  ['vaccines', 'shield-checkmark-outline'],
   ['diapers', 'layers-outline'],
   ['reminders', 'notifications-outline'],
   ['doctor', 'document-text-outline'],
