@@ -12,11 +12,13 @@ interface SheetProps {
   title: string;
   /** Called on Android's back button, on Escape and on a tap outside. */
   onClose(): void;
+  /** Buttons that stay in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A panel over the screen, at the bottom where the thumb is. It shows for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { colors } = useLook();
   return (
@@ -56,7 +58,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           <Scroller
             contentStyle={{
               padding: SPACE.roomy,
-              paddingBottom: SPACE.cozy + insets.bottom,
+              paddingBottom: footer ? SPACE.tight : SPACE.cozy + insets.bottom,
               gap: SPACE.snug,
             }}
           >
@@ -65,6 +67,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             </Text>
             {children}
           </Scroller>
+          {footer && (
+            <Column paddingHorizontal="roomy" paddingTop="tight" paddingBottom={SPACE.cozy + insets.bottom}>
+              {footer}
+            </Column>
+          )}
         </Column>
       </KeyboardAvoidingView>
     </Modal>

@@ -53,7 +53,7 @@ test('offline, days are retitled, skipped and dated, and all of it survives a re
   const notes = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('no picture') };
   await chooseRoll(page, [
     notes,
-    ...(await takenOn('2024-02-14', '2024-05-18', '2024-05-18', '2024-05-18', '2024-06-15', null)),
+    ...(await takenOn('2024-02-22', '2024-05-18', '2024-05-18', '2024-05-18', '2024-06-15', null)),
   ]);
   await expect(text(page, 'notes.jpg could not be read as a photo.')).toBeVisible();
   await page.getByRole('checkbox', { name: /^Keep A Saturday in June/ }).click();
@@ -82,7 +82,7 @@ test('offline, days are retitled, skipped and dated, and all of it survives a re
   await expect
     .poll(() => storyOf(owner), { timeout: 60_000 })
     .toEqual([
-      '2024-02-14 First smile (1)',
+      '2024-02-22 First smile (1)',
       '2024-05-18 At the <b>zoo</b> (2)',
       '2024-07-01 6 months old (1)',
     ]);

@@ -17,6 +17,7 @@ import { withPickerCache } from '@/lib/core/device/picker-cache';
 import { useSession, useSessionState, type Session } from '@/lib/core/session/state';
 import { definePreference } from '@/lib/kit/live/preferences';
 import { t } from '@/lib/kit/text/i18n';
+import { noteOrigin } from './repeats';
 import { photosOf } from './worker';
 
 export const CAMERA_DENIED = 'photos.problems.cameraDenied';
@@ -49,6 +50,8 @@ export interface PickedPhoto {
   id: string;
   /** The day on the camera's clock, if the picture tells it. */
   takenOn: CalendarDate | null;
+  /** The photos that were made of the same file before, on this phone. */
+  earlierIds: string[];
 }
 
 export interface PickingOptions {
@@ -118,11 +121,12 @@ async function keepImages(
     options().onRemaining?.(total - done);
   }
 
-  async function keep({ versions, exifTime }: PreparedImage): Promise<boolean> {
+  async function keep(image: ChosenImage, prepared: PreparedImage): Promise<boolean> {
     try {
       const id = newId();
-      await photosOf(session).keep(id, versions);
-      await options().onPicked({ id, takenOn: dayOfExifTime(exifTime) });
+      await photosOf(session).keep(id, prepared.versions);
+      const earlierIds = await session.store.write((tx) => noteOrigin(tx, id, image, prepared));
+      await options().onPicked({ id, takenOn: dayOfExifTime(prepared.exifTime), earlierIds });
       return true;
     } catch {
       return false;
@@ -139,7 +143,7 @@ async function keepImages(
     const next = images[index + 1];
     ahead = next && resize(next);
     if (!resized) unreadable.push(image);
-    else if (resized === 'noSpace' || !(await keep(resized)))
+    else if (resized === 'noSpace' || !(await keep(image, resized)))
       return [t('photos.problems.noSpace', { count: total - index }), ...nameUnreadable(unreadable, images)];
     report(index + 1);
   }

@@ -115,6 +115,12 @@ export function PhotoDaySheet({ baby, today, day, onClose }: PhotoDaySheetProps)
       title={t(destination ? 'fromPhotos.day.sheet' : 'fromPhotos.question.title')}
       // A tap outside loses nothing that was typed.
       onClose={() => (changes ? finish() : onClose())}
+      footer={
+        <Row gap="tight">
+          <Button kind="plain" flex={1} label={t('common.cancel')} onPress={() => onClose()} />
+          <Button flex={1} label={t('common.done')} onPress={() => finish()} />
+        </Row>
+      }
     >
       <PhotoStrip
         photoIds={photoIds}
@@ -138,10 +144,6 @@ export function PhotoDaySheet({ baby, today, day, onClose }: PhotoDaySheetProps)
         problem={problems.date}
         onChange={(typed) => change({ date: typed })}
       />
-      <Row gap="tight">
-        <Button kind="plain" flex={1} label={t('common.cancel')} onPress={() => onClose()} />
-        <Button flex={1} label={t('common.done')} onPress={() => finish()} />
-      </Row>
     </Sheet>
   );
 }

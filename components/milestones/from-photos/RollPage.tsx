@@ -74,7 +74,7 @@ function Overview({ form: { days = [], draft, picking, twins } }: { form: RollFo
         </Column>
       )}
       {days.length > 0 && (
-        <Text color="quiet">
+        <Text size="small" color="quiet">
           {t('fromPhotos.summary', {
             photos: t('photos.count', { count: photoIds.length }),
             days: t('fromPhotos.days', { count: days.length }),

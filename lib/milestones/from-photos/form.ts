@@ -9,6 +9,7 @@ import {
   placePhotos,
   type Roll,
 } from '@/domain/milestones/from-photos/roll';
+import { photoIdsOf } from '@/domain/photos';
 import { useSession } from '@/lib/core/session/state';
 import { useBabies, type Baby } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
@@ -18,11 +19,10 @@ import { useExit } from '@/lib/kit/forms/navigation';
 import { useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
 import { t } from '@/lib/kit/text/i18n';
-import { usePicking, type Picking } from '@/lib/photos/picking';
+import { usePicking, type PickedPhoto, type Picking } from '@/lib/photos/picking';
 import { photosOf } from '@/lib/photos/worker';
 import { readUnsavedFirsts } from '../suggestions';
-import { repeatFinder } from './repeats';
-import { datesIn, daysOfRoll, readJoinable, saveRoll, unsaveRoll, type SavedRoll } from './story';
+import { datesIn, daysOfRoll, isInStory, readJoinable, saveRoll, unsaveRoll, type SavedRoll } from './story';
 
 const HREF = '/milestones/from-photos';
 
@@ -49,7 +49,6 @@ export interface RollForm {
 
 export function useRollForm(baby: Baby): RollForm {
   const session = useSession();
-  const photos = photosOf(session);
   const today = useToday();
   const exit = useExit();
   const twins = useBabies().filter(({ id, birthDate }) => id !== baby.id && birthDate === baby.birthDate);
@@ -74,15 +73,23 @@ export function useRollForm(baby: Baby): RollForm {
   // Otherwise the days would find themselves in the story while the screen slides away.
   const [beingSaved, setBeingSaved] = useState<PhotoDay[]>();
 
-  const [isRepeat] = useState(() => repeatFinder(session.store, photos.folder, baby.id));
+  async function isRepeat({ earlierIds }: PickedPhoto): Promise<boolean> {
+    if (earlierIds.length === 0) return false;
+    // The screen may have been left, so its own values may be old.
+    const here = photoIdsOf(readDraft(key)?.touched ?? {});
+    return (
+      earlierIds.some((id) => here.includes(id)) ||
+      session.store.read((db) => isInStory(db, baby.id, earlierIds))
+    );
+  }
+
   const picking = usePicking({
     scope: baby.id,
     onRemaining: (remaining) => draft.update({ remaining }),
     async onPicked(photo) {
-      // The screen may have been left, so its own values may be old.
-      if (await isRepeat(photo, { ...EMPTY_ROLL, ...readDraft(key)?.touched })) {
+      if (await isRepeat(photo)) {
         draft.update(({ repeats }) => ({ repeats: repeats + 1 }));
-        await photos.drop(photo.id);
+        await photosOf(session).drop(photo.id);
       } else draft.update((current) => placePhotos(current, [photo.id], photo.takenOn));
     },
   });

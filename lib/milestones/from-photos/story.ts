@@ -12,7 +12,7 @@ import {
 } from '@/domain/milestones/from-photos/days';
 import { keepPhotos, type Roll } from '@/domain/milestones/from-photos/roll';
 import { BIRTH_KEY } from '@/domain/milestones/source-keys';
-import { findEntry, listEntries } from '@/lib/core/db/entries';
+import { countEntries, findEntry, listEntries } from '@/lib/core/db/entries';
 import type { Reader, Transaction } from '@/lib/core/db/store';
 import { t } from '@/lib/kit/text/i18n';
 import { detachPhotos } from '@/lib/photos/entries';
@@ -57,6 +57,11 @@ export function readJoinable(
       JSON.stringify(ownDays.map(({ sourceKey }) => sourceKey)),
     ],
   });
+}
+
+export async function isInStory(db: Reader, babyId: string, photoIds: string[]): Promise<boolean> {
+  const showsOne = 'EXISTS (SELECT 1 FROM json_each(?) WHERE instr(payload, value))';
+  return (await countEntries(db, 'milestone', { babyId, where: [showsOne, JSON.stringify(photoIds)] })) > 0;
 }
 
 export function daysOfRoll(
