@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PREGNANCY_DAYS } from '@/domain/age';
 import { addDays, addMonths, type CalendarDate } from '@/domain/calendar';
 import { notAfter } from '@/domain/milestones/form';
 import { parseAge } from '@/domain/milestones/typed-age';
@@ -15,12 +16,46 @@ import { TextField } from '../kit/TextField';
 
 const WEEKS = [1, 2, 3, 6];
 const MONTHS = Array.from({ length: 24 }, (_, index) => index + 1);
+const PREGNANCY_WEEKS = Array.from({ length: 37 }, (_, index) => index + 4);
 
 interface AgeSheetProps {
   baby: Baby;
   today: CalendarDate;
   onPick(date: CalendarDate): void;
   onClose(): void;
+}
+
+function NumberButton({ count, ...props }: { count: number; label: string; onPress(): void }): ReactElement {
+  return (
+    <Button
+      kind="soft"
+      width="compact"
+      minHeight="compact"
+      paddingHorizontal={0}
+      text={String(count)}
+      {...props}
+    />
+  );
+}
+
+/** For an expected baby. Later weeks are offered too, since scans and check-ups are planned by them. */
+export function WeekSheet({ baby, onPick, onClose }: AgeSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('milestones.age.pregnancyTitle')} onClose={onClose}>
+      <Row flexWrap="wrap" gap="tight">
+        {PREGNANCY_WEEKS.map((count) => (
+          <NumberButton
+            key={count}
+            count={count}
+            label={t('milestones.age.inWeek', { count })}
+            onPress={() => onPick(addDays(baby.birthDate, count * 7 - PREGNANCY_DAYS))}
+          />
+        ))}
+      </Row>
+      <Button kind="plain" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
 }
 
 /** Turns an age into its date: one tap for the usual ages, and a field for any other. */
@@ -53,13 +88,9 @@ export function AgeSheet({ baby: { name, birthDate }, today, onPick, onClose }: 
       {months.length > 0 && <Overline aria-level={3}>{t('milestones.age.months')}</Overline>}
       <Row flexWrap="wrap" gap="tight">
         {months.map((count) => (
-          <Button
+          <NumberButton
             key={count}
-            kind="soft"
-            width="compact"
-            minHeight="compact"
-            paddingHorizontal={0}
-            text={String(count)}
+            count={count}
             label={t('milestones.age.atMonths', { count })}
             onPress={() => onPick(addMonths(birthDate, count))}
           />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
 import { formatDate } from '@/lib/kit/text/format';
 import type { ComingDay } from '@/lib/milestones/coming-days';
@@ -7,8 +7,14 @@ import { Text } from '../kit/Text';
 import { Celebration } from './Celebration';
 import { emblemOfDay } from './icons';
 
+interface DayHeroProps {
+  day: Pick<ComingDay, 'kind' | 'title' | 'date'>;
+  today: CalendarDate;
+  children?: ReactNode;
+}
+
 /** One day, with its countdown in large type. */
-export function DayHero({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
+export function DayHero({ day, today, children }: DayHeroProps): ReactElement {
   const emblem = emblemOfDay(day.kind);
   return (
     <Celebration {...emblem}>
@@ -21,6 +27,7 @@ export function DayHero({ day, today }: { day: ComingDay; today: CalendarDate })
       <Text color="quiet" textAlign="center">
         {formatDate(day.date, 'full')}
       </Text>
+      {children}
     </Celebration>
   );
 }

@@ -6,10 +6,11 @@ import { isSameValue } from '@/domain/entities';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { formatDate } from '@/lib/kit/text/format';
 import type { ComingDay } from '@/lib/milestones/coming-days';
-import { dismissDays, saveDay } from '@/lib/milestones/day-actions';
+import { dismissDays, movePlan, saveDay } from '@/lib/milestones/day-actions';
 import { milestoneHref } from '@/lib/milestones/links';
 import { formatDistance, joinDetails, anniversaryName } from '@/lib/milestones/words';
 import { Button, IconButton } from '../kit/Button';
+import { CalendarButton } from '../kit/CalendarButton';
 import { Icon } from '../kit/Icon';
 import { Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
@@ -29,12 +30,13 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
   const date = formatDate(day.date, 'short');
   const distance = day.savedId ? t('milestones.coming.inStory') : formatDistance(day.date, today);
   const canSave = day.date <= today && !day.savedId;
+  const plan = day.kind === 'plan' ? day.milestone : undefined;
   const hasPassed = day.date < today;
   return (
     <Row
       borderRadius="field"
       paddingRight={canSave ? 'tight' : 0}
-      backgroundColor={milestone || hasPassed ? 'card' : 'warmWash'}
+      backgroundColor={milestone || (hasPassed && !plan) ? 'card' : 'warmWash'}
     >
       <Tappable
         label={joinDetails(day.title, date, distance)}
@@ -60,7 +62,11 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
             )}
           </Row>
           <Text size="small" color="quiet">
-            {joinDetails(milestone && anniversaryName(day.count), date)}
+            {joinDetails(
+              day.kind === 'anniversary' && anniversaryName(day.count),
+              plan && t('milestones.plan.name'),
+              date,
+            )}
           </Text>
         </Column>
       </Tappable>
@@ -72,7 +78,14 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
           onPress={() => attempt(() => saveDay(babyId, day))}
         />
       )}
-      {hasPassed && canSave && (
+      {plan && canSave && (
+        <CalendarButton
+          value={day.date}
+          label={t('milestones.plan.moveDay', { title: day.title })}
+          onPick={(picked) => attempt(() => movePlan(plan, picked))}
+        />
+      )}
+      {!plan && hasPassed && canSave && (
         <IconButton
           icon="close"
           color="quiet"
@@ -84,5 +97,5 @@ function Day({ babyId, day, today }: DayRowProps): ReactElement {
   );
 }
 
-/** The baby's own days are amber and larger, so that anniversaries do not bury them. */
+/** The baby's own days and plans are amber and larger, so that anniversaries do not bury them. */
 export const DayRow = memo(Day, isSameValue);

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addMonths, type CalendarDate } from '@/domain/calendar';
+import type { CalendarDate } from '@/domain/calendar';
 import { useBaby } from '@/lib/family/babies';
 import { useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
 import { useLook } from '@/lib/kit/theme/look';
-import { readComingDays, type ComingDay } from '@/lib/milestones/coming-days';
-import { milestoneHref } from '@/lib/milestones/links';
+import type { ComingDay } from '@/lib/milestones/coming-days';
+import { readNextDays } from '@/lib/milestones/countdown';
+import { milestoneHref, NEW_PLAN_HREF } from '@/lib/milestones/links';
 import { anniversaryName, formatDistance, joinDetails } from '@/lib/milestones/words';
 import { Emblem, Icon } from '../kit/Icon';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
@@ -17,24 +18,16 @@ import { Text } from '../kit/Text';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { emblemOf, emblemOfDay } from './icons';
 
-function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
-  const { t } = useTranslation();
+interface DayLineProps {
+  title: string;
+  detail: string;
+  href: string;
+  picture: ReactElement;
+  hasCome?: boolean;
+}
+
+function DayLine({ title, detail, href, picture, hasCome }: DayLineProps): ReactElement {
   const { largeText } = useLook();
-  const isToday = day.date === today;
-  const milestone = day.kind === 'anniversary' ? day.milestone : undefined;
-  const memory = isToday ? milestone : undefined;
-  const title = milestone?.title ?? day.title;
-  const distance = formatDistance(day.date, today);
-  const coming = milestone
-    ? t('milestones.coming.next', { title: anniversaryName(day.count), distance })
-    : joinDetails(distance, formatDate(day.date, 'short'));
-  const detail = memory ? t('milestones.coming.yearsAgoToday', { count: day.count }) : coming;
-  const href = memory ? milestoneHref(memory.id) : isToday ? day.href : '/milestones/upcoming';
-  const picture = memory?.photoId ? (
-    <StoredPhoto id={memory.photoId} badge="none" width="emblem" height="emblem" borderRadius="field" />
-  ) : (
-    <Emblem {...(milestone ? emblemOf(milestone) : emblemOfDay(day.kind))} />
-  );
   return (
     <Tappable
       label={joinDetails(title, detail)}
@@ -50,7 +43,7 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
         <Text bold numberOfLines={2}>
           {title}
         </Text>
-        <Text size="small" bold={isToday} color={isToday ? 'warm' : 'quiet'}>
+        <Text size="small" bold={hasCome} color={hasCome ? 'warm' : 'quiet'}>
           {detail}
         </Text>
       </Column>
@@ -58,17 +51,62 @@ function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): React
   );
 }
 
-/** Home's card: the next coming day or a memory of this day, beside the button that adds a milestone. */
+function NextDay({ day, today }: { day: ComingDay; today: CalendarDate }): ReactElement {
+  const { t } = useTranslation();
+  const hasCome = day.date <= today;
+  const distance = formatDistance(day.date, today);
+  const line = { hasCome, href: hasCome ? day.href : '/milestones/upcoming' };
+  if (day.kind !== 'anniversary') {
+    const more =
+      hasCome && day.kind === 'plan' ? t('milestones.plan.question') : formatDate(day.date, 'short');
+    const picture = <Emblem {...emblemOfDay(day.kind)} />;
+    return <DayLine {...line} title={day.title} detail={joinDetails(distance, more)} picture={picture} />;
+  }
+
+  const { id, title, photoId } = day.milestone;
+  const emblem = <Emblem {...emblemOf(day.milestone)} />;
+  if (!hasCome) {
+    const detail = t('milestones.coming.next', { title: anniversaryName(day.count), distance });
+    return <DayLine {...line} title={title} detail={detail} picture={emblem} />;
+  }
+  return (
+    <DayLine
+      hasCome
+      href={milestoneHref(id)}
+      title={title}
+      detail={t('milestones.coming.yearsAgoToday', { count: day.count })}
+      picture={
+        photoId ? (
+          <StoredPhoto id={photoId} badge="none" width="emblem" height="emblem" borderRadius="field" />
+        ) : (
+          emblem
+        )
+      }
+    />
+  );
+}
+
+/** Home's card: the next coming day or a memory of this day, the next plan, and the button that adds a milestone. */
 export function HomeMilestones(): ReactElement {
   const { t } = useTranslation();
   const baby = useBaby();
   const today = useToday();
-  const days = useStored(['milestone'], ['nextDay', baby.id, baby.birthDate, today], (db) =>
-    readComingDays(db, baby, { from: today, until: addMonths(today, 12) }, 1),
-  );
+  const days = useStored(['milestone'], ['nextDays', baby, today], (db) => readNextDays(db, baby, today));
   return (
     <Row {...CARD_SURFACE} alignItems="stretch">
-      <Column flex={1}>{days?.[0] && <NextDay day={days[0]} today={today} />}</Column>
+      <Column flex={1}>
+        {days?.map((day) => (
+          <NextDay key={day.id} day={day} today={today} />
+        ))}
+        {days?.length === 0 && (
+          <DayLine
+            href={NEW_PLAN_HREF}
+            title={t('milestones.plan.add')}
+            detail={t('milestones.plan.hint')}
+            picture={<Emblem {...emblemOfDay('plan')} />}
+          />
+        )}
+      </Column>
       <Tappable
         label={t('milestones.add')}
         onPress={() => router.push('/milestones/new')}

@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/calendar';
-import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { formatBabyAge } from '@/lib/family/ages';
+import type { Baby } from '@/lib/family/babies';
+import { formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { milestoneHref } from '@/lib/milestones/links';
-import { formatSince, joinDetails } from '@/lib/milestones/words';
+import { formatSince, joinDetails, titleSaysAge } from '@/lib/milestones/words';
 import { useNotSent } from '@/lib/sync-status/summary';
 import { Emblem } from '../kit/Icon';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
-import { StoredPhoto } from '../photos/StoredPhoto';
+import { CoverPhoto } from '../photos/WholePhoto';
 import { NotSentMark } from '../sync-status/NotSent';
 import { emblemOf } from './icons';
 
@@ -32,32 +34,25 @@ function AgePill({ age, tone }: { age: string; tone: 'accent' | 'warm' }): React
 
 interface MilestoneCardProps {
   milestone: Milestone;
-  birthDate: CalendarDate;
+  baby: Baby;
   today: CalendarDate;
+  /** The part of the note to show, where that is not its start. */
+  excerpt?: string;
 }
 
-export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProps): ReactElement {
-  const { id, title, date, note, photoId } = milestone;
+export function MilestoneCard({ milestone, baby, today, excerpt }: MilestoneCardProps): ReactElement {
+  const { id, title, date, note, photoId, photoIds } = milestone;
   const notSent = useNotSent(id);
   const emblem = emblemOf(milestone);
-  const age = formatAge(birthDate, date);
-  const when = [formatDate(date), formatSince(date, today)];
+  const age = baby.born && titleSaysAge(baby.birthDate, milestone) ? undefined : formatBabyAge(baby, date);
+  const when = age ? [formatDate(date), formatSince(date, today)] : [formatDate(date)];
   return (
     <Tappable
       {...CARD_SURFACE}
       label={joinDetails(title, age, ...when, notSent)}
       onPress={() => router.push(milestoneHref(id))}
     >
-      {photoId && (
-        <StoredPhoto
-          id={photoId}
-          label={title}
-          aspectRatio={4 / 3}
-          margin="tight"
-          marginBottom={0}
-          borderRadius="field"
-        />
-      )}
+      <CoverPhoto photoIds={photoIds} label={title} />
       <Row padding="cozy" gap="snug" alignItems="flex-start">
         {!photoId && <Emblem {...emblem} />}
         <Column flex={1} gap="hair">
@@ -65,7 +60,7 @@ export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProp
             <Text size="lead" bold>
               {title}
             </Text>
-            <AgePill age={age} tone={emblem.tone} />
+            {age && <AgePill age={age} tone={emblem.tone} />}
           </Row>
           <Row flexWrap="wrap" justifyContent="space-between" columnGap="snug">
             {when.map((words) => (
@@ -76,7 +71,7 @@ export function MilestoneCard({ milestone, birthDate, today }: MilestoneCardProp
           </Row>
           {note ? (
             <Text numberOfLines={2} marginTop="tight">
-              {note}
+              {excerpt ?? note}
             </Text>
           ) : null}
           <NotSentMark text={notSent} />

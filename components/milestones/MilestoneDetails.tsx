@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayNumberOn } from '@/domain/age';
-import { nextAnniversary } from '@/domain/milestones/days';
+import { nextAnniversary, parseDayKey } from '@/domain/milestones/days';
 import { isMotor } from '@/domain/milestones/motor';
 import { isComputedDay } from '@/domain/milestones/source-keys';
 import { editEntry } from '@/lib/core/db/edits';
 import { useAccount, useFamily, useSession } from '@/lib/core/session/state';
+import { formatBabyAge } from '@/lib/family/ages';
 import type { Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { useToday } from '@/lib/kit/live/clock';
-import { formatAge, formatDate } from '@/lib/kit/text/format';
+import { formatDate } from '@/lib/kit/text/format';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { firstOf } from '@/lib/milestones/suggestions';
-import { anniversaryName, formatDistance, formatSince } from '@/lib/milestones/words';
+import { anniversaryName, formatDistance, formatSince, titleSaysAge } from '@/lib/milestones/words';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { Toggle } from '../kit/Toggle';
@@ -54,7 +55,7 @@ function AnniversarySwitch({ milestone }: { milestone: Milestone }): ReactElemen
 }
 
 /** Someone who has left the family goes unnamed. */
-function Author({ authorId }: Pick<Milestone, 'authorId'>): ReactElement | null {
+export function Author({ authorId }: Pick<Milestone, 'authorId'>): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useAccount();
   const author = useFamily().members.find(({ userId }) => userId === authorId);
@@ -73,7 +74,9 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
   const { title, date, note, sourceKey } = milestone;
   const today = useToday();
   const first = firstOf(milestone);
-  const isBorn = date >= baby.birthDate;
+  const isBorn = baby.born && date >= baby.birthDate;
+  const isDayNumber = parseDayKey(sourceKey ?? '')?.kind === 'dayNumber';
+  const saidInTitle = isBorn && titleSaysAge(baby.birthDate, milestone) && (isDayNumber ? 'day' : 'age');
   return (
     <>
       <Column gap="tight" alignItems="center">
@@ -86,8 +89,10 @@ export function MilestoneDetails({ milestone, baby }: { milestone: Milestone; ba
       </Column>
       <Card>
         <Row flexWrap="wrap" alignItems="flex-start" gap="snug">
-          <Detail label={t('milestones.one.age')} value={formatAge(baby.birthDate, date)} />
-          {isBorn && (
+          {saidInTitle !== 'age' && (
+            <Detail label={t('milestones.one.age')} value={formatBabyAge(baby, date)} />
+          )}
+          {isBorn && saidInTitle !== 'day' && (
             <Detail
               label={t('milestones.one.dayOfLife')}
               value={t('milestones.days.dayNumber', { day: dayNumberOn(baby.birthDate, date) })}

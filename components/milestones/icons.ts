@@ -1,4 +1,4 @@
-import { parseDayKey, type ComputedDay } from '@/domain/milestones/days';
+import { parseDayKey, type Day } from '@/domain/milestones/days';
 import type { First } from '@/domain/milestones/firsts';
 import type { Milestone } from '@/lib/milestones/coming-days';
 import { firstOf } from '@/lib/milestones/suggestions';
@@ -13,7 +13,7 @@ export const FIRST_ICONS: Record<First, IconName> = {
   outing: 'leaf',
   grandparents: 'people',
   cord: 'ribbon',
-  bottle: 'pint',
+  bottle: 'baby-bottle',
   story: 'book',
   smile: 'happy',
   coo: 'chatbubble',
@@ -52,11 +52,12 @@ export const FIRST_ICONS: Record<First, IconName> = {
   bike: 'bicycle',
 };
 
-const DAY_ICONS: Record<ComputedDay['kind'], IconName> = {
+const DAY_ICONS: Record<Day['kind'], IconName> = {
   months: 'balloon',
   dayNumber: 'sunny',
   birthday: 'gift',
   anniversary: 'repeat',
+  plan: 'flag',
 };
 
 export interface EmblemLook {
@@ -64,8 +65,8 @@ export interface EmblemLook {
   tone: 'accent' | 'warm';
 }
 
-/** The baby's own days are amber. */
-export function emblemOfDay(kind: ComputedDay['kind']): EmblemLook {
+/** The baby's own days and plans are amber. */
+export function emblemOfDay(kind: Day['kind']): EmblemLook {
   return { name: DAY_ICONS[kind], tone: kind === 'anniversary' ? 'accent' : 'warm' };
 }
 

@@ -15,6 +15,8 @@ export interface EntityDefinition<Payload> {
   handsOverWords?: boolean;
   /** Of two phones that each made the entry, whether the values of `ours` stand. Undefined leaves it to the later edit. */
   outranks?(ours: Payload, theirs: Payload): boolean | undefined;
+  /** Values that do justice to two edits which crossed, and stand whichever is later. No `base`: each phone made the entry. */
+  reconcile?(ours: Payload, theirs: Payload, base: Payload | null): Partial<Payload>;
   /** What the phone's lists are ordered and paged by. */
   sortKey(payload: Payload): string;
   /** A second indexed column, to filter lists by. */

@@ -19,7 +19,7 @@ interface GivenPhotos {
 }
 
 /** Formats 1 and 2 edit `photoId` alone. Where it has left `listedCoverId`, they replaced or removed that photo. */
-function photosOf({ photoId, photoIds, listedCoverId }: GivenPhotos): string[] {
+export function photosOf({ photoId, photoIds, listedCoverId }: GivenPhotos): string[] {
   const listed = [...new Set(photoIds)];
   if (photoId === undefined || (photoIds && photoId === listedCoverId)) return listed;
   if (photoId && listed.includes(photoId)) return listedCoverId ? [...new Set([photoId, ...listed])] : listed;
@@ -33,6 +33,11 @@ export function joinedNotes(first: string, second: string): string | undefined {
   if (holds(first, second)) return first;
   const both = holds(second, first) ? second : `${first}\n\n${second}`;
   return characterCount(both) <= MILESTONE_NOTE.max ? both : undefined;
+}
+
+/** Whether a saved day has the date that was computed for it, and so moves when that does. */
+export function followsItsDay(saved: { date: string; computedDate: string | null }): boolean {
+  return saved.date === saved.computedDate;
 }
 
 export const milestone = defineEntity({
@@ -75,6 +80,23 @@ export const milestone = defineEntity({
     }),
   addedFields: { photoIds: 3, listedCoverId: 3, computedDate: 3, planned: 3 },
   typedFields: ['title', 'note'],
+  reconcile(ours, theirs, base) {
+    const crossed = (field: keyof typeof ours): boolean =>
+      new Set([ours[field], theirs[field], base?.[field]]).size === 3;
+    // The merged list of photos names the cover.
+    const cover = crossed('photoId') ? { photoId: ours.photoId, listedCoverId: null } : {};
+    if (!isComputedDay(ours.sourceKey)) return cover;
+    const note = base ? undefined : joinedNotes(theirs.note, ours.note);
+    const dated = followsItsDay(ours) ? theirs : followsItsDay(theirs) ? ours : undefined;
+    return {
+      ...cover,
+      ...(note !== undefined && { note }),
+      ...(dated &&
+        crossed('date') && { date: dated.date, computedDate: dated.computedDate, planned: dated.planned }),
+      ...(crossed('planned') && !crossed('date') && { planned: false }),
+      ...(!base && { authorId: theirs.authorId }),
+    };
+  },
   sortKey: (payload) => payload.date,
   kind: (payload) => payload.sourceKey,
   happenedAt: (payload) => (payload.planned ? undefined : payload.date),

@@ -1,3 +1,4 @@
+import type { BabyDates } from '../age';
 import { addDays, addMonths, partsOf, wholeMonthsBetween, type CalendarDate } from '../calendar';
 import { DAY_PREFIX } from './source-keys';
 
@@ -29,6 +30,18 @@ export interface Anniversary<Milestone extends Dated = Dated> extends DayFields 
 
 export type ComputedDay<Milestone extends Dated = Dated> = OwnDay | Anniversary<Milestone>;
 
+/** A milestone that is yet to happen. */
+export interface Plan<Milestone extends Dated = Dated> extends Omit<DayFields, 'count'> {
+  kind: 'plan';
+  milestone: Milestone;
+}
+
+export type Day<Milestone extends Dated = Dated> = ComputedDay<Milestone> | Plan<Milestone>;
+
+export function planOf<Milestone extends Dated>(milestone: Milestone): Plan<Milestone> {
+  return { key: `plan:${milestone.id}`, kind: 'plan', date: milestone.date, milestone };
+}
+
 /** Both ends are included. */
 export interface DateRange {
   from: CalendarDate;
@@ -43,8 +56,8 @@ export function ownDay(birthDate: CalendarDate, kind: OwnDay['kind'], count: num
   return { key: `${DAY_PREFIX}${kind}:${count}`, kind, count, date };
 }
 
-/** Soonest first, and on one date the baby's own day before any anniversary. */
-export function bySoonest(a: ComputedDay, b: ComputedDay): number {
+/** Soonest first, and on one date the anniversaries last. */
+export function bySoonest(a: Day, b: Day): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1;
   return Number(a.kind === 'anniversary') - Number(b.kind === 'anniversary');
 }
@@ -58,6 +71,11 @@ export function ownDaysIn(birthDate: CalendarDate, { from, until }: DateRange): 
   ]
     .filter(({ date }) => date >= from && date <= until)
     .sort(bySoonest);
+}
+
+/** An expected baby has no days of its own yet. */
+export function babyDaysIn(baby: Pick<BabyDates, 'birthDate' | 'born'>, range: DateRange): OwnDay[] {
+  return baby.born ? ownDaysIn(baby.birthDate, range) : [];
 }
 
 export function anniversaryOf<Milestone extends Dated>(

@@ -22,23 +22,24 @@ export function notAfter(date: Parsed<CalendarDate>, latest: CalendarDate): Pars
   return date.value && date.value > latest ? refuse('milestones.problems.future') : date;
 }
 
-interface Bounds {
-  birthDate: CalendarDate;
-  today: CalendarDate;
-  /** The date as stored. A relative further east may have saved it on a day that has yet to come here. */
-  savedDate?: CalendarDate;
-}
-
-export function parseMilestone(
-  typed: TypedMilestone,
-  { birthDate, today, savedDate }: Bounds,
-): ParsedForm<TypedMilestone> {
-  const date = parseDateOrAge(typed.date, birthDate);
+export function parseMilestone(typed: TypedMilestone, birthDate: CalendarDate): ParsedForm<TypedMilestone> {
   return parseForm({
     title: parseText(typed.title, MILESTONE_TITLE),
-    date: date.value === savedDate ? date : notAfter(date, today),
+    date: parseDateOrAge(typed.date, birthDate),
     note: parseText(typed.note, MILESTONE_NOTE),
   });
+}
+
+/**
+ * A later day makes a plan. A date that was left alone changes nothing: a plan that has come still waits
+ * to be confirmed, and a relative further east may have saved a milestone on this phone's tomorrow.
+ */
+export function isPlanOn(
+  date: CalendarDate,
+  today: CalendarDate,
+  saved?: { date: CalendarDate; planned: boolean },
+): boolean {
+  return date === saved?.date ? saved.planned : date > today;
 }
 
 /** A wedding, or a mistyped year: worth one question. */

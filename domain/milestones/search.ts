@@ -24,3 +24,21 @@ export function searchIn<Milestone extends { title: string; note: string }>(
     return milestones.filter((_, index) => words.every((word) => texts[index]?.includes(word)));
   };
 }
+
+// A word, or a part of one where a script has no spaces.
+const PIECE = /\S{1,12}\s*/gu;
+/** How far into a note a word is sure to show on a card. */
+const SHOWN_CHARACTERS = 16;
+
+/** The note in one paragraph, from just before the first word of the query that the title does not show. */
+export function excerptOf({ title, note }: { title: string; note: string }, query: string): string {
+  const pieces = note.replace(/\s+/g, ' ').match(PIECE) ?? [];
+  const plain = pieces.map(folded);
+  const places = wordsOf(query)
+    .filter((word) => !folded(title).includes(word))
+    .map((word) => plain.join('').indexOf(word));
+  if (places.length === 0) return note;
+  let ahead = Math.min(...places);
+  const start = ahead < SHOWN_CHARACTERS ? 0 : plain.findIndex(({ length }) => (ahead -= length) < 0) - 1;
+  return start > 0 ? `…${pieces.slice(start).join('')}` : pieces.join('');
+}

@@ -3,9 +3,9 @@ import { FIRSTS, rankFirsts } from './firsts';
 import { motorBar } from './motor';
 import { storyRows } from './story';
 
-const layOut = (dates, birth) =>
+const layOut = (dates, birth, born = true) =>
   storyRows(
-    '2024-01-01',
+    { birthDate: '2024-01-01', born },
     dates.map((date) => ({ id: date, date })),
     birth,
   ).map((row) => (row.kind === 'chapter' ? `#${row.id}` : row.id));
@@ -22,6 +22,14 @@ it('groups by age, with the birth below what happened on its day', () => {
     '2023-12-31',
     '#earlier',
     '2020-05-05',
+  ]);
+});
+
+it("keeps an overdue baby's story in the pregnancy, with no birth", () => {
+  expect(layOut(['2024-01-06', '2023-12-31'], 'shown', false)).toEqual([
+    '#pregnancy',
+    '2024-01-06',
+    '2023-12-31',
   ]);
 });
 

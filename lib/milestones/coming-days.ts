@@ -1,22 +1,22 @@
-import { daysInMonth, partsOf, type CalendarDate } from '@/domain/calendar';
+import { addDays, daysInMonth, partsOf, type CalendarDate } from '@/domain/calendar';
 import type { Entry } from '@/domain/entities';
 import {
   anniversaryOf,
   bySoonest,
-  ownDaysIn,
+  babyDaysIn,
   type Anniversary,
-  type ComputedDay,
   type DateRange,
+  type Day,
 } from '@/domain/milestones/days';
 import type { Reader } from '@/lib/core/db/store';
-import { dayHref } from './links';
-import { NOT_PLANNED } from './queries';
+import { dayHref, milestoneHref } from './links';
+import { NOT_PLANNED, readPlans } from './queries';
 import { dayTitle } from './words';
 
 export type Milestone = Entry<'milestone'>;
-export type BabyDates = Pick<Entry<'baby'>, 'id' | 'birthDate'>;
+export type BabyDates = Pick<Entry<'baby'>, 'id' | 'birthDate' | 'born'>;
 
-export type ComingDay = ComputedDay<Milestone> & {
+export type ComingDay = Day<Milestone> & {
   /** Unique among all babies' days. */
   id: string;
   title: string;
@@ -58,24 +58,23 @@ export async function readAnniversaries(
   return found;
 }
 
-/** Gives computed days their words and addresses, and finds those that were saved. */
-export async function describeDays(
-  db: Reader,
-  babyId: string,
-  days: ComputedDay<Milestone>[],
-): Promise<ComingDay[]> {
+/** Gives days their words and addresses, and finds those that were saved. One that has a plan is left to that. */
+export async function describeDays(db: Reader, babyId: string, days: Day<Milestone>[]): Promise<ComingDay[]> {
   const saved = await readSavedSources(
     db,
     babyId,
     days.map(({ key }) => key),
   );
-  return days.map((day) => ({
-    ...day,
-    id: `${babyId}:${day.key}`,
-    title: dayTitle(day),
-    href: dayHref(babyId, day.key),
-    savedId: saved.get(day.key) ?? null,
-  }));
+  const planned = new Set(days.map((day) => day.kind === 'plan' && day.milestone.sourceKey));
+  return days
+    .filter(({ key }) => !planned.has(key))
+    .map((day) => ({
+      ...day,
+      id: `${babyId}:${day.key}`,
+      title: dayTitle(day),
+      href: day.kind === 'plan' ? milestoneHref(day.milestone.id) : dayHref(babyId, day.key),
+      savedId: saved.get(day.key) ?? null,
+    }));
 }
 
 /** The id of a milestone saved from each of the keys that has one. */
@@ -94,14 +93,17 @@ export async function readSavedSources(
   return new Map(rows.map(({ kind, id }) => [kind, id]));
 }
 
-/** The baby's own days and the anniversaries in a range, soonest first, `limit` at most. */
+/** The baby's own days, the plans and the anniversaries in a range, soonest first, `limit` at most. */
 export async function readComingDays(
   db: Reader,
   baby: BabyDates,
   range: DateRange,
   limit = Infinity,
 ): Promise<ComingDay[]> {
-  const anniversaries = await readAnniversaries(db, baby.id, range, limit);
-  const days = [...ownDaysIn(baby.birthDate, range), ...anniversaries].sort(bySoonest);
+  const [plans, anniversaries] = await Promise.all([
+    readPlans(db, baby.id, { from: range.from, before: addDays(range.until, 1) }),
+    readAnniversaries(db, baby.id, range, limit),
+  ]);
+  const days = [...plans, ...babyDaysIn(baby, range), ...anniversaries].sort(bySoonest);
   return describeDays(db, baby.id, days.slice(0, limit));
 }

@@ -1,4 +1,3 @@
-import type { CalendarDate } from '@/domain/calendar';
 import type { PayloadOf } from '@/domain/entities';
 import { joinedNotes } from '@/domain/entities/milestone';
 import { BIRTH_KEY, dayIdOf, isComputedDay } from '@/domain/milestones/source-keys';
@@ -9,8 +8,9 @@ import type { Reader, Transaction } from '@/lib/core/db/store';
 import { newOrderedId } from '@/lib/core/device/ids';
 import { attachPhotos } from '@/lib/photos/entries';
 import type { Milestone } from './coming-days';
-import { computeDay, findSavedDay } from './queries';
+import { computeDate, findSavedDay } from './queries';
 import { sourceFor } from './suggestions';
+import { ownDayTitled } from './words';
 
 type Fields = PayloadOf<'milestone'>;
 
@@ -34,12 +34,6 @@ async function freeDayId(db: Reader, babyId: string, sourceKey: string): Promise
   return id;
 }
 
-async function computeDate(db: Reader, babyId: string, key: string): Promise<CalendarDate | null> {
-  const baby = await findEntry(db, 'baby', babyId);
-  if (!baby) return null;
-  return key === BIRTH_KEY ? baby.birthDate : ((await computeDay(db, baby, key))?.date ?? null);
-}
-
 /** Adds a milestone. A computed day that is saved already gains the note and the photos instead. */
 export async function saveMilestone(
   tx: Transaction,
@@ -56,7 +50,9 @@ export async function saveMilestone(
   ordinaryId = newOrderedId(),
 ): Promise<SavedMilestone> {
   await attachPhotos(tx, photoIds);
-  const sourceKey = sourceFor(title, begunFrom);
+  const baby = await findEntry(tx, 'baby', babyId);
+  const typedDay = baby?.born ? ownDayTitled(baby.birthDate, { title, date }) : undefined;
+  const sourceKey = sourceFor(title, begunFrom) ?? typedDay?.key ?? null;
   const dayKey = isComputedDay(sourceKey) ? sourceKey : null;
   const saved = async (id: string, before: Milestone | null): Promise<SavedMilestone> => ({
     id,
@@ -71,13 +67,13 @@ export async function saveMilestone(
     await editEntry(tx, 'milestone', before, {
       note: notes,
       photoIds: both,
-      planned: planned && before.planned,
+      ...(before.planned && { planned, date }),
     });
     return saved(before.id, before);
   }
 
   const id = dayKey ? await freeDayId(tx, babyId, dayKey) : ordinaryId;
-  const computedDate = dayKey && (await computeDate(tx, babyId, dayKey));
+  const computedDate = dayKey && baby && (await computeDate(tx, baby, dayKey));
   await createEntry(tx, 'milestone', id, {
     babyId,
     title,
@@ -97,9 +93,18 @@ export async function saveMilestone(
 /** Takes back what `saveMilestone` did. A day that was there before keeps what others have added since. */
 export async function unsaveMilestone(tx: Transaction, { id, before, after }: SavedMilestone): Promise<void> {
   if (!before) return deleteEntry(tx, 'milestone', id);
-  const { note, photoIds, planned } = before;
+  const { note, photoIds, planned, date } = before;
   if (await findEntry(tx, 'milestone', id))
-    await editEntry(tx, 'milestone', after, { note, photoIds, planned });
+    await editEntry(tx, 'milestone', after, { note, photoIds, planned, date });
+}
+
+/** What a saved day is once someone has given it another date, or to another baby. */
+async function redated(db: Reader, { babyId, sourceKey, date, planned }: Fields): Promise<Partial<Fields>> {
+  const baby = isComputedDay(sourceKey) && (await findEntry(db, 'baby', babyId));
+  if (!baby || !sourceKey) return {};
+  const computedDate = await computeDate(db, baby, sourceKey);
+  // A party that is put off is a plan of its own, and the birthday keeps its countdown.
+  return planned && date !== computedDate ? { sourceKey: null, computedDate: null } : { computedDate };
 }
 
 export async function changeMilestone(
@@ -107,8 +112,14 @@ export async function changeMilestone(
   opened: Milestone,
   changes: Partial<Fields>,
 ): Promise<void> {
-  const { title, photoId, photoIds, sourceKey: begunFrom } = { ...opened, ...changes };
-  await attachPhotos(tx, [photoId, ...photoIds]);
-  const sourceKey = title === opened.title ? opened.sourceKey : sourceFor(title, begunFrom);
-  await editEntry(tx, 'milestone', opened, { ...changes, sourceKey });
+  const changed = { ...opened, ...changes };
+  await attachPhotos(tx, changed.photoIds);
+  const sourceKey =
+    changed.title === opened.title ? opened.sourceKey : sourceFor(changed.title, changed.sourceKey);
+  const isMoved = changed.date !== opened.date || changed.babyId !== opened.babyId;
+  await editEntry(tx, 'milestone', opened, {
+    ...changes,
+    sourceKey,
+    ...(isMoved && (await redated(tx, changed))),
+  });
 }

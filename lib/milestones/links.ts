@@ -1,3 +1,6 @@
+/** The milestone form, dated tomorrow. */
+export const NEW_PLAN_HREF = '/milestones/new?plan=1';
+
 /** The address of one computed day, for the app's own links and for notifications. */
 export function dayHref(babyId: string, key: string): string {
   return `/milestones/day?baby=${babyId}&day=${encodeURIComponent(key)}`;

@@ -1,22 +1,24 @@
 import * as fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import ical, { type VEvent } from 'node-ical';
 import { describe, expect, it, vi } from 'vitest';
-import { addDays } from '@/domain/calendar';
+import { addDays, localDateOf } from '@/domain/calendar';
 import { anniversaryOf } from '@/domain/milestones/days';
-import { searchIn } from '@/domain/milestones/search';
-import { anyDate, SEEDED } from '@/e2e/support/dates';
+import { excerptOf, searchIn } from '@/domain/milestones/search';
+import { anyDate, inEveryZone, SEEDED } from '@/e2e/support/dates';
 import { connect } from '@/e2e/support/sqlite';
 import { createEntry, deleteEntry } from '@/lib/core/db/edits';
 import { listEntries } from '@/lib/core/db/entries';
 import { migrate } from '@/lib/core/db/migrations';
 import { Store } from '@/lib/core/db/store';
+import { calendarFile } from './calendar-file';
 import { readAnniversaries, readComingDays } from './coming-days';
-import { readCountdown, readDay, readPassedDays } from './countdown';
+import { readCountdown, readDay, readNextDays, readPassedDays } from './countdown';
 import { firstsMatching, readUnsavedFirsts, sourceFor } from './suggestions';
 
 vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
 
-const baby = { id: randomUUID(), birthDate: '2024-01-01' };
+const baby = { id: randomUUID(), name: 'Mia', birthDate: '2024-01-01', born: true };
 const titles = (items) => items.map(({ title }) => title);
 
 async function storeWith(milestones) {
@@ -138,6 +140,88 @@ describe('coming days', () => {
   });
 });
 
+describe('plans', () => {
+  const today = '2024-12-10';
+  const planned = (title, date, more = {}) => ({ title, date, planned: true, ...more });
+
+  it('count down among the days, wait once they have come, and have no anniversary', async () => {
+    const store = await storeWith([
+      planned('Forgotten', '2024-01-05'),
+      planned('Nursery', '2025-02-03'),
+      planned('First birthday', '2025-01-01', { sourceKey: 'day:birthday:1' }),
+    ]);
+    const { due, next, all } = await store.read((db) => readCountdown(db, baby, today, 20));
+    expect(titles([...due, next, ...all.slice(0, 3)])).toEqual([
+      'Forgotten',
+      'First birthday',
+      'Nursery',
+      'Day 500',
+      '18 months old',
+    ]);
+    expect(all.filter(({ kind }) => kind === 'anniversary')).toEqual([]);
+  });
+
+  it('show on Home beside an earlier day, and for a week after their own', async () => {
+    const store = await storeWith([planned('Nursery', '2025-02-03')]);
+    const onHome = async (date) => titles(await store.read((db) => readNextDays(db, baby, date)));
+    expect(await Promise.all([today, '2025-02-03', '2025-02-10', '2025-02-11'].map(onHome))).toEqual([
+      ['1st birthday', 'Nursery'],
+      ['Nursery'],
+      ['Nursery', 'Day 500'],
+      ['Day 500'],
+    ]);
+  });
+
+  it('are all that an expected baby has, also past the due date', async () => {
+    const store = await storeWith([planned('Scan', '2024-02-20')]);
+    const expected = { ...baby, born: false };
+    const range = { from: '2024-01-10', until: '2025-01-10' };
+    expect(titles(await store.read((db) => readComingDays(db, expected, range)))).toEqual(['Scan']);
+    expect(await store.read((db) => readPassedDays(db, expected, '2024-02-05'))).toEqual([]);
+  });
+});
+
+describe('the calendar file', () => {
+  async function eventsOf(store, whose = baby) {
+    const days = await store.read((db) =>
+      readComingDays(db, whose, { from: '2024-12-20', until: '2025-03-01' }),
+    );
+    const parts = Object.values(ical.sync.parseICS(calendarFile(whose, days, Date.now())));
+    return parts.filter(({ type }) => type === 'VEVENT') as VEvent[];
+  }
+  const title = `Tom, "Jerry"; ${'🎉'.repeat(30)}`;
+  const note = 'Bring a hat\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Not an event';
+  const milestones = [
+    { title, note, date: '2024-12-31', planned: true },
+    { title: 'First snow', date: '2024-02-29' },
+  ];
+
+  inEveryZone(() => {
+    it('is read back by another library as all-day events, with the words as typed', async () => {
+      const events = await eventsOf(await storeWith(milestones));
+      expect(
+        events.map(({ summary, datetype, start, end }) => [
+          summary,
+          datetype,
+          ...[start, end].map(localDateOf),
+        ]),
+      ).toEqual([
+        [`Mia: ${title}`, 'date', '2024-12-31', '2025-01-01'],
+        ['Mia: 1st birthday', 'date', '2025-01-01', '2025-01-02'],
+        ['Mia: First snow, 1st anniversary', 'date', '2025-02-28', '2025-03-01'],
+      ]);
+      expect(events[0].description).toBe(note);
+    });
+  });
+
+  it("keeps its ids through a correction, and shares none with a twin's", async () => {
+    const store = await storeWith(milestones);
+    const ids = async (changes) => (await eventsOf(store, { ...baby, ...changes })).map(({ uid }) => uid);
+    expect(await ids({ name: 'Maya', birthDate: '2024-01-04' })).toEqual(await ids({}));
+    expect(new Set([...(await ids({})), ...(await ids({ id: randomUUID() }))]).size).toBe(4);
+  });
+});
+
 describe('search', () => {
   const search = async (store, query) =>
     titles(searchIn(await store.read((db) => listEntries(db, 'milestone', { babyId: baby.id })))(query));
@@ -170,6 +254,16 @@ describe('search', () => {
       ].map((text) => ({ title: text })),
     ]);
     expect(await search(store, query)).toEqual(title ? [title] : []);
+  });
+
+  it.each([
+    [`${'Sun and wind. '.repeat(30)}Then a Zébra came by`, 'zebra', '…a Zébra came by'],
+    ['One\nTwo\nThree', 'three', 'One Two Three'],
+    [`Zoo! ${'ﬁne '.repeat(40)}and a zebra`, 'zoo zebra', '…a zebra'],
+    [`${'好'.repeat(48)}会走路了`, '走路', `…${'好'.repeat(12)}会走路了`],
+    ['One\nTwo', 'zoo', 'One\nTwo'],
+  ])('shows a note from near its match (%#)', (note, query, excerpt) => {
+    expect(excerptOf({ title: 'At the zoo', note }, query)).toBe(excerpt);
   });
 
   it('takes a pasted page as a query', async () => {
@@ -207,6 +301,8 @@ describe('suggestions', () => {
     ['first  STEPS', null, 'first:walking'],
     ['First steps at Grandma’s', 'first:walking', 'first:walking'],
     ['First snow', 'first:walking', null],
+    ['Helped bake bread', 'first:standingHelped', null],
+    ['Sat on Santa’s lap', 'first:sitting', null],
     ['First tooth', 'first:walking', 'first:tooth'],
     ['Cake everywhere', 'day:birthday:1', 'day:birthday:1'],
   ])('"%s", begun from %s, has the source %s', (title, begun, source) => {

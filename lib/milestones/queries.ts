@@ -1,15 +1,35 @@
+import type { CalendarDate } from '@/domain/calendar';
 import type { Entry } from '@/domain/entities';
-import { anniversaryOf, ownDay, parseDayKey, type ComputedDay } from '@/domain/milestones/days';
+import {
+  anniversaryOf,
+  ownDay,
+  parseDayKey,
+  planOf,
+  type ComputedDay,
+  type Plan,
+} from '@/domain/milestones/days';
+import { BIRTH_KEY } from '@/domain/milestones/source-keys';
 import { findEntry, listEntries, type EntryFilter } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
 
 type Milestone = Entry<'milestone'>;
+type Baby = Pick<Entry<'baby'>, 'id' | 'birthDate' | 'born'>;
 
 export const NOT_PLANNED = "payload ->> 'planned' IS NOT 1";
 
 /** The milestones that have happened, which are all that a story or a book may show. */
 export function storyFilter(babyId: string): EntryFilter {
   return { babyId, where: [NOT_PLANNED] };
+}
+
+/** Soonest first. */
+export async function readPlans(
+  db: Reader,
+  babyId: string,
+  range: Pick<EntryFilter, 'from' | 'before' | 'limit'> = {},
+): Promise<Plan<Milestone>[]> {
+  const filter: EntryFilter = { ...range, babyId, oldestFirst: true, where: [`NOT (${NOT_PLANNED})`] };
+  return (await listEntries(db, 'milestone', filter)).map(planOf);
 }
 
 /** The milestone, or the plan, that was saved from a computed day or the birth. */
@@ -21,12 +41,19 @@ export async function findSavedDay(db: Reader, babyId: string, sourceKey: string
 /** Null when the key names no day of this baby's. */
 export async function computeDay(
   db: Reader,
-  baby: Pick<Entry<'baby'>, 'id' | 'birthDate'>,
+  baby: Baby,
   key: string,
 ): Promise<ComputedDay<Milestone> | null> {
   const address = parseDayKey(key);
   if (!address) return null;
-  if (address.kind !== 'anniversary') return ownDay(baby.birthDate, address.kind, address.count);
+  if (address.kind !== 'anniversary')
+    return baby.born ? ownDay(baby.birthDate, address.kind, address.count) : null;
   const milestone = await findEntry(db, 'milestone', address.milestoneId);
-  return milestone?.babyId === baby.id ? anniversaryOf(milestone, address.count) : null;
+  return milestone?.babyId === baby.id && !milestone.planned ? anniversaryOf(milestone, address.count) : null;
+}
+
+/** The date of a computed day, or of the birth. */
+export async function computeDate(db: Reader, baby: Baby, key: string): Promise<CalendarDate | null> {
+  if (key === BIRTH_KEY) return baby.born ? baby.birthDate : null;
+  return (await computeDay(db, baby, key))?.date ?? null;
 }

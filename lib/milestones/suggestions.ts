@@ -47,7 +47,7 @@ export function firstsMatching(firsts: First[], typed: string): First[] {
 
 /**
  * The source of a milestone that began from `sourceKey` and now has this title.
- * "First steps at Grandma's" is still the first steps; "First snow" is not.
+ * "First steps at Grandma's" is still the first steps; "First snow" is not, nor is "Stood on a chair" "Stood with help".
  */
 export function sourceFor(title: string, sourceKey: string | null): string | null {
   if (isComputedDay(sourceKey)) return sourceKey;
@@ -57,5 +57,5 @@ export function sourceFor(title: string, sourceKey: string | null): string | nul
   if (!picked) return null;
   const common = wordsOf(t('milestones.commonWords'));
   const telling = wordsOf(firstTitle(picked)).filter((word) => !common.includes(word));
-  return wordsOf(title).some((word) => telling.some((known) => word.startsWith(known))) ? sourceKey : null;
+  return telling.every((known) => wordsOf(title).some((word) => word.startsWith(known))) ? sourceKey : null;
 }

@@ -3,7 +3,7 @@ import { chapterOn } from '@/domain/milestones/chapters';
 import { anniversaryOf, ownDay } from '@/domain/milestones/days';
 import { inEveryZone } from '@/e2e/support/dates';
 import { formatAge, formatAgeToday, formatDate } from '@/lib/kit/text/format';
-import { chapterHeading, dayTitle, fittedDayTitle, formatDistance } from './words';
+import { chapterHeading, dayTitle, fittedDayTitle, formatDistance, ownDayTitled } from './words';
 
 vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
 
@@ -64,7 +64,7 @@ it.each([
   ['2025-07-15', '18 months old'],
   ['2026-11-30', '2 years old'],
 ])('born 2024-01-01, %s is in the chapter "%s"', (date, heading) => {
-  expect(chapterHeading(chapterOn('2024-01-01', date))).toBe(heading);
+  expect(chapterHeading(chapterOn({ birthDate: '2024-01-01', born: true }, date))).toBe(heading);
 });
 
 it('names birthdays with the right ordinal', () => {
@@ -79,4 +79,19 @@ it('quotes a title as it was typed, and shortens it only to fit a saved annivers
   for (const title of ['$t(common.save)', '{{anniversary}}', '$& $1']) {
     expect(dayTitle(of(title))).toBe(`${title}, 2nd anniversary`);
   }
+});
+
+it.each([
+  ['1st birthday', '2025-01-01', 'day:birthday:1'],
+  ['First Birthday! 🎂', '2025-01-01', 'day:birthday:1'],
+  ['One year old', '2025-01-01', 'day:birthday:1'],
+  ['1 month old', '2024-02-01', 'day:months:1'],
+  ['100 days', '2024-04-09', 'day:dayNumber:100'],
+  ['Day 1000', '2026-09-26', 'day:dayNumber:1000'],
+  ['1st birthday', '2025-01-04', undefined],
+  ['2nd birthday', '2025-01-01', undefined],
+  ['First birthday cake', '2025-01-01', undefined],
+  ['🎉', '2025-01-01', undefined],
+])('born 2024-01-01, "%s" on %s counts as %s', (title, date, key) => {
+  expect(ownDayTitled('2024-01-01', { title, date })?.key).toBe(key);
 });

@@ -2,7 +2,9 @@ import { daysBetween, type CalendarDate } from '@/domain/calendar';
 import { MILESTONE_TITLE } from '@/domain/entities/milestone';
 import { characterCount } from '@/domain/input/text';
 import type { Chapter } from '@/domain/milestones/chapters';
-import type { ComputedDay, Dated } from '@/domain/milestones/days';
+import { ownDaysIn, type Dated, type Day, type OwnDay } from '@/domain/milestones/days';
+import { wordsOf } from '@/domain/milestones/search';
+import { parseAge } from '@/domain/milestones/typed-age';
 import { t } from '@/lib/kit/text/i18n';
 
 export function chapterHeading(chapter: Chapter): string {
@@ -38,7 +40,8 @@ export function anniversaryName(years: number): string {
 }
 
 /** "3 months old", "Day 100", "1st birthday" or "First smile, 1st anniversary". */
-export function dayTitle(day: ComputedDay<Dated & { title: string }>): string {
+export function dayTitle(day: Day<Dated & { title: string }>): string {
+  if (day.kind === 'plan') return day.milestone.title;
   const { count } = day;
   if (day.kind === 'anniversary') {
     return t('milestones.days.anniversaryOf', {
@@ -53,11 +56,41 @@ export function dayTitle(day: ComputedDay<Dated & { title: string }>): string {
 }
 
 /** The day's title within a milestone's limit. What gives way is the title that an anniversary quotes. */
-export function fittedDayTitle(day: ComputedDay<Dated & { title: string }>): string {
+export function fittedDayTitle(day: Day<Dated & { title: string }>): string {
   const excess = characterCount(dayTitle(day)) - MILESTONE_TITLE.max;
   if (excess <= 0 || day.kind !== 'anniversary') return dayTitle(day);
   const start = Array.from(day.milestone.title)
     .slice(0, -excess - 1)
     .join('');
   return dayTitle({ ...day, milestone: { ...day.milestone, title: `${start.trimEnd()}…` } });
+}
+
+type Titled = { title: string; date: CalendarDate };
+
+const lettersOf = (text: string): string =>
+  wordsOf(text)
+    .join('')
+    .replace(/[^\p{L}\p{N}]/gu, '');
+
+function namesOf(day: OwnDay): string[] {
+  const { kind, count } = day;
+  const spelt = t('milestones.days.speltBirthdays', { returnObjects: true })[count - 1];
+  if (kind === 'dayNumber') return [dayTitle(day), t('milestones.days.manyDays', { days: count })];
+  return kind === 'birthday' && spelt ? [dayTitle(day), spelt] : [dayTitle(day)];
+}
+
+/** The baby's own day on that date, if the title names it: "1st birthday", "First birthday!" or "One year old". */
+export function ownDayTitled(birthDate: CalendarDate, { title, date }: Titled): OwnDay | undefined {
+  const [day] = ownDaysIn(birthDate, { from: date, until: date });
+  if (!day) return undefined;
+  const isAge = parseAge(title.replace(/[^\p{L}\p{N}]+$/u, ''), birthDate).value === date;
+  return isAge || namesOf(day).map(lettersOf).includes(lettersOf(title)) ? day : undefined;
+}
+
+/** Then nothing beside it need say the age again. */
+export function titleSaysAge(birthDate: CalendarDate, milestone: Titled): boolean {
+  return (
+    parseAge(milestone.title, birthDate).value === milestone.date ||
+    ownDayTitled(birthDate, milestone) !== undefined
+  );
 }

@@ -14,6 +14,7 @@ import { loadDrafts } from '@/lib/kit/forms/draft-store';
 import { loadPreferences } from '@/lib/kit/live/preferences';
 import { keepQueriesFresh } from '@/lib/kit/live/queries';
 import { membershipWorker } from '@/lib/membership/worker';
+import { keepSettlingSavedDays } from '@/lib/milestones/worker';
 import { photoWorker } from '@/lib/photos/worker';
 import { reminderWorker } from '@/lib/reminders/worker';
 import { keepSyncing, tellOfLosses } from './sync-triggers';
@@ -36,6 +37,7 @@ export const sessionWorkers: SessionWorker[] = [
   { start: keepSettlingStops },
   { start: keepSettlingBirthRecords },
   { start: keepSyncing },
+  { start: keepSettlingSavedDays },
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },
   { erase: erasePickerCache },

@@ -9,9 +9,10 @@ import { EmptyState } from '@/components/kit/EmptyState';
 import { ListPage } from '@/components/kit/ListPage';
 import { Column } from '@/components/kit/Stacks';
 import { TextField } from '@/components/kit/TextField';
-import { BirthCard } from '@/components/milestones/BirthCard';
 import { ComingDaysLink } from '@/components/milestones/ComingDaysLink';
 import { StoryItem } from '@/components/milestones/StoryItem';
+import { EmptyStory, PhotoShortcuts } from '@/components/milestones/WaysIn';
+import { excerptOf } from '@/domain/milestones/search';
 import type { StoryRow } from '@/domain/milestones/story';
 import { useBaby } from '@/lib/family/babies';
 import { useToday } from '@/lib/kit/live/clock';
@@ -58,14 +59,7 @@ export default function Story(): ReactElement {
       body={t('milestones.story.noMatchBody')}
     />
   ) : (
-    <Column gap="snug">
-      <EmptyState
-        icon="star"
-        title={t('milestones.story.emptyTitle', { name: baby.name })}
-        body={t('milestones.story.emptyBody')}
-      />
-      <BirthCard baby={baby} today={today} />
-    </Column>
+    <EmptyStory key={baby.id} baby={baby} today={today} />
   );
 
   return (
@@ -89,11 +83,19 @@ export default function Story(): ReactElement {
           ) : (
             <ComingDaysLink baby={baby} today={today} />
           )}
+          {!searching && baby.born && Boolean(rows?.length) && <PhotoShortcuts />}
         </Column>
       }
       listRef={list}
       items={rows}
-      renderItem={(row) => <StoryItem row={row} baby={baby} today={today} />}
+      renderItem={(row) => (
+        <StoryItem
+          row={row}
+          baby={baby}
+          today={today}
+          excerpt={query && row.kind === 'milestone' ? excerptOf(row.milestone, query) : undefined}
+        />
+      )}
       loadMore={loadMore}
       empty={empty}
     />

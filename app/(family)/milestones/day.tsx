@@ -17,7 +17,7 @@ export default function OneDay(): ReactElement {
   const { baby: babyId, day: key = '' } = useLocalSearchParams<{ baby?: string; day?: string }>();
   const baby = useBabies().find(({ id }) => id === babyId);
   const today = useToday();
-  const day = useStored(['milestone'], ['day', babyId, baby?.birthDate, key], async (db) =>
+  const day = useStored(['milestone'], ['day', baby, key], async (db) =>
     baby ? readDay(db, baby, key) : null,
   );
 
@@ -36,9 +36,7 @@ export default function OneDay(): ReactElement {
       footer={canAct && <DayAction babyId={baby.id} day={day} />}
     >
       <DayHero day={day} today={today} />
-      {day.kind === 'anniversary' && (
-        <MilestoneCard milestone={day.milestone} birthDate={baby.birthDate} today={today} />
-      )}
+      {day.kind === 'anniversary' && <MilestoneCard milestone={day.milestone} baby={baby} today={today} />}
       {!canAct && (
         <Text color="quiet" textAlign="center">
           {t('milestones.coming.notYet')}

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/kit/Button';
 import { EmptyState } from '@/components/kit/EmptyState';
 import { ListPage } from '@/components/kit/ListPage';
+import { Column } from '@/components/kit/Stacks';
 import { Text } from '@/components/kit/Text';
 import { DayRow } from '@/components/milestones/DayRow';
+import { BringBackButton } from '@/components/milestones/PassedDaysLinks';
 import { useBaby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
 import { useToday } from '@/lib/kit/live/clock';
@@ -16,8 +18,8 @@ export default function PassedDays(): ReactElement {
   const { t } = useTranslation();
   const baby = useBaby();
   const today = useToday();
-  const days = usePassedDays(baby, today);
-  const unsaved = days?.filter(({ savedId }) => !savedId) ?? [];
+  const passed = usePassedDays(baby, today);
+  const { listed: days, unsaved = [], dismissed = [] } = passed ?? {};
   return (
     <ListPage
       title={t('milestones.passed.title')}
@@ -28,12 +30,17 @@ export default function PassedDays(): ReactElement {
         ) : undefined
       }
       footer={
-        unsaved.length > 0 && (
-          <Button
-            kind="soft"
-            label={t('milestones.passed.dismissAll')}
-            onPress={() => attempt(() => dismissDays(baby.id, unsaved))}
-          />
+        unsaved.length + dismissed.length > 0 && (
+          <Column>
+            <BringBackButton babyId={baby.id} passed={passed} />
+            {unsaved.length > 0 && (
+              <Button
+                kind="soft"
+                label={t('milestones.passed.dismissAll')}
+                onPress={() => attempt(() => dismissDays(baby.id, unsaved))}
+              />
+            )}
+          </Column>
         )
       }
       items={days}

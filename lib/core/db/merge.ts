@@ -18,6 +18,8 @@ export interface Merged {
   queued: Queued | null;
   /** The fields of the user's edit that gave way. */
   lost: string[];
+  /** The fields whose value does justice to both edits. */
+  agreed?: string[];
 }
 
 /** `wanted`, or 1 ms past `previous` if that is later, so that a wrong clock cannot freeze an entry. */
@@ -85,7 +87,8 @@ export function merge(local: Change, queued: Queued, remote: Change): Merged {
   const { payload: theirs } = remote;
   if (local.deleted || !ours || !theirs) return takeLaterWhole();
 
-  const { outranks, typedFields = [] } = definitionOf(local.entity);
+  const { outranks, reconcile, typedFields = [] } = definitionOf(local.entity);
+  const agreed = reconcile?.(ours, theirs, base?.payload ?? null) ?? {};
   const isFirst = base ? undefined : outranks?.(ours, theirs);
   const isRanked = (field: string): boolean => isFirst !== undefined && !typedFields.includes(field);
   // Two phones that each made the entry both began without words, so an empty note erases none.
@@ -98,18 +101,18 @@ export function merge(local: Change, queued: Queued, remote: Change): Merged {
         (touched[field] ?? '') > remote.updatedAt ||
         Boolean(start && isSameValue(start[field], theirs[field]));
   const contested = differingFields(ours, theirs).filter(
-    (field) => field in touched && (isFirst === undefined || ours[field] !== start?.[field]),
+    (field) =>
+      field in touched && !(field in agreed) && (isFirst === undefined || ours[field] !== start?.[field]),
   );
   const standing = contested.filter(stands);
   const lost = contested.filter((field) => !standing.includes(field) && !isRanked(field));
-  const kept = Object.entries(touched).filter(([part]) => standing.includes(part.replace(/\/.*/, '')));
+  const sent = [...standing, ...Object.keys(agreed)];
+  const kept = Object.entries(touched).filter(([part]) => sent.includes(part.replace(/\/.*/, '')));
 
-  const mixed = layOver(
-    theirs,
-    ours,
-    kept.map(([part]) => part),
-  );
-  if (differingFields(mixed, theirs).length === 0) return takeRemote(lost);
+  const parts = kept.map(([part]) => part);
+  const mixed = { ...layOver(theirs, ours, parts), ...agreed };
+  if (differingFields(mixed, theirs).length === 0)
+    return { ...takeRemote(lost), agreed: Object.keys(agreed) };
   const { known } = parsePayload(local.entity, mixed);
   if (!known) return takeLaterWhole();
   return {
@@ -120,5 +123,6 @@ export function merge(local: Change, queued: Queued, remote: Change): Merged {
     },
     queued: { base: remote, touched: Object.fromEntries(kept) },
     lost,
+    agreed: Object.keys(agreed),
   };
 }

@@ -23,13 +23,15 @@ function completed(remote: Change, local: LocalEntry | undefined): Change {
 async function reportLosses(
   tx: Transaction,
   [ours, queued, theirs]: [Change, Queued, Change],
-  { version, lost }: Merged,
+  { version, lost, agreed = [] }: Merged,
 ): Promise<void> {
   const recall = (words: Words): ReturnType<typeof recallWords> => recallWords(tx, fingerprintOf(words));
   const { base, touched, resent } = queued;
+  const leftOutOf = (side: Change): Words[] =>
+    wordsOnlyIn(side, version).filter(({ field }) => !agreed.includes(field));
 
   const reported: string[] = [];
-  for (const words of wordsOnlyIn(ours, version)) {
+  for (const words of leftOutOf(ours)) {
     // What the user wrote and had sent is at stake too, on a server that may never have shown it to anyone.
     if (!(words.field in touched) && !(resent && (await recall(words)) === 'typed')) continue;
     await reportConflict(tx, words, version, 'lost');
@@ -40,7 +42,7 @@ async function reportLosses(
 
   // An answer that was overtaken holds words that others have since replaced.
   if (!resent && base && theirs.updatedAt < base.updatedAt) return;
-  for (const words of wordsOnlyIn(theirs, version)) {
+  for (const words of leftOutOf(theirs)) {
     if (base?.payload?.[words.field] === words.text || (await recall(words)) !== 'unseen') continue;
     const winner = wordsOnlyIn(version, theirs).find(({ field }) => field === words.field);
     const isOurs =
