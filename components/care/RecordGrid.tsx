@@ -1,18 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { RecordType } from '@/domain/entities/record';
 import { recordName } from '@/lib/care/describe';
-import { useLook } from '@/lib/kit/theme/look';
+import { useIsRoomy } from '@/lib/kit/theme/look';
 import { tintOf } from '@/lib/kit/theme/tints';
 import { Icon } from '../kit/Icon';
 import { CARD_SURFACE, Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
 import { Text } from '../kit/Text';
 import { Pictogram } from './Pictogram';
-
-// The screen width, at normal text size, below which the longest name no longer fits a quarter.
-const FOUR_COLUMNS_FROM = 340;
 
 interface RecordGridProps {
   label: string;
@@ -33,9 +29,7 @@ export const RecordGrid = memo(function RecordGrid({
   onPick,
 }: RecordGridProps): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / (useLook().textScale * fontScale) >= FOUR_COLUMNS_FROM;
-  const [columns, flexBasis] = roomy ? ([4, '22%'] as const) : ([3, '30%'] as const);
+  const [columns, flexBasis] = useIsRoomy() ? ([4, '22%'] as const) : ([3, '30%'] as const);
   const blanks = (columns - (types.length % columns)) % columns;
   return (
     <Row role="group" aria-label={label} flexWrap="wrap" alignItems="stretch" gap="tight">

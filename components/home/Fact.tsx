@@ -6,11 +6,13 @@ import { stopFromHome } from '@/lib/care/timer-actions';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { useNow } from '@/lib/kit/live/clock';
 import { tintOf } from '@/lib/kit/theme/tints';
+import { Figure } from '../care/Figure';
 import { withUnitsAttached } from '../care/FigureTable';
+import { Pictogram } from '../care/Pictogram';
 import { IconButton } from '../kit/Button';
-import { Row } from '../kit/Stacks';
+import { Column, Row } from '../kit/Stacks';
 import { Tappable } from '../kit/Tappable';
-import { Text } from '../kit/Text';
+import { Overline, Text } from '../kit/Text';
 
 const CLOCK_STEP_MS = 10_000;
 
@@ -19,8 +21,10 @@ export function useSecondsSince(instant: string): number {
 }
 
 export interface FactProps {
-  /** Gives the tint. */
+  /** Gives the picture and its tint. */
   type: RecordType;
+  /** The card's big number, half of a line, or a line of its own. */
+  shape?: 'big' | 'half' | 'line';
   title: string;
   /** What a screen reader hears in place of the title. */
   spoken?: string;
@@ -31,32 +35,52 @@ export interface FactProps {
   children?: ReactNode;
 }
 
-/** One thing that a caregiver who takes over must know. In a row that wraps, two share a line. */
-export function Fact({ type, title, spoken, value, detail, onPress, children }: FactProps): ReactElement {
-  const { ink, wash } = tintOf(type);
+function Words({ shape, title, value, detail }: FactProps): ReactElement {
+  if (shape === 'big') {
+    return (
+      <Column flex={1}>
+        <Overline>{title}</Overline>
+        <Figure text={value} />
+      </Column>
+    );
+  }
   return (
-    <Row flexGrow={1} flexBasis="48%" alignItems="stretch" borderRadius="field" backgroundColor={wash}>
+    <Row flex={1} flexWrap="wrap" justifyContent="space-between" columnGap="tight">
+      <Column flexShrink={1} flexBasis={shape === 'half' ? '100%' : 'auto'}>
+        <Text size="small" color={shape === 'half' ? 'quiet' : 'ink'} numberOfLines={3}>
+          {title}
+        </Text>
+        {detail && (
+          <Text size="small" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      <Text bold>{withUnitsAttached(value)}</Text>
+    </Row>
+  );
+}
+
+/** One thing that a caregiver who takes over must know. It stands in a row that wraps. */
+export function Fact(fact: FactProps): ReactElement {
+  const { type, shape = 'line', title, spoken, value, detail, onPress, children } = fact;
+  // "2 h 30 min ago" is longer than the time awake beside it.
+  const half = type === 'diaper' ? '53%' : '47%';
+  const hasRoomForPicture = shape === 'line' || (shape === 'half' && !children);
+  return (
+    <Row flexGrow={1} flexBasis={shape === 'half' ? half : '100%'}>
       <Tappable
-        springs
         label={[spoken ?? title, value, detail].filter(Boolean).join(', ')}
         onPress={onPress}
         flex={1}
-        paddingVertical="tight"
-        paddingLeft="cozy"
-        paddingRight={children ? 0 : 'tight'}
-        borderRadius="field"
+        flexDirection="row"
+        alignItems="center"
+        gap="tight"
+        minHeight="compact"
+        paddingVertical={shape === 'line' ? 'tight' : 'hair'}
       >
-        <Text size="small" color={ink} numberOfLines={3}>
-          {title}
-        </Text>
-        <Row flexWrap="wrap" alignItems="baseline" columnGap="snug">
-          <Text bold>{withUnitsAttached(value)}</Text>
-          {detail && (
-            <Text size="small" color="quiet">
-              {detail}
-            </Text>
-          )}
-        </Row>
+        {hasRoomForPicture && <Pictogram type={type} />}
+        <Words {...fact} />
       </Tappable>
       {children}
     </Row>
@@ -68,25 +92,27 @@ export function PastFact({ time, ...fact }: Omit<FactProps, 'value'> & { time: s
   return <Fact {...fact} value={formatAgo(useSecondsSince(time))} />;
 }
 
-interface TimerFactProps {
+interface TimerFactProps extends Pick<FactProps, 'shape' | 'onPress'> {
   timer: Timer;
   words: Record<'running' | 'paused' | 'stop', string>;
-  onPress(): void;
 }
 
 /** How long a timer has run, or since when it is paused, with its Stop. */
-export function TimerFact({ timer, words, onPress }: TimerFactProps): ReactElement {
+export function TimerFact({ timer, words, ...fact }: TimerFactProps): ReactElement {
   const now = useNow(CLOCK_STEP_MS);
   const [stop] = useAction(() => stopFromHome(timer));
+  const { ink, wash } = tintOf(timer.type);
   const [title, value] = isRunning(timer)
     ? [words.running, formatDuration(elapsedSeconds(timer, now))]
     : [words.paused, formatAgo((now - countedUntil(timer, now)) / 1000)];
   return (
-    <Fact type={timer.type} title={title} value={value} onPress={onPress}>
+    <Fact {...fact} type={timer.type} title={title} value={value}>
       <IconButton
-        icon="stop-circle"
-        color={tintOf(timer.type).ink}
+        icon="stop"
+        color={ink}
+        backgroundColor={wash}
         width="compact"
+        minHeight="compact"
         label={words.stop}
         onPress={stop}
       />

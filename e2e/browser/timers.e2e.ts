@@ -251,10 +251,7 @@ test("a sleep timer is stopped from another caregiver's Home, which says if it o
   await expect(button(page, 'Stop sleep timer')).toBeHidden();
 });
 
-test("each twin's Home shows only their own timer, and one can be discarded", async ({
-  openPhone,
-  owner,
-}) => {
+test('each twin has their own timer, and one can be discarded', async ({ openPhone, owner }) => {
   const leo = { familyId: owner.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-01-02' };
   await owner.store([
     change('baby', leo),

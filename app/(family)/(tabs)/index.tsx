@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExpectingHome } from '@/components/birth/ExpectingHome';
+import { FeverLine } from '@/components/care/FeverLine';
 import { RecordGrid } from '@/components/care/RecordGrid';
 import { RemovalNews } from '@/components/family/RemovedBabies';
-import { CareFacts } from '@/components/home/CareFacts';
-import { FeedCard } from '@/components/home/FeedCard';
+import { GlanceCard } from '@/components/home/GlanceCard';
 import { HomeHeading } from '@/components/home/HomeHeading';
 import { HomeTotals } from '@/components/home/HomeTotals';
 import { MainButton } from '@/components/home/MainButton';
@@ -38,10 +38,8 @@ function DailyCare(): ReactElement {
       <Column gap="snug">
         {glance && (
           <>
-            <Column gap="tight">
-              <FeedCard glance={glance} />
-              <CareFacts glance={glance} />
-            </Column>
+            <GlanceCard glance={glance} />
+            {glance.fever && <FeverLine reading={glance.fever.reading} />}
             <Row gap="tight" alignItems="stretch">
               <MainButton glance={glance} />
               <OtherRecords />

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { palettes, type Palette } from './palettes';
 import { LARGE_TEXT } from './tokens';
@@ -47,4 +47,13 @@ export function useChosenLook(): Look {
 
 export function useLook(): Look {
   return useContext(LookContext);
+}
+
+// The screen width, at normal text size, below which a tile's longest name no longer fits a quarter.
+const ROOMY_FROM = 340;
+
+/** False on a narrow screen or in large text, where fewer things fit side by side. */
+export function useIsRoomy(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / (useLook().textScale * fontScale) >= ROOMY_FROM;
 }

@@ -6,7 +6,6 @@ export const home = {
     before: 'Feed before: {{moment}} · {{values}}',
     none: 'No feeds yet',
     noneHint: 'Start the timer, or tap Formula below.',
-    noneHintForToddler: 'For a meal, tap Other and then Solids.',
     at: '{{day}}, {{time}}',
     endedOn: { left: 'Last side: left', right: 'Last side: right' },
   },

@@ -9,6 +9,7 @@ import type { CareRecord } from '@/lib/care/queries';
 import { useToday } from '@/lib/kit/live/clock';
 import { formatDay, formatTime } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
+import { SPACE } from '@/lib/kit/theme/tokens';
 import { formatMoment } from '@/lib/reminders/wording';
 import { Figure } from '../care/Figure';
 import { StatusPill } from '../care/StatusPill';
@@ -16,6 +17,7 @@ import { TimerCard } from '../care/TimerCard';
 import { Card, Column, Row } from '../kit/Stacks';
 import { Overline, Text } from '../kit/Text';
 import { NextReminder } from '../reminders/NextReminder';
+import { AwakeOrAsleep, CareFacts } from './CareFacts';
 import { useSecondsSince } from './Fact';
 import { SameAgain } from './MainButton';
 
@@ -24,6 +26,7 @@ function LastFeed({ feed, offersAgain }: { feed: CareRecord; offersAgain: boolea
   const values = describeRecord(feed, useUnits());
   const side = feed.type === 'breast' && lastSideOf(feed);
   const day = formatDay(localDateOf(feed.time), useToday(), 'short');
+  const again = offersAgain && (feed.type === 'formula' || feed.type === 'bottle') && feed;
   const seconds = useSecondsSince(feed.time);
   return (
     <Column>
@@ -34,27 +37,54 @@ function LastFeed({ feed, offersAgain }: { feed: CareRecord; offersAgain: boolea
       <Figure text={formatAgo(seconds)} />
       <Row gap="tight">
         <Row flex={1} flexWrap="wrap" columnGap="snug" alignItems="baseline" justifyContent="space-between">
-          <Text>{values}</Text>
+          <Text flexBasis={again ? '100%' : 'auto'}>{values}</Text>
           <Text size="small" color="quiet">
             {t('home.feed.at', { day, time: formatTime(feed.time) })}
           </Text>
         </Row>
-        {offersAgain && (feed.type === 'formula' || feed.type === 'bottle') && (
-          <SameAgain bottle={feed} kind="soft" minHeight="compact" paddingHorizontal="snug" />
-        )}
+        {again && <SameAgain bottle={again} kind="soft" minHeight="compact" paddingHorizontal="snug" />}
       </Row>
     </Column>
   );
 }
 
-/** Home's one big number: the last feed, or the feed that is being timed. */
-export function FeedCard({ glance }: { glance: Glance }): ReactElement {
+function Headline({ glance }: { glance: Glance }): ReactElement {
+  const { t } = useTranslation();
+  const { mainAction } = glance;
+  const feed = mainAction === 'meal' ? glance.meal : glance.feed;
+  if (mainAction === 'sleep') {
+    return (
+      <Row>
+        <AwakeOrAsleep glance={glance} shape="big" />
+      </Row>
+    );
+  }
+  if (feed) return <LastFeed feed={feed} offersAgain={mainAction !== 'bottle'} />;
+  return (
+    <Column gap="hair">
+      <Overline>{t('home.feed.last')}</Overline>
+      <Figure text={t('home.feed.none')} />
+      <Text color="quiet">{t('home.feed.noneHint')}</Text>
+    </Column>
+  );
+}
+
+/** Home's one card. Its big number is the feed that is being timed, or else belongs to the wide button. */
+export function GlanceCard({ glance }: { glance: Glance }): ReactElement {
   const { t } = useTranslation();
   const units = useUnits();
   const today = useToday();
-  const { babyId, mainAction, timers } = glance;
-  const feed = mainAction === 'meal' ? glance.meal : glance.feed;
+  const { babyId, feed, timers } = glance;
   const timer = timers.breast;
+  const rest = (
+    <Column gap="hair">
+      {/* The line's own padding would set its bell off from the pictures below. */}
+      <Column marginHorizontal={-SPACE.snug}>
+        <NextReminder />
+      </Column>
+      <CareFacts glance={glance} />
+    </Column>
+  );
   if (timer) {
     return (
       <TimerCard babyId={babyId} type="breast" timer={timer} onCorrect={() => openRecordForm('breast')}>
@@ -68,25 +98,15 @@ export function FeedCard({ glance }: { glance: Glance }): ReactElement {
               })}
             </Text>
           )}
-          <NextReminder />
+          {rest}
         </Column>
       </TimerCard>
     );
   }
   return (
-    <Card gap="hair" paddingTop="snug" paddingBottom="tight">
-      {feed ? (
-        <LastFeed feed={feed} offersAgain={mainAction !== 'bottle'} />
-      ) : (
-        <Column gap="hair">
-          <Overline>{t('home.feed.last')}</Overline>
-          <Figure text={t('home.feed.none')} />
-          <Text color="quiet">
-            {t(mainAction === 'sleep' ? 'home.feed.noneHintForToddler' : 'home.feed.noneHint')}
-          </Text>
-        </Column>
-      )}
-      <NextReminder />
+    <Card gap={0} paddingTop="snug" paddingBottom="tight">
+      <Headline glance={glance} />
+      {rest}
     </Card>
   );
 }
