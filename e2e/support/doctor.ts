@@ -23,6 +23,7 @@ export const baby = {
   name: 'Mia',
   sex: 'girl',
   birthDate: '2024-01-01',
+  born: true,
   authorId: null,
 } as const;
 
