@@ -175,7 +175,7 @@ inEveryZone(() => {
           const inTimeline = String(describeTotals(onHome, units)).replace(/\s/g, ' ');
           for (const name of ['Formula', 'Breast milk', 'Pumped', 'At the breast'])
             expect(`–${inTimeline}`).toContain(shown(name));
-          const inSheet = rows.filter((line) => line.Date === date && line.Type === 'Diaper');
+          const inSheet = rows.filter((line) => line.Date === date && line.Entry === 'Diaper');
           expect(inSheet).toHaveLength(totals.diapers);
         }
 
