@@ -32,7 +32,8 @@ export class Header {
       };
       const short = keywordOf(plain.replace(BRACKETED, ''));
       if (this.named.get(key)?.key !== key) this.named.set(key, column);
-      if (!this.named.has(short)) this.named.set(short, column);
+      for (const alias of [short, key.replaceAll(' ', '')])
+        if (!this.named.has(alias)) this.named.set(alias, column);
       return column;
     });
     this.columns.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key) || a.at - b.at);

@@ -79,9 +79,16 @@ export function quantityOf(text: string, measure: Measure, unit = ''): number {
   return text === '' ? 0 : quantities(measure)(unit)(text);
 }
 
+/** The apps count minutes and seconds whole, so `5,400` is a spreadsheet's thousands. */
+function counted(text: string): string {
+  const [only, next] = termsOf(text);
+  return only && !next ? `${only.count} ${only.unit}` : text;
+}
+
 const lengths = remembering((unit: string) =>
   remembering((text: string) => {
-    const seconds = text.length > LONGEST_VALUE ? undefined : parseDuration(withUnit(text, unit)).value;
+    const seconds =
+      text.length > LONGEST_VALUE ? undefined : parseDuration(withUnit(counted(text), unit)).value;
     return seconds !== undefined && seconds >= 0 ? seconds : leaveOut('length', text);
   }),
 );
@@ -91,11 +98,14 @@ export function secondsOf(text: string, unit = ''): number {
   return text === '' ? 0 : lengths(unit)(text);
 }
 
-/** A cell without what a spreadsheet changes in it: `115.0` and `115`, or `00:07` and `0:07:00`, are the same. */
+/**
+ * A cell without what a spreadsheet changes in it: `115.0` and `115`, `7,030` and `7030`, or `00:07` and `0:07:00`.
+ * A mark may stand for decimals or thousands, so of a number only the significant digits count.
+ */
 export const essenceOf = remembering((text: string) =>
   plainNumber(text)
     .toLowerCase()
     .replace(/^(\d+:\d\d):00$/, '$1')
-    .replace(/\d+(?:[.,]\d+)?/g, (digits) => String(Number(digits.replace(',', '.'))))
-    .replace(/\s+/g, ''),
+    .replace(/[\s.,']+/g, '')
+    .replace(/\d+/g, (digits) => /[1-9](\d*[1-9])?/.exec(digits)?.[0] ?? '0'),
 );

@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,6 +8,21 @@ const FIXTURES = path.resolve('domain/imports/fixtures');
 export function madeUpFiles(folder): Record<string, Buffer> {
   const names = readdirSync(path.join(FIXTURES, folder));
   return Object.fromEntries(names.map((name) => [name, readFileSync(path.join(FIXTURES, folder, name))]));
+}
+
+/** Presses the button that opens the picker, and picks these files, given by name. */
+export async function chooseFiles(page: Page, files: Record<string, string | Uint8Array>) {
+  const picker = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose (more )?files$/ }).press('Enter');
+  await (
+    await picker
+  ).setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 export const ZONE = 'America/New_York';

@@ -46,6 +46,7 @@ export async function everyRoute(user) {
     '/ledger/new',
     `/ledger/edit/${ledger.id}`,
     '/reminders',
+    '/import',
     '/membership',
     '/settings',
     `/settings/babies/edit/${baby.id}`,

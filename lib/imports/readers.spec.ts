@@ -43,6 +43,8 @@ describe('an export that went through a spreadsheet gives the same entries, ids 
         eachCell(rows, (cell) => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2')),
         { delimiter: ';' },
       ),
+    'marks between thousands': (rows) =>
+      unparse(eachCell(rows, (cell) => (/^\d+$/.test(cell) ? Number(cell).toLocaleString('en') : cell))),
     'tabs and a byte order mark': (rows) => `\ufeff${unparse(rows, { delimiter: '\t' })}`,
     'a title and empty rows': (rows) =>
       unparse([['Our log; 2025'], [], ...rows.flatMap((row) => [row, row.map(() => '')])]),
@@ -148,13 +150,13 @@ describe('ids', () => {
     );
     expect(firsts).toMatchInlineSnapshot(`
       [
-        "01bae9fa-0e99-86fb-ac13-bbecf744513e",
+        "01bae9fa-7567-85d4-beaf-56ab7e9e9c0c",
         "00000000-0496-8448-b5a0-8e8bbe535cbc",
-        "01ba29e6-39bd-8b38-9db5-aa2b49dcb0e0",
+        "01ba29e6-84b0-8ef6-916e-cf6cbc4741bf",
         "01ba47c0-ee02-8869-97e7-4a1d8d13e2f5",
         "01bae7e8-d195-8414-b6cf-a5a32dcb304c",
         "01baebf2-0439-80c1-8f6b-d45230385e72",
-        "01baebc3-2833-8131-9fb8-b93dce53b42e",
+        "01baebc3-de31-8506-87e6-1cf08bff9b6f",
       ]
     `);
   });
@@ -165,7 +167,7 @@ describe('nothing is dropped in silence', () => {
     const notes = async (folder) =>
       (await readExports(madeUpFiles(folder))).entries.map(({ payload }) => payload.note).filter(Boolean);
     expect(await notes('huckleberry')).toEqual([
-      'Woke once\nthen settled · Start Location: Bottle',
+      'Woke once\nthen settled · Start location: Bottle',
       'Both, pee:small poo:medium · Runny',
       '=1+1',
     ]);

@@ -2,13 +2,13 @@ import { exportWorker } from '@/lib/archive/exporting';
 import { keepSettlingStops } from '@/lib/care/crossed-stops';
 import { takeNotesFromOldDrafts } from '@/lib/care/timer-notes';
 import { deleteSetAsideStore } from '@/lib/core/db/open';
-import { eraseChosenFiles } from '@/lib/core/device/chosen-files';
 import { setCrashReportUser } from '@/lib/core/device/crash-reports';
 import { erasePickerCache } from '@/lib/core/device/picker-cache';
 import { eraseSharedFiles } from '@/lib/core/device/share';
 import type { SessionWorker } from '@/lib/core/session/state';
 import { preloadBabies } from '@/lib/family/babies';
 import { keepSettlingBirthRecords } from '@/lib/family/birth-records';
+import { importWorker } from '@/lib/imports/importing';
 import { keepErasingExpired } from '@/lib/kit/forms/deleting';
 import { loadDrafts } from '@/lib/kit/forms/draft-store';
 import { loadPreferences } from '@/lib/kit/live/preferences';
@@ -41,9 +41,9 @@ export const sessionWorkers: SessionWorker[] = [
   { erase: eraseSharedFiles },
   { erase: deleteSetAsideStore },
   { erase: erasePickerCache },
-  { erase: eraseChosenFiles },
   crashWorker,
   exportWorker,
+  importWorker,
   membershipWorker,
   photoWorker,
   reminderWorker,

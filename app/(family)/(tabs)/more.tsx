@@ -16,6 +16,7 @@ const DESTINATIONS = [
   ['diapers', 'layers-outline'],
   ['reminders', 'notifications-outline'],
   ['doctor', 'document-text-outline'],
+  ['import', 'download-outline'],
   ['deleted', 'trash-outline'],
   ['settings', 'settings-outline'],
 ] as const;

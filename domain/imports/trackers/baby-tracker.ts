@@ -54,6 +54,16 @@ function pumping(row: Row): Found[] {
   return pump({ left, right, total }, seconds);
 }
 
+const GROWTH = ['length', 'weight', 'head size'];
+
+function growth(row: Row): Found[] {
+  return row.each(
+    () => measured(row, 'height', 'length'),
+    () => measured(row, 'weight', 'weight'),
+    () => measured(row, 'head', 'head size'),
+  );
+}
+
 function other(row: Row): Found[] {
   const seconds = row.seconds('duration');
   return named('activity', row.nextText() || row.file.replace(/^.*[_/]|\.\w+$/g, ''), seconds);
@@ -65,13 +75,8 @@ export const babyTracker: Tracker = {
     byHeader('pump', ['start side', ...LENGTHS, ...AMOUNTS], pumping),
     byHeader('nursing', ['start side', ...LENGTHS], nursing),
     byHeader('diaper', ['status'], (row) => diaper(row.text('status'))),
-    byHeader('growth', ['length', 'weight', 'head size'], (row) =>
-      row.each(
-        () => measured(row, 'height', 'length'),
-        () => measured(row, 'weight', 'weight'),
-        () => measured(row, 'head', 'head size'),
-      ),
-    ),
+    byHeader('growth', GROWTH, growth),
+    byName('growth', GROWTH, growth),
     byHeader('medication', ['medication', 'description', 'amount'], (row) =>
       medicine(row.text('medication'), row.text('amount')),
     ),
@@ -91,6 +96,12 @@ export const babyTracker: Tracker = {
       ];
       return activity ? named('activity', activity, seconds) : sleep(seconds);
     }),
+    {
+      time: 'time',
+      needs: ['baby'],
+      fileName: fileOf('sleep|nursing|diaper|temperature'),
+      read: () => leaveOut('noColumn'),
+    },
     { time: 'time', needs: ['baby', 'amount'], read: () => leaveOut('whichMilk') },
     { time: 'time', needs: ['baby', 'note'], read: other },
   ],

@@ -112,6 +112,7 @@ export const imports = {
     garbled: 'Some of its letters are not UTF-8. Save the file as “CSV UTF-8”, and import it again.',
     quotes: 'A quotation mark in it is out of place.',
     moreCells: 'It has more cells than the header. A comma in it may lack its quotation marks.',
+    noColumn: 'The file lacks a column that this row needs. Choose the original export.',
     noDate: 'It has no date.',
     noTime: '“{{text}}” has no time of day.',
     date: '“{{text}}” cannot be read as a date and time.',

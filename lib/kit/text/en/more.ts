@@ -8,6 +8,7 @@ export const more = {
   diapers: { title: 'Diaper use', detail: 'Counts for stocking up' },
   reminders: { title: 'Reminders', detail: 'Feeds, medicine and coming days' },
   doctor: { title: 'For the doctor', detail: 'A PDF summary or a spreadsheet' },
+  import: { title: 'Import', detail: 'From another tracker, or a backup' },
   deleted: { title: 'Recently deleted', detail: 'Bring back an entry or a draft' },
   settings: { title: 'Settings', detail: 'Babies, family, units and account' },
 } as const;
