@@ -44,9 +44,7 @@ export function ExportActions(): ReactElement {
   const count = state.made.missingPhotos;
   return (
     <>
-      {(count > 0 || state.made.isBehind) && (
-        <Button kind="plain" label={t('archive.again')} onPress={start} />
-      )}
+      <Button kind="plain" label={t('archive.again')} onPress={start} />
       <Button
         icon="share-outline"
         label={count > 0 ? t('archive.missing.share', { count }) : t('archive.share')}

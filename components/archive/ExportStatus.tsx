@@ -1,35 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
 import { lastExportAt, useExportState, type Made } from '@/lib/archive/exporting';
 import type { Progress } from '@/lib/archive/packing';
 import { usePreference } from '@/lib/kit/live/preferences';
-import { formatDate } from '@/lib/kit/text/format';
-import { Icon, type IconName } from '../kit/Icon';
+import { formatDate, formatTime } from '@/lib/kit/text/format';
+import { Banner } from '../kit/Banner';
 import { ProgressBar } from '../kit/ProgressBar';
 import { Card, Column } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 
 const MEGABYTE = 1_000_000;
-
-interface BannerProps {
-  icon: IconName;
-  title: string;
-  tone?: 'accent' | 'warm';
-  children: ReactNode;
-}
-
-function Banner({ icon, title, tone = 'accent', children }: BannerProps): ReactElement {
-  return (
-    <Column backgroundColor={`${tone}Wash`} borderRadius="card" padding="cozy" gap="tight">
-      <Icon name={icon} color={tone} />
-      <Text size="lead" bold color={tone}>
-        {title}
-      </Text>
-      {children}
-    </Column>
-  );
-}
 
 function Invitation(): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +41,7 @@ function UnderWay({ share, photos }: Progress): ReactElement {
   );
 }
 
-function Result({ entries, photos, missingPhotos, bytes, isBehind }: Made): ReactElement {
+function Result({ entries, photos, missingPhotos, bytes, startedAt, isBehind }: Made): ReactElement {
   const { t } = useTranslation();
   const isWhole = missingPhotos === 0;
   const figures = [
@@ -76,7 +57,11 @@ function Result({ entries, photos, missingPhotos, bytes, isBehind }: Made): Reac
     >
       <Text>{t(isWhole ? 'archive.keepSafe' : 'archive.missing.body')}</Text>
       <Text bold>{figures.join(' · ')}</Text>
-      {isBehind && <Text size="small">{t('archive.behind')}</Text>}
+      <Text size="small">
+        {isBehind
+          ? t('archive.behind')
+          : t('archive.madeAt', { date: formatDate(localDateOf(startedAt)), time: formatTime(startedAt) })}
+      </Text>
     </Banner>
   );
 }

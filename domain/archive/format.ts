@@ -25,7 +25,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export type ArchivedEntry = Payload & { id: string };
 
-export const archivedPhotoSchema = z.object({
+export const archivedPhotoSchema = z.looseObject({
   id: idField,
   file: z.string(),
   /** These two find the file even under another name. They are null for a photo that could not be fetched. */
@@ -34,5 +34,3 @@ export const archivedPhotoSchema = z.object({
   width: z.int().min(1).max(100_000).catch(1),
   height: z.int().min(1).max(100_000).catch(1),
 });
-
-export type ArchivedPhoto = z.infer<typeof archivedPhotoSchema>;

@@ -1,10 +1,10 @@
-import { v5 } from 'uuid';
 import { definitionOf, type Payload } from '../entities';
-import { NEW_BABY, type Destination, type Incoming } from '../imports/incoming';
-import { isComputedDay } from '../milestones/source-keys';
+import { BIRTH_MEASURES, birthRecordIdOf, type BirthMeasure } from '../family/birth';
+import type { Destination, Incoming } from '../imports/incoming';
+import { dayIdOf, isComputedDay } from '../milestones/source-keys';
 import { photoIdsOf } from '../photos';
 import { reminderIdOf } from '../reminders/feeds';
-import { ANY_ID, idMaskOf } from './ids';
+import { idMaskOf, withIdsMoved, type Move } from './ids';
 
 export interface ArchivedFamily {
   familyId: string;
@@ -16,16 +16,14 @@ export interface ArchivedFamily {
 export interface Placed extends Incoming {
   /** Its baby is another than in the archive. */
   isMoved: boolean;
-  /** Its id is one that the app derives, so the family may have made the entry by itself. */
-  isDerived: boolean;
+  /** For when its id is a derived one that the family has used up. */
+  spareId: string;
 }
 
 export interface Placement {
   entries: Placed[];
-  photoIdOf(archivedId: string): string;
+  photoIdOf: Move;
 }
-
-type Move = (id: string) => string;
 
 function moveBetween(from: string, to: string): Move {
   if (from === to) return (id) => id;
@@ -33,68 +31,64 @@ function moveBetween(from: string, to: string): Move {
   return (id) => mask(unmask(id));
 }
 
-/** The id of a child that an import adds. It is new even in its own family, whose baby may be gone for good. */
-export function addedBabyId(familyId: string, archivedId: string): string {
-  return v5(archivedId, familyId);
+/** Set for the birth and the computed days, which a baby has once each. */
+export function dayKeyOf({ entity, payload }: Incoming): string | undefined {
+  const key = payload.sourceKey as string;
+  return entity === 'milestone' && isComputedDay(key) ? key : undefined;
 }
 
-function withIds(value: unknown, move: Move): unknown {
-  if (typeof value === 'string') return value.length < 36 ? value : value.replace(ANY_ID, move);
-  const hasParts = typeof value === 'object' && value !== null;
-  return hasParts ? JSON.parse(JSON.stringify(value).replace(ANY_ID, move)) : value;
+export function birthMeasureOf({ entity, payload }: Incoming): BirthMeasure | undefined {
+  return entity === 'record' && payload.bornAt ? BIRTH_MEASURES.find((name) => name in payload) : undefined;
 }
 
-/** The id that the app would give the entry by itself, if there is one. */
-function derivedIdOf(entry: Incoming, babyId: string, userId: string, move: Move): string | undefined {
-  const { entity, payload } = entry;
-  if (entity === 'reminder') return reminderIdOf(userId, babyId);
-  const sourceKey = entity === 'milestone' ? (payload.sourceKey as string) : null;
-  return isComputedDay(sourceKey) ? v5(sourceKey!.replace(ANY_ID, move), babyId) : undefined;
+/** The id that every phone would give the entry by itself, if there is one. */
+function derivedIdOf(entry: Incoming): string | undefined {
+  const { babyId, userId } = entry.payload;
+  if (entry.entity === 'reminder') return reminderIdOf(userId as string, babyId!);
+  const [key, measure] = [dayKeyOf(entry), birthMeasureOf(entry)];
+  return (key && dayIdOf(babyId!, key)) || (measure && birthRecordIdOf(babyId!, measure));
 }
+
+export const babyIdOf = ({ entity, id, payload }: Incoming): Payload['babyId'] =>
+  entity === 'baby' ? id : payload.babyId;
 
 /** An archive's entries as they are in a family: in their own with the ids that they have, elsewhere with new ones. */
 export function place(archive: ArchivedFamily, to: Destination, userId: string): Placement {
-  const babies = new Map<unknown, { id: string; move: Move }>();
-  for (const [key, choice] of Object.entries(to.babyIds)) {
-    const id = choice === NEW_BABY ? addedBabyId(to.familyId, key) : choice;
-    if (id) babies.set(key, { id, move: moveBetween(key, id) });
-  }
+  const babies = Object.entries(to.babyIds).filter((pair): pair is [string, string] => pair[1] !== null);
+  const moves = new Map<unknown, Move>(babies.map(([key, id]) => [key, moveBetween(key, id)]));
   // A family that was brought to a new server has another id, and is known by its babies.
-  const isSameFamily = [...babies].some(([key, { id }]) => key === id);
+  const isSameFamily = babies.some(([key, id]) => key === id);
   const moveInFamily = moveBetween(archive.familyId, isSameFamily ? archive.familyId : to.familyId);
+  const moveOf = (entry: Incoming): Move => moves.get(babyIdOf(entry)) ?? moveInFamily;
+  const wanted = archive.entries.filter((entry) => !babyIdOf(entry) || moves.has(babyIdOf(entry)));
 
-  const wanted = archive.entries.filter(({ entity, id, payload: { babyId } }) =>
-    entity === 'baby' ? babies.has(id) : !babyId || babies.has(babyId),
-  );
+  const newIds = new Map(wanted.map((entry) => [entry.id, moveOf(entry)(entry.id)]));
+  for (const id of archive.photoIds.concat(wanted.flatMap(({ payload }) => photoIdsOf(payload))))
+    newIds.set(id, moveInFamily(id));
+  for (const [key, id] of babies) newIds.set(key, id);
 
-  /** The ids that do not simply move with their entry's baby or family. */
-  const fixed = new Map([[archive.familyId, to.familyId]]);
-  const derived = new Set<string>();
-  for (const id of archive.photoIds) fixed.set(id, moveInFamily(id));
-  for (const [key, { id }] of babies) fixed.set(key as string, id);
-  for (const entry of wanted) {
-    for (const id of photoIdsOf(entry.payload)) fixed.set(id, moveInFamily(id));
-    const baby = babies.get(entry.payload.babyId);
-    if (!baby || baby.id === entry.payload.babyId) continue;
-    const id = derivedIdOf(entry, baby.id, userId, baby.move);
-    if (!id || derived.has(id)) continue;
-    derived.add(id);
-    fixed.set(entry.id, id);
-    const user = definitionOf(entry.entity).privateTo?.(entry.payload);
-    if (user) fixed.set(user, userId);
+  function payloadOf(entry: Incoming): Payload {
+    const payload = withIdsMoved(entry.payload, (id) => newIds.get(id) ?? moveOf(entry)(id));
+    for (const field of definitionOf(entry.entity).typedFields ?? [])
+      if (field in payload) payload[field] = entry.payload[field];
+    if (payload.familyId) payload.familyId = to.familyId;
+    if (entry.entity === 'reminder' && payload.babyId !== entry.payload.babyId) payload.userId = userId;
+    return payload;
   }
 
-  const entries = wanted.map(({ entity, id, payload }): Placed => {
-    const key = entity === 'baby' ? id : payload.babyId;
-    const baby = babies.get(key);
-    const move: Move = (old) => fixed.get(old) ?? (baby?.move ?? moveInFamily)(old);
-    const { typedFields = [] } = definitionOf(entity);
-    const placed: Payload = {};
-    for (const [field, value] of Object.entries(payload))
-      placed[field] = typedFields.includes(field) ? value : withIds(value, move);
-    const newId = move(id);
-    const isMoved = baby !== undefined && baby.id !== key;
-    return { entity, id: newId, payload: placed, isMoved, isDerived: derived.has(newId) };
+  const spareIds = new Map<string, string>();
+  for (const entry of wanted.filter((one) => derivedIdOf(one) === one.id)) {
+    const id = derivedIdOf({ ...entry, payload: payloadOf(entry) })!;
+    // Two children may go to one baby.
+    if (spareIds.has(id)) continue;
+    spareIds.set(id, newIds.get(entry.id)!);
+    newIds.set(entry.id, id);
+  }
+
+  const entries = wanted.map((entry): Placed => {
+    const [id, key] = [newIds.get(entry.id)!, babyIdOf(entry)];
+    const isMoved = Boolean(key) && to.babyIds[key!] !== key;
+    return { entity: entry.entity, id, payload: payloadOf(entry), isMoved, spareId: spareIds.get(id) ?? id };
   });
   return { entries, photoIdOf: moveInFamily };
 }

@@ -5,13 +5,7 @@ import { isKnownEntity, parsePayload } from '../entities/formats';
 import type { Incoming, LeftOut } from '../imports/incoming';
 import { refuse, type Parsed, type Problem } from '../input/parsed';
 import { describeIssues } from '../protocol';
-import {
-  ARCHIVE_VERSION,
-  archivedPhotoSchema,
-  MANIFEST_FILE,
-  manifestSchema,
-  type ArchivedPhoto,
-} from './format';
+import { ARCHIVE_VERSION, archivedPhotoSchema, MANIFEST_FILE, manifestSchema } from './format';
 import type { ArchivedFamily } from './placing';
 import { ZipError, type ZipEntry } from './zip-reader';
 
@@ -22,7 +16,11 @@ const LONGEST_QUOTE = 300;
 const WRITTEN_FIRST: EntityName[] = ['baby', 'reminder', 'milestone', 'diary'];
 const ENTITY_ORDER = [...new Set([...WRITTEN_FIRST, ...ENTITY_NAMES])].filter((name) => name !== 'conflict');
 
-export interface UnpackedPhoto extends ArchivedPhoto {
+export interface UnpackedPhoto {
+  id: string;
+  file: string;
+  /** Those of its entry. */
+  fields: Payload;
   /** Undefined if the ZIP lacks it. */
   source: ZipEntry | undefined;
 }
@@ -91,8 +89,8 @@ async function unpack(files: ZipEntry[], manifestFile: ZipEntry): Promise<Unpack
   function takePhoto(item: unknown): Problem | undefined {
     const { data, error } = archivedPhotoSchema.safeParse(item);
     if (error) return { code: 'archive.problems.brokenRule', values: { rule: describeIssues(error) } };
-    const source = byName.get(root + data.file) ?? byContent.get(`${data.bytes} ${data.crc32}`);
-    photos.push({ ...data, source });
+    const { id, file, bytes, crc32, ...fields } = data;
+    photos.push({ id, file, fields, source: byName.get(root + file) ?? byContent.get(`${bytes} ${crc32}`) });
   }
 
   function takeEntry(entity: EntityName, item: unknown): Problem | undefined {
@@ -123,8 +121,9 @@ async function unpack(files: ZipEntry[], manifestFile: ZipEntry): Promise<Unpack
 
 /** Null for a ZIP that is not this app's. Its photos stay unread. */
 export async function unpackArchive(files: ZipEntry[]): Promise<Parsed<Unpacked> | null> {
-  const manifestFile = files.find(({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`));
+  const [manifestFile, another] = files.filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST_FILE}`));
   if (!manifestFile) return null;
+  if (another) return refuse('archive.problems.several');
   try {
     return { value: await unpack(files, manifestFile) };
   } catch (error) {

@@ -1,7 +1,9 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strToU8, Zip, ZipDeflate } from 'fflate';
 
 // Small enough for a phone to pack between two frames or so.
 const PIECE = 128 * 1024;
+// Otherwise `unzip` takes names for DOS's, though they are marked as UTF-8.
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
 
 export type WriteText = (text: string) => Promise<void>;
 
@@ -17,8 +19,7 @@ export class ZipWriter {
   constructor(private readonly append: (bytes: Uint8Array) => Promise<void>) {}
 
   async addText(path: string, content: string | ((write: WriteText) => Promise<void>)): Promise<void> {
-    const file = new ZipDeflate(path, { level: 3 });
-    this.zip.add(file);
+    const file = this.open(path, 3);
     const write: WriteText = (text) => this.push(file, strToU8(text));
     await (typeof content === 'string' ? write(content) : content(write));
     await this.close(file);
@@ -26,8 +27,8 @@ export class ZipWriter {
 
   /** For what packing makes no smaller. Gives its CRC-32. */
   async addAsItIs(path: string, bytes: Uint8Array): Promise<number> {
-    const file = new ZipPassThrough(path);
-    this.zip.add(file);
+    // Some programs, Java's among them, read a file of unannounced length only if it is framed as deflated.
+    const file = this.open(path, 0);
     await this.push(file, bytes);
     await this.close(file);
     return file.crc >>> 0;
@@ -38,14 +39,20 @@ export class ZipWriter {
     return this.flush();
   }
 
-  private async push(file: ZipPassThrough | ZipDeflate, bytes: Uint8Array): Promise<void> {
+  private open(path: string, level: 0 | 3): ZipDeflate {
+    const file = Object.assign(new ZipDeflate(path, { level }), UNIX_FILE);
+    this.zip.add(file);
+    return file;
+  }
+
+  private async push(file: ZipDeflate, bytes: Uint8Array): Promise<void> {
     for (let at = 0; at < bytes.length; at += PIECE) {
       file.push(bytes.subarray(at, at + PIECE));
       await this.flush();
     }
   }
 
-  private close(file: ZipPassThrough | ZipDeflate): Promise<void> {
+  private close(file: ZipDeflate): Promise<void> {
     file.push(new Uint8Array(0), true);
     return this.flush();
   }

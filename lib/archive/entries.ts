@@ -1,5 +1,9 @@
 import type { ArchivedEntry } from '@/domain/archive/format';
-import type { Reader, Store } from '@/lib/core/db/store';
+import type { Incoming } from '@/domain/imports/incoming';
+import { NOT_STOPPED } from '@/lib/care/queries';
+import { commit } from '@/lib/core/db/commit';
+import { readLocal } from '@/lib/core/db/outbox';
+import type { Reader, Store, Transaction } from '@/lib/core/db/store';
 
 const PAGE_SIZE = 2000;
 
@@ -20,12 +24,10 @@ export async function readInPages(
   babyIds: string[],
   take: (entries: ArchivedEntry[]) => Promise<void> | void,
 ): Promise<void> {
-  // A timer that has a record is over, even if a late edit brought it back.
   const statement = `SELECT id, payload FROM entries
     WHERE entity = ? AND id > ? AND +deleted = 0
       AND coalesce(baby_id, iif(entity = 'baby', id, '')) IN (SELECT value FROM json_each(?))
-      AND (entity <> 'timer' OR NOT EXISTS (
-        SELECT 1 FROM entries AS saved WHERE saved.entity = 'record' AND saved.id = entries.id))
+      AND (entity <> 'timer' OR ${NOT_STOPPED})
     ORDER BY id LIMIT ?`;
   const owners = JSON.stringify(['', ...babyIds]);
   for (let after = ''; ;) {
@@ -36,4 +38,10 @@ export async function readInPages(
     await take(rows.map(({ id, payload }) => ({ id, ...JSON.parse(payload) })));
     after = rows.at(-1)!.id;
   }
+}
+
+/** As the user's own edit, but with the fields that only a later release knows. */
+export async function saveWhole(tx: Transaction, entry: Incoming): Promise<void> {
+  const [local] = await readLocal(tx, [entry]);
+  await commit(tx, [{ ...entry, deleted: false, local }]);
 }

@@ -11,7 +11,7 @@ import { t } from '@/lib/kit/text/i18n';
 import { unitsChoice } from '@/lib/kit/text/units';
 import { photosOf } from '@/lib/photos/worker';
 import { packArchive, type Packed, type Progress } from './packing';
-import { PhotoSource } from './photos';
+import { PhotoSource } from './photo-source';
 
 const LONGEST_CATCH_UP_MS = 8000;
 /** How long packing may keep the screen waiting. */
@@ -19,6 +19,7 @@ const LONGEST_TURN_MS = 100;
 
 export interface Made extends Packed {
   bytes: number;
+  startedAt: number;
   /** Other phones may have entries that this one could not fetch. */
   isBehind: boolean;
   share(): Promise<void>;
@@ -68,6 +69,7 @@ async function fill(
   signal: AbortSignal,
 ): Promise<Made> {
   const isBehind = !(await catchUp(session));
+  const startedAt = Date.now();
   let progress: Progress = { share: 0 };
   let [bytes, turnStart] = [0, 0];
   const packed = await packArchive({
@@ -88,7 +90,7 @@ async function fill(
     },
   });
   await file.finish().catch(noRoom);
-  return { ...packed, bytes, isBehind, share: file.share };
+  return { ...packed, bytes, startedAt, isBehind, share: file.share };
 }
 
 async function run(session: Session, familyId: string, controller: AbortController): Promise<Made | null> {

@@ -18,7 +18,7 @@ import { t } from '@/lib/kit/text/i18n';
 import { countExported, readInPages } from './entries';
 import { pageOf } from './page';
 import { extensionOf, pathNamer, photoTitleOf } from './paths';
-import type { PhotoSource } from './photos';
+import type { PhotoSource } from './photo-source';
 import { careSheetOf, sheetOf, type SheetStyle } from './sheets';
 
 export interface Packing {
@@ -45,6 +45,9 @@ export interface Packed {
 
 /** About how many entries are packed in the time of one photo. */
 const PHOTO_WORK = 500;
+
+/** These fields of a photo hold for one server only. */
+const WITHOUT_UPLOAD = { familyId: undefined, objectKey: undefined, uploadState: undefined };
 
 function oldestFirst(entity: string, entries: ArchivedEntry[]): ArchivedEntry[] {
   if (!isKnownEntity(entity)) return entries;
@@ -143,8 +146,14 @@ class Packer {
     await this.packing.photos.forEach([...this.photoTitles.keys()], async (id, bytes) => {
       const file = `${pathOf(this.photoTitles.get(id)!)}.${extensionOf(bytes)}`;
       const crc32 = bytes && (await this.zip.addAsItIs(file, bytes));
-      const { width = null, height = null } = this.photoEntries.get(id) ?? { id };
-      list.push({ id, file, width, height, bytes: bytes?.length ?? null, crc32 });
+      list.push({
+        id,
+        file,
+        ...this.photoEntries.get(id),
+        ...WITHOUT_UPLOAD,
+        bytes: bytes?.length ?? null,
+        crc32,
+      });
       if (bytes) this.photoPaths.set(id, file);
       this.packed[bytes ? 'photos' : 'missingPhotos'] += 1;
       this.advance(PHOTO_WORK, { done: list.length, total: this.photoTitles.size });

@@ -1,28 +1,26 @@
+import { v5 } from 'uuid';
 import { ANY_ID } from '@/domain/archive/ids';
-import { addedBabyId, place, type Placed } from '@/domain/archive/placing';
+import { place, type Placed } from '@/domain/archive/placing';
 import { unpackArchive, type Unpacked, type UnpackedPhoto } from '@/domain/archive/unpacking';
-import { ZipError, type ZipEntry } from '@/domain/archive/zip-reader';
-import type { Entry, EntityName, PayloadOf } from '@/domain/entities';
-import type { Child, Contents, Destination, Incoming, LeftOut } from '@/domain/imports/incoming';
+import type { ZipEntry } from '@/domain/archive/zip-reader';
+import type { PayloadOf } from '@/domain/entities';
+import {
+  NEW_BABY,
+  type Child,
+  type Contents,
+  type Destination,
+  type Incoming,
+  type LeftOut,
+} from '@/domain/imports/incoming';
 import type { Parsed } from '@/domain/input/parsed';
-import { startsLikeImage } from '@/domain/photos';
-import { MOST_PHOTO_BYTES } from '@/domain/protocol';
 import { describeRecord, recordName } from '@/lib/care/describe';
-import { editEntry } from '@/lib/core/db/edits';
-import { findEntry } from '@/lib/core/db/entries';
-import type { Store } from '@/lib/core/db/store';
-import type { PhotoFolder } from '@/lib/core/device/photo-files';
+import { readLocal } from '@/lib/core/db/outbox';
+import type { Reader, Store } from '@/lib/core/db/store';
 import { formatBornOrDue } from '@/lib/family/ages';
 import { unitsChoice } from '@/lib/kit/text/units';
-import { addPhotoEntry } from '@/lib/photos/entries';
-import { fileNameOf } from '@/lib/photos/file-names';
-import { idsInEntries, idsUploaded } from '@/lib/photos/usage';
-import { findOverlap, type Overlap } from './overlap';
-
-export interface Storage {
-  store: Store;
-  folder: PhotoFolder;
-}
+import { saveWhole } from './entries';
+import { findOverlap } from './overlap';
+import { findLacking, takeIn, type Storage } from './photo-intake';
 
 function describe({ entity, payload }: Incoming): string {
   if (entity === 'baby') return `${payload.name}: ${formatBornOrDue(payload as PayloadOf<'baby'>)}`;
@@ -31,29 +29,18 @@ function describe({ entity, payload }: Incoming): string {
   return `${recordName(record.type)}: ${describeRecord(record, unitsChoice.get())}`;
 }
 
-async function readPicture({ source }: UnpackedPhoto): Promise<Uint8Array<ArrayBuffer> | null> {
-  if (!source || source.size > MOST_PHOTO_BYTES) return null;
-  try {
-    const bytes = await source.bytes();
-    return startsLikeImage(bytes) ? bytes : null;
-  } catch (error) {
-    if (error instanceof ZipError) return null;
-    throw error;
-  }
+const addedBabyId = (familyId: string, key: string): string => v5(key, familyId);
+
+/** The same on every phone. A baby that was added and then deleted is passed over, or it would hide the import. */
+async function freeBabyId(db: Reader, familyId: string, key: string): Promise<string> {
+  const id = addedBabyId(familyId, key);
+  const [local] = await readLocal(db, [{ entity: 'baby', id }]);
+  return local?.version.deleted || local?.version.payload?.removedAt ? freeBabyId(db, familyId, id) : id;
 }
 
-/** Puts the photo on the phone as one that waits to be uploaded, unless the server has it. */
-async function bringPhoto({ store, folder }: Storage, id: string, photo: UnpackedPhoto): Promise<boolean> {
-  const entry = await store.read((db) => findEntry(db, 'photo', id));
-  if (entry?.uploadState === 'uploaded') return true;
-  const key = fileNameOf(id, 'full');
-  if (!(await folder.has(key))) {
-    const bytes = await readPicture(photo);
-    if (!bytes) return false;
-    await folder.write(key, bytes);
-  }
-  await store.write((tx) => addPhotoEntry(tx, id, photo));
-  return true;
+interface InFamily {
+  entries: Placed[];
+  photos: Map<string, UnpackedPhoto>;
 }
 
 /** One of the app's own exports, on its way back in. */
@@ -62,7 +49,9 @@ export class OpenedArchive {
   readonly photoCount: number;
   /** The id that a child gets as a new baby of that family. */
   readonly babyIdIn = addedBabyId;
-  private placed?: { key: string; entries: Placed[]; photos: Map<string, UnpackedPhoto> };
+  private placed?: InFamily & { key: string };
+  /** Several entries may show one photo, which is read and listed once. */
+  private readonly settledPhotos = new Set<string>();
 
   constructor(
     private readonly name: string,
@@ -75,28 +64,41 @@ export class OpenedArchive {
   }
 
   async contents(store: Store, to: Destination): Promise<Contents> {
-    const { fresh, overruled } = await this.overlapIn(store, to);
+    const { entries } = await this.placedIn(store, to);
+    const { fresh, overruled } = await store.read((db) => findOverlap(db, store.userId, entries));
     const problem = { code: 'archive.problems.ownStands' };
     const passedOver = overruled.map((entry) => ({ file: this.name, text: describe(entry), problem }));
     return { entries: fresh, leftOut: [...passedOver, ...this.unpacked.leftOut] };
   }
 
   /** Call it before writing the contents. It completes what the family has already. */
-  async prepare(storage: Storage, to: Destination, signal?: AbortSignal): Promise<LeftOut[]> {
-    const { store } = storage;
-    for (const { entity, own, payload } of (await this.overlapIn(store, to)).additions) {
-      const { id: _, ...changes } = payload;
-      await store.write((tx) => editEntry(tx, entity, own as Entry<EntityName>, changes as object));
-    }
-    const [shown, uploaded] = await store.read((db) => Promise.all([idsInEntries(db), idsUploaded(db)]));
-    const lacking = [...shown].filter((id) => !uploaded.has(id));
-    return this.bring(storage, to, lacking, signal);
+  async prepare(
+    storage: Storage,
+    to: Destination,
+    signal = new AbortController().signal,
+  ): Promise<LeftOut[]> {
+    const { entries, photos } = await this.placedIn(storage.store, to);
+    await storage.store.write(async (tx) => {
+      for (const entry of (await findOverlap(tx, tx.userId, entries)).additions) await saveWhole(tx, entry);
+    });
+    this.settledPhotos.clear();
+    return this.bring(storage, to, await findLacking(storage, [...photos.keys()], signal), signal);
   }
 
   /** Call it just before writing these entries. Gives the photos that the archive lacks. */
-  bringPhotos(storage: Storage, to: Destination, entries: Incoming[]): Promise<LeftOut[]> {
-    const ids = entries.flatMap(({ payload }) => JSON.stringify(payload).match(ANY_ID) ?? []);
-    return this.bring(storage, to, ids);
+  async bringPhotos(storage: Storage, to: Destination, entries: Incoming[]): Promise<LeftOut[]> {
+    const keys = (JSON.stringify(entries).match(ANY_ID) ?? []).map((id) => ({
+      entity: 'photo' as const,
+      id,
+    }));
+    const known = await storage.store.read((db) => readLocal(db, keys));
+    for (const { version } of known)
+      if (version.payload?.uploadState === 'uploaded' && !version.deleted) this.settledPhotos.add(version.id);
+    return this.bring(
+      storage,
+      to,
+      keys.map(({ id }) => id),
+    );
   }
 
   private async bring(
@@ -105,29 +107,29 @@ export class OpenedArchive {
     ids: string[],
     signal?: AbortSignal,
   ): Promise<LeftOut[]> {
-    const { photos } = this.placedIn(storage.store, to);
+    const { photos } = await this.placedIn(storage.store, to);
     const leftOut: LeftOut[] = [];
-    for (const id of new Set(ids)) {
-      const photo = photos.get(id);
-      if (!photo || signal?.aborted || (await bringPhoto(storage, id, photo))) continue;
-      const code = `archive.problems.${photo.source ? 'badPhoto' : 'lacksPhoto'}`;
-      leftOut.push({ file: photo.file, problem: { code } });
+    for (const id of ids) {
+      if (!photos.has(id) || this.settledPhotos.has(id) || signal?.aborted) continue;
+      this.settledPhotos.add(id);
+      leftOut.push(...(await takeIn(storage, to.familyId, photos.get(id)!)));
     }
     return leftOut;
   }
 
-  private overlapIn(store: Store, to: Destination): Promise<Overlap> {
-    const { entries } = this.placedIn(store, to);
-    return store.read((db) => findOverlap(db, store.userId, entries));
-  }
-
-  private placedIn({ userId }: Store, to: Destination): NonNullable<typeof this.placed> {
-    const key = JSON.stringify([userId, to]);
-    if (this.placed?.key !== key) {
-      const { entries, photoIdOf } = place(this.unpacked, to, userId);
-      const photos = new Map(this.unpacked.photos.map((photo) => [photoIdOf(photo.id), photo]));
-      this.placed = { key, entries, photos };
+  private async placedIn(store: Store, to: Destination): Promise<InFamily> {
+    const key = JSON.stringify([store.userId, to]);
+    if (this.placed?.key === key) return this.placed;
+    const { familyId } = to;
+    const babyIds: Destination['babyIds'] = {};
+    for (const child of this.children) {
+      const choice = to.babyIds[child.key] ?? null;
+      babyIds[child.key] =
+        choice === NEW_BABY ? await store.read((db) => freeBabyId(db, familyId, child.key)) : choice;
     }
+    const { entries, photoIdOf } = place(this.unpacked, { familyId, babyIds }, store.userId);
+    const photos = this.unpacked.photos.map((photo) => ({ ...photo, id: photoIdOf(photo.id) }));
+    this.placed = { key, entries, photos: new Map(photos.map((photo) => [photo.id, photo])) };
     return this.placed;
   }
 }
