@@ -47,6 +47,7 @@ export async function everyRoute(user) {
     `/ledger/edit/${ledger.id}`,
     '/reminders',
     '/import',
+    '/export',
     '/membership',
     '/settings',
     `/settings/babies/edit/${baby.id}`,

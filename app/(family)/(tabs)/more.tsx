@@ -17,6 +17,7 @@ const DESTINATIONS = [
   ['reminders', 'notifications-outline'],
   ['doctor', 'document-text-outline'],
   ['import', 'download-outline'],
+  ['export', 'archive-outline'],
   ['deleted', 'trash-outline'],
   ['settings', 'settings-outline'],
 ] as const;

@@ -9,6 +9,7 @@ export const more = {
   reminders: { title: 'Reminders', detail: 'Feeds, medicine and coming days' },
   doctor: { title: 'For the doctor', detail: 'A PDF summary or a spreadsheet' },
   import: { title: 'Import', detail: 'From another tracker, or a backup' },
+  export: { title: 'Export', detail: 'Every entry and photo in one file' },
   deleted: { title: 'Recently deleted', detail: 'Bring back an entry or a draft' },
   settings: { title: 'Settings', detail: 'Babies, family, units and account' },
 } as const;
