@@ -60,6 +60,7 @@ export function BirthForm({ birth }: { birth: Birth }): ReactElement {
       <Column key={name} gap="snug">
         <ValueField
           field={field}
+          label={t(`birth.facts.${name}`)}
           value={retyped(name, typed[name], unit)}
           problem={problems[name]}
           onChange={(amount) => update({ [name]: { ...(amount as object), unit } })}

@@ -41,6 +41,8 @@ const KEYPAD = { inputMode: 'decimal', selectTextOnFocus: true } as const;
 
 interface ValueFieldProps<Field = FormField> {
   field: Field;
+  /** In place of the field's own. */
+  label?: string;
   value: TypedValue;
   problem?: Problem;
   /** Opens the keypad at once. */
@@ -51,6 +53,7 @@ interface ValueFieldProps<Field = FormField> {
 
 function MeasureInput({
   field,
+  label,
   value,
   problem,
   autoFocus,
@@ -73,7 +76,7 @@ function MeasureInput({
     <Column gap="snug">
       <TextField
         {...KEYPAD}
-        label={t(`care.fields.${field.label}`)}
+        label={label}
         unit={symbolOf(unit)}
         autoFocus={autoFocus}
         value={amount.text}
@@ -102,9 +105,9 @@ function MeasureInput({
 export function ValueField({ field, ...props }: ValueFieldProps): ReactElement {
   const { t } = useTranslation();
   const { value, problem, hint, onChange } = props;
-  const label = t(`care.fields.${field.label}`);
+  const label = props.label ?? t(`care.fields.${field.label}`);
   if (field.kind === 'flag') return <Toggle label={label} value={value === true} onChange={onChange} />;
-  if (field.kind === 'measure') return <MeasureInput field={field} {...props} />;
+  if (field.kind === 'measure') return <MeasureInput field={field} {...props} label={label} />;
   if (field.kind === 'words' || field.kind === 'list')
     return (
       <TextField

@@ -45,6 +45,7 @@ export const birth = {
     welcome: 'Welcome, {{name}}!',
   },
   facts: { kg: 'Weight', cm: 'Length', gestation: 'At {{gestation}}' },
+  suggestedFor: 'Suggested for {{age}}',
   title: 'The birth',
   titleOf: 'The birth of {{name}}',
   invite: 'Add photos, time and weight',
