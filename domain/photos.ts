@@ -37,6 +37,12 @@ export function spanOf(photos: Shaped[]): number {
   return photos.reduce((sum, { shape }) => sum + shape, 0);
 }
 
+export function inGroupsOf<Item>(size: number, items: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
+    items.slice(group * size, (group + 1) * size),
+  );
+}
+
 /** Breaks photos, in their order, into at most `count` rows of about one span. */
 export function evenRows<Photo extends Shaped>(photos: Photo[], count: number): Photo[][] {
   const rows: Photo[][] = [];

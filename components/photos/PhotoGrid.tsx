@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
+import { inGroupsOf } from '@/domain/photos';
 import { Column, Row } from '../kit/Stacks';
 
 const COLUMNS = 3;
 
 export function inRows<Item>(items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / COLUMNS) }, (_, row) =>
-    items.slice(row * COLUMNS, (row + 1) * COLUMNS),
-  );
+  return inGroupsOf(COLUMNS, items);
 }
 
 /** One row of a grid of photos. A short last row keeps the tiles' size. */

@@ -31,7 +31,7 @@ export function StoredPhoto({
   const thumb = usePhotoUri(id, 'thumb');
   const full = usePhotoUri(size === 'full' ? id : null, 'full');
   // The thumbnail stays beneath, so that nothing blinks while the full size is decoded.
-  const layers = [thumb, full].filter((uri) => uri !== undefined);
+  const layers = [...new Set([thumb, full])].filter((uri) => uri !== undefined);
 
   return (
     <Column overflow="hidden" backgroundColor="accentWash" {...frame}>

@@ -3,23 +3,13 @@ import { Image, PixelRatio, Platform } from 'react-native';
 import sharp from 'sharp';
 import { change, ownerWithBaby } from '../support/caller';
 import { jpeg, storePhoto } from '../support/pictures';
-import { File } from './stand-ins/expo-file-system';
 import { decoded } from './stand-ins/expo-image-manipulator';
 import { printToFileAsync } from './stand-ins/expo-print';
 import { shareAsync } from './stand-ins/expo-sharing';
 import { openPhone, press, server } from './support/phone';
+import { sharedBy } from './support/sharing';
 
 const NOW = '2024-03-06T15:00:00Z';
-
-/** Presses a button, and gives what then reaches the share sheet. */
-async function sharedBy(name) {
-  shareAsync.mockClear();
-  await press(name);
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
-  await act(() => shareAsync.mock.results[0].value);
-  const [uri, options] = shareAsync.mock.calls[0];
-  return { file: new File(uri), options };
-}
 
 test("the doctor's PDF and spreadsheet reach the share sheet, and leave the phone at sign-out", async () => {
   const owner = await ownerWithBaby(server.url);

@@ -1,16 +1,5 @@
 import type { Dimensions } from '@/domain/photos';
 
-// Beyond these, as in a panorama or a screenshot, a whole photo would be a sliver.
-const TALLEST = 2 / 3;
-const WIDEST = 16 / 9;
-
-/** The largest frame inside `room` that has the photo's shape, so that no face is cropped away. */
-export function frameFor(photo: Dimensions, room: Dimensions): Dimensions {
-  const shape = Math.min(Math.max(photo.width / photo.height, TALLEST), WIDEST);
-  const width = Math.min(room.width, room.height * shape);
-  return { width: Math.round(width), height: Math.round(width / shape) };
-}
-
 /** In ems of bold type, on the generous side. */
 function glyphWidth(glyph: string): number {
   if (/[\p{M}\p{Cf}]/u.test(glyph)) return 0;

@@ -1,10 +1,8 @@
-import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { expect, it, vi } from 'vitest';
 import { PHOTO_FORMATS } from '@/domain/photos';
 import { seededRandom } from '@/scripts/sample/random';
-import { frameFor } from './fit';
-import { BOOK_ALLOWANCE, photosWithin } from './pictures';
+import { BOOK_ALLOWANCE, photosEach, photosWithin } from './pictures';
 
 const dataUri = (bytes) => `data:image/jpeg;base64,${bytes.toString('base64')}`;
 const opened = (uri) => sharp(Buffer.from(uri.split(',')[1], 'base64'));
@@ -20,8 +18,8 @@ const stored = {
   thumb: await resized(picture(), PHOTO_FORMATS.thumb.longestSide),
 };
 
-async function bookWith(count) {
-  const ids = Array.from({ length: count }, (_, index) => String(index));
+async function bookWith(count, shareOf = (_index) => 1) {
+  const ids = Array.from({ length: count }, (_, index) => ({ id: String(index), share: shareOf(index) }));
   const source = {
     read: vi.fn(async (id, size) => (id === '1' ? null : stored[size])),
     shrink: (uri, side) => resized(opened(uri), side),
@@ -44,16 +42,11 @@ it('fits 300 photos in the allowance without opening a full one', async () => {
   expect(sizesRead).toEqual(new Set(['thumb']));
 });
 
-it('frames usual photos whole, and any photo within the room', () => {
-  const room = { width: 300, height: 240 };
-  expect(frameFor({ width: 2048, height: 1536 }, room)).toEqual({ width: 300, height: 225 });
-  expect(frameFor({ width: 1536, height: 2048 }, room)).toEqual({ width: 180, height: 240 });
-  const side = fc.integer({ min: 1, max: 2048 });
-  fc.assert(
-    fc.property(side, side, (width, height) => {
-      const frame = frameFor({ width, height }, room);
-      return frame.width >= 160 && frame.width <= 300 && frame.height >= 160 && frame.height <= 240;
-    }),
-    { seed: 1 },
-  );
+it('spends less on a photo that is printed small', async () => {
+  const { uris } = await bookWith(3, (index) => (index ? 0.1 : 1));
+  expect(uris.get('2').length).toBeLessThan(uris.get('0').length / 4);
+});
+
+it('shows every photo of a usual book, and at least each cover of a very long one', () => {
+  expect([50, 100, 2000].map((milestones) => photosEach(Array(milestones).fill(20)))).toEqual([20, 10, 1]);
 });

@@ -23,6 +23,8 @@ export interface PictureSource {
  */
 export const BOOK_ALLOWANCE = 10_000_000;
 export const PHOTO_ALLOWANCE = 500_000;
+// With more, the allowance would leave each a blur.
+const MOST_BOOK_PHOTOS = 1000;
 
 // 300 dots to the inch in the cover's frame, which is the largest.
 const SHARPEST_SIDE = 1600;
@@ -38,7 +40,8 @@ export async function photoWithin(
   id: string,
   allowance: number,
 ): Promise<string | null> {
-  let side = Math.min(SHARPEST_SIDE, Math.sqrt(allowance / CHARACTERS_PER_PIXEL));
+  const pixels = Math.max(allowance / CHARACTERS_PER_PIXEL, SMALLEST_SIDE ** 2);
+  let side = Math.min(SHARPEST_SIDE, Math.sqrt(pixels));
   const original = await source.read(id, side <= THUMBNAIL_SERVES ? 'thumb' : 'full');
   if (original === null) return null;
   let uri = original;
@@ -49,20 +52,36 @@ export async function photoWithin(
   return uri;
 }
 
-/** One at a time, each within an equal share of what the earlier ones have left. Missing ones are left out. */
+export interface WantedPhoto {
+  id: string;
+  /** 1 for a photo that stands alone, and less for one that is printed smaller. */
+  share: number;
+}
+
+/** One at a time, each within its share of what the earlier ones have left. Missing ones are left out. */
 export async function photosWithin(
   source: PictureSource,
-  ids: string[],
+  wanted: WantedPhoto[],
   allowance: number,
   onEach: (done: number) => void,
 ): Promise<Map<string, string>> {
   const uris = new Map<string, string>();
   let left = allowance;
-  for (const [index, id] of ids.entries()) {
-    const uri = await photoWithin(source, id, Math.min(PHOTO_ALLOWANCE, left / (ids.length - index)));
+  let shares = wanted.reduce((sum, { share }) => sum + share, 0);
+  for (const [index, { id, share }] of wanted.entries()) {
+    const uri = await photoWithin(source, id, share * Math.min(PHOTO_ALLOWANCE, left / shares));
     if (uri !== null) uris.set(id, uri);
     left -= uri?.length ?? 0;
+    shares -= share;
     onEach(index + 1);
   }
   return uris;
+}
+
+/** How many photos each milestone may show, given how many each has. Every one keeps its cover. */
+export function photosEach(counts: number[]): number {
+  const total = (most: number): number => counts.reduce((sum, count) => sum + Math.min(count, most), 0);
+  let most = 1;
+  while (total(most + 1) > total(most) && total(most + 1) <= MOST_BOOK_PHOTOS) most += 1;
+  return most;
 }

@@ -7,19 +7,26 @@ import type { UnsentState } from './uploads';
 import { countUnsent } from './usage';
 import { photosOf } from './worker';
 
-/** Undefined until the photo is on this phone, and while there is no id. */
-export function usePhotoUri(id: string | null, size: PhotoSize): string | undefined {
+/** In the order of `ids`. Each is undefined until the photo is on this phone. */
+export function usePhotoUris(ids: string[], size: PhotoSize): (string | undefined)[] {
   const { downloads } = photosOf(useSession());
-  const [shown, setShown] = useState<string>();
+  const [shown, setShown] = useState<Record<string, string>>();
+  const listed = ids.join();
   useEffect(() => {
-    if (!id) return undefined;
-    const release = downloads.watch(id, size, setShown);
+    if (!listed) return undefined;
+    const releases = listed
+      .split(',')
+      .map((id) => downloads.watch(id, size, (uri) => setShown((uris) => ({ ...uris, [id]: uri }))));
     return () => {
-      release();
+      releases.forEach((release) => release());
       setShown(undefined);
     };
-  }, [downloads, id, size]);
-  return shown;
+  }, [downloads, listed, size]);
+  return ids.map((id) => shown?.[id]);
+}
+
+export function usePhotoUri(id: string | null, size: PhotoSize): string | undefined {
+  return usePhotoUris(id ? [id] : [], size)[0];
 }
 
 /** In the order of `ids`. Undefined until it has been looked up, and null for a photo whose entry has not arrived. */
@@ -58,10 +65,10 @@ export function retryUploads(): void {
 }
 
 /** For documents. Offline it gives the size that the phone has, or null. */
-export function photoDataUri(id: string, size: PhotoSize = 'full'): Promise<string | null> {
+export function photoDataUri(id: string, size: PhotoSize, mayFetch: boolean): Promise<string | null> {
   const session = currentSession();
   // With the server out of reach, a book would otherwise wait out a timeout for each photo.
-  return photosOf(session).downloads.dataUri(id, size, !session.sync.status.getState().failing);
+  return photosOf(session).downloads.dataUri(id, size, mayFetch && !session.sync.status.getState().failing);
 }
 
 /** How many photos signing out would lose. */

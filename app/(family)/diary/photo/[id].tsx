@@ -1,13 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/kit/Button';
+import { Button } from '@/components/kit/Button';
 import { Missing } from '@/components/kit/EmptyState';
-import { Page, PageFrame } from '@/components/kit/Page';
-import { Row } from '@/components/kit/Stacks';
-import { StoredPhoto } from '@/components/photos/StoredPhoto';
+import { Page } from '@/components/kit/Page';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { localDateOf } from '@/domain/calendar';
-import { placeInAlbum, type AlbumPhoto } from '@/lib/diary/album';
+import { placeInAlbum } from '@/lib/diary/album';
 import { useHasBaby } from '@/lib/family/babies';
 import { useStored } from '@/lib/kit/live/queries';
 import { formatDate } from '@/lib/kit/text/format';
@@ -28,38 +27,23 @@ export default function DiaryPhoto(): ReactElement {
   }
 
   const { id, entry, previous, next } = place;
-  const turnTo = (photo?: AlbumPhoto) => ({
-    disabled: !photo,
-    onPress: () => router.setParams({ id: photo?.id, entry: photo?.entry.id }),
-  });
-  const date = formatDate(localDateOf(entry.date));
+  const day = localDateOf(entry.date);
   return (
-    <PageFrame
-      title={date}
+    <PhotoViewer
+      id={id}
+      previous={previous}
+      next={next}
+      onTurn={(photo) => router.setParams({ id: photo.id, entry: photo.entry.id })}
+      label={t('diary.photoOf', { date: formatDate(day) })}
+      title={formatDate(day)}
       backTo="/diary"
-      footer={
-        <Row gap="tight">
-          <IconButton icon="chevron-back" label={t('diary.previousPhoto')} {...turnTo(previous)} />
-          <Button
-            kind="soft"
-            flex={1}
-            label={t('diary.openEntry')}
-            onPress={() => router.dismissTo(`/diary/${entry.id}`)}
-          />
-          <IconButton icon="chevron-forward" label={t('diary.nextPhoto')} {...turnTo(next)} />
-        </Row>
-      }
+      fileTitle={`${day} ${t('photos.numbered', { number: entry.photoIds.indexOf(id) + 1 })}`}
     >
-      <StoredPhoto
-        key={id}
-        id={id}
-        size="full"
-        fit="contain"
-        badge="retry"
-        label={t('diary.photoOf', { date })}
-        flex={1}
-        backgroundColor="ground"
+      <Button
+        kind="soft"
+        label={t('diary.openEntry')}
+        onPress={() => router.dismissTo(`/diary/${entry.id}`)}
       />
-    </PageFrame>
+    </PhotoViewer>
   );
 }

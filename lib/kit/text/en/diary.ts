@@ -21,8 +21,6 @@ export const diary = {
   dateAndAge: '{{date}} · {{age}}',
   photoOf: 'Photo of {{date}}',
   openPhoto: 'Open photo {{number}} of {{date}}',
-  previousPhoto: 'Previous photo',
-  nextPhoto: 'Next photo',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   photosFull: 'An entry holds up to {{max}} photos.',

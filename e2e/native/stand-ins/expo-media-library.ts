@@ -1,0 +1,3 @@
+export const requestPermissionsAsync = jest.fn(async () => ({ granted: true }));
+
+export const Asset = { create: jest.fn(async () => ({ id: 'saved' })) };
