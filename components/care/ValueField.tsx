@@ -59,7 +59,7 @@ function MeasureInput({
   autoFocus,
   hint,
   onChange,
-}: ValueFieldProps<Extract<FormField, { kind: 'measure' }>>): ReactElement {
+}: ValueFieldProps<Extract<FormField, { kind: 'measure' }>> & { label: string }): ReactElement {
   const { t } = useTranslation();
   const unit = useUnits()[field.measure];
   const amount = value as TypedAmount;
