@@ -6,6 +6,7 @@ const time = '2024-03-06T10:00:00Z';
 const hoursAgo = (hours) => new Date(Date.parse(time) - hours * 3_600_000).toISOString();
 const diaper = (owner, hours, kind) =>
   record(owner, 'diaper', hoursAgo(hours), { kind, wet: true, dirty: false });
+const breastfeed = (owner) => record(owner, 'breast', hoursAgo(20), { leftSec: 0, rightSec: 300 });
 
 test('from Home, the same bottle takes one tap, a wet diaper two, and a sleep of 15 minutes ago three', async ({
   openPhone,
@@ -14,6 +15,7 @@ test('from Home, the same bottle takes one tap, a wet diaper two, and a sleep of
   await owner.store([
     record(owner, 'formula', hoursAgo(3), { ml: 120, note: 'Fussy' }),
     diaper(owner, 3, 'cloth'),
+    breastfeed(owner),
   ]);
   const page = await openPhone({ email: owner.email, time });
   await expect(figures(page, 'Formula. Today: 120 ml.')).toBeVisible();
@@ -227,7 +229,7 @@ test("a feed logged on Home is not hidden by the Timeline's old filter and resul
   openPhone,
   owner,
 }) => {
-  await owner.store([record(owner, 'formula', '2024-03-06T07:00:00Z', { ml: 90 })]);
+  await owner.store([record(owner, 'formula', '2024-03-06T07:00:00Z', { ml: 90 }), breastfeed(owner)]);
   const page = await openPhone({ email: owner.email, time });
   await button(page, 'Weight').click();
   await fill(page, { Weight: '5' });
@@ -244,7 +246,7 @@ test("a feed logged on Home is not hidden by the Timeline's old filter and resul
   await button(page, 'Start left side').click();
   await button(page, 'Stop').click();
   await tab(page, 'Timeline').click();
-  await expect(rows(page, /^Breastfeeding, /)).toBeVisible();
+  await expect(rows(page, /^Breastfeeding, 10:/)).toBeVisible();
 });
 
 test('back in front after a journey, the Timeline shows the times of the new zone', async ({

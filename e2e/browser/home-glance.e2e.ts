@@ -127,7 +127,7 @@ test("the Timeline's day totals wrap only between figures", async ({ openPhone, 
 });
 
 test('a tile gives under the finger, unless motion is reduced', async ({ openPhone, owner }) => {
-  const page = await openPhone({ email: owner.email });
+  const page = await openPhone({ email: owner.email, time });
   const tile = button(page, 'Diaper');
   await expect(text(page, 'No feeds yet')).toBeVisible();
   await tile.hover();
