@@ -1,5 +1,6 @@
 import { idMaskOf } from '../archive/ids';
 import { HOUR_MS, MINUTE_MS } from '../calendar';
+import { isSameValue } from '../entities';
 import type { DateOrder } from '../input/date';
 import type { Problem } from '../input/parsed';
 import { momentReader, type Moment, type MomentReader } from './dates';
@@ -66,6 +67,11 @@ function startOf(row: Row, { tracker, layout }: Table, moment: Moment, { zone, n
 /** An entry with all that its id follows from. That is never the zone or the unit that the user chose. */
 type Identified = Made & { minute: number; essence: string };
 
+/** A row's long note goes into the diary once, however many records the row gives. */
+function isFirstCopy(made: Made, at: number, all: Made[]): boolean {
+  return made.kind !== 'diary' || all.findIndex((other) => isSameValue(other, made)) === at;
+}
+
 function readRow(row: Row, table: Table, babyId: string | undefined, reading: Reading): Identified[] {
   const { tracker, layout } = table;
   const { answers, zone, momentOf, now } = reading;
@@ -107,6 +113,7 @@ function readRow(row: Row, table: Table, babyId: string | undefined, reading: Re
   const essence = `${tracker.name} ${key || endMinute + row.essence()}`;
   return row
     .each(...found.map((part) => () => entriesOf(part, setting)))
+    .filter(isFirstCopy)
     .map(({ kind, entity, payload }) => ({ kind, entity, payload, minute, essence }));
 }
 

@@ -7,7 +7,7 @@ import { LONGEST_SLEEP_HOURS, RECORD_NOTE, recordDefinition } from '../entities/
 import type { Problem } from '../input/parsed';
 import { METRIC, quantityText, rounded } from '../units';
 import { shortened, type Found } from './kinds';
-import { leaveOut, problemOf, Unreadable } from './values';
+import { leaveOut, problemOf, remembering, Unreadable } from './values';
 
 /** What a row says besides what it holds, and where that goes. */
 export interface Setting {
@@ -46,6 +46,23 @@ function checked(kind: Found['kind'], fields: Payload): Made {
   return { kind, entity, payload: data };
 }
 
+// Most rows differ from an earlier one in their time alone, and the schema costs as much as all the rest of a row.
+const recordAtZero = remembering((likeness: string) => {
+  const [type, ms, babyId, note, fields] = JSON.parse(likeness);
+  const [time, endTime] = [0, ms].map((instant) => new Date(instant).toISOString());
+  return {
+    ms,
+    made: checked(type, { ...fields, babyId, note, type, time, endTime: ms > 0 ? endTime : null }),
+  };
+});
+
+function recordAt(instant: number, likeness: string): Made {
+  const { ms, made } = recordAtZero(likeness);
+  const time = new Date(instant).toISOString();
+  const endTime = ms > 0 ? new Date(instant + ms).toISOString() : null;
+  return { ...made, payload: { ...made.payload, time, endTime } };
+}
+
 function diaryPages(text: string, { familyId, babyId, instant }: Setting): Made[] {
   const characters = Array.from(text);
   const pages: Made[] = [];
@@ -71,6 +88,7 @@ export function entriesOf({ kind, fields, seconds = 0, remarks = [] }: Found, se
     throw new Unreadable(problemOf('tooLong', { hours: LONGEST_SLEEP_HOURS }));
   const hasEnd = seconds > 0 && (kind === 'sleep' || kind === 'pump' || kind === 'activity');
   const end = instant + (hasEnd ? seconds * 1000 : 0);
+  if (instant < 0) leaveOut('longAgo');
   if (end > now) leaveOut('future');
 
   if (kind === 'diary')
@@ -78,16 +96,9 @@ export function entriesOf({ kind, fields, seconds = 0, remarks = [] }: Found, se
   const length = seconds > 0 && !hasEnd ? `${rounded(seconds / 60, 1)} min` : '';
   const whole = joined([ownWords, ...remarks, length, ...leftovers]);
   const note = shortened(whole, kind === 'milestone' ? MILESTONE_NOTE : RECORD_NOTE);
-  const common =
+  const entry =
     kind === 'milestone'
-      ? { babyId, note, date }
-      : {
-          babyId,
-          note,
-          type: kind,
-          time: new Date(instant).toISOString(),
-          endTime: hasEnd ? new Date(end).toISOString() : null,
-        };
-  const entry = checked(kind, Object.assign(common, fields));
+      ? checked(kind, { ...fields, babyId, note, date })
+      : recordAt(instant, JSON.stringify([kind, end - instant, babyId, note, fields]));
   return note === whole ? [entry] : [entry, ...diaryPages(whole, setting)];
 }

@@ -178,10 +178,11 @@ describe('nothing is dropped in silence', () => {
 
   test('a note that is too long for its record is whole in the diary', async () => {
     const note = 'A long night. '.repeat(30).trim();
-    const { entries } = await readExports(huckleberry(`Bath,2025-03-08 07:00,,,,,,${note}`));
+    const { entries } = await readExports(huckleberry(`Growth,2025-03-08 07:00,,,7kg,68cm,,${note}`));
     expect(entries).toMatchObject([
-      { payload: { name: 'Bath', note: expect.stringMatching(/…$/) } },
+      { payload: { kg: 7, note: expect.stringMatching(/…$/) } },
       { entity: 'diary', payload: { text: note } },
+      { payload: { cm: 68 } },
     ]);
   });
 

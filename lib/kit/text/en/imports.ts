@@ -118,6 +118,7 @@ export const imports = {
     date: '“{{text}}” cannot be read as a date and time.',
     zone: '“{{text}}” is not a time zone that this phone knows.',
     future: 'Its time has not come yet.',
+    longAgo: 'Its date is before 1970.',
     endsFirst: 'It ends before it starts.',
     noChild: 'It does not say which child it is about.',
     noAmount: 'It has no amount, or an amount of 0.',
