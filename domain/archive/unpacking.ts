@@ -43,7 +43,8 @@ async function readJson(file: ZipEntry): Promise<unknown> {
   try {
     return JSON.parse(strFromU8(await file.bytes()));
   } catch (error) {
-    if (error instanceof ZipError && error.reason === 'encrypted') throw new Unreadable('encrypted');
+    if (error instanceof ZipError && ['encrypted', 'unknownMethod'].includes(error.reason))
+      throw new Unreadable(error.reason);
     if (error instanceof ZipError || error instanceof SyntaxError)
       throw new Unreadable('damaged', { file: file.name });
     throw error;

@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { DAY_MS } from '@/domain/calendar';
 import { eraseZip, startZip, type StreamedFile } from '@/lib/core/device/share';
-import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
+import { pauseUnless } from '@/lib/core/device/yield-to-screen';
 import type { Session, SessionWorker } from '@/lib/core/session/state';
 import { readAttachedFamily } from '@/lib/core/sync/account';
 import { today } from '@/lib/kit/live/clock';
@@ -14,8 +14,6 @@ import { packArchive, type Packed, type Progress } from './packing';
 import { PhotoSource } from './photo-source';
 
 const LONGEST_CATCH_UP_MS = 8000;
-/** How long packing may keep the screen waiting. */
-const LONGEST_TURN_MS = 100;
 
 export interface Made extends Packed {
   bytes: number;
@@ -71,7 +69,8 @@ async function fill(
   const isBehind = !(await catchUp(session));
   const startedAt = Date.now();
   let progress: Progress = { share: 0 };
-  let [bytes, turnStart] = [0, 0];
+  let bytes = 0;
+  const pause = pauseUnless(signal, () => show({ phase: 'packing', progress }));
   const packed = await packArchive({
     store: session.store,
     familyId,
@@ -79,12 +78,7 @@ async function fill(
     style: { units: unitsChoice.get(), decimalComma: getLocales()[0].decimalSeparator === ',' },
     onProgress: (latest) => (progress = latest),
     async append(piece) {
-      if (signal.aborted) throw new Error('The export was cancelled.');
-      if (performance.now() - turnStart > LONGEST_TURN_MS) {
-        show({ phase: 'packing', progress });
-        await yieldToScreen(0);
-        turnStart = performance.now();
-      }
+      await pause();
       await file.append(piece).catch(noRoom);
       bytes += piece.length;
     },

@@ -31,7 +31,7 @@ const STYLE = `
     background: var(--ground); color: var(--ink); overflow-wrap: anywhere;
   }
   a { color: var(--accent); font-weight: bold; }
-  nav a { display: inline-block; padding: 12px 18px 12px 0; }
+  nav { display: flex; flex-wrap: wrap; gap: 12px 18px; margin-top: 12px; }
   h2 { margin-top: 32px; }
   article { margin-top: 18px; padding: 18px; border-radius: 18px; background: var(--card); break-inside: avoid; }
   img { display: block; width: 100%; border-radius: 12px; }

@@ -3,14 +3,11 @@ import type { Answers } from '@/domain/imports/contents';
 import type { Contents, LeftOut } from '@/domain/imports/incoming';
 import { problemOf } from '@/domain/imports/values';
 import { chooseFiles, eraseChosenFiles } from '@/lib/core/device/chosen-files';
-import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
+import { pauseUnless } from '@/lib/core/device/yield-to-screen';
 import type { Session, SessionWorker } from '@/lib/core/session/state';
 import { photosOf } from '@/lib/photos/worker';
-import { openSource, type Pause, type Refusal, type Source } from './sources';
+import { openSource, type Refusal, type Source } from './sources';
 import { writeImport } from './writer';
-
-/** How long reading may keep the screen waiting. */
-const LONGEST_TURN_MS = 50;
 
 /** What the user has answered so far, over what the files suggest. */
 export type Choices = Pick<Answers, 'babyIds' | 'units' | 'order' | 'zone'>;
@@ -46,17 +43,6 @@ export const useImportProgress = create(() => 0);
 const show = (state: ImportState): void => useImportState.setState(state, true);
 
 let running: AbortController | undefined;
-
-export function pauseUnless(signal: AbortSignal): Pause {
-  let turnStart = performance.now();
-  return async () => {
-    if (performance.now() - turnStart > LONGEST_TURN_MS) {
-      await yieldToScreen(0);
-      turnStart = performance.now();
-    }
-    if (signal.aborted) throw new Error('The files are no longer wanted.');
-  };
-}
 
 function endWith(state: ImportState): void {
   running?.abort();

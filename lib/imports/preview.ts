@@ -3,9 +3,10 @@ import type { Answers } from '@/domain/imports/contents';
 import { NEW_BABY, type Contents, type Incoming } from '@/domain/imports/incoming';
 import { likelyBabies } from '@/domain/imports/placing';
 import type { Store } from '@/lib/core/db/store';
+import { pauseUnless } from '@/lib/core/device/yield-to-screen';
 import { useFamily, useSession } from '@/lib/core/session/state';
 import { useBabies, useBaby } from '@/lib/family/babies';
-import { failReading, pauseUnless, type Opened } from './importing';
+import { failReading, type Opened } from './importing';
 import type { Source } from './sources';
 import { findNew } from './writer';
 

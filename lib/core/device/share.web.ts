@@ -3,6 +3,8 @@ import type { PdfSource, StreamedFile } from './share';
 
 /** In the browser's private file system. */
 const ZIP_FILE = 'export.zip';
+// Each write goes to another process and back.
+const BYTES_PER_WRITE = 2 * 1024 * 1024;
 
 // Browsers do not say when they have finished with either, so each is kept until the next.
 let printFrame: HTMLIFrameElement | undefined;
@@ -77,9 +79,20 @@ export async function startZip(title: string): Promise<StreamedFile> {
   const file = await (await navigator.storage.getDirectory()).getFileHandle(ZIP_FILE, { create: true });
   const stream = (await file.createWritable()).getWriter();
   zipStream = stream;
+  const gathered = new Uint8Array(BYTES_PER_WRITE);
+  let filled = 0;
+  async function flush(): Promise<void> {
+    await stream.write(gathered.slice(0, filled));
+    filled = 0;
+  }
   return {
-    append: (bytes) => stream.write(bytes),
-    finish: () => stream.close(),
+    async append(bytes) {
+      if (filled + bytes.length > gathered.length) await flush();
+      if (bytes.length > gathered.length) return stream.write(bytes);
+      gathered.set(bytes, filled);
+      filled += bytes.length;
+    },
+    finish: () => flush().then(() => stream.close()),
     share: async () => download(name, await file.getFile()),
     discard: eraseZip,
   };

@@ -6,9 +6,9 @@ export const archive = {
   },
   holds: {
     label: 'In the file',
-    page: { title: 'The story and the diary', detail: 'A page for any browser, with no app needed' },
+    page: { title: 'The story and the diary', detail: 'A page that any browser opens' },
     photos: { title: 'Every photo in full size', detail: 'Named by its date and title' },
-    sheets: { title: 'Spreadsheets', detail: 'Care, milestones, diary, memos and ledger' },
+    sheets: { title: 'Spreadsheets', detail: 'Care, ledger and all the rest' },
     data: { title: 'A backup', detail: 'Import brings it all back in' },
   },
   unlocked: 'Whoever has the file can read all of it.',
@@ -60,6 +60,7 @@ export const archive = {
     sex: 'Sex',
     born: 'Born',
     birthDate: 'Birth date',
+    birthTime: 'Time of birth',
     dueDate: 'Due date',
     title: 'Title',
     type: 'Type',
@@ -85,6 +86,7 @@ export const archive = {
   problems: {
     newer: 'A newer version of the app made this file. Update the app, then choose it again.',
     encrypted: 'This ZIP has a password. Pack it again without one.',
+    unknownMethod: 'This ZIP is packed in a way that the app cannot read. Pack it again as an ordinary ZIP.',
     damaged: '{{file}} in this ZIP is damaged. Choose another copy, or export again.',
     lacksFile: '{{file}} is missing. Choose the whole export, as one ZIP.',
     several: 'This ZIP holds several exports. Choose one of them at a time.',
