@@ -9,6 +9,8 @@ export interface EntityDefinition<Payload> {
   addedFields?: Record<string, number>;
   /** What an earlier sender's edit of `stored` says of the fields that it lacks. */
   impliedByEdit?(stored: Payload, edited: Payload, now: number): Partial<Payload>;
+  /** Added fields that the server keeps beside a tombstone, for an earlier release that brings the entry back. No words. */
+  keptForUndo?: string[];
   /** The fields that hold a person's own words, which never give way in silence. */
   typedFields?: string[];
   /** The entry ends by becoming another. Words that its deletion crossed are set aside for that one, and raise no notice. */
@@ -17,6 +19,8 @@ export interface EntityDefinition<Payload> {
   outranks?(ours: Payload, theirs: Payload): boolean | undefined;
   /** Values that do justice to two edits which crossed, and stand whichever is later. No `base`: each phone made the entry. */
   reconcile?(ours: Payload, theirs: Payload, base: Payload | null): Partial<Payload>;
+  /** Whether an entry that one phone made stands against the later deletion of what another made under the same id. */
+  outlives?(made: Payload, deleted: Payload | null): boolean;
   /** What the phone's lists are ordered and paged by. */
   sortKey(payload: Payload): string;
   /** A second indexed column, to filter lists by. */

@@ -79,6 +79,7 @@ export const milestone = defineEntity({
       };
     }),
   addedFields: { photoIds: 3, listedCoverId: 3, computedDate: 3, planned: 3 },
+  keptForUndo: ['photoIds', 'listedCoverId', 'planned'],
   typedFields: ['title', 'note'],
   reconcile(ours, theirs, base) {
     const crossed = (field: keyof typeof ours): boolean =>
@@ -96,6 +97,11 @@ export const milestone = defineEntity({
       ...(crossed('planned') && !crossed('date') && { planned: false }),
       ...(!base && { authorId: theirs.authorId }),
     };
+  },
+  outlives(made, deleted) {
+    if (!isComputedDay(made.sourceKey)) return false;
+    if (!deleted || made.authorId !== deleted.authorId) return true;
+    return !deleted.note.includes(made.note) || made.photoIds.some((id) => !deleted.photoIds.includes(id));
   },
   sortKey: (payload) => payload.date,
   kind: (payload) => payload.sourceKey,

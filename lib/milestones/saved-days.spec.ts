@@ -3,7 +3,7 @@ import { v7 } from 'uuid';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { addDays, localDateOf } from '@/domain/calendar';
 import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
-import { syncAll, syncedPhone } from '@/e2e/support/headless-phone';
+import { isPush, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { storeMilestones } from '@/e2e/support/milestones';
 import { startServer } from '@/e2e/support/server';
 import { changeMilestone, saveMilestone } from './edits';
@@ -151,7 +151,30 @@ test.each([
   },
 );
 
-test('a phone of release 0.1.1 changes the note or the cover, and the other photos stay', async () => {
+test.each(['mum', 'dad'])(
+  "a day that is saved and deleted spares the other phone's, when %s syncs first",
+  async (first) => {
+    const family = await couple();
+    const his = { ...DAY_100, note: 'Cake', photoIds: [randomUUID()] };
+    await family.save(family.dad, his);
+    await family.mum.remove('milestone', await family.save(family.mum, DAY_100));
+    expect(await family.settled(family[first])).toMatchObject([his]);
+  },
+);
+
+test("a note that is mended after its push lost the answer is not taken for another phone's", async () => {
+  const { mum, save, edit, settled } = await couple();
+  const id = await save(mum, { ...DAY_100, note: 'Caek' });
+  const { network } = mum;
+  mum.network = (request, send) =>
+    send(request).then((answer) => (isPush(request) ? Promise.reject(new Error('Lost')) : answer));
+  await expect(mum.sync()).rejects.toThrow('Lost');
+  mum.network = network;
+  await edit(mum, id, { note: 'Cake' });
+  expect(await settled()).toMatchObject([{ note: 'Cake' }]);
+});
+
+test('a phone of release 0.1.1 undoes a deletion or changes the cover, and the other photos stay', async () => {
   const { owner, mum, edit, settled } = await couple();
   const [a, b, c, d] = [1, 2, 3, 4].map(() => randomUUID());
   const snow = { babyId: owner.babyId, title: 'Snow', date: '2024-02-10' };
@@ -159,6 +182,9 @@ test('a phone of release 0.1.1 changes the note or the cover, and the other phot
   expect(await settled()).toMatchObject([{ photoIds: [a] }]);
   await edit(mum, id, { photoIds: [b, a, c] });
   await settled();
+  await owner.store([
+    change('milestone', snow, { id, deleted: true, updatedAt: new Date(mum.now()).toISOString() }),
+  ]);
   for (const [photoId, photoIds] of [
     [b, [b, a, c]],
     [d, [d, a, c]],

@@ -85,7 +85,8 @@ it('takes a backup with an earlier schema, and refuses one with a later', async 
   const backup = await server.backUp();
   const alter = (statements) => new Sqlite(path.join(backup, 'backup.db')).exec(statements).close();
   alter(`DROP TABLE codes; DROP TABLE sign_ins; DROP TABLE deleted_sign_ins; DROP TABLE tallies;
-    DROP TABLE departures; DROP TABLE removed_babies; DELETE FROM kysely_migration WHERE name >= '003'`);
+    DROP TABLE departures; DROP TABLE removed_babies; ALTER TABLE entries DROP COLUMN kept_for_undo;
+    DELETE FROM kysely_migration WHERE name >= '003'`);
   await server.restore(backup);
   expect(await owner.entries('baby')).toHaveLength(1);
   alter("INSERT INTO kysely_migration VALUES ('999-later', '2099')");

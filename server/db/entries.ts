@@ -13,6 +13,7 @@ export async function upsertEntries(trx: Database, rows: EntryRow[]): Promise<vo
           counter: row.ref('excluded.counter'),
           updated_at: row.ref('excluded.updated_at'),
           payload: row.ref('excluded.payload'),
+          kept_for_undo: row.ref('excluded.kept_for_undo'),
         }))
         .whereRef('entries.family_id', '=', 'excluded.family_id'),
     )

@@ -148,4 +148,10 @@ export const migrations: Record<string, Migration> = {
         where entity = 'baby' and payload is null`.execute(db);
     },
   },
+
+  '006-kept-for-undo': {
+    async up(db) {
+      await db.schema.alterTable('entries').addColumn('kept_for_undo', 'text').execute();
+    },
+  },
 };

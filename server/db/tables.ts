@@ -26,6 +26,8 @@ export interface Tables {
     updated_at: string;
     /** Null for a tombstone. */
     payload: string | null;
+    /** On a tombstone, the fields that its entity has `keptForUndo`. They are sent to nobody. */
+    kept_for_undo: string | null;
     author_id: string | null;
     private_to: string | null;
   };

@@ -1,4 +1,4 @@
-import { definitionOf } from '@/domain/entities';
+import { definitionOf, type Payload } from '@/domain/entities';
 import type { PushedChange, PushResult } from '@/domain/protocol';
 import { upsertEntries } from '../db/entries';
 import type { Database, EntryRow } from '../db/tables';
@@ -48,6 +48,11 @@ function supersedes(change: PushedChange, stored: EntryRow): boolean {
   return sawStored && change.updatedAt > stored.updated_at;
 }
 
+function keptForUndo({ entity, deleted }: PushedChange, before: Payload): string | null {
+  const fields = definitionOf(entity).keptForUndo;
+  return deleted && fields ? JSON.stringify(before, fields) : null;
+}
+
 async function writeRows(trx: Database, rows: EntryRow[]): Promise<void> {
   await upsertEntries(trx, rows);
   await followBabyEntries(trx, rows);
@@ -84,9 +89,8 @@ export async function applyChanges(
         };
       }
       const stored = known.get(entryKeyOf(change));
-      const json = change.deleted
-        ? null
-        : payloadToStore(change, JSON.parse(stored?.payload ?? '{}'), format, now);
+      const before: Payload = JSON.parse(stored?.payload ?? stored?.kept_for_undo ?? '{}');
+      const json = change.deleted ? null : payloadToStore(change, before, format, now);
       if (json !== null && typeof json !== 'string') return json;
       if (stored?.updated_at === updatedAt && stored.payload === json) return { id, status: 200 };
       if (stored && !supersedes(change, stored)) return { id, status: 409, current: changeOf(stored) };
@@ -98,6 +102,7 @@ export async function applyChanges(
         counter: family.counter - checked.length + index + 1,
         updated_at: updatedAt,
         payload: json,
+        kept_for_undo: keptForUndo(change, before),
         author_id: stored ? stored.author_id : userId,
         private_to: stored?.private_to ?? (definitionOf(entity).privateTo ? userId : null),
       };

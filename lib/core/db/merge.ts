@@ -67,8 +67,11 @@ function isSameVersion(a: Version, b: Version): boolean {
   return a.deleted || differingFields(a.payload ?? {}, b.payload ?? {}).length === 0;
 }
 
-/** Reconciles a queued edit with a version from the server. Where both changed a field, the later edit wins. */
-export function merge(local: Change, queued: Queued, remote: Change): Merged {
+/**
+ * Reconciles a queued edit with a version from the server. Where both changed a field, the later edit wins.
+ * In the `rewritten` fields, the server has words that this phone has itself replaced.
+ */
+export function merge(local: Change, queued: Queued, remote: Change, rewritten: string[] = []): Merged {
   const { base, touched, resent } = queued;
   const edited = Object.keys(touched).length > 0;
   if (base && (remote.updatedAt < base.updatedAt || (edited && isSameVersion(remote, base)))) {
@@ -85,10 +88,15 @@ export function merge(local: Change, queued: Queued, remote: Change): Merged {
   if (!edited || (local.deleted && remote.deleted)) return takeRemote([]);
   const { payload: ours } = local;
   const { payload: theirs } = remote;
+  const { outlives, outranks, reconcile, typedFields = [] } = definitionOf(local.entity);
+  if (!base && local.deleted && theirs && outlives?.(theirs, ours)) return takeRemote([]);
+  if (!base && remote.deleted && ours && outlives?.(ours, null)) {
+    const version = { ...local, updatedAt: justAfter(remote.updatedAt, local.updatedAt) };
+    return { version, queued: { base: remote, touched }, lost: [] };
+  }
   if (local.deleted || !ours || !theirs) return takeLaterWhole();
 
-  const { outranks, reconcile, typedFields = [] } = definitionOf(local.entity);
-  const agreed = reconcile?.(ours, theirs, base?.payload ?? null) ?? {};
+  const agreed = reconcile?.(ours, layOver(theirs, ours, rewritten), base?.payload ?? null) ?? {};
   const isFirst = base ? undefined : outranks?.(ours, theirs);
   const isRanked = (field: string): boolean => isFirst !== undefined && !typedFields.includes(field);
   // Two phones that each made the entry both began without words, so an empty note erases none.

@@ -56,3 +56,12 @@ export async function recallWords(
   if (!row) return 'unseen';
   return row.typed_here ? 'typed' : 'passed';
 }
+
+/** The fields in which `theirs` has words that this phone once had, and `ours` no longer does. */
+export async function rewrittenFields(db: Reader, ours: Change, theirs: Change): Promise<string[]> {
+  const fields: string[] = [];
+  for (const words of wordsOnlyIn(theirs, ours)) {
+    if ((await recallWords(db, fingerprintOf(words))) !== 'unseen') fields.push(words.field);
+  }
+  return fields;
+}

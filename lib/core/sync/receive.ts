@@ -9,7 +9,14 @@ import { merge, type Merged, type Queued } from '@/lib/core/db/merge';
 import { addLostNotice, addNotice } from '@/lib/core/db/notices';
 import { dequeue, enqueue, entryKeyOf, markRefused, readLocal, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Transaction } from '@/lib/core/db/store';
-import { fingerprintOf, recallWords, rememberWords, wordsOnlyIn, type Words } from '@/lib/core/db/words';
+import {
+  fingerprintOf,
+  recallWords,
+  rememberWords,
+  rewrittenFields,
+  wordsOnlyIn,
+  type Words,
+} from '@/lib/core/db/words';
 
 /** A field that the server's version lacks altogether is one that it could not store, so it keeps its value. */
 function completed(remote: Change, local: LocalEntry | undefined): Change {
@@ -67,7 +74,7 @@ export async function receiveVersions(tx: Transaction, received: Change[]): Prom
       const queued = isImported(local.version)
         ? rankImported(local.version, local.queued, remote)
         : await rankWords(tx, local.version, local.queued, remote);
-      const merged = merge(local.version, queued, remote);
+      const merged = merge(local.version, queued, remote, await rewrittenFields(tx, local.version, remote));
       const isTyped = !isImported(local.version) || !isImported(remote);
       if (isTyped && !isHandover) await reportLosses(tx, [local.version, queued, remote], merged);
       merges.push(merged);
