@@ -16,7 +16,7 @@ import { TextField } from '../kit/TextField';
 
 const WEEKS = [1, 2, 3, 6];
 const MONTHS = Array.from({ length: 24 }, (_, index) => index + 1);
-const PREGNANCY_WEEKS = Array.from({ length: 37 }, (_, index) => index + 4);
+const PREGNANCY_WEEKS = Array.from({ length: 36 }, (_, index) => index + 5);
 
 interface AgeSheetProps {
   baby: Baby;

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { suggestionsFrom } from '@/domain/age';
 import { addDays } from '@/domain/calendar';
 import { MILESTONE_NOTE, MOST_MILESTONE_PHOTOS } from '@/domain/entities/milestone';
-import { keyOfFirst, monthsOld, type First } from '@/domain/milestones/firsts';
+import { keyOfFirst, type First } from '@/domain/milestones/firsts';
 import { isPlanOn, parseDateOrAge } from '@/domain/milestones/form';
 import { useBabies, useHasBaby } from '@/lib/family/babies';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
@@ -96,7 +95,9 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
     <Page
       // The next milestone starts at the top of a fresh page.
       key={id}
-      title={t(`milestones.form.${edited?.planned ? 'editPlanTitle' : edited ? 'editTitle' : 'addTitle'}`)}
+      title={t(
+        `milestones.${(edited?.planned ?? plans) ? 'plan' : 'form'}.${edited ? 'editTitle' : 'addTitle'}`,
+      )}
       backTo={backTo}
       footer={<SaveButtons offersAnother={!edited} disabled={preparingPhoto || !hasBaby} save={save} />}
     >
@@ -115,8 +116,8 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
         </Row>
       )}
       <TitleField
-        babyId={baby.id}
-        months={monthsOld(suggestionsFrom(baby, date), date)}
+        baby={baby}
+        date={date}
         value={values.title}
         problem={problems.title}
         // A title that has once left its suggestion does not find back to it by chance.

@@ -1,35 +1,51 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { suggestionsFrom } from '@/domain/age';
+import type { CalendarDate } from '@/domain/calendar';
 import { MILESTONE_TITLE } from '@/domain/entities/milestone';
 import type { Problem } from '@/domain/input/parsed';
-import { FIRST_STAGES, keyOfFirst, rankFirsts, stageOf, type First } from '@/domain/milestones/firsts';
+import {
+  FIRST_STAGES,
+  keyOfFirst,
+  monthsOld,
+  rankFirsts,
+  stageOf,
+  type First,
+} from '@/domain/milestones/firsts';
+import { formatCorrectedAge } from '@/lib/family/ages';
+import type { Baby } from '@/lib/family/babies';
 import { useStored } from '@/lib/kit/live/queries';
 import { firstsMatching, firstTitle, firstTitled, readUnsavedFirsts } from '@/lib/milestones/suggestions';
 import { Button, IconButton } from '../kit/Button';
 import { Sheet } from '../kit/Sheet';
 import { Column } from '../kit/Stacks';
-import { Overline } from '../kit/Text';
+import { Overline, Text } from '../kit/Text';
 import { TextField } from '../kit/TextField';
 import { FirstTiles, Tile } from './FirstTiles';
 
 const SUGGESTIONS_SHOWN = 7;
 
 interface TitleFieldProps {
-  babyId: string;
-  /** The baby's age on the form's date, which the suggestions fit. */
-  months: number;
+  baby: Baby;
+  /** The suggestions fit the baby's age on it. */
+  date: CalendarDate;
   value: string;
   problem?: Problem;
   onChange(changes: { title: string; sourceKey?: string }): void;
 }
 
-export function TitleField({ babyId, months, value, problem, onChange }: TitleFieldProps): ReactElement {
+export function TitleField({ baby, date, value, problem, onChange }: TitleFieldProps): ReactElement {
   const { t } = useTranslation();
   const [browsing, setBrowsing] = useState(false);
   const unsaved =
-    useStored(['milestone'], ['unsavedFirsts', babyId], (db) => readUnsavedFirsts(db, babyId)) ?? [];
+    useStored(['milestone'], ['unsavedFirsts', baby.id], (db) => readUnsavedFirsts(db, baby.id)) ?? [];
+  const months = monthsOld(suggestionsFrom(baby, date), date);
+  const correctedAge = formatCorrectedAge(baby, date);
   const suggested = firstTitled(value) ? [] : rankFirsts(firstsMatching(unsaved, value), months);
+  const shown = suggested
+    .filter((first) => months >= 0 || value || stageOf(first) === 'pregnancy')
+    .slice(0, SUGGESTIONS_SHOWN);
 
   function pick(first: First): void {
     Keyboard.dismiss();
@@ -58,12 +74,8 @@ export function TitleField({ babyId, months, value, problem, onChange }: TitleFi
         }
       />
       {suggested.length > 0 && (
-        <FirstTiles
-          label={t('milestones.form.suggestions')}
-          firsts={suggested.slice(0, SUGGESTIONS_SHOWN)}
-          onPick={pick}
-        >
-          {suggested.length > SUGGESTIONS_SHOWN && (
+        <FirstTiles label={t('milestones.form.suggestions')} firsts={shown} onPick={pick}>
+          {suggested.length > shown.length && (
             <Tile
               soft
               icon="ellipsis-horizontal"
@@ -72,6 +84,11 @@ export function TitleField({ babyId, months, value, problem, onChange }: TitleFi
             />
           )}
         </FirstTiles>
+      )}
+      {correctedAge && suggested.length > 0 && (
+        <Text size="small" color="quiet">
+          {t('birth.suggestedFor', { age: correctedAge })}
+        </Text>
       )}
       {browsing && (
         <Sheet title={t('milestones.form.allFirsts')} onClose={() => setBrowsing(false)}>

@@ -1,9 +1,13 @@
+import ical, { type VEvent } from 'node-ical';
 import { addDays } from '../../domain/calendar';
-import { button, expect, test, text } from '../support/browser';
+import { button, expect, field, tab, test, text } from '../support/browser';
 import { change } from '../support/caller';
 import { storeMilestones } from '../support/milestones';
 
-test('Home counts down to Day 100, which one tap saves when it has come', async ({ openPhone, owner }) => {
+test('Home counts down to Day 100, which one tap saves, and which follows the birth date', async ({
+  openPhone,
+  owner,
+}) => {
   const page = await openPhone({ email: owner.email, time: '2024-04-08T12:00:00Z' });
   await button(page, /^Day 100 · tomorrow/).click();
   await expect(button(page, '4 months old · 1 May 2024 · in 23 days')).toBeVisible();
@@ -17,6 +21,12 @@ test('Home counts down to Day 100, which one tap saves when it has come', async 
   await expect
     .poll(() => owner.entries('milestone'))
     .toMatchObject([{ title: 'Day 100', date: '2024-04-09', anniversary: false }]);
+
+  await page.clock.setSystemTime('2024-05-01T12:00:00Z');
+  await page.goto(`/settings/babies/edit/${owner.babyId}`);
+  await field(page, 'Birth date').fill('2024-01-04');
+  await button(page, 'Save').click();
+  await expect.poll(() => owner.entries('milestone')).toMatchObject([{ date: '2024-04-12', planned: false }]);
 });
 
 test('passed days are saved or dismissed, and stay so', async ({ openPhone, owner }) => {
@@ -36,7 +46,11 @@ test('passed days are saved or dismissed, and stay so', async ({ openPhone, owne
   await expect.poll(() => owner.entries('milestone')).toMatchObject([{ title: 'Day 100' }]);
 
   await page.goto('/milestones/upcoming');
-  await expect(button(page, 'Days to fill in, 2 to save or dismiss')).toBeVisible();
+  await button(page, 'Days to fill in, 2 to save or dismiss').click();
+  await button(page, 'Dismiss all').click();
+  await button(page, 'Back').click();
+  await button(page, 'Bring back 3 dismissed days').click();
+  await expect(button(page, 'Days to fill in, 3 to save or dismiss')).toBeVisible();
 });
 
 test('with no day to fill in, the list offers to add a milestone', async ({ openPhone, owner }) => {
@@ -92,4 +106,40 @@ test('40 anniversaries do not bury a birthday, which follows a corrected birth d
   await owner.store([change('baby', corrected, { id: owner.babyId })]);
   await expect(text(page, 'in 63 days')).toBeVisible();
   await expect(button(page, /^Day 1,000 · 28 Sept? 2026/)).toBeVisible();
+});
+
+test('a plan counts down, goes to a calendar, is moved, and joins the story in one tap', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone({ email: owner.email, time: '2024-12-10T12:00:00Z' });
+  await button(page, 'Add a milestone').click();
+  await field(page, 'Title').fill('Christening');
+  await field(page, 'Date').fill('2025-01-12');
+  await expect(text(page, 'A planned day, in 33 days.')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Christening · 12 Jan 2025 · in 33 days')).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await button(page, 'Add to a calendar').click();
+  const events = Object.values(ical.sync.parseFile(await (await download).path())) as VEvent[];
+  expect(events.slice(0, 2).map(({ summary }) => summary)).toEqual(['Mia: 1st birthday', 'Mia: Christening']);
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^Christening · in 33 days/)).toBeVisible();
+  await page.clock.setSystemTime('2025-01-12T12:00:00Z');
+  await button(page, 'Christening · today · Did it happen?').click();
+  await button(page, 'Next week').click();
+  await expect(text(page, 'in 7 days')).toBeVisible();
+
+  await page.clock.setSystemTime('2025-01-20T12:00:00Z');
+  await button(page, 'Back').click();
+  await tab(page, 'Milestones').click();
+  await expect(text(page, 'Mia’s story starts here')).toBeVisible();
+  await expect(button(page, /^(Fill in from photos|Days to fill in)/)).toHaveCount(2);
+  await button(page, /^Coming days/).click();
+  await button(page, 'Save Christening').click();
+  await expect(button(page, /^Christening, 1st anniversary · 19 Jan 2026/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Christening · 1y 18d · 19 January 2025 · yesterday')).toBeVisible();
 });

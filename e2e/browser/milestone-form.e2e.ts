@@ -1,5 +1,5 @@
 import { blockApi, button, expect, field, tab, test, text } from '../support/browser';
-import { coCaregiver } from '../support/caller';
+import { change, coCaregiver } from '../support/caller';
 import { storeMilestones } from '../support/milestones';
 import { photo, pickPhotos } from '../support/photos';
 import { jpeg } from '../support/pictures';
@@ -32,7 +32,7 @@ test('a first is saved from Home in 3 taps, is not suggested again, and gives th
     await button(page, 'Save and add another').click();
   }
   await expect(field(page, 'Title')).toHaveValue('');
-  await button(page, 'Back').click();
+  await button(page, 'Save').click();
   await expect(button(page, /6 March 2024/)).toHaveText([
     /^.?Held head up/,
     /^.?First coo/,
@@ -158,7 +158,6 @@ test('a bad field gets its message and keeps its text, and a far date asks once'
   for (const [typed, message] of [
     ['03/06/2024', 'Which day is it?'],
     ['2023-02-29', 'February 2023 has 28 days.'],
-    ['2024-03-07', 'keep a plan in Memos'],
   ]) {
     await field(page, 'Date').fill(typed);
     await button(page, 'Save').click();
@@ -215,4 +214,50 @@ test("an edit keeps a relative's change, and is not lost when the relative delet
   await expect
     .poll(() => owner.entries('milestone'))
     .toMatchObject([{ title: 'Snow!', note: 'In the garden' }]);
+});
+
+test('a typed birthday counts as that day, and a suggestion that was cleared as nothing', async ({
+  openPhone,
+  owner,
+}) => {
+  const page = await openPhone({ email: owner.email, time: '2025-01-01T10:00:00Z', path: '/milestones/new' });
+  await button(page, 'All firsts').click();
+  await button(page, 'Stood with help').last().click();
+  await button(page, 'Clear the title').click();
+  await field(page, 'Title').fill('Stood by and helped bake bread');
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await field(page, 'Title').fill('1st birthday');
+  await button(page, 'Save').click();
+  await expect(button(page, '1st birthday · 1 January 2025')).toBeVisible();
+  await expect(text(page, '1 year old')).toBeHidden();
+  await button(page, /^Coming days/).click();
+  await expect(button(page, 'Open the milestone')).toBeVisible();
+  await expect
+    .poll(() => owner.entries('milestone'))
+    .toMatchObject([{ sourceKey: null }, { sourceKey: 'day:birthday:1' }]);
+});
+
+test("one Save puts upright photos, with a chosen cover, in both twins' stories", async ({
+  openPhone,
+  owner,
+}) => {
+  const leo = change('baby', { familyId: owner.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-01-02' });
+  await owner.store([leo]);
+  const page = await openPhone({ email: owner.email, time: '2024-03-06T10:00:00Z', path: '/milestones/new' });
+  await button(page, 'First smile').click();
+  await page.getByRole('checkbox', { name: 'Also for Leo' }).click();
+  await pickPhotos(page, [await jpeg(), await jpeg({ width: 240, height: 320 })]);
+  await button(page, /photo 2 the cover/).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Saved “First smile” for Mia and Leo')).toBeVisible();
+  await button(page, 'Mia, switch baby').click();
+  await expect(button(page, /^First smile · 2m 4d/)).toContainText('2 photos');
+  const { width, height } = await photo(page, 'First smile').boundingBox();
+  expect(width / height).toBeCloseTo(3 / 4);
+  await button(page, /^First smile/).click();
+  await expect(button(page, /photo \d of 2/i)).toHaveCount(2);
+  await expect
+    .poll(() => owner.entries('milestone'))
+    .toMatchObject([{ babyId: leo.id }, { babyId: owner.babyId }]);
 });

@@ -61,7 +61,7 @@ test('titles stay as typed, inside their cards and in search', async ({ openPhon
   await storeMilestones(owner, ...titles.map((title) => ({ title, date: '2024-03-06' })), {
     title: 'First smile',
     date: '2024-02-12',
-    note: 'At the lamp',
+    note: `${'She looked and looked. '.repeat(20)}At the lamp`,
   });
   const page = await openPhone({ email: owner.email, path: '/milestones' });
   await button(page, 'Search').click();
@@ -74,6 +74,7 @@ test('titles stay as typed, inside their cards and in search', async ({ openPhon
     await expect(text(page, title)).toBeInViewport({ ratio: 1 });
     await expect(button(page, /2024/)).toHaveCount(1);
   }
+  await expect(text(page, /^…the lamp$/)).toBeVisible();
   await field(page, 'Search titles and notes').fill('zebra');
   await expect(text(page, 'No milestone matches')).toBeVisible();
 });
@@ -122,6 +123,7 @@ test('a photo is replaced and removed, and a deleted milestone comes back with U
 
   await button(page, /^First snow/).click();
   await button(page, 'Edit').click();
+  await button(page, 'Remove photo').click();
   await pickPhotos(page, [await jpeg({ color: '#AA5500', takenAt: '2024:03:05 09:00:00' })]);
   await button(page, /^Use the photo’s day/).click();
   await button(page, 'Save').click();
@@ -153,12 +155,17 @@ test("a motor milestone shows WHO's window in the same calm words at any age", a
 });
 
 test('each milestone screen passes axe, and a link to nothing says so', async ({ openPhone, owner }) => {
-  const [id] = await storeMilestones(owner, { title: 'First steps', date: '2025-01-10', note: 'Three' });
+  const [id, plan] = await storeMilestones(
+    owner,
+    { title: 'First steps', date: '2025-01-10', note: 'Three' },
+    { title: 'Dentist', date: '2026-01-09', planned: true },
+  );
   const page = await openPhone({ email: owner.email, time: '2026-01-10T10:00:00Z' });
   for (const [path, words] of [
     ['', 'Mia was born'],
     ['/new', 'All firsts'],
     [`/${id}`, 'Day of life'],
+    [`/${plan}`, 'It happened'],
     ['/upcoming', 'Day 1,000'],
     ['/passed', '2nd birthday'],
     [`/day?baby=${owner.babyId}&day=day:anniversary:1:${id}`, 'Save as a milestone'],

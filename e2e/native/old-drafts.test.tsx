@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { change, ownerWithBaby } from '../support/caller';
+import { storePhoto } from '../support/pictures';
 import { go, openPhone, press, server } from './support/phone';
 
 /** Stores drafts as release 0.1.1 did, and reads them as the app does when it starts. */
@@ -62,4 +63,17 @@ test('the drafts that release 0.1.1 stored open in every form', async () => {
     for (const value of values) expect(await screen.findByDisplayValue(value)).toBeOnTheScreen();
     await press('Back');
   }
+});
+
+test("the one photo of an earlier release's milestone draft is shown and saved", async () => {
+  const owner = await ownerWithBaby(server.url);
+  const photoId = await storePhoto(server.url, owner);
+  await openPhone({ email: owner.email });
+  await startWith({ [`milestone.new.${owner.babyId}`]: { title: 'Snow', date: '2024-03-01', photoId } });
+  await go('/milestones/new');
+  await screen.findByRole('button', { name: 'Remove photo' });
+  await press('Save');
+  await waitFor(async () =>
+    expect(await owner.entries('milestone')).toMatchObject([{ photoIds: [photoId] }]),
+  );
 });

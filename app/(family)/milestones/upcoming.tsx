@@ -83,12 +83,16 @@ export default function ComingDays(): ReactElement {
         </>
       }
       footer={
-        next?.date === today ? (
-          <DayAction babyId={baby.id} day={next} />
-        ) : (
-          days && (
-            <Button icon="add" label={t('milestones.plan.add')} onPress={() => router.push(NEW_PLAN_HREF)} />
-          )
+        days && (
+          <Column>
+            <Button
+              kind={next?.date === today ? 'plain' : 'main'}
+              icon="add"
+              label={t('milestones.plan.add')}
+              onPress={() => router.push(NEW_PLAN_HREF)}
+            />
+            {next?.date === today && <DayAction babyId={baby.id} day={next} />}
+          </Column>
         )
       }
       top={top}

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { suggestionsFrom } from '@/domain/age';
 import type { CalendarDate } from '@/domain/calendar';
 import { MILESTONE_TITLE } from '@/domain/entities/milestone';
 import { parseForm, refuse } from '@/domain/input/parsed';
 import { parseText } from '@/domain/input/text';
-import { monthsOld } from '@/domain/milestones/firsts';
 import { parseDateOrAge } from '@/domain/milestones/form';
 import type { PhotoDay } from '@/domain/milestones/from-photos/days';
 import type { Revision } from '@/domain/milestones/from-photos/revise';
@@ -128,13 +126,7 @@ export function PhotoDaySheet({ baby, today, day, onClose }: PhotoDaySheetProps)
         onCover={(id) => change({ coverId: id })}
       />
       {destination && (
-        <TitleField
-          babyId={baby.id}
-          months={monthsOld(suggestionsFrom(baby, takenOn), takenOn)}
-          value={title}
-          problem={problems.title}
-          onChange={change}
-        />
+        <TitleField baby={baby} date={takenOn} value={title} problem={problems.title} onChange={change} />
       )}
       <TitleTiles otherDays={day.otherDays} firsts={[]} onPick={finish} />
       <WhenField

@@ -23,7 +23,6 @@ export const milestones = {
   form: {
     addTitle: 'New milestone',
     editTitle: 'Edit milestone',
-    editPlanTitle: 'Edit plan',
     alsoFor: 'Also for {{twins}}',
     planned: 'A planned day, {{distance}}. It waits in Coming days until it has happened.',
     title: 'Title',
@@ -71,6 +70,8 @@ export const milestones = {
   },
   plan: {
     add: 'Plan a day',
+    addTitle: 'New plan',
+    editTitle: 'Edit plan',
     hint: 'A check-up, a visit, a party',
     name: 'Planned',
     saved: 'Planned “{{title}}”',
