@@ -34,7 +34,7 @@ interface SquareProps extends MonthSquare {
   onInvite(): void;
 }
 
-function Square({ month, day, milestone, isOwn, shape, onInvite }: SquareProps): ReactElement {
+function Square({ month, day, milestone, shape, onInvite }: SquareProps): ReactElement {
   const { t } = useTranslation();
   const isAhead = day.date > useToday() && !milestone;
   const name = monthName(month);
@@ -55,7 +55,7 @@ function Square({ month, day, milestone, isOwn, shape, onInvite }: SquareProps):
       </Column>
     );
   }
-  const own = isOwn ? milestone : null;
+  const own = milestone?.sourceKey === day.key ? milestone : null;
   return (
     <Tappable
       label={t(`keepsakes.months.${own ? 'open' : milestone ? 'change' : 'add'}`, { month: name })}

@@ -15,6 +15,7 @@ const GAP = 12;
 const PHOTO_ROOM = { width: CARD_TEXT_WIDTH - 2 * MOUNT, height: 830 };
 const TITLE_ROOM = { width: CARD_TEXT_WIDTH, height: 150 };
 const WHO_ROOM = { width: CARD_TEXT_WIDTH, height: 64 };
+const WREATH_INSIDE = 320;
 const FIGURE_ROOM = { width: 280, height: 190 };
 
 function MountedPhotos({ pictures }: { pictures: Picture[] }): ReactElement {
@@ -50,11 +51,11 @@ function Wreath({ count }: { count: WreathCount | null }): ReactElement {
       <Ornament drawing={WREATH} scale={scale} />
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {count ? (
-          <>
+          <View style={{ width: WREATH_INSIDE * scale }}>
             <CardLine kind="label" text={count.above} size={44} />
             <CardLine text={count.figure} size={typeSizeFor(count.figure, FIGURE_ROOM, 190)} />
             <CardLine kind="label" text={count.below} size={30} />
-          </>
+          </View>
         ) : (
           <Ornament drawing={LOVE} scale={scale * 2.4} />
         )}

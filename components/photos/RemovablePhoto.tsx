@@ -24,9 +24,10 @@ export function RemovablePhoto({ removeLabel, onRemove, tap, ...photo }: Removab
         top={0}
         right={0}
         minHeight="compact"
-        padding="tight"
+        alignItems="flex-end"
+        padding="hair"
       >
-        <Column padding="tight" borderRadius="pill" backgroundColor="card">
+        <Column margin="hair" padding="hair" borderRadius="pill" backgroundColor="card">
           <Icon name="close" color="ink" />
         </Column>
       </Tappable>

@@ -1,7 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image, Linking } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import sharp from 'sharp';
 import { change, ownerWithBaby } from '../support/caller';
 import { jpeg, storePhoto } from '../support/pictures';
@@ -22,6 +20,9 @@ test('the viewer swipes, holds one full photo, and saves or shares a copy of it'
   await openPhone({ email: owner.email, path: `/milestones/photo/${added.id}` });
   await screen.findByText('Photo 1 of 2');
 
+  // Loaded late, since the library's native side is replaced only as the app loads.
+  const { GestureDetector } = jest.requireActual('react-native-gesture-handler');
+  const { fireGestureHandler } = jest.requireActual('react-native-gesture-handler/jest-utils');
   const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
   await act(async () => fireGestureHandler(gesture, [{ translationX: -20 }, { translationX: -300 }]));
   await screen.findByText('Photo 2 of 2');

@@ -75,7 +75,8 @@ interface Told extends Moment {
 function told(baby: Baby, moment: Moment, heading: string, opensChapter: boolean): Told {
   const age = ageInWords(baby, moment.date);
   const isSaid = isTitledByAge(baby, moment) || age === heading.toLowerCase();
-  const title = opensChapter && moment.title === heading ? '' : moment.title;
+  const hasMore = moment.pictures.length > 0 || moment.note !== '';
+  const title = opensChapter && hasMore && moment.title === heading ? '' : moment.title;
   return { ...moment, title, detail: isSaid ? '' : age };
 }
 

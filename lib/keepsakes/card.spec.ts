@@ -26,6 +26,7 @@ it.each([
   [{ title: 'Day 100', date: '2024-04-09' }, '100'],
   [{ title: 'Day 100', date: '2024-04-06', sourceKey: 'day:dayNumber:100' }, '100'],
   [{ title: '1st birthday', date: '2025-01-01' }, '1st'],
+  [{ title: '1 year 2 months', date: '2025-03-01' }, '1 year 2 months'],
 ])('a card for %o says the age once', (milestone, figure) => {
   const words = cardOf(milestone);
   expect(words).toMatchObject({

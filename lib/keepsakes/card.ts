@@ -30,8 +30,9 @@ export interface CardWords extends Caption {
   wreathed: Caption & { count: WreathCount | null };
 }
 
+/** Sets the one number large. Words with none, or with several, stay together. */
 function countIn(words: string): WreathCount {
-  const [, above = '', figure = words, below = ''] = /^(.*?)\s*(\d\S*)\s*(.*)$/.exec(words) ?? [];
+  const [, above = '', figure = words, below = ''] = /^(\D*?)\s*(\d\S*)\s*(\D*)$/.exec(words) ?? [];
   return { above, figure, below };
 }
 

@@ -82,7 +82,8 @@ function arrangements(cover: Block, others: Block[], gap: number): Block[] {
 function merit(frames: Frame[]): number {
   const sizes = frames.map(({ width, height }) => Math.log(width * height));
   const [cover = 0] = sizes;
-  const outshone = Math.max(...sizes) - cover;
+  // A pair looks best side by side, whichever is the wider.
+  const outshone = sizes.length > 2 ? Math.max(...sizes) - cover : 0;
   return sum(sizes) / sizes.length + COVER_WEIGHT * cover + SMALLEST_WEIGHT * Math.min(...sizes) - outshone;
 }
 

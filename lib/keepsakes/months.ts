@@ -4,8 +4,7 @@ import { ownDay, type OwnDay } from '@/domain/milestones/days';
 import { shapeOf, type Dimensions } from '@/domain/photos';
 import { listEntries } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
-import { findSavedDay, NOT_PLANNED } from '@/lib/milestones/queries';
-import { ownDayTitled } from '@/lib/milestones/words';
+import { NOT_PLANNED } from '@/lib/milestones/queries';
 import { readDimensions } from '@/lib/photos/dimensions';
 
 type Baby = Pick<Entry<'baby'>, 'id' | 'birthDate'>;
@@ -20,12 +19,11 @@ export interface MonthSquare {
   day: OwnDay;
   /** Its cover fills the square: the day's own milestone, or else the first with a photo at that age. */
   milestone: (Entry<'milestone'> & { photoId: string }) | null;
-  isOwn: boolean;
 }
 
 export interface MonthGrid {
   squares: MonthSquare[];
-  /** Upright when all the photos are, landscape when all are, and otherwise square. */
+  /** Upright when at least half of the photos are, landscape when all are, and otherwise square. */
   shape: number;
 }
 
@@ -37,8 +35,8 @@ async function readSquare(db: Reader, { id: babyId, birthDate }: Baby, month: nu
   const day = monthDay(birthDate, month);
   const keys = JSON.stringify(MONTHS.map((other) => monthDay(birthDate, other).key));
   const atThatAge = { from: day.date, before: addMonths(birthDate, month + 1) };
-  const [own, [first]] = await Promise.all([
-    findSavedDay(db, babyId, day.key),
+  const [[own], [first]] = await Promise.all([
+    listEntries(db, 'milestone', { babyId, kind: day.key, where: [PICTURED], limit: 1 }),
     listEntries(db, 'milestone', {
       babyId,
       ...atThatAge,
@@ -48,17 +46,16 @@ async function readSquare(db: Reader, { id: babyId, birthDate }: Baby, month: nu
       limit: 1,
     }),
   ]);
-  const milestone = own?.photoId && !own.planned ? own : first;
-  if (!milestone?.photoId) return { month, day, milestone: null, isOwn: false };
-  const isOwn = milestone === own || ownDayTitled(birthDate, milestone)?.key === day.key;
-  return { month, day, milestone: { ...milestone, photoId: milestone.photoId }, isOwn };
+  const milestone = own ?? first;
+  return { month, day, milestone: milestone?.photoId ? { ...milestone, photoId: milestone.photoId } : null };
 }
 
-/** A square takes a quarter off a photo of either kind, where the other kind's frame would take nearly half. */
+/** Leans to upright, since a crop at the sides spares a face and one at the top may not. */
 function commonShape(shapes: number[]): number {
   if (shapes.length === 0) return 1;
-  const [tallest, widest] = [Math.min(...shapes), Math.max(...shapes)];
-  return widest < 1 ? widest : Math.min(Math.max(tallest, 1), 4 / 3);
+  const tallest = Math.min(...shapes);
+  const upright = shapes.filter((shape) => shape < 1);
+  return 2 * upright.length >= shapes.length ? tallest : Math.min(Math.max(tallest, 1), 4 / 3);
 }
 
 export async function readMonthGrid(db: Reader, baby: Baby): Promise<MonthGrid> {

@@ -104,6 +104,7 @@ it('the book of an overdue baby knows no birth', async () => {
 it("a month shows its own photo, or else the first at that age, and never a plan's or another month's", async () => {
   const { grid } = await phoneWith(
     ...YEAR,
+    { title: '1st birthday', date: '2025-01-04', sourceKey: 'day:birthday:1' },
     { title: 'Sat up', date: '2024-07-31', photos: 1 },
     { title: '7 months old', date: '2024-09-02', sourceKey: 'day:months:7', photos: 1 },
     { title: 'Check-up', date: '2024-10-05', planned: true, photos: 1 },
