@@ -12,6 +12,8 @@ interface ListPageProps<Item> extends Omit<PageProps, 'children'> {
   /** Scrolls with the list, above it. */
   top?: ReactElement;
   empty: ReactElement;
+  /** Fewer than the usual ten, for rows that take long to draw. */
+  rowsAtOnce?: number;
   listRef?: Ref<FlatList<Item>>;
 }
 
@@ -27,6 +29,7 @@ export function ListPage<Item extends { id: string }>({
   loadMore,
   top,
   empty,
+  rowsAtOnce,
   listRef,
   ...frame
 }: ListPageProps<Item>): ReactElement {
@@ -43,6 +46,8 @@ export function ListPage<Item extends { id: string }>({
         ListEmptyComponent={items && empty}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
+        initialNumToRender={rowsAtOnce}
+        maxToRenderPerBatch={rowsAtOnce}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={PAGE_PADDING}

@@ -33,6 +33,7 @@ export async function everyRoute(user) {
     ...RECORD_TYPES.map((type) => `/record/new/${type}`),
     `/record/edit/${records.findLast(({ type }) => type === 'weight').id}`,
     '/milestones/new',
+    '/milestones/from-photos',
     `/milestones/${milestone.id}`,
     `/milestones/day?baby=${baby.id}&day=day:months:6`,
     `/milestones/edit/${milestone.id}`,

@@ -5,14 +5,14 @@ import { MOST_MILESTONE_PHOTOS } from '@/domain/entities/milestone';
 import { keyOfFirst } from '@/domain/milestones/firsts';
 import { waitingIn, type PhotoDay } from '@/domain/milestones/from-photos/days';
 import type { DayChoice, Titled } from '@/domain/milestones/from-photos/roll';
-import { isComputedDay } from '@/domain/milestones/source-keys';
+import { BIRTH_KEY } from '@/domain/milestones/source-keys';
 import { formatBabyAge } from '@/lib/family/ages';
 import type { Baby } from '@/lib/family/babies';
 import { formatDate } from '@/lib/kit/text/format';
 import { t } from '@/lib/kit/text/i18n';
 import { useLook } from '@/lib/kit/theme/look';
 import { firstTitle } from '@/lib/milestones/suggestions';
-import { joinDetails } from '@/lib/milestones/words';
+import { joinDetails, titleSaysAge } from '@/lib/milestones/words';
 import { Icon } from '../../kit/Icon';
 import { Card, Column, Row } from '../../kit/Stacks';
 import { Tappable } from '../../kit/Tappable';
@@ -71,12 +71,13 @@ function DayCard({ baby, day, onOpen, onChoose }: PhotoDayCardProps): ReactEleme
   const { largeText } = useLook();
   const { destination, skipped, photoIds } = day;
   const title = destination?.title ?? t('fromPhotos.question.title');
-  // An own day's title is its age.
   const when =
     destination &&
     joinDetails(
       formatDate(destination.date, 'short'),
-      !isComputedDay(destination.sourceKey) && formatBabyAge(baby, destination.date),
+      destination.sourceKey !== BIRTH_KEY &&
+        !titleSaysAge(baby.birthDate, destination) &&
+        formatBabyAge(baby, destination.date),
     );
   const remarks = remarksOn(day);
   const name = joinDetails(title, when);
@@ -136,5 +137,5 @@ function DayCard({ baby, day, onOpen, onChoose }: PhotoDayCardProps): ReactEleme
   );
 }
 
-/** All days are worked out again for each photo that arrives, and only the one that changed is drawn again. */
+/** All days are worked out again after each choice, and only the one that changed is drawn again. */
 export const PhotoDayCard = memo(DayCard, (a, b) => a.baby === b.baby && isSameValue(a.day, b.day));

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fillingsOf } from '@/domain/milestones/from-photos/days';
+import { fillingsOf, type PhotoDay } from '@/domain/milestones/from-photos/days';
 import { reviseDay } from '@/domain/milestones/from-photos/revise';
 import { chooseFor, MOST_AT_ONCE } from '@/domain/milestones/from-photos/roll';
 import { useHasBaby, type Baby } from '@/lib/family/babies';
 import { useAction } from '@/lib/kit/feedback/actions';
 import { useRollForm, type RollForm } from '@/lib/milestones/from-photos/form';
 import { describeBatch, type Batch } from '@/lib/photos/picking';
-import { FormBaby } from '../../family/FormBaby';
 import { Button, IconButton } from '../../kit/Button';
 import { EmptyState } from '../../kit/EmptyState';
 import { ProblemText } from '../../kit/FieldFrame';
@@ -16,7 +15,7 @@ import { ListPage } from '../../kit/ListPage';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Column, Row } from '../../kit/Stacks';
 import { Text } from '../../kit/Text';
-import { Toggle } from '../../kit/Toggle';
+import { BabyAndTwins } from '../BabyAndTwins';
 import { PhotoDayCard } from './PhotoDayCard';
 import { PhotoDaySheet } from './PhotoDaySheet';
 
@@ -59,14 +58,17 @@ function MainAction({ form }: { form: RollForm }): ReactElement {
 
 function Overview({ form: { days = [], draft, picking, twins } }: { form: RollForm }): ReactElement {
   const { t } = useTranslation();
-  const { photoIds, remaining, repeats, forTwins } = draft.values;
+  const { photoIds, remaining, repeats } = draft.values;
   const notes = [
     remaining > 0 && t('fromPhotos.unfinished', { count: remaining }),
     repeats > 0 && t('fromPhotos.repeated', { count: repeats }),
   ].filter(Boolean);
   return (
     <Column gap="snug">
-      <FormBaby draft={draft} disabled={picking.busy || picking.choosing} />
+      <BabyAndTwins draft={draft} twins={twins} disabled={picking.busy || picking.choosing} />
+      {picking.busy && (
+        <EmptyState icon="images" title={t('fromPhotos.busyTitle')} body={t('fromPhotos.busyBody')} />
+      )}
       {picking.problem && <ProblemText problem={picking.problem} />}
       {!picking.busy && notes.length > 0 && (
         <Column role="status" padding="snug" borderRadius="field" backgroundColor="warmWash">
@@ -81,14 +83,6 @@ function Overview({ form: { days = [], draft, picking, twins } }: { form: RollFo
           })}
         </Text>
       )}
-      {days.length > 0 && twins.length > 0 && (
-        <Toggle
-          label={t('fromPhotos.alsoFor', { names: twins.map(({ name }) => name).join(', ') })}
-          hint={t('fromPhotos.alsoForHint')}
-          value={forTwins}
-          onChange={(value) => draft.update({ forTwins: value })}
-        />
-      )}
     </Column>
   );
 }
@@ -98,8 +92,7 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
   const { t } = useTranslation();
   const form = useRollForm(baby);
   const { days, draft, picking, today } = form;
-  const [openId, setOpenId] = useState<string>();
-  const open = days?.find(({ id }) => id === openId);
+  const [open, setOpen] = useState<PhotoDay>();
   const canSave = days?.some(({ saving }) => saving.length > 0);
   return (
     <>
@@ -117,11 +110,12 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
         }
         top={<Overview form={form} />}
         items={days}
+        rowsAtOnce={4}
         renderItem={(day) => (
           <PhotoDayCard
             baby={baby}
             day={day}
-            onOpen={() => setOpenId(day.id)}
+            onOpen={() => setOpen(day)}
             onChoose={(choice) => draft.update((roll) => chooseFor(roll, day.id, choice))}
           />
         )}
@@ -132,7 +126,7 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
             body={t('fromPhotos.emptyBody', { most: MOST_AT_ONCE })}
           />
         }
-        footer={days && <MainAction form={form} />}
+        footer={(days || picking.busy) && <MainAction form={form} />}
       />
       {open && (
         <PhotoDaySheet
@@ -140,7 +134,7 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
           today={today}
           day={open}
           onClose={(revision) => {
-            setOpenId(undefined);
+            setOpen(undefined);
             if (revision) draft.update((roll) => reviseDay(roll, open, revision));
           }}
         />

@@ -3,9 +3,8 @@ import type { PreparedImage } from './photo-resizer';
 
 export type Versions = PreparedImage['versions'];
 
-async function encode(original: ImageBitmap, size: PhotoSize): Promise<Versions[PhotoSize]> {
-  const { longestSide, quality } = PHOTO_FORMATS[size];
-  const { width, height } = fittedWithin(original, longestSide);
+function drawn(source: ImageBitmap | OffscreenCanvas, size: PhotoSize): OffscreenCanvas {
+  const { width, height } = fittedWithin(source, PHOTO_FORMATS[size].longestSide);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas.');
@@ -13,8 +12,13 @@ async function encode(original: ImageBitmap, size: PhotoSize): Promise<Versions[
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';
-  context.drawImage(original, 0, 0, width, height);
-  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality });
+  context.drawImage(source, 0, 0, width, height);
+  return canvas;
+}
+
+async function encode(canvas: OffscreenCanvas, size: PhotoSize): Promise<Versions[PhotoSize]> {
+  const { width, height } = canvas;
+  const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_FORMATS[size].quality });
   return { bytes: new Uint8Array(await jpeg.arrayBuffer()), width, height };
 }
 
@@ -26,7 +30,8 @@ export async function resizeOnCanvas(file: Blob): Promise<Versions | null> {
   const original = await createImageBitmap(file).catch(() => null);
   if (!original) return null;
   try {
-    return { full: await encode(original, 'full'), thumb: await encode(original, 'thumb') };
+    const full = drawn(original, 'full');
+    return { full: await encode(full, 'full'), thumb: await encode(drawn(full, 'thumb'), 'thumb') };
   } finally {
     original.close();
   }

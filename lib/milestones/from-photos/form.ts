@@ -11,7 +11,8 @@ import {
 } from '@/domain/milestones/from-photos/roll';
 import { photoIdsOf } from '@/domain/photos';
 import { useSession } from '@/lib/core/session/state';
-import { useBabies, type Baby } from '@/lib/family/babies';
+import type { Baby } from '@/lib/family/babies';
+import { useTwins } from '@/lib/family/twins';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { readDraft } from '@/lib/kit/forms/draft-store';
 import { useDraft, type FormDraft } from '@/lib/kit/forms/drafts';
@@ -37,7 +38,7 @@ export interface RollDraft extends Roll {
 
 export interface RollForm {
   draft: FormDraft<RollDraft>;
-  /** Undefined until the story has been read. */
+  /** Undefined until the story has been read, and while photos arrive, which would move the list under the thumb. */
   days: PhotoDay[] | undefined;
   twins: Baby[];
   today: CalendarDate;
@@ -51,7 +52,7 @@ export function useRollForm(baby: Baby): RollForm {
   const session = useSession();
   const today = useToday();
   const exit = useExit();
-  const twins = useBabies().filter(({ id, birthDate }) => id !== baby.id && birthDate === baby.birthDate);
+  const twins = useTwins(baby);
   const key = `milestone.fromPhotos.${baby.id}`;
   const draft = useDraft<RollDraft, unknown>({
     key,
@@ -66,10 +67,6 @@ export function useRollForm(baby: Baby): RollForm {
     readJoinable(db, baby, dates, today),
   );
   const firsts = useStored(['milestone'], ['unsavedFirsts', baby.id], (db) => readUnsavedFirsts(db, baby.id));
-  const days =
-    dates.length === 0 || (joinable && firsts)
-      ? daysOfRoll(roll, baby, joinable ?? [], today, firsts)
-      : undefined;
   // Otherwise the days would find themselves in the story while the screen slides away.
   const [beingSaved, setBeingSaved] = useState<PhotoDay[]>();
 
@@ -93,6 +90,9 @@ export function useRollForm(baby: Baby): RollForm {
       } else draft.update((current) => placePhotos(current, [photo.id], photo.takenOn));
     },
   });
+
+  const isReady = !picking.busy && (dates.length === 0 || (joinable && firsts));
+  const days = isReady ? daysOfRoll(roll, baby, joinable ?? [], today, firsts) : undefined;
 
   async function undo(saved: SavedRoll): Promise<void> {
     await session.store.write((tx) => unsaveRoll(tx, saved));

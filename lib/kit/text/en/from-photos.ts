@@ -6,6 +6,8 @@ export const fromPhotos = {
   choose: 'Choose photos',
   chooseMore: 'Choose more photos',
   choosing: 'Waiting for the photos…',
+  busyTitle: 'Sorting your photos by day',
+  busyBody: 'You can use the rest of the app meanwhile. They will wait here.',
   stop: 'Stop',
   summary: '{{photos}} on {{days}}. Tap a day to change it, or its tick to skip it.',
   days_one: '{{count}} day',
@@ -15,8 +17,6 @@ export const fromPhotos = {
     '{{count}} of the photos you chose were not added. Choose them again: none is added twice.',
   repeated_one: '{{count}} photo was already here or in the story.',
   repeated_other: '{{count}} photos were already here or in the story.',
-  alsoFor: 'Also save for {{names}}',
-  alsoForHint: 'The same days, with the titles you pick',
   plainTitle:
     'A {{date, datetime(weekday: long; timeZone: UTC)}} in {{date, datetime(month: long; timeZone: UTC)}}',
   day: {
