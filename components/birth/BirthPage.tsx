@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shareDueDate } from '@/domain/family/baby-form';
 import { formatGestation } from '@/lib/family/ages';
-import { useBabies } from '@/lib/family/babies';
+import { useTwins } from '@/lib/family/twins';
 import { formatDate } from '@/lib/kit/text/format';
 import { useUnits } from '@/lib/kit/text/units';
 import { birthFacts, birthHref, birthTitle, type StoredBirth } from '@/lib/milestones/birth';
@@ -21,7 +20,7 @@ export function BirthPage({ birth, milestone }: StoredBirth): ReactElement {
   const { id, name, birthDate, dueDate, note } = birth;
   const title = birthTitle(birth);
   const facts = birthFacts(birth, useUnits());
-  const twin = useBabies().find((other) => !other.born && shareDueDate(other, birth));
+  const twin = useTwins(birth).find(({ born }) => !born);
   const edit = (): void => router.push(birthHref(id, 'edit'));
   return (
     <Page
@@ -36,13 +35,7 @@ export function BirthPage({ birth, milestone }: StoredBirth): ReactElement {
         )
       }
     >
-      {milestone?.photoId ? (
-        <PhotoGallery
-          photoIds={milestone.photoIds}
-          label={title}
-          onOpen={(photoId) => router.push(photoHref(milestone.id, photoId))}
-        />
-      ) : (
+      {!milestone?.photoId && (
         <Celebration name="heart" tone="warm">
           <Button kind="plain" icon="camera-outline" label={t('milestones.addPhoto')} onPress={edit} />
         </Celebration>
@@ -85,6 +78,14 @@ export function BirthPage({ birth, milestone }: StoredBirth): ReactElement {
         </Card>
       ) : (
         milestone && <Button kind="plain" label={t('birth.addFacts')} onPress={edit} />
+      )}
+      {/* Below the facts, which an upright photo would push off the screen. */}
+      {milestone?.photoId && (
+        <PhotoGallery
+          photoIds={milestone.photoIds}
+          label={title}
+          onOpen={(photoId) => router.push(photoHref(milestone.id, photoId))}
+        />
       )}
       {note ? (
         <Card>

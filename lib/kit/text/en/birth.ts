@@ -39,7 +39,7 @@ export const birth = {
     overdue_other: '{{count}} days past the due date',
     along: '{{gestation}} along',
     firsts: 'Firsts before birth',
-    diary: 'Write to {{name}}, or note how you feel',
+    diary: 'Write a few lines to {{name}}',
     arrived: 'Baby is here',
     twinArrived: '{{name}} is here too',
     welcome: 'Welcome, {{name}}!',
