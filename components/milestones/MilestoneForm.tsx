@@ -49,6 +49,7 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
   const [preparingPhoto, setPreparingPhoto] = useState(false);
   const leaving = useRef(false);
   const hasAdded = useRef(false);
+  const justAdded = useRef(false);
   const babies = useBabies();
   const hasBaby = useHasBaby(values.babyId);
   const backTo = edited ? milestoneHref(edited.id) : '/milestones';
@@ -67,12 +68,16 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
   async function save(then: AfterSaving): Promise<void> {
     // The form stays under the thumb while it slides away.
     if (leaving.current) return;
-    // The empty form after "Save and add another" has done nothing wrong. Save closes it.
-    if (hasAdded.current && isEmpty) return then === 'leave' ? exit.to(backTo) : undefined;
+    if (hasAdded.current && isEmpty && then === 'leave') return exit.to(backTo);
+    // The second half of a double tap lands on the next, empty form, which has done nothing wrong.
+    const isEcho = justAdded.current && isEmpty;
+    justAdded.current = false;
+    if (isEcho) return;
     const saved = await form.save();
     if (!saved) return;
     leaving.current = then === 'leave';
     hasAdded.current = true;
+    justAdded.current = true;
     if (then === 'addAnother') form.continueFrom(saved.date);
     else if (edited) exit.back(backTo);
     else exit.to(saved.planned ? '/milestones/upcoming' : backTo);

@@ -22,7 +22,7 @@ export function PhotoShortcuts(): ReactElement {
       <Tile
         soft
         icon="grid"
-        label={t('milestones.story.months')}
+        label={t('keepsakes.months.title')}
         onPress={() => router.push('/milestones/months')}
       />
     </Row>

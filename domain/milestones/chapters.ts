@@ -30,13 +30,12 @@ export interface ChapterGroup<Item> {
 
 /** Splits items that are in date order, either way, into chapters in the same order. */
 export function groupByAge<Item extends { date: CalendarDate }>(
-  birthDate: CalendarDate,
+  baby: Baby,
   items: Item[],
-  born = true,
 ): ChapterGroup<Item>[] {
   const groups: ChapterGroup<Item>[] = [];
   for (const item of items) {
-    const chapter = chapterOn({ birthDate, born }, item.date);
+    const chapter = chapterOn(baby, item.date);
     const key = keyOf(chapter);
     const open = groups[groups.length - 1];
     if (open?.key === key) open.items.push(item);

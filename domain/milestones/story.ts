@@ -23,7 +23,7 @@ export function storyRows<Milestone extends Dated>(
   if (born && (birth === 'shown' || (birth === 'whenReached' && sinceBirth < milestones.length))) {
     dated.splice(sinceBirth, 0, { date: birthDate, row: { id: 'birth', kind: 'birth' } });
   }
-  return groupByAge(birthDate, dated, born).flatMap(({ key, chapter, items }) => {
+  return groupByAge({ birthDate, born }, dated).flatMap(({ key, chapter, items }) => {
     const rows = items.map(({ row }) => row);
     const first = rows[0]?.kind === 'milestone' ? rows[0].milestone : undefined;
     return [{ id: key, kind: 'chapter' as const, chapter, first }, ...rows];

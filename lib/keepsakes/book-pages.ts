@@ -133,7 +133,7 @@ export function bookOf(
 ): Printable {
   const moments = inOrder(baby, saved, birthFacts !== null);
   let spreads = 0;
-  const chapters = groupByAge(baby.birthDate, moments, baby.born).map(({ chapter, items }) => {
+  const chapters = groupByAge(baby, moments).map(({ chapter, items }) => {
     const heading = chapterHeading(chapter);
     return items.map((moment, index) =>
       entry(

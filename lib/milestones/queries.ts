@@ -15,6 +15,8 @@ import type { Reader } from '@/lib/core/db/store';
 type Milestone = Entry<'milestone'>;
 type Baby = Pick<Entry<'baby'>, 'id' | 'birthDate' | 'born'>;
 
+const AFTER_EVERY_DATE = '~';
+
 export const NOT_PLANNED = "payload ->> 'planned' IS NOT 1";
 
 /** The milestones that have happened, which are all that a story or a book may show. */
@@ -26,10 +28,19 @@ export function storyFilter(babyId: string): EntryFilter {
 export async function readPlans(
   db: Reader,
   babyId: string,
-  range: Pick<EntryFilter, 'from' | 'before' | 'limit'> = {},
+  { from = '', before = AFTER_EVERY_DATE, limit = -1 }: Pick<EntryFilter, 'from' | 'before' | 'limit'> = {},
 ): Promise<Plan<Milestone>[]> {
-  const filter: EntryFilter = { ...range, babyId, oldestFirst: true, where: [`NOT (${NOT_PLANNED})`] };
-  return (await listEntries(db, 'milestone', filter)).map(planOf);
+  const rows = await db.all<{ id: string; payload: string }>(
+    `SELECT id, payload FROM entries INDEXED BY plans_in_order
+     WHERE entity = 'milestone' AND deleted = 0 AND payload ->> 'planned'
+       AND baby_id = ? AND sort_key >= ? AND sort_key < ?
+     ORDER BY sort_key, id LIMIT ?`,
+    babyId,
+    from,
+    before,
+    limit,
+  );
+  return rows.map(({ id, payload }) => planOf<Milestone>({ ...JSON.parse(payload), id }));
 }
 
 /** The milestone, or the plan, that was saved from a computed day or the birth. */

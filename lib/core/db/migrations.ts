@@ -53,6 +53,9 @@ const MIGRATIONS = [
        '$.joinedAt', value ->> '$.waitingFor.since',
        '$.detached', json_object('serverFamily', value -> '$.waitingFor.otherFamily'))
      WHERE name = 'account' AND value ->> 'waitingFor' IS NOT NULL`,
+
+  `CREATE INDEX plans_in_order ON entries (baby_id, sort_key, id)
+     WHERE entity = 'milestone' AND deleted = 0 AND payload ->> 'planned'`,
 ];
 
 // Ids are random, so a batch touches pages all over the index. Larger pages and a cache that holds them

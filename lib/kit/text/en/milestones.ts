@@ -15,7 +15,6 @@ export const milestones = {
     born: '{{name}} was born',
     emptyTitle: '{{name}}’s story starts here',
     emptyBody: 'Save a first as it happens, or go back and fill in the ones you remember.',
-    months: 'Month by month',
     fromPhotosHint: 'Choose many at once. Each finds its day.',
     noMatchTitle: 'No milestone matches',
     noMatchBody: 'Try fewer words, or other ones.',
