@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf, MINUTE_MS } from '@/domain/calendar';
 import {
@@ -17,7 +17,9 @@ import { confirmTimes } from '@/lib/care/actions';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import { useSiblings } from '@/lib/care/hooks';
 import type { CareRecord } from '@/lib/care/queries';
+import { useIsTimelineNeeded } from '@/lib/care/timeline';
 import type { Transaction } from '@/lib/core/db/store';
+import { yieldToScreen } from '@/lib/core/device/yield-to-screen';
 import { currentSession } from '@/lib/core/session/state';
 import { useBaby, useHasBaby, type Baby } from '@/lib/family/babies';
 import { useDraft, type FormDraft } from '@/lib/kit/forms/drafts';
@@ -128,6 +130,7 @@ export function RecordForm<Result>(props: RecordFormProps<Result>): ReactElement
   const isNew = !record && !starting.time;
   const saved = useRef(false);
   const describeTheirs = (): string | undefined => record && describeRecord(record, units);
+  useEffect(() => void yieldToScreen().then(() => useIsTimelineNeeded.setState(true)), []);
 
   const changeWhen = (when: Partial<When>): void =>
     draft.update(when, mendedFields(typed, { ...typed, ...when }));

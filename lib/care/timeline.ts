@@ -18,6 +18,9 @@ export function viewTimeline(view: TimelineView): void {
   useTimelineView.setState(view, true);
 }
 
+/** Set once a record's form has opened. The Timeline is then drawn behind it, so that the first Save need not wait for that. */
+export const useIsTimelineNeeded = create(() => false);
+
 export type TimelineRow = { id: string; day: CalendarDate } | { id: string; record: CareRecord };
 
 /** The records, with a heading before each day's first. */

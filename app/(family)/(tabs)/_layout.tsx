@@ -1,11 +1,13 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Gated, useGateIsOpen } from '@/components/family/FamilyGate';
 import { HiddenWhenUnfocused } from '@/components/kit/HiddenWhenUnfocused';
 import { TabBar } from '@/components/kit/TabBar';
+import { useIsTimelineNeeded } from '@/lib/care/timeline';
 
 export default function TabsLayout(): ReactElement {
   const open = useGateIsOpen();
+  const isTimelineNeeded = useDeferredValue(useIsTimelineNeeded());
   return (
     <Tabs
       tabBar={(props) => open && <TabBar {...props} />}
@@ -17,6 +19,7 @@ export default function TabsLayout(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="timeline" options={{ lazy: !isTimelineNeeded }} />
     </Tabs>
   );
 }
