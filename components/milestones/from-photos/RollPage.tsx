@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fillingsOf, type PhotoDay } from '@/domain/milestones/from-photos/days';
 import { reviseDay } from '@/domain/milestones/from-photos/revise';
@@ -93,6 +93,8 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
   const form = useRollForm(baby);
   const { days, draft, picking, today } = form;
   const [open, setOpen] = useState<PhotoDay>();
+  // The cards are then drawn in slices, between which the screen answers.
+  const drawnDays = useDeferredValue(days);
   const canSave = days?.some(({ saving }) => saving.length > 0);
   return (
     <>
@@ -109,8 +111,8 @@ export function RollPage({ baby }: { baby: Baby }): ReactElement {
           )
         }
         top={<Overview form={form} />}
-        items={days}
-        rowsAtOnce={4}
+        items={days && drawnDays}
+        rowsAtOnce={3}
         renderItem={(day) => (
           <PhotoDayCard
             baby={baby}

@@ -225,6 +225,15 @@ describe('saving', () => {
     expect(await story(ann, mia)).toEqual([['1 month old', 2]]);
   });
 
+  test('an Undo out of reach spares the same day that a partner saved', async () => {
+    const { ann, ben, mia } = await family();
+    const bens = await pick(ben, '2024-02-01');
+    await save(ben, bens, mia);
+    await undo(ann, await save(ann, await pick(ann, '2024-02-01'), mia));
+    await syncAll(ben, ann);
+    expect(await ann.list('milestone', mia.id)).toMatchObject([{ photoIds: bens.photoIds }]);
+  });
+
   test("a twin gets the same days and not the other's firsts, and one Undo takes both back", async () => {
     const { ann, mia } = await family();
     const leo = await ann.find('baby', await ann.create('baby', { ...mia, name: 'Leo' }));
