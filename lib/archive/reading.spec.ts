@@ -87,6 +87,7 @@ describe('in another family', () => {
 
   test("the same file on the partner's phone neither undoes an edit nor revives a deletion", async () => {
     const ann = await newFamily(server.url);
+    const offline = await ann.partner();
     await ann.importAll(zip);
     await ann.edit('milestone', (await daysOf(ann, 'birth'))[0].id, { note: 'Rewritten' });
     await ann.edit('baby', ann.babyId, { dueDate: null });
@@ -96,6 +97,11 @@ describe('in another family', () => {
     const ben = await ann.partner();
     expect((await ben.importAll(zip)).added).toBe(0);
     expect(await ben.waiting()).toBe(0);
+
+    const story = await ann.list('milestone', ann.babyId);
+    await offline.importAll(zip);
+    await syncAll(offline, ann);
+    for (const phone of [ann, offline]) expect(await phone.list('milestone', ann.babyId)).toEqual(story);
   });
 
   test('a day and a birth weight that an offline partner saves meanwhile are not doubled', async () => {
