@@ -57,7 +57,7 @@ function Findings({
 function StartButton({ source, preview }: { source: Source; preview?: Preview }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  if (!preview) return <Button label={t('imports.title')} disabled onPress={() => undefined} />;
+  if (!preview) return <Button key="waiting" label={t('imports.title')} disabled onPress={() => undefined} />;
   const count = preview.fresh.length;
   // An archive may still have photos that the family has lost.
   const otherwise = t(source.archive ? 'imports.fillIn' : 'imports.nothingNew');
