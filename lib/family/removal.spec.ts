@@ -175,6 +175,7 @@ test('so it does for a baby that was tombstoned before the server was updated', 
   await owner.store([change('baby', null, { id: babyId, deleted: true })]);
   await withDatabase(server.env, async (db) => {
     await db.schema.dropTable('removed_babies').execute();
+    await db.schema.alterTable('entries').dropColumn('kept_for_undo').execute();
     await sql`delete from kysely_migration where name >= '005'`.execute(db);
   });
   await pass(0);
