@@ -14,16 +14,16 @@ import { useMilestoneForm } from '@/lib/milestones/form';
 import { milestoneHref } from '@/lib/milestones/links';
 import { firstTitle, firstTitled, sourceFor } from '@/lib/milestones/suggestions';
 import { formatDistance } from '@/lib/milestones/words';
-import { FormBaby, movedMessage } from '../family/FormBaby';
+import { movedMessage } from '../family/FormBaby';
 import { Button } from '../kit/Button';
-import { Chip } from '../kit/Chips';
 import { DraftNotice } from '../kit/DraftNotice';
 import { OtherVersion } from '../kit/OtherVersion';
 import { Page } from '../kit/Page';
-import { Column, Row } from '../kit/Stacks';
+import { Column } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { TextField } from '../kit/TextField';
 import { PhotosField } from '../photos/PhotosField';
+import { BabyAndTwins } from './BabyAndTwins';
 import { SaveButtons, type AfterSaving } from './SaveButtons';
 import { TitleField } from './TitleField';
 import { WhenField } from './WhenField';
@@ -95,7 +95,6 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
     });
   }
 
-  const formBaby = <FormBaby draft={draft} disabled={preparingPhoto} />;
   return (
     <Page
       // The next milestone starts at the top of a fresh page.
@@ -107,19 +106,7 @@ export function MilestoneForm({ babyId, edited, first, plans }: MilestoneFormPro
       footer={<SaveButtons offersAnother={!edited} disabled={preparingPhoto || !hasBaby} save={save} />}
     >
       <DraftNotice draft={draft} dated={{ date, change: () => change({ date: today }) }} />
-      {twins.length === 0 ? (
-        formBaby
-      ) : (
-        <Row flexWrap="wrap" gap="tight">
-          {formBaby}
-          <Chip
-            role="checkbox"
-            label={t('milestones.form.alsoFor', { twins: twinNames })}
-            checked={values.forTwins}
-            onPress={() => change({ forTwins: !values.forTwins })}
-          />
-        </Row>
-      )}
+      <BabyAndTwins draft={draft} twins={twins} disabled={preparingPhoto} />
       <TitleField
         baby={baby}
         date={date}

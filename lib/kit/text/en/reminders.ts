@@ -32,7 +32,7 @@ export const reminders = {
   days: {
     heading: 'Coming days',
     switch: 'Remind me of coming days',
-    hint: 'Birthdays, Day 100 and the anniversaries of milestones.',
+    hint: 'Plans, birthdays, Day 100 and the anniversaries of milestones.',
     hour: 'On the day, at',
     earlier: 'An hour earlier',
     later: 'An hour later',
