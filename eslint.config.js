@@ -47,6 +47,11 @@ const zones = [
   },
 ];
 
+const NOT_IN_HERMES = "Hermes, the phones' JavaScript engine, lacks this.";
+const ITERATOR =
+  "CallExpression[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']";
+const ITERATOR_HELPER = '/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/';
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', '.data', 'android', 'ios', 'test-results']),
   expo,
@@ -61,6 +66,29 @@ module.exports = defineConfig([
     files: ['{app,components,domain,lib,server,scripts}/**/*.{ts,tsx}'],
     ignores: ['**/*.spec.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  {
+    files: ['{app,components,domain,lib}/**/*.{ts,tsx}'],
+    ignores: ['**/*.spec.ts', '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Array', property: 'fromAsync' },
+          { object: 'Iterator' },
+        ].map((builtIn) => ({ ...builtIn, message: NOT_IN_HERMES })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `MemberExpression[property.name=${ITERATOR_HELPER}] > ${ITERATOR}`,
+          message: NOT_IN_HERMES,
+        },
+      ],
+    },
   },
   {
     files: ['domain/**/*.ts'],
