@@ -9,8 +9,12 @@ export function onForeground(listener: () => void): () => void {
 }
 
 export function onNetworkReturn(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  // Android reports every change of signal strength as the same state again.
+  let known: string | undefined;
+  const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    const state = [type, isConnected, isInternetReachable].join();
+    if (isConnected && state !== known) listener();
+    known = state;
   });
   return () => subscription.remove();
 }
