@@ -6,6 +6,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { ownerWithBaby } from '../support/caller';
+import { outside } from './stand-ins/@react-native-community+netinfo';
 import { go, openPhone, press, server } from './support/phone';
 
 // Bugsnag's own library runs here. It needs these few calls beyond those that the app makes.
@@ -68,6 +69,7 @@ test('a report names the user and the place, holds nothing that was typed, and b
   const [event] = reports[0].body.events;
   expect(reports[0].key).toBe(apiKey);
   expect(event.user).toEqual({ id: owner.userId });
+  expect(outside.calls).toBe(0);
   expect(event.breadcrumbs).toEqual([]);
   expect(event.exceptions[0].errorClass).toBe('RangeError');
   expect(event.exceptions[0].stacktrace[0].method).toContain('useMemos');

@@ -1,4 +1,5 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
+import { configure as configureNetInfo } from '@react-native-community/netinfo';
 import Constants from 'expo-constants';
 
 /** An error's message may quote what a parent wrote, so only its class and its stack are sent. */
@@ -14,6 +15,8 @@ function withoutMessages({ errors }: Event): void {
 export function startCrashReports(): void {
   const { apiKey, endpoints } = Constants.expoConfig?.extra?.bugsnag ?? {};
   if (!apiKey || Bugsnag.isStarted()) return;
+  // Bugsnag watches the connection with NetInfo, which on iOS would call Google every minute.
+  configureNetInfo({ reachabilityShouldRun: () => false });
   Bugsnag.start({
     apiKey,
     endpoints,
