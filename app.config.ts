@@ -8,16 +8,18 @@ if (SERVER_URL && !(/^https?:\/\//.test(SERVER_URL) && URL.canParse(SERVER_URL))
   throw new Error(`SERVER_URL must be an address such as https://baby.example.org, not "${SERVER_URL}".`);
 }
 
-/** Reminders are local. expo-notifications claims push all the same, which a free Apple account cannot sign. */
-function withoutPush(config: ExpoConfig): ExpoConfig {
+/** A free Apple account cannot sign push, which expo-notifications claims although reminders are local. */
+function withEntitlements(config: ExpoConfig): ExpoConfig {
   return withEntitlementsPlist(config, (entitled) => {
     delete entitled.modResults['aps-environment'];
+    if (process.env.TIME_SENSITIVE_REMINDERS === '1')
+      entitled.modResults['com.apple.developer.usernotifications.time-sensitive'] = true;
     return entitled;
   });
 }
 
 export default ({ config }: ConfigContext): ExpoConfig =>
-  withoutPush({
+  withEntitlements({
     ...(config as ExpoConfig),
     extra: {
       ...config.extra,
