@@ -67,7 +67,11 @@ test('a 2 h reminder follows a feed at 10:00 to 12:00, and one at 11:00 to 13:00
     await expectFeedAt(due);
   }
   expect(system.pending.get(`feed:${owner.babyId}`)).toMatchObject({
-    content: { body: 'The last feed that this phone knows of began at 11:00.', sound: true },
+    content: {
+      body: 'The last feed that this phone knows of began at 11:00.',
+      sound: true,
+      interruptionLevel: 'timeSensitive',
+    },
     trigger: { type: 'date', channelId: 'feeds' },
   });
   expect(await system.handler.handleNotification()).toMatchObject({
@@ -223,8 +227,13 @@ test('Android 14 is led to the alarm setting, and the reminder is then set again
     expect(startActivityAsync).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM', {
       data: 'package:app.babygrowthlog',
     });
+    await press('Cancel');
+    await press('Allow alarms and reminders');
+    await press('Yes, it is on');
   }
-  expect(screen.queryByRole('button', { name: 'Allow alarms and reminders' })).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Allow alarms and reminders' })).toBeNull(),
+  );
   version.mockRestore();
 });
 

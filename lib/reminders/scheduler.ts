@@ -46,8 +46,8 @@ interface Plan {
 
 const NOTIFICATION_SETUP: NotificationSetup = {
   channels: {
-    feeds: { name: t('reminders.channels.feeds'), urgent: true },
-    doses: { name: t('reminders.channels.doses'), urgent: true },
+    feeds: { name: t('reminders.channels.feeds'), urgent: true, wakes: true },
+    doses: { name: t('reminders.channels.doses'), urgent: true, wakes: true },
     days: { name: t('reminders.channels.days'), urgent: false },
     memos: { name: t('reminders.channels.memos'), urgent: true },
   },

@@ -3,4 +3,5 @@ export const ActivityAction = {
 };
 export const ResultCode = { Success: -1, Canceled: 0 };
 
-export const startActivityAsync = jest.fn(async (_action, _params) => ({ resultCode: ResultCode.Success }));
+// Going back from the system's settings gives this, whatever was done there.
+export const startActivityAsync = jest.fn(async (_action, _params) => ({ resultCode: ResultCode.Canceled }));

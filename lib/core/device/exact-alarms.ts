@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { ActivityAction, ResultCode, startActivityAsync } from 'expo-intent-launcher';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { Platform } from 'react-native';
 
 const ANDROID_14 = 34;
@@ -9,10 +9,9 @@ export function exactAlarmsAreWithheld(): boolean {
   return Platform.OS === 'android' && Platform.Version >= ANDROID_14;
 }
 
-/** Opens the system's switch for this app, and tells whether the user left it on. */
-export async function askForExactAlarms(): Promise<boolean> {
-  const { resultCode } = await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+/** Resolves when the user comes back from the system's switch for this app. Its result does not say how they left it. */
+export async function openExactAlarmSwitch(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
     data: `package:${Constants.expoConfig?.android?.package}`,
   });
-  return resultCode === ResultCode.Success;
 }

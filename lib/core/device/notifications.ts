@@ -3,8 +3,8 @@ import { Linking, Platform } from 'react-native';
 
 /** What the app hands in, since the device knows none of its words. */
 export interface NotificationSetup {
-  /** Android's kinds of notification, by their ids. An urgent one shows over other apps. */
-  channels: Record<string, { name: string; urgent: boolean }>;
+  /** The kinds of notification, by their ids. An urgent one shows over other apps on Android; one that wakes passes Sleep Focus on iOS. */
+  channels: Record<string, { name: string; urgent: boolean; wakes?: boolean }>;
   /** For a browser, whose own notifications may be withheld. */
   showInApp(title: string, open: () => void): void;
 }
@@ -32,9 +32,11 @@ export const SHOWS_WITHOUT_PERMISSION: boolean = false;
 
 // Android would ask a second time, but a refusal should lead to the settings, not to another prompt.
 let refused = false;
+let channels: NotificationSetup['channels'] = {};
 
 /** Android needs the channels before it shows its permission prompt. */
-export async function prepareNotifications({ channels }: NotificationSetup): Promise<void> {
+export async function prepareNotifications(setup: NotificationSetup): Promise<void> {
+  channels = setup.channels;
   Notifications.setNotificationHandler({
     // Without a sound, Android shows no banner while the app is open.
     handleNotification: async () => ({
@@ -77,9 +79,10 @@ export async function listScheduled(): Promise<Map<string, number>> {
 
 export async function scheduleNotification(planned: PlannedNotification): Promise<void> {
   const { id, channel, fireAt, title, body, destination } = planned;
+  const interruptionLevel = channels[channel]?.wakes ? 'timeSensitive' : 'active';
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { fireAt, destination } },
+    content: { title, body, sound: true, interruptionLevel, data: { fireAt, destination } },
     trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt, channelId: channel },
   });
 }

@@ -65,5 +65,7 @@ export const reminders = {
   exactAlarms: {
     body: 'Android may hold a reminder back for up to an hour, unless this app may set alarms.',
     allow: 'Allow alarms and reminders',
+    question: 'Is the switch on now?',
+    isOn: 'Yes, it is on',
   },
 } as const;
