@@ -10,13 +10,12 @@ import { upgradeFormat } from '@/lib/core/sync/upgrade';
 export async function contentsOf(store) {
   await upgradeFormat(store);
   return store.read(async (db) => {
-    const [baby] = await listEntries(db, 'baby');
+    const babies = await listEntries(db, 'baby');
     const entries = {};
     for (const entity of ENTITY_NAMES) {
-      entries[entity] = [
-        ...(await listEntries(db, entity)),
-        ...(await listEntries(db, entity, { babyId: baby.id })),
-      ];
+      entries[entity] = await listEntries(db, entity);
+      for (const { id: babyId } of babies)
+        entries[entity].push(...(await listEntries(db, entity, { babyId })));
     }
     return {
       entries,
