@@ -1,4 +1,5 @@
 export const more = {
+  groups: { keep: 'Notebooks', care: 'Care', data: 'Settings and data' },
   growth: { title: 'Growth', detail: "Height, weight and head on WHO's curves" },
   diary: { title: 'Diary', detail: 'Moods, words and photos' },
   memos: { title: 'Memos', detail: 'Things to remember' },
