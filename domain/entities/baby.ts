@@ -20,6 +20,7 @@ export const EXPECTING_FORMAT = 3;
 export const FARTHEST_DUE_DAYS = 300;
 
 const FURTHEST_ZONE_MS = 14 * HOUR_MS;
+const BIRTH_FIELDS = ['birthDate', 'dueDate', 'sex'] as const;
 
 export const baby = defineEntity({
   schema: z
@@ -58,6 +59,14 @@ export const baby = defineEntity({
     return sex && Date.parse(birthDate) <= now + FURTHEST_ZONE_MS ? { born: true } : { dueDate: birthDate };
   },
   typedFields: ['name'],
+  // `birthDate` changes its meaning with `born`, so the phone that changed the one has the say on the other.
+  reconcile(ours, theirs, base) {
+    if (!base || ours.born === theirs.born) return {};
+    const [{ born, birthDate, dueDate, sex }, unaware] =
+      ours.born === base.born ? [theirs, ours] : [ours, theirs];
+    if (BIRTH_FIELDS.every((field) => unaware[field] === base[field])) return {};
+    return born ? { born, birthDate, sex } : { born, birthDate, dueDate };
+  },
   sortKey: (payload) => payload.birthDate,
   happenedAt: ({ born, birthDate }) => (born ? birthDate : addDays(birthDate, -FARTHEST_DUE_DAYS)),
 });

@@ -86,11 +86,15 @@ export const milestone = defineEntity({
       new Set([ours[field], theirs[field], base?.[field]]).size === 3;
     // The merged list of photos names the cover.
     const cover = crossed('photoId') ? { photoId: ours.photoId, listedCoverId: null } : {};
-    if (!isComputedDay(ours.sourceKey)) return cover;
+    // Whoever said whether it has happened said so of their date. With the other's, it might have happened next week.
+    const { date, planned, sourceKey, computedDate } = ours.planned === base?.planned ? theirs : ours;
+    const isSplit = base && ours.planned !== theirs.planned && ours.date !== theirs.date;
+    const agreed = { ...cover, ...(isSplit && { date, planned, sourceKey, computedDate }) };
+    if (!isComputedDay(ours.sourceKey)) return agreed;
     const note = base ? undefined : joinedNotes(theirs.note, ours.note);
     const dated = followsItsDay(ours) ? theirs : followsItsDay(theirs) ? ours : undefined;
     return {
-      ...cover,
+      ...agreed,
       ...(note !== undefined && { note }),
       ...(dated &&
         crossed('date') && { date: dated.date, computedDate: dated.computedDate, planned: dated.planned }),

@@ -8,7 +8,7 @@ import {
   stampOf,
   type BirthMeasure,
 } from '@/domain/family/birth';
-import { createEntry, editEntry, type NewEntry } from '@/lib/core/db/edits';
+import { correctEntry, createEntry, editEntry, type NewEntry } from '@/lib/core/db/edits';
 import { findEntry, listEntries } from '@/lib/core/db/entries';
 import { readLocal, readRefusals } from '@/lib/core/db/outbox';
 import type { Reader, Store, Transaction } from '@/lib/core/db/store';
@@ -71,7 +71,7 @@ async function moveBirthRecords(tx: Transaction, babyId: string): Promise<void> 
   const baby = await findEntry(tx, 'baby', babyId);
   if (!baby) return;
   for (const record of await readLeftBehind(tx, baby))
-    await editEntry(tx, 'record', record, {
+    await correctEntry(tx, 'record', record, {
       time: birthRecordTime(baby, tx.now, record),
       bornAt: stampOf(baby),
     });

@@ -1,11 +1,17 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { definitionOf } from '@/domain/entities';
 import { coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { isPush, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { longExport, madeUpFiles } from '@/e2e/support/imports';
 import { startServer } from '@/e2e/support/server';
 import { readExports } from '@/e2e/support/tracker-files';
 import { attach } from '@/lib/core/sync/account';
+import { settleSavedDays } from '@/lib/milestones/saved-days';
 import { listImports, undoImport, writeImport } from './writer';
+
+vi.mock('expo-localization', () => import('@/e2e/native/stand-ins/expo-localization'));
+vi.mock('expo-crypto', () => import('@/e2e/native/stand-ins/expo-crypto'));
 
 let server;
 beforeAll(async () => void (server = await startServer()));
@@ -167,4 +173,17 @@ describe('a long import', () => {
     expect(await settled()).toHaveLength(2502);
     expect(pushes).toEqual([1, 500, 1, 500, 500, 500, 500]);
   });
+});
+
+test('Undo takes away a milestone that the app itself has since taken for a birthday', async () => {
+  const { owner, mum, settled } = await couple();
+  const typed = { babyId: owner.babyId, title: 'First birthday', date: '2025-01-01' };
+  const payload = definitionOf('milestone').schema.parse(typed);
+  await bringIn(mum, [{ entity: 'milestone', id: randomUUID(), payload }]);
+  await settleSavedDays(mum.store);
+  await settled();
+  expect(await owner.entries('milestone')).toMatchObject([{ sourceKey: 'day:birthday:1' }]);
+  expect(await undo(mum)).toEqual({ removed: 1, spared: 0 });
+  await settled();
+  expect(await owner.entries('milestone')).toEqual([]);
 });

@@ -19,8 +19,8 @@ afterAll(() => server.stop());
 
 const at = (date, hour, minute) => localInstantOf(date, hour, minute).toISOString();
 
-async function family() {
-  const owner = await ownerWithBaby(server.url);
+async function family(fields = {}) {
+  const owner = await ownerWithBaby(server.url, fields);
   const mum = await syncedPhone(server.url, owner);
   const dad = await syncedPhone(server.url, await coCaregiver(server.url, owner.family));
   const read = async (phone, what) => {
@@ -97,6 +97,17 @@ describe('the birth', () => {
     expect(await open(mum)).toMatchObject({ birthTime: '04:12', kg: 3.45 });
   });
 
+  test('with a corrected date, does not bring back a weight that was deleted before', async () => {
+    const { owner, mum, dad, save } = await family();
+    await save(mum, { kg: 3.45 });
+    await syncAll(mum, dad);
+    await save(mum, { kg: null });
+    dad.now = () => Date.now() + 1000;
+    await save(dad, { birthDate: '2024-01-02' });
+    await syncAll(dad, mum);
+    expect(await owner.entries('record')).toEqual([]);
+  });
+
   test('keeps an untouched weight exactly in pounds, and refuses a time that has yet to come', async () => {
     const { mum, open, save } = await family();
     await save(mum, { kg: 3.457 });
@@ -141,6 +152,32 @@ describe('an expected baby', () => {
     const changes = [change('baby', { familyId: owner.family.id, name: 'Bean', ...fields })];
     const { body } = await owner.send('POST', '/sync', { changes, format: DATA_FORMAT });
     expect(body.results[0].status).toBe(status);
+  });
+
+  test.each([
+    ['mum', {}],
+    ['dad', {}],
+    ['mum', { sex: null }],
+    ['dad', { sex: null }],
+  ])('stays born when %s syncs first and a later edit moves the due date (%j)', async (first, more) => {
+    const phones = await family({ ...dueIn(20), sex: 'girl' });
+    const { owner, mum, dad } = phones;
+    await mum.edit('baby', owner.babyId, { born: true, birthDate: inDays(-1) });
+    dad.now = () => Date.now() + 1000;
+    await dad.edit('baby', owner.babyId, { birthDate: inDays(1), dueDate: inDays(1), ...more });
+    await syncAll(phones[first], mum, dad);
+    const born = { born: true, sex: 'girl', birthDate: inDays(-1), dueDate: inDays(1) };
+    for (const phone of [mum, dad])
+      expect([await phone.find('baby', owner.babyId), await phone.waiting()]).toMatchObject([born, 0]);
+  });
+
+  test('is due on the due date again when an Undo of the birth crosses a correction of it', async () => {
+    const { owner, mum, dad } = await family({ birthDate: inDays(-1), dueDate: inDays(20) });
+    await mum.edit('baby', owner.babyId, dueIn(20));
+    dad.now = () => Date.now() + 1000;
+    await dad.edit('baby', owner.babyId, { birthDate: inDays(-2) });
+    await syncAll(mum, dad);
+    expect(await owner.entries('baby')).toMatchObject([dueIn(20)]);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { localDateOf } from '@/domain/calendar';
 import type { PayloadOf } from '@/domain/entities';
 import { joinedNotes } from '@/domain/entities/milestone';
 import { BIRTH_KEY, dayIdOf, isComputedDay } from '@/domain/milestones/source-keys';
@@ -98,13 +99,20 @@ export async function unsaveMilestone(tx: Transaction, { id, before, after }: Sa
     await editEntry(tx, 'milestone', after, { note, photoIds, planned, date });
 }
 
-/** What a saved day is once someone has given it another date, or to another baby. */
-async function redated(db: Reader, { babyId, sourceKey, date, planned }: Fields): Promise<Partial<Fields>> {
-  const baby = isComputedDay(sourceKey) && (await findEntry(db, 'baby', babyId));
-  if (!baby || !sourceKey) return {};
-  const computedDate = await computeDate(db, baby, sourceKey);
-  // A party that is put off is a plan of its own, and the birthday keeps its countdown.
-  return planned && date !== computedDate ? { sourceKey: null, computedDate: null } : { computedDate };
+/** Which computed day a milestone is, once someone has given it another title or date, or to another baby. */
+async function dayAfterEdit(tx: Transaction, edited: Fields, isMoved: boolean): Promise<Partial<Fields>> {
+  const { babyId, sourceKey, date, planned } = edited;
+  const baby = await findEntry(tx, 'baby', babyId);
+  if (!baby) return {};
+  if (!sourceKey) {
+    const typedDay = baby.born && ownDayTitled(baby.birthDate, edited);
+    return typedDay ? { sourceKey: typedDay.key, computedDate: date } : {};
+  }
+  if (!isMoved || !isComputedDay(sourceKey)) return {};
+  const computedDate = await computeDate(tx, baby, sourceKey);
+  const isAhead = planned || (computedDate !== null && computedDate > localDateOf(tx.now));
+  // A party that is put off or held early stands by itself, and the birthday keeps its countdown.
+  return isAhead && date !== computedDate ? { sourceKey: null, computedDate: null } : { computedDate };
 }
 
 export async function changeMilestone(
@@ -120,6 +128,6 @@ export async function changeMilestone(
   await editEntry(tx, 'milestone', opened, {
     ...changes,
     sourceKey,
-    ...(isMoved && (await redated(tx, changed))),
+    ...(await dayAfterEdit(tx, { ...changed, sourceKey }, isMoved)),
   });
 }

@@ -6,6 +6,7 @@ import { change, coCaregiver, ownerWithBaby } from '@/e2e/support/caller';
 import { isPush, syncAll, syncedPhone } from '@/e2e/support/headless-phone';
 import { storeMilestones } from '@/e2e/support/milestones';
 import { startServer } from '@/e2e/support/server';
+import { readComingDays } from './coming-days';
 import { changeMilestone, saveMilestone } from './edits';
 import { settleSavedDays } from './saved-days';
 
@@ -120,6 +121,39 @@ test('the days that release 0.1.1 saved or typed follow too, also one that it ha
     '2024-07-06 By hand',
     '2025-01-04 First birthday',
   ]);
+});
+
+const inDays = (days) => addDays(localDateOf(Date.now()), days);
+
+test.each(['mum', 'dad'])(
+  'a plan that one confirms and the other puts off has happened on its day, when %s syncs first',
+  async (first) => {
+    const family = await couple();
+    const id = await family.save(family.mum, { title: 'Check-up', date: inDays(0), planned: true });
+    await family.settled();
+    await family.edit(family.mum, id, { planned: false });
+    await family.edit(family.dad, id, { date: inDays(7), note: 'Red book' });
+    expect(await family.settled(family[first])).toMatchObject([
+      { date: inDays(0), planned: false, note: 'Red book' },
+    ]);
+  },
+);
+
+test('a coming day is counted down to once, wherever its party is moved', async () => {
+  const { owner, mum, save, edit } = await couple({ birthDate: inDays(-94) });
+  const baby = await mum.find('baby', owner.babyId);
+  const coming = () =>
+    mum.store.read((db) => readComingDays(db, baby, { from: inDays(5), until: inDays(5) }));
+  const id = await save(mum, { title: 'Party', date: inDays(5), planned: true });
+  for (const [changes, kind] of [
+    [{ title: 'Day 100' }, 'plan'],
+    [{ date: inDays(8) }, 'dayNumber'],
+    [{ date: inDays(5) }, 'plan'],
+    [{ date: inDays(0), planned: false }, 'dayNumber'],
+  ]) {
+    await edit(mum, id, changes);
+    expect.soft(await coming()).toMatchObject([{ kind, savedId: null }]);
+  }
 });
 
 test('a correction does not bring back a day that was deleted before it', async () => {

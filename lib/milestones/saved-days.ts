@@ -2,7 +2,7 @@ import { localDateOf, type CalendarDate } from '@/domain/calendar';
 import { followsItsDay } from '@/domain/entities/milestone';
 import { babyDaysIn } from '@/domain/milestones/days';
 import { BIRTH_KEY, DAY_PREFIX } from '@/domain/milestones/source-keys';
-import { editEntry } from '@/lib/core/db/edits';
+import { correctEntry } from '@/lib/core/db/edits';
 import { listEntries } from '@/lib/core/db/entries';
 import { readRefusals } from '@/lib/core/db/outbox';
 import type { Reader, Store } from '@/lib/core/db/store';
@@ -71,8 +71,7 @@ export async function settleSavedDays(store: Store): Promise<void> {
   const today = localDateOf(store.now());
   if ((await store.read((db) => findCorrections(db, today))).length === 0) return;
   await store.write(async (tx) => {
-    // Each is timed just after the version that it corrects, so it never beats a person's edit or deletion.
     for (const [saved, changes] of await findCorrections(tx, today))
-      await editEntry({ ...tx, now: 0 }, 'milestone', saved, changes);
+      await correctEntry(tx, 'milestone', saved, changes);
   });
 }

@@ -2,6 +2,7 @@ import { definitionOf, type EntityName, type Entry, type Payload, type PayloadOf
 import { parsePayload } from '@/domain/entities/formats';
 import { commit } from './commit';
 import { reportConflict } from './conflicts';
+import { FIRST_STAMP } from './imported';
 import { editedParts, layOver } from './merge';
 import { readLocal, type EntryKey } from './outbox';
 import type { Transaction } from './store';
@@ -52,6 +53,19 @@ export async function editEntry<Name extends EntityName>(
   for (const words of wordsOnlyIn(local.version, saved)) {
     if (words.text !== seen[words.field]) await reportConflict(tx, words, saved, 'replaced');
   }
+}
+
+/**
+ * An edit that the app makes by itself. It is timed just after the version that it corrects,
+ * so it never beats a person's edit or deletion, and an imported entry still counts as unedited.
+ */
+export function correctEntry<Name extends EntityName>(
+  tx: Transaction,
+  entity: Name,
+  entry: Entry<Name>,
+  changes: Partial<PayloadOf<Name>>,
+): Promise<void> {
+  return editEntry({ ...tx, now: FIRST_STAMP }, entity, entry, changes);
 }
 
 export async function deleteEntries(tx: Transaction, keys: EntryKey[]): Promise<void> {

@@ -4,7 +4,7 @@ import { justAfter, type Queued } from './merge';
 
 // An import and its Undo date their versions before 1970, where no phone's clock is. So they keep their order among
 // themselves, and lose to every edit and deletion by the usual rule, on servers and phones of any release.
-const FIRST_STAMP = Date.UTC(EARLIEST_YEAR, 0);
+export const FIRST_STAMP = Date.UTC(EARLIEST_YEAR, 0);
 const SLOWED_BY = 10;
 
 /** Whether an import or its Undo wrote the version, and nobody has changed it since. */
