@@ -10,7 +10,7 @@ import { last24Hours } from './totals';
 type Logged<Type extends RecordType = RecordType> = Extract<Entry<'record'>, { type: Type }>;
 
 const STILL_NURSING_MS = 2 * DAY_MS;
-const STILL_ON_MILK_MS = 3 * DAY_MS;
+const STILL_LOGGED_MS = 3 * DAY_MS;
 const TODDLER_MONTHS = 12;
 // A daily vitamin is often over 24 hours old by the time that it is given again.
 const DOSE_SHOWS_MS = 1.5 * DAY_MS;
@@ -26,14 +26,17 @@ export type MainAction = 'breast' | 'bottle' | 'meal' | 'sleep';
 
 /** What Home's wide button does. It follows the family's habit and not the last feed, so that a thumb can rely on it. */
 export function mainActionOf(
-  { feed, breastfeed, meal }: LastFeeds,
+  { feed, breastfeed, meal, slept }: LastFeeds & { slept: Logged<'sleep'> | null },
   birthDate: CalendarDate,
   now: number,
 ): MainAction {
   const fedAt = feed ? Date.parse(feed.time) : -Infinity;
-  if (now - fedAt > STILL_ON_MILK_MS) {
-    if (meal && Date.parse(meal.time) - fedAt > DAY_MS) return 'meal';
-    if (localDateOf(now) >= addMonths(birthDate, TODDLER_MONTHS)) return 'sleep';
+  if (now - fedAt > STILL_LOGGED_MS) {
+    const isToddler = localDateOf(now) >= addMonths(birthDate, TODDLER_MONTHS);
+    const ateAt = meal ? Date.parse(meal.time) : -Infinity;
+    const logsOnlySleep = isToddler && slept && Date.parse(slept.time) - ateAt > STILL_LOGGED_MS;
+    if (meal && ateAt - fedAt > DAY_MS && !logsOnlySleep) return 'meal';
+    if (isToddler) return 'sleep';
   }
   const nurses = breastfeed && fedAt - Date.parse(breastfeed.time) <= STILL_NURSING_MS;
   return !feed || nurses ? 'breast' : 'bottle';

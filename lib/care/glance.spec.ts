@@ -26,6 +26,8 @@ it.each([
   ['a family back from a week without logging', 'breast', [breast(170), meal(169)], undefined],
   ['a two-year-old who is nursed', 'breast', [breast(14), meal(1)], '2022-09-01'],
   ['a two-year-old whose meals are logged', 'meal', [breast(4000), meal(1)], '2022-09-01'],
+  ['one back from a week without logging', 'meal', [meal(170), sleep(169, 168)], '2022-09-01'],
+  ['one whose meals are no longer logged', 'sleep', [meal(2000), sleep(14, 3)], '2022-09-01'],
   ['any other two-year-old', 'sleep', [breast(4000)], '2022-09-01'],
 ])('the main action for %s is %s', async (_, action, records, birthDate) => {
   expect((await glanceAt(records, birthDate)).mainAction).toBe(action);

@@ -65,7 +65,7 @@ export async function readGlance(
   return {
     ...feeds,
     babyId,
-    mainAction: mainActionOf(feeds, birthDate, now),
+    mainAction: mainActionOf({ ...feeds, slept }, birthDate, now),
     timers: { breast, sleep },
     diaper,
     wokeAt: ends.sort().at(-1) ?? null,
