@@ -1,6 +1,6 @@
 import { HOUR_MS, localDateOf, padded, type CalendarDate } from '@/domain/calendar';
 import { jaundiceAverage } from '@/domain/care/comparison';
-import { periodOfDays } from '@/domain/care/totals';
+import { periodOfDays, VOLUME_TOTALS } from '@/domain/care/totals';
 import type { RecordOf, RecordPayload } from '@/domain/entities/record';
 import { averageOf, figureOf, type FigureName, type TrendDay } from '@/domain/trends/days';
 import { drawBars, drawLine, drawRhythm, type Canvas, type Drawing } from '@/domain/trends/drawing';
@@ -59,25 +59,36 @@ export function rhythmChart(records: RecordPayload[], dates: CalendarDate[]): Ch
 
 type Barred = FigureName & Series;
 
+const MILK_FIGURES: FigureName[] = ['breastSeconds', ...VOLUME_TOTALS];
+
 function axisOf(name: Barred, units: Units): { unit: number; text(level: number): string } {
   const unit = isLength(name) ? 3600 : name === 'breastSeconds' ? 60 : 1;
   return { unit, text: (level) => (level === 0 ? '0' : formatFigure(name, level, units)) };
+}
+
+function averageText(days: TrendDay[], name: Barred, units: Units): string | undefined {
+  const average = averageOf(days, name, units);
+  if (average === null) return undefined;
+  const amount = formatFigure(name, average, units);
+  if (name === 'longest' || name === 'awake') return t('trends.onAverage', { amount });
+  const daysWith = (figure: FigureName): number =>
+    days.filter((day) => figureOf(day, figure) !== null).length;
+  // One bottle in a week at the breast is not a bottle a day.
+  const isOccasional = MILK_FIGURES.includes(name) && daysWith(name) < daysWith('feeds');
+  return isOccasional
+    ? t('trends.onSomeDays', { amount, count: daysWith(name) })
+    : t('trends.aDay', { amount });
 }
 
 /** The last of `days` is today, which is unfinished and so in no average. */
 export function barChart(days: TrendDay[], units: Units, ...names: [Barred, ...Barred[]]): Chart | null {
   const logged = names.filter((name) => days.some((day) => figureOf(day, name) !== null));
   if (logged.length === 0) return null;
-  const averageText = (name: Barred): string | undefined => {
-    const average = averageOf(days.slice(0, -1), name, units);
-    const phrase = name === 'longest' || name === 'awake' ? 'trends.onAverage' : 'trends.aDay';
-    return average === null ? undefined : t(phrase, { amount: formatFigure(name, average, units) });
-  };
   return {
     legend: logged.map((series) => ({
       series,
       name: t(`trends.series.${series}`),
-      average: averageText(series),
+      average: averageText(days.slice(0, -1), series, units),
     })),
     draw: (canvas) =>
       drawBars(canvas, {

@@ -77,6 +77,21 @@ it('compares with the week before, without today and unlogged days, and shows on
   expect(sections.map(({ name }) => name)).toEqual(['rhythm', 'feeds']);
 });
 
+it('does not pass off a milk of some days as one of every day', async () => {
+  const bottle = (day, milk, ml) => ({ type: 'bottle', time: `2024-03-0${day}T09:00`, milk, ml });
+  const { charts } = await trendsWith([
+    ...[2, 3, 4].map((day) => bottle(day, 'breast', 400)),
+    bottle(3, 'other', 100),
+    bottle(4, 'other', 200),
+    formula('2024-03-04T12:00', 120),
+  ]);
+  expect(charts.bottles.legend.map(({ average }) => average)).toEqual([
+    '120 ml on 1 day',
+    '400 ml a day',
+    '150 ml a day on 2 days',
+  ]);
+});
+
 describe('when the clock changes', () => {
   afterEach(() => void vi.unstubAllEnvs());
 

@@ -48,6 +48,8 @@ export const trends = {
   },
   named: '{{name}} {{value}}',
   aDay: '{{amount}} a day',
+  onSomeDays_one: '{{amount}} on 1 day',
+  onSomeDays_other: '{{amount}} a day on {{count}} days',
   onAverage: '{{amount}} on average',
   between: '{{from}} to {{to}}',
   hourOfDay: { am: '{{hour}} AM', pm: '{{hour}} PM' },
