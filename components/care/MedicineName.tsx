@@ -1,14 +1,16 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { localDateOf } from '@/domain/calendar';
-import { chosenDose, lastDoseOf, renamedDose, type Dose } from '@/domain/care/doses';
+import { chosenDose, lastDoseOf, namedDose, type TypedDose } from '@/domain/care/doses';
 import { describeAuthor, formatAgo, joined } from '@/lib/care/describe';
 import { useLatestDoses, useSiblings } from '@/lib/care/hooks';
 import { useAccount } from '@/lib/core/session/state';
 import { useBaby, type Baby } from '@/lib/family/babies';
 import { useNow } from '@/lib/kit/live/clock';
 import { formatDay, formatTime } from '@/lib/kit/text/format';
-import { Column } from '../kit/Stacks';
+import { Button } from '../kit/Button';
+import { Column, Row } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { KnownNames } from './KnownNames';
 import { ValueField } from './ValueField';
@@ -51,25 +53,58 @@ function LastDose({ baby, medicine, named }: LastDoseProps): ReactElement | null
   );
 }
 
-interface MedicineNameProps extends Omit<ComponentProps<typeof ValueField>, 'onChange'> {
-  typed: Dose & { babyId: string; alsoFor: string[] };
-  onChange(dose: Dose): void;
+interface NameProps extends Omit<ComponentProps<typeof ValueField>, 'onChange'> {
+  typed: TypedDose & { babyId: string; alsoFor: string[] };
+  onChange(dose: TypedDose): void;
 }
 
-/** A new dose's name, with the recent medicines, and with when each baby last had the one that is named. */
-export function MedicineName({ typed, onChange, ...input }: MedicineNameProps): ReactElement {
-  const { babyId, alsoFor, name } = typed;
-  const babies = [useBaby(babyId), ...useSiblings(babyId, alsoFor)];
-  const latest = useLatestDoses(babyId) ?? [];
+function AskedName({ typed, onChange, ...input }: NameProps): ReactElement {
+  const latest = useLatestDoses(typed.babyId);
+  const isChecked = useRef(false);
+  // The draft may have been filled in days ago, or for the baby that the form was switched from.
+  useEffect(() => {
+    if (!latest || isChecked.current) return;
+    isChecked.current = true;
+    if (typed.filled) onChange(namedDose(latest, typed, typed.name));
+  }, [latest, typed, onChange]);
   return (
     <>
-      <ValueField {...input} onChange={(text) => onChange(renamedDose(latest, typed, String(text)))} />
+      <ValueField {...input} onChange={(text) => onChange(namedDose(latest ?? [], typed, String(text)))} />
       <KnownNames
-        babyId={babyId}
+        babyId={typed.babyId}
         type="medicine"
-        typed={name}
-        onChange={(chosen) => onChange(chosenDose(latest, typed, chosen))}
+        typed={typed.name}
+        onChange={(chosen) => onChange(chosenDose(latest ?? [], typed, chosen))}
       />
+    </>
+  );
+}
+
+/** It cannot be changed here, or this medicine's reminder would later open a draft of another. */
+function SettledName({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row flexWrap="wrap" justifyContent="space-between" columnGap="tight">
+      <Text role="heading" aria-level={2} size="title" bold flexShrink={1}>
+        {name}
+      </Text>
+      <Button
+        kind="plain"
+        paddingHorizontal={0}
+        label={t('care.form.anotherMedicine')}
+        onPress={() => router.replace('/record/new/medicine')}
+      />
+    </Row>
+  );
+}
+
+/** A new dose's name, with when each baby last had that medicine. */
+export function MedicineName({ isAgain, ...props }: NameProps & { isAgain: boolean }): ReactElement {
+  const { babyId, alsoFor, name } = props.typed;
+  const babies = [useBaby(babyId), ...useSiblings(babyId, alsoFor)];
+  return (
+    <>
+      {isAgain ? <SettledName name={name} /> : <AskedName {...props} />}
       {babies.map((baby) => (
         <LastDose key={baby.id} baby={baby} medicine={name} named={babies.length > 1} />
       ))}

@@ -4,7 +4,7 @@ import { recordDefinition, type RecordType } from '@/domain/entities/record';
 import { announceAdded, doseAgainLink, showNewRecord } from '@/lib/care/actions';
 import { addRecord } from '@/lib/care/edits';
 import { withDiaperChoice } from '@/lib/care/hooks';
-import { readStarting } from '@/lib/care/starting';
+import { readStarting, siblingsDose } from '@/lib/care/starting';
 import { newOrderedId } from '@/lib/core/device/ids';
 import type { Baby } from '@/lib/family/babies';
 import { attempt } from '@/lib/kit/feedback/actions';
@@ -46,10 +46,13 @@ function FilledForm({
       autoFocus={!timer}
       above={timer}
       save={async (tx, values, { withDiaper = usuallyWithDiaper, siblings, ...saving }) => {
+        const theirIds: string[] = [];
+        for (const { id: babyId } of siblings) {
+          const theirs = type === 'medicine' ? await siblingsDose(tx, baby.id, babyId, values) : values;
+          theirIds.push(...(await addRecord(tx, { id: newOrderedId(), babyId, type }, theirs)));
+        }
         const ids = await addRecord(tx, { id, babyId: baby.id, type: saving.type }, values, withDiaper);
-        for (const sibling of siblings)
-          ids.push(...(await addRecord(tx, { id: newOrderedId(), babyId: sibling.id, type }, values)));
-        return ids;
+        return [...ids, ...theirIds];
       }}
       onSaved={(ids, saving) => {
         showNewRecord(exit, id);

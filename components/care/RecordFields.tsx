@@ -66,7 +66,14 @@ function Asked({
   const change = (value: TypedValue): void => update({ [name]: value }, sided ? Object.keys(fields) : []);
 
   if (type === 'medicine' && label === 'name' && !draft.opened)
-    return <MedicineName {...input} typed={typed as RecordDraft & Dose} onChange={update} />;
+    return (
+      <MedicineName
+        {...input}
+        isAgain={draft.untouched.name !== ''}
+        typed={typed as RecordDraft & Dose}
+        onChange={update}
+      />
+    );
   return (
     <>
       <ValueField {...input} onChange={change} />

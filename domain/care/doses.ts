@@ -3,6 +3,11 @@ import { isSameName } from './names';
 
 export type Dose = Pick<RecordOf<'medicine'>, 'name' | 'dose' | 'remind'>;
 
+export type TypedDose = Dose & {
+  /** What the app filled in. It belongs to one baby and one medicine, unlike what the user typed. */
+  filled?: Omit<Dose, 'name'>;
+};
+
 /** `latest` is one baby's last dose of each medicine, here and below. */
 export function lastDoseOf<Given extends Dose>(latest: Given[], name: string): Given | undefined {
   return latest.find((given) => isSameName(given.name, name));
@@ -14,19 +19,33 @@ export function doseAgain(latest: Dose[], name: string): Dose {
   return { name, dose, remind };
 }
 
-/**
- * A new dose whose name is being typed. One medicine's dose and reminder never stay on under another's name,
- * and a medicine's reminder goes on even if its name is typed by hand.
- */
-export function renamedDose(latest: Dose[], typed: Dose, name: string): Dose {
-  const [was, is] = [lastDoseOf(latest, typed.name), lastDoseOf(latest, name)];
-  if (was === is) return { name, dose: typed.dose, remind: typed.remind };
-  const remind = typed.remind === was?.remind ? null : typed.remind;
-  return { name, dose: typed.dose === was?.dose ? '' : typed.dose, remind: remind ?? is?.remind ?? null };
+/** Keeps what the user typed or chose, and takes the rest from `filled`. */
+function filledWith(typed: TypedDose, { name, ...filled }: Dose): TypedDose {
+  const before = typed.filled ?? { dose: '', remind: null };
+  const hasOwnDose = typed.dose !== '' && typed.dose !== before.dose;
+  // A "No" to one medicine's reminder must not end another's.
+  const hasOwnReminder =
+    typed.remind !== before.remind && (typed.remind !== null || isSameName(typed.name, name));
+  return {
+    name,
+    dose: hasOwnDose ? typed.dose : filled.dose,
+    remind: hasOwnReminder ? typed.remind : filled.remind,
+    filled: hasOwnDose ? { ...filled, dose: '' } : filled,
+  };
 }
 
 /** A recent medicine is tapped. It brings its last dose, unless the user has typed one. */
-export function chosenDose(latest: Dose[], typed: Dose, name: string): Dose {
-  const renamed = renamedDose(latest, typed, name);
-  return { ...renamed, dose: renamed.dose || doseAgain(latest, name).dose };
+export function chosenDose(latest: Dose[], typed: TypedDose, name: string): TypedDose {
+  return filledWith(typed, doseAgain(latest, name));
+}
+
+/** A typed name brings its reminder, but no dose. Under the same name, a filled-in dose is brought up to date. */
+export function namedDose(latest: Dose[], typed: TypedDose, name: string): TypedDose {
+  const isFilled = isSameName(typed.name, name) && typed.dose !== '';
+  return filledWith(typed, { ...doseAgain(latest, name), ...(!isFilled && { dose: '' }) });
+}
+
+/** A dose for both ends a sibling's reminder only if the user changed the form's to "No". */
+export function siblingsReminder(latest: Dose[], theirs: Dose[], { name, remind }: Dose): Dose['remind'] {
+  return remind ?? (doseAgain(latest, name).remind ? null : doseAgain(theirs, name).remind);
 }

@@ -61,11 +61,44 @@ test("a dose is never filled in from another medicine's, a draft's or a sibling'
   await button(page, 'Back').click();
   await tab(page, 'Home').click();
   await button(page, /^Last dose: Paracetamol/).click();
-  await expect(field(page, 'Name')).toHaveValue('Paracetamol');
+  await expect(page.getByRole('heading', { name: 'Paracetamol' })).toBeVisible();
+  await expect(field(page, 'Name')).toBeHidden();
   await button(page, 'Mia, switch baby').click();
   await expect(field(page, 'Dose')).toHaveValue('');
   await checkbox(page, 'Also for Mia').click();
   await expect(figures(page, 'Last dose for Mia')).toContainText('6 h ago');
+  await button(page, 'Another medicine').click();
+  await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test("a filled-in dose follows a switch of baby and a newer dose, and a twin's reminder goes on", async ({
+  openPhone,
+  owner,
+}) => {
+  const leo = await addLeo(owner);
+  await owner.store([record(owner, 'medicine', at('04:00'), { ...PARACETAMOL, remind: '8h' })]);
+  const page = await openPhone({ email: owner.email, time, path: '/record/new/medicine' });
+  await radio(page, 'Paracetamol').click();
+  await owner.store([record(owner, 'medicine', at('05:00'), { ...PARACETAMOL, dose: '2 ml', remind: '6h' })]);
+  await expect(figures(page, 'Last dose')).toContainText('2 ml');
+  await page.reload();
+  await expect(field(page, 'Dose')).toHaveValue('2 ml');
+
+  await button(page, 'Mia, switch baby').click();
+  await expect(field(page, 'Dose')).toHaveValue('');
+  await expect(field(page, 'Name')).toHaveValue('Paracetamol');
+  await expect(radio(page, 'No')).toBeChecked();
+  await fill(page, { Dose: '1 ml' });
+  await checkbox(page, 'Also for Mia').click();
+  await save(page);
+  await expect
+    .poll(async () => (await owner.entries('record')).filter(({ dose }) => dose === '1 ml'))
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ babyId: owner.babyId, remind: '6h' }),
+        expect.objectContaining({ ...leo, remind: null }),
+      ]),
+    );
 });
 
 test("a dose's reminder opens its form, filled in", async ({ openPhone, owner }) => {
@@ -75,15 +108,13 @@ test("a dose's reminder opens its form, filled in", async ({ openPhone, owner })
   await radio(page, 'After 8 h').click();
   await save(page);
   await moveClock(page, at('17:30'));
-  await expect
-    .poll(notifications.list)
-    .toEqual([
-      {
-        at: '17:30',
-        title: 'Reminder for Mia: Amoxicillin',
-        body: 'The last dose that this phone knows of: 09:30.',
-      },
-    ]);
+  await expect.poll(notifications.list).toEqual([
+    {
+      at: '17:30',
+      title: 'Reminder for Mia: Amoxicillin',
+      body: 'The last dose that this phone knows of: 09:30.',
+    },
+  ]);
   await notifications.tapLast();
   await expect(field(page, 'Dose')).toHaveValue('5 ml');
 });

@@ -1,6 +1,6 @@
-import { doseAgain } from '@/domain/care/doses';
+import { doseAgain, siblingsReminder, type Dose } from '@/domain/care/doses';
 import { BOTTLE_TYPES } from '@/domain/care/feeds';
-import { startingValues, type StoredValues } from '@/domain/care/form';
+import { startingValues, type RecordValues, type StoredValues } from '@/domain/care/form';
 import type { RecordType } from '@/domain/entities/record';
 import { findEntry } from '@/lib/core/db/entries';
 import type { Reader } from '@/lib/core/db/store';
@@ -20,4 +20,16 @@ export async function readStarting(
   const last = await latestOfTypes(db, babyId, type === 'formula' ? BOTTLE_TYPES : [type]);
   if (last) return { ...startingValues(last.type, last), type: last.type };
   return type === 'bottle' ? { milk: 'breast' } : startingValues(type, null);
+}
+
+/** What a sibling's record takes from a dose that has yet to be saved for `babyId`. */
+export async function siblingsDose(
+  db: Reader,
+  babyId: string,
+  siblingId: string,
+  values: RecordValues,
+): Promise<RecordValues> {
+  const latest = await latestOfEachName(db, babyId, 'medicine');
+  const theirs = await latestOfEachName(db, siblingId, 'medicine');
+  return { ...values, remind: siblingsReminder(latest, theirs, values as RecordValues & Dose) };
 }

@@ -138,6 +138,7 @@ export const care = {
     sameForAll: 'Use {{amount}} for all three',
     alsoFor: 'Also for {{name}}',
     recent: 'Recent',
+    anotherMedicine: 'Another medicine',
     lastDose: 'Last dose',
     lastDoseAgo: '{{title}}: {{ago}}',
     readAs: 'That is {{amount}}.',
