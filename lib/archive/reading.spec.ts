@@ -6,8 +6,9 @@ import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test
 import { liveThrough, newFamily, opened } from '@/e2e/support/archive';
 import { syncAll } from '@/e2e/support/headless-phone';
 import { startDurableServer, startServer } from '@/e2e/support/server';
-import { setBirthMeasure } from '@/lib/family/birth-records';
+import { setBirthMeasure, settleBirthRecords } from '@/lib/family/birth-records';
 import { listBabies, removeBaby } from '@/lib/family/removal';
+import { settleSavedDays } from '@/lib/milestones/saved-days';
 import { seededRandom } from '@/scripts/sample/random';
 
 vi.mock('expo-crypto', () => import('node:crypto'));
@@ -104,6 +105,24 @@ describe('in another family', () => {
     for (const phone of [ann, offline]) expect(await phone.list('milestone', ann.babyId)).toEqual(story);
   });
 
+  test("what an offline partner's import adds to the baby and the birth beats no edit of them", async () => {
+    const ann = await newFamily(server.url);
+    const birthId = await ann.saveDay({ sourceKey: 'birth' });
+    await ann.sync();
+    const offline = await ann.partner();
+    await ann.importAll(zip);
+    await ann.edit('baby', ann.babyId, { birthTime: '05:30' });
+    await ann.remove('milestone', birthId);
+    await ann.settle();
+
+    await offline.importAll(zip);
+    await syncAll(offline, ann);
+    for (const phone of [ann, offline]) {
+      expect((await phone.find('baby', ann.babyId)).birthTime).toBe('05:30');
+      expect(await daysOf(phone, 'birth')).toEqual([]);
+    }
+  });
+
   test('a day and a birth weight that an offline partner saves meanwhile are not doubled', async () => {
     const ann = await newFamily(server.url);
     const ben = await ann.partner();
@@ -159,7 +178,12 @@ describe('in another family', () => {
     const before = await ann.find('baby', ann.babyId);
     const { leftOut } = await ann.importAll(zip, { babies: { Mia: ann.babyId } });
     expect(leftOut).toMatchObject([{ text: 'Mia: Born 1 January 2024' }]);
-    await ann.undoImport();
+    // The app moves the birth, its weight and Day 100 to Leo's dates by itself, which is nobody's edit.
+    await Promise.all([settleSavedDays(ann.store), settleBirthRecords(ann.store)]);
+    await ann.settle();
+    expect(await daysOf(ann, 'birth')).toMatchObject([{ date: '2021-05-05' }]);
+    expect((await ann.undoImport()).spared).toBe(0);
+    await ann.settle();
     expect([await ann.find('baby', ann.babyId), await ann.list('milestone', ann.babyId)]).toEqual([
       before,
       [],

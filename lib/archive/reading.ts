@@ -14,6 +14,7 @@ import {
 } from '@/domain/imports/incoming';
 import type { Parsed } from '@/domain/input/parsed';
 import { describeRecord, recordName } from '@/lib/care/describe';
+import { FIRST_STAMP } from '@/lib/core/db/imported';
 import { readLocal } from '@/lib/core/db/outbox';
 import type { Reader, Store } from '@/lib/core/db/store';
 import { formatBornOrDue } from '@/lib/family/ages';
@@ -79,7 +80,9 @@ export class OpenedArchive {
   ): Promise<LeftOut[]> {
     const { entries, photos } = await this.placedIn(storage.store, to);
     await storage.store.write(async (tx) => {
-      for (const entry of (await findOverlap(tx, tx.userId, entries)).additions) await saveWhole(tx, entry);
+      const { additions } = await findOverlap(tx, tx.userId, entries);
+      // Timed as `correctEntry` does, so that they beat no edit or deletion which this phone has yet to hear of.
+      for (const entry of additions) await saveWhole({ ...tx, now: FIRST_STAMP }, entry);
     });
     this.settledPhotos.clear();
     return this.bring(storage, to, await findLacking(storage, [...photos.keys()], signal), signal);
