@@ -39,7 +39,7 @@ export interface TrackerContents extends Contents {
 interface Reading {
   answers: Answers;
   zone: Zone;
-  momentOf: MomentReader;
+  momentReaderOf(app: string): MomentReader;
   now: number;
 }
 
@@ -74,7 +74,8 @@ function isFirstCopy(made: Made, at: number, all: Made[]): boolean {
 
 function readRow(row: Row, table: Table, babyId: string | undefined, reading: Reading): Identified[] {
   const { tracker, layout } = table;
-  const { answers, zone, momentOf, now } = reading;
+  const { answers, zone, momentReaderOf, now } = reading;
+  const momentOf = momentReaderOf(tracker.name);
   const moment = momentOf(row.peek(layout.time), layout.dayAlone);
   const instant = startOf(row, table, moment, reading);
   for (const name of tracker.bookkeeping) row.ignore(name);
@@ -129,7 +130,8 @@ export function* contentsOf(
   now: number,
 ): Steps<TrackerContents> {
   const zone = (answers.zone && zoneNamed(answers.zone)) || phoneZone();
-  const reading = { answers, zone, momentOf: momentReader(survey.orders, answers.order), now };
+  const momentReaderOf = remembering((app: string) => momentReader(survey.orders, app, answers.order));
+  const reading = { answers, zone, momentReaderOf, now };
   const firstBabyId = survey.children.map(({ key }) => answers.babyIds[key]).find(Boolean) ?? null;
   const babyIds = new Map(Object.entries(answers.babyIds));
   const entries: Incoming[] = [];

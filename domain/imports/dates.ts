@@ -50,9 +50,9 @@ const clockOf = remembering((text: string): Clock | null => {
   };
 });
 
-/** Dates that are spelled alike were written by one program, and so in one order. */
-const spellingOf = (date: string): string =>
-  date.replace(/[a-z]+/gi, 'M').replace(/\d+/g, (digits) => (digits.length > 2 ? 'Y' : 'N'));
+/** An app's dates that are spelled alike were written by one program, and so in one order. */
+const spellingOf = (app: string, date: string): string =>
+  app + date.replace(/[a-z]+/gi, 'M').replace(/\d+/g, (digits) => (digits.length > 2 ? 'Y' : 'N'));
 
 /** A date from the files that reads in several ways, none of which the other dates rule out. */
 export interface OrderQuestion {
@@ -69,12 +69,15 @@ export interface DateOrders {
 }
 
 /** Works out from all the dates of some files whether the day, the month or the year comes first. */
-export function settleOrders(dates: Iterable<string>, today: CalendarDate): DateOrders {
+export function settleOrders(
+  dates: Iterable<{ app: string; text: string }>,
+  today: CalendarDate,
+): DateOrders {
   const tomorrow = addDays(today, 1);
   const isPossible = (day = ''): boolean => day >= EARLIEST_LOG && day <= tomorrow;
   const groups = new Map<string, OrderQuestion[]>();
-  for (const text of dates) {
-    const [readings, spelling] = [dateReadings(text), spellingOf(text)];
+  for (const { app, text } of dates) {
+    const [readings, spelling] = [dateReadings(text), spellingOf(app, text)];
     if (!Object.values(readings).some(isPossible)) continue;
     if (!groups.has(spelling)) groups.set(spelling, []);
     groups.get(spelling)?.push({ text, readings });
@@ -109,10 +112,14 @@ export interface Moment {
 /** Reads a cell's date and time. Only with `dayAlone` may it lack the time. */
 export type MomentReader = (cell: string, dayAlone?: boolean) => Moment;
 
-export function momentReader({ settled }: DateOrders, answer: DateOrder | undefined): MomentReader {
+export function momentReader(
+  { settled }: DateOrders,
+  app: string,
+  answer: DateOrder | undefined,
+): MomentReader {
   const dayOf = remembering((text: string) => {
     const readings = dateReadings(text);
-    const order = settled.get(spellingOf(text)) ?? answer;
+    const order = settled.get(spellingOf(app, text)) ?? answer;
     const [only, other] = new Set(Object.values(readings));
     const date = other ? order && readings[order] : only;
     return date ? { date, midnight: Date.parse(date) } : null;

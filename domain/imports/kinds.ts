@@ -43,19 +43,24 @@ interface Sides {
   total?: number;
 }
 
+/** For the note: a total that is more than its sides, and by more than `rounding` explains. */
+function totalBeyond(sides: number, total: number, rounding: number, unit: string): string[] {
+  return sides > 0 && total > sides + rounding ? [`Total: ${Math.round(total)} ${unit}`] : [];
+}
+
 export function breast({ left = 0, right = 0, total = 0 }: Sides, endedOn?: Side): Found[] {
   if (left + right + total === 0) leaveOut('noLength');
   const onlySide = left > 0 === right > 0 ? null : left > 0 ? 'left' : 'right';
   const eitherSec = left + right > 0 ? 0 : total;
-  return [
-    { kind: 'breast', fields: { leftSec: left, rightSec: right, eitherSec, lastSide: endedOn ?? onlySide } },
-  ];
+  const fields = { leftSec: left, rightSec: right, eitherSec, lastSide: endedOn ?? onlySide };
+  return [{ kind: 'breast', fields, remarks: totalBeyond((left + right) / 60, total / 60, 1, 'min') }];
 }
 
 export function pump({ left = 0, right = 0, total = 0 }: Sides, seconds: number): Found[] {
   const [leftMl, rightMl, eitherMl] = [left, right, left + right > 0 ? 0 : total].map(Math.round);
+  const remarks = totalBeyond(left + right, total, 3, 'ml');
   return leftMl || rightMl || eitherMl || seconds
-    ? [{ kind: 'pump', fields: { leftMl, rightMl, eitherMl }, seconds }]
+    ? [{ kind: 'pump', fields: { leftMl, rightMl, eitherMl }, seconds, remarks }]
     : [];
 }
 

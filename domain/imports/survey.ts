@@ -43,12 +43,13 @@ function suggestUnits(values: Map<Unstated, number[]>): ChosenUnits {
 
 export function* surveyOf(tables: Table[], today: CalendarDate): Steps<Survey> {
   const children = new Map<string, Child>();
-  const dates = new Map<string, DateOrder | undefined>();
+  const dates = new Map<string, { app: string; text: string }>();
+  const ownOrders = new Map<string, DateOrder>();
   const values = new Map<Unstated, number[]>();
   let needsZone = false;
 
   for (const { file, tracker, layout, header, lines } of tables) {
-    const { ownDates, zoneColumn } = tracker;
+    const { name: app, ownDates, zoneColumn } = tracker;
     for (const [index, { cells, problem }] of lines.entries()) {
       if (index % ROWS_PER_STEP === 0) yield;
       const row = new Row(file, header, cells);
@@ -57,8 +58,10 @@ export function* surveyOf(tables: Table[], today: CalendarDate): Steps<Survey> {
       if (problem || !/\d/.test(time) || tracker.isProfile?.(row)) continue;
 
       for (const cell of layout.end ? [time, row.peek(layout.end)] : [time]) {
-        const date = datePartOf(cell);
-        if (!dates.has(date)) dates.set(date, ownDates?.spelling.test(cell) ? ownDates.order : undefined);
+        const text = datePartOf(cell);
+        if (dates.has(app + text)) continue;
+        dates.set(app + text, { app, text });
+        if (ownDates?.spelling.test(cell)) ownOrders.set(text, ownDates.order);
       }
       const child = tracker.childOf(row);
       // An older file may give a number where a newer one has the name.
@@ -72,11 +75,11 @@ export function* surveyOf(tables: Table[], today: CalendarDate): Steps<Survey> {
     }
   }
 
-  const orders = settleOrders(dates.keys(), today);
+  const orders = settleOrders(dates.values(), today);
   return {
     children: children.size > 0 ? [...children.values()] : [{ key: '', name: '' }],
     orders,
-    order: orders.question && dates.get(orders.question.text),
+    order: orders.question && ownOrders.get(orders.question.text),
     units: suggestUnits(values),
     needsZone,
   };

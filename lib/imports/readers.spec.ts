@@ -92,6 +92,13 @@ describe('what the files cannot settle', () => {
     expect(gists(told)[0]).toBe('diaper 02-04 08:00 wet');
   });
 
+  test("one app's order of dates does not settle another's", async () => {
+    const read = await readExports({ ...madeUpFiles('glow'), ...madeUpFiles('baby-tracker-a') });
+    expect(gists(read).sort()).toEqual(
+      [...RIGHT_RESULTS.glow.mia, ...RIGHT_RESULTS['baby-tracker-a'].mia].sort(),
+    );
+  });
+
   test("Baby Buddy's units are suggested, and neither a unit nor a zone changes an id", async () => {
     const files = madeUpFiles('baby-buddy');
     const read = await readExports(files);
@@ -174,6 +181,36 @@ describe('nothing is dropped in silence', () => {
     expect(await notes('nara')).toContain(
       'Rolled from back to front and then straight off the edge of the play mat',
     );
+  });
+
+  const expressed = (amount, text) => ({
+    'export.csv': `Start Time,Activity,Quantity,Extra data,Text\n2025-03-18 07:00,Expressed,${amount},"${text}"`,
+  });
+
+  test.each([
+    [
+      'half an ounce a side',
+      expressed('1,oz', '1 oz (.5 oz left, .5 oz right)'),
+      { leftMl: 15, rightMl: 15, note: '' },
+    ],
+    [
+      'sides without amounts',
+      expressed('120,ml', '120 ml (5m left)'),
+      { eitherMl: 120, note: '120 ml (5m left)' },
+    ],
+    [
+      'an end without a length',
+      huckleberry('Bath,2025-03-18 07:00,2025-03-18 07:20,,,,,'),
+      { endTime: '2025-03-18T11:20:00.000Z' },
+    ],
+    [
+      'a total beyond its sides',
+      huckleberry('Feed,2025-03-18 07:00,,00:20,00:05R,Breast,,'),
+      { rightSec: 300, note: 'Total: 20 min' },
+    ],
+    ['milk beyond its sides', expressed('90,ml', '90 ml (30 ml left)'), { leftMl: 30, note: 'Total: 90 ml' }],
+  ])('%s is kept', async (_what, files, payload) => {
+    expect(await readExports(files)).toMatchObject({ entries: [{ payload }], leftOut: [] });
   });
 
   test('a note that is too long for its record is whole in the diary', async () => {

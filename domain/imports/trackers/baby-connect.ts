@@ -29,7 +29,9 @@ const length = (row: Row): number => row.seconds('duration') || row.untilEnd();
 /** What stands before `left` and `right` in `Mia nursed (9m right, 4m left)`. */
 function sides(row: Row, read: (amount: string) => number): { left: number; right: number } {
   const found = { left: 0, right: 0 };
-  for (const [, amount = '', word = ''] of sentence(row).matchAll(/(\d(?:[^,()]|,\d)*?)\s(left|right)\b/gi)) {
+  for (const [, amount = '', word = ''] of sentence(row).matchAll(
+    /(\.?\d(?:[^,()]|,\d)*?)\s(left|right)\b/gi,
+  )) {
     const side = SIDES.find((name) => name === word.toLowerCase());
     if (side) found[side] += read(amount);
   }
@@ -47,6 +49,18 @@ function quantity(row: Row, measure: Measure, unit = ''): number {
 function measured(row: Row, kind: ReadingKind): Found[] {
   row.ignore('text');
   return reading(kind, (measure) => quantity(row, measure));
+}
+
+/** A sentence may give each side's minutes, or only name a side. Then it is the note, beside the total. */
+function pumping(row: Row): Found[] {
+  const unit = volumeUnit(row);
+  const total = quantity(row, 'volume', unit);
+  const amounts = sides(row, (amount) => {
+    if (/^[\d.,/\s]+(ml|oz)?$/i.test(amount)) return quantityOf(amount, 'volume', unit);
+    row.remark(row.text('text'));
+    return 0;
+  });
+  return pump({ ...amounts, total }, length(row));
 }
 
 /** The name in `Extra data`, with the sentence as the note. */
@@ -70,11 +84,8 @@ function read(row: Row): Found[] {
       return breast({ left, right, total: length(row) });
     }
     case 'expressed':
-    case 'pumping': {
-      const unit = volumeUnit(row);
-      const total = quantity(row, 'volume', unit);
-      return pump({ ...sides(row, (amount) => quantityOf(amount, 'volume', unit)), total }, length(row));
-    }
+    case 'pumping':
+      return pumping(row);
     case 'diaper':
       if (!/had a (wet|dry|bm|poopy|and|\s)+diaper$/i.test(sentence(row))) row.remark(row.text('text'));
       return diaper(row.text(EXTRA) || row.text('text'));

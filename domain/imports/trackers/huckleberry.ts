@@ -19,12 +19,15 @@ import { leaveOut, quantityOf, secondsOf } from '../values';
 const [FIRST, PLACE, LAST] = ['start condition', 'start location', 'end condition'];
 
 /** Hours and minutes, with the letter of the side after those at the breast. */
-function length(row: Row, column = 'duration'): number {
+function lengthIn(row: Row, column: string): number {
   const text = row.text(column);
   if (/^(null\b.*)?$/i.test(text)) return 0;
   const [, clock, seconds = ':00'] = /^(\d+:\d\d)(:\d\d)? ?[lr]?$/i.exec(text) ?? leaveOut('length', text);
   return secondsOf(clock + seconds);
 }
+
+/** `End` ignores a clock change, so it serves only where there is no length. */
+const length = (row: Row): number => lengthIn(row, 'duration') || row.untilEnd();
 
 /** `18.3lbs.oz` is decimal pounds, and `2.67ft.in` decimal feet. */
 function measured(row: Row, kind: ReadingKind, column: string): Found[] {
@@ -35,14 +38,13 @@ function feed(row: Row): Found[] {
   const place = row.keyword(PLACE);
   if (place === 'bottle') return bottle(row.quantity(LAST, 'volume'), row.text(FIRST), length(row));
   if (place !== 'breast') leaveOut('feed');
-  return breast({ right: length(row, FIRST), left: length(row, LAST), total: length(row) });
+  return breast({ right: lengthIn(row, FIRST), left: lengthIn(row, LAST), total: length(row) });
 }
 
 function read(row: Row): Found[] {
   switch (row.keyword('type')) {
     case 'sleep':
-      // `End` ignores a clock change, so it serves only where there is no length.
-      return sleep(length(row) || row.untilEnd());
+      return sleep(length(row));
     case 'feed':
       return feed(row);
     case 'diaper':
