@@ -76,9 +76,10 @@ export async function archivePhone(url, owner, user = owner) {
       leftOut.push(...(await archive.prepare(storage, to, signal)));
       async function before(entry) {
         leftOut.push(...(await archive.bringPhotos(storage, to, [entry])));
-        onPhoto();
+        await onPhoto();
       }
-      const added = await writeImport(phone.store, { source: 'ours', entries }, { signal, before });
+      const options = { signal, before, first: archive.completeOwn };
+      const added = await writeImport(phone.store, { source: 'ours', entries }, options);
       return { added, leftOut, problems: leftOut.map(({ problem }) => problem.code.split('.').at(-1)) };
     },
     async importMadeUp(source) {

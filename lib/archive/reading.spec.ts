@@ -162,6 +162,19 @@ describe('in another family', () => {
     ]);
   });
 
+  test('so does a day that the partner saves while the photos come in', async () => {
+    const [old, ann] = [await newFamily(server.url), await newFamily(server.url)];
+    await old.saveDay({ ...DAY_100, note: 'A cake', photoIds: [await old.pick()] });
+    await old.saveDay({ title: 'First bath' });
+    const ben = await ann.partner();
+    const onPhoto = () => ben.saveDay({ ...DAY_100, note: 'Balloons' }).then(() => syncAll(ben, ann));
+    await ann.importAll((await old.exportAll()).zip, { onPhoto });
+    await syncAll(ann, ben);
+    expect(await daysOf(ben, DAY_100.sourceKey)).toMatchObject([
+      { note: 'Balloons\n\nA cake', photoIds: [expect.any(String)] },
+    ]);
+  });
+
   test("a day that the family had saved and deleted does not keep the archive's out", async () => {
     const ann = await newFamily(server.url);
     await ann.remove('milestone', await ann.saveDay(DAY_100));

@@ -16,7 +16,7 @@ import type { Parsed } from '@/domain/input/parsed';
 import { describeRecord, recordName } from '@/lib/care/describe';
 import { FIRST_STAMP } from '@/lib/core/db/imported';
 import { readLocal } from '@/lib/core/db/outbox';
-import type { Reader, Store } from '@/lib/core/db/store';
+import type { Reader, Store, Transaction } from '@/lib/core/db/store';
 import { formatBornOrDue } from '@/lib/family/ages';
 import { unitsChoice } from '@/lib/kit/text/units';
 import { saveWhole } from './entries';
@@ -72,18 +72,21 @@ export class OpenedArchive {
     return { entries: fresh, leftOut: [...passedOver, ...this.unpacked.leftOut] };
   }
 
+  /** Part of `prepare`. Call it again with the first entries, for a day that was saved while the photos came in. */
+  readonly completeOwn = async (tx: Transaction): Promise<void> => {
+    const { additions } = await findOverlap(tx, tx.userId, this.placed?.entries ?? []);
+    // Timed as `correctEntry` does, so that they beat no edit or deletion which this phone has yet to hear of.
+    for (const entry of additions) await saveWhole({ ...tx, now: FIRST_STAMP }, entry);
+  };
+
   /** Call it before writing the contents. It completes what the family has already. */
   async prepare(
     storage: Storage,
     to: Destination,
     signal = new AbortController().signal,
   ): Promise<LeftOut[]> {
-    const { entries, photos } = await this.placedIn(storage.store, to);
-    await storage.store.write(async (tx) => {
-      const { additions } = await findOverlap(tx, tx.userId, entries);
-      // Timed as `correctEntry` does, so that they beat no edit or deletion which this phone has yet to hear of.
-      for (const entry of additions) await saveWhole({ ...tx, now: FIRST_STAMP }, entry);
-    });
+    const { photos } = await this.placedIn(storage.store, to);
+    await storage.store.write(this.completeOwn);
     this.settledPhotos.clear();
     return this.bring(storage, to, await findLacking(storage, [...photos.keys()], signal), signal);
   }

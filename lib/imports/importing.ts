@@ -96,6 +96,7 @@ async function write(
     {
       signal,
       onProgress: (share) => useImportProgress.setState(share),
+      first: archive?.completeOwn,
       before:
         archive &&
         (async (entry) => lostPhotos.push(...(await archive.bringPhotos(storage, answers, [entry])))),

@@ -41,6 +41,8 @@ interface ImportOptions {
   onProgress?(share: number): void;
   /** Awaited for each entry with photos that is about to be added. */
   before?(entry: Incoming): Promise<unknown>;
+  /** Runs ahead of the first entries, in their transaction. */
+  first?(tx: Transaction): Promise<void>;
 }
 
 /** Newest first. */
@@ -126,7 +128,7 @@ const readFamilyId = async (db: Reader): Promise<string | undefined> => (await r
 export async function writeImport(
   store: Store,
   { source, entries }: ImportPlan,
-  { signal, onProgress, before }: ImportOptions = {},
+  { signal, onProgress, before, first }: ImportOptions = {},
 ): Promise<number> {
   const id = importIdOf(entries);
   const familyId = await store.read(readFamilyId);
@@ -147,6 +149,7 @@ export async function writeImport(
       if (signal?.aborted) return added;
       added += await store.write(async (tx) => {
         if ((await readFamilyId(tx)) !== familyId) throw new Error('The family has left this phone.');
+        if (start === 0) await first?.(tx);
         return addBatch(tx, id, { source, entries: batch });
       });
       advance(1 + pictured.length - waiting.length);
