@@ -18,8 +18,8 @@ interface SourceButtonsProps {
 
 export function SourceButtons({ picking, onPress }: SourceButtonsProps): ReactElement {
   const { t } = useTranslation();
-  if (picking.batch)
-    return <Button kind="soft" busy disabled label={describeBatch(picking.batch)} onPress={() => {}} />;
+  const step = picking.batch ? describeBatch(picking.batch) : picking.choosing && t('photos.choosing');
+  if (step) return <Button kind="soft" busy disabled label={step} onPress={() => {}} />;
   return (
     <Row gap="tight" flexWrap="wrap">
       {SOURCES.map(([source, icon]) => (

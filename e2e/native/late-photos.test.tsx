@@ -73,3 +73,21 @@ test('a reopened milestone form waits for its photo, and what was discarded stay
     ]),
   );
 });
+
+test('Save waits while the closed picker is still fetching the photos', async () => {
+  const owner = await openAt('/milestones/new');
+  await type('Title', 'First smile');
+  const bytes = await jpeg();
+  let deliver;
+  picker.launchImageLibraryAsync.mockReturnValueOnce(new Promise((resolve) => (deliver = resolve)));
+  await press('Choose from the photo library');
+  expect(saveButton()).toBeDisabled();
+  expect(screen.getByText('Waiting for the photos…')).toBeOnTheScreen();
+  await act(async () => deliver(picker.chosen({ bytes })));
+
+  await waitFor(() => expect(saveButton()).toBeEnabled());
+  await press('Save');
+  await waitFor(async () =>
+    expect(await owner.entries('milestone')).toMatchObject([{ photoId: expect.any(String) }]),
+  );
+});

@@ -61,7 +61,7 @@ export interface PickingOptions {
   onPicked(photo: PickedPhoto): void | Promise<void>;
   /** Called before the first picture and after each, with how many are still to come. */
   onRemaining?(count: number): void;
-  /** Pictures are being resized. A form that saved now would go without them. */
+  /** Pictures are being copied or resized. A form that saved now would go without them. */
   onBusy?(busy: boolean): void;
   /** More were chosen than there was room for. */
   onLeftOut?(): void;
@@ -171,8 +171,8 @@ export function usePicking(options: PickingOptions): Picking {
     latest.current = options;
   });
   useLayoutEffect(() => {
-    latest.current.onBusy?.(busy);
-  }, [busy]);
+    latest.current.onBusy?.(busy || choosing);
+  }, [busy, choosing]);
   useEffect(() => () => setProblem(undefined), [setProblem]);
 
   const keepAll = useCallback(

@@ -39,8 +39,7 @@ function MainAction({ form }: { form: RollForm }): ReactElement {
   const [save, saving] = useAction(form.save);
   const count = fillingsOf(days).length;
   if (picking.batch) return <Progress batch={picking.batch} />;
-  if (picking.choosing)
-    return <Button kind="soft" busy label={t('fromPhotos.choosing')} onPress={form.choose} />;
+  if (picking.choosing) return <Button kind="soft" busy label={t('photos.choosing')} onPress={form.choose} />;
   if (count > 0)
     return (
       <Button label={t('fromPhotos.save', { count })} busy={saving} disabled={!hasBaby} onPress={save} />

@@ -5,7 +5,6 @@ export const fromPhotos = {
     'Choose up to {{most}} at once. They are sorted by the day they were taken, and nothing is saved or shared until you have looked them over.',
   choose: 'Choose photos',
   chooseMore: 'Choose more photos',
-  choosing: 'Waiting for the photos…',
   busyTitle: 'Sorting your photos by day',
   busyBody: 'You can use the rest of the app meanwhile. They will wait here.',
   stop: 'Stop',

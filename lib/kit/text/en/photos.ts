@@ -23,6 +23,7 @@ export const photos = {
     denied: 'The app may not add to your photos.',
     notHere: 'The full photo has not reached this phone yet. Try again when you are online.',
   },
+  choosing: 'Waiting for the photos…',
   preparing: 'Preparing…',
   preparingOf: 'Preparing {{number}} of {{total}}',
   unnamedFile: 'File {{number}}',
