@@ -5,7 +5,7 @@ import { MOST_MILESTONE_PHOTOS } from '../../entities/milestone';
 import { keyOfFirst, monthsOld, rankFirsts, stageOf, type First } from '../firsts';
 import { isBeforePregnancy } from '../form';
 import { wordsOf } from '../search';
-import { isComputedDay } from '../source-keys';
+import { BIRTH_KEY, isComputedDay } from '../source-keys';
 import { groupByDay, type Roll, type Titled } from './roll';
 
 type Milestone = Entry<'milestone'>;
@@ -119,7 +119,8 @@ function destinationsAmong(
   function titledAs(titled: Titled, date: CalendarDate, sameDay: Destination[]): Destination | undefined {
     if (!titled.title) return undefined;
     const known = findTitled(sameDay, titled) ?? findTitled(own, titled)?.destination;
-    if (known) return known.saved ? known : { ...known, title: titled.title };
+    if (known)
+      return known.saved || known.sourceKey === BIRTH_KEY ? known : { ...known, title: titled.title };
     // After the birth date is corrected, a chosen day may not have come.
     return isComputedDay(titled.sourceKey) ? undefined : { ...titled, date };
   }

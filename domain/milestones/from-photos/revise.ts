@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendar';
+import { parseDayKey } from '../days';
 import { wordsOf } from '../search';
 import { isComputedDay } from '../source-keys';
 import type { Destination, PhotoDay } from './days';
@@ -13,13 +14,18 @@ export interface Revision {
   photoIds: string[];
 }
 
-/** "Birthday picnic" is still the 1st birthday; "At the zoo" is not. A saved day keeps its own title. */
+/**
+ * "Birthday picnic" is still the 1st birthday, and "100 days!" is Day 100. "1st haircut" and "Christmas Day" are not.
+ * The birth and a saved day keep their own titles.
+ */
 function withOwnDay(titled: Titled, was: Destination | undefined): Titled {
-  if (titled.sourceKey || !was || was.saved || !isComputedDay(was.sourceKey)) return titled;
-  const words = wordsOf(titled.title);
-  return wordsOf(was.title).some((word) => words.includes(word))
-    ? { ...titled, sourceKey: was.sourceKey }
-    : titled;
+  const day = was?.sourceKey && !was.saved && parseDayKey(was.sourceKey);
+  if (titled.sourceKey || !day) return titled;
+  const isKept =
+    day.kind === 'birthday'
+      ? wordsOf(was.title).some((word) => !/\d/.test(word) && titled.title.toLowerCase().includes(word))
+      : titled.title.match(/\d+/g)?.includes(String(day.count));
+  return isKept ? { ...titled, sourceKey: was.sourceKey } : titled;
 }
 
 /** Moved to another date, the photos take their title along, unless that date has its own or it names an own day. */

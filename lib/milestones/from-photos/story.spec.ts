@@ -111,6 +111,27 @@ describe('likely titles', () => {
     expect(daysOf(reviseDay(roll, daysOf(roll)[0], revision))).toMatchObject([{ destination }]);
   });
 
+  test.each([
+    ['2024-01-03', 'Mia comes home', null],
+    ['2024-04-10', 'A day at the zoo', null],
+    ['2024-04-10', '100 days!', 'day:dayNumber:100'],
+    ['2024-06-02', 'The old swing', null],
+    ['2025-01-03', '1st haircut', null],
+    ['2025-01-03', 'Happy birthday!', 'day:birthday:1'],
+  ])('photos of %s, retitled "%s", have the source %s', (date, title, sourceKey) => {
+    const roll = rollOf([date]);
+    const revision = { date, photoIds: roll.photoIds, titled: { title, sourceKey: null } };
+    expect(daysOf(reviseDay(roll, daysOf(roll)[0], revision))).toMatchObject([
+      { destination: { title, sourceKey } },
+    ]);
+  });
+
+  test("the birth that was picked for one twin has the other's name in the other's story", () => {
+    const roll = rollOf(['2024-01-06']);
+    const picked = chooseFor(roll, '2024-01-06', { titled: daysOf(roll)[0].otherDays[0] });
+    expect(titlesOf(daysOf(picked, { baby: { name: 'Leo' } }))).toEqual(['Leo was born']);
+  });
+
   test('every photo is saved once, skipped or left waiting, and no milestone gets over 20', () => {
     const date = fc.option(
       fc
