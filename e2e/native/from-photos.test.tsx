@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { ownerWithBaby } from '../support/caller';
+import { change, ownerWithBaby } from '../support/caller';
 import { fillDisk } from '../support/full-disk';
 import { jpeg } from '../support/pictures';
 import { File } from './stand-ins/expo-file-system';
@@ -115,4 +115,20 @@ test('a full disk keeps the draft, both while photos are added and on Save', asy
   logged.mockRestore();
   await press('Save 8 days');
   await expectTitles(owner, ['1 month old', ...[...'2345678'].map((months) => `${months} months old`)]);
+});
+
+test("Undo leads back to the list, also from the twin's story", async () => {
+  const owner = await ownerWithBaby(server.url);
+  await owner.store([
+    change('baby', { familyId: owner.family.id, name: 'Leo', sex: 'boy', birthDate: '2024-01-02' }),
+  ]);
+  await openPhone({ email: owner.email, path: PATH });
+  await offer(DAYS);
+  await press('Choose photos');
+  await press('Save 3 days');
+  await screen.findByText('Saved 3 days');
+  await press('Mia, switch baby');
+  await screen.findByRole('button', { name: 'Leo, switch baby' });
+  await press('Undo');
+  expect(await screen.findByRole('button', { name: 'Save 3 days' })).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ import {
 } from '@/domain/milestones/from-photos/roll';
 import { photoIdsOf } from '@/domain/photos';
 import { useSession } from '@/lib/core/session/state';
-import type { Baby } from '@/lib/family/babies';
+import { chosenBaby, type Baby } from '@/lib/family/babies';
 import { useTwins } from '@/lib/family/twins';
 import { showSnackbar } from '@/lib/kit/feedback/snackbar';
 import { readDraft } from '@/lib/kit/forms/draft-store';
@@ -63,9 +63,12 @@ export function useRollForm(baby: Baby): RollForm {
   });
   const roll = draft.values;
   const dates = datesIn(roll);
-  const joinable = useStored(['milestone'], ['joinable', baby, dates, today], (db) =>
-    readJoinable(db, baby, dates, today),
-  );
+  // In a story that was read before the last Save, a milestone that it filled would seem to have room.
+  const [saves, setSaves] = useState(0);
+  const story = useStored(['milestone'], ['joinable', baby, dates, today, saves], async (db) => ({
+    saves,
+    joinable: await readJoinable(db, baby, dates, today),
+  }));
   const firsts = useStored(['milestone'], ['unsavedFirsts', baby.id], (db) => readUnsavedFirsts(db, baby.id));
   // Otherwise the days would find themselves in the story while the screen slides away.
   const [beingSaved, setBeingSaved] = useState<PhotoDay[]>();
@@ -91,13 +94,15 @@ export function useRollForm(baby: Baby): RollForm {
     },
   });
 
-  const isReady = !picking.busy && (dates.length === 0 || (joinable && firsts));
-  const days = isReady ? daysOfRoll(roll, baby, joinable ?? [], today, firsts) : undefined;
+  const isReady = !picking.busy && (dates.length === 0 || (story?.saves === saves && firsts));
+  const days = isReady ? daysOfRoll(roll, baby, story?.joinable ?? [], today, firsts) : undefined;
 
   async function undo(saved: SavedRoll): Promise<void> {
     await session.store.write((tx) => unsaveRoll(tx, saved));
     draft.reopen({ forTwins: roll.forTwins });
     draft.update((current) => joinRolls(roll, current));
+    // The phone may have been switched to the twin, whose list is empty.
+    await chosenBaby.set(baby.id);
     router.navigate(HREF);
   }
 
@@ -112,6 +117,7 @@ export function useRollForm(baby: Baby): RollForm {
       });
     if (saved.waiting.photoIds.length > 0) {
       draft.reopen({ ...saved.waiting, forTwins: roll.forTwins });
+      setSaves(saves + 1);
       setBeingSaved(undefined);
     } else exit.to('/milestones');
     const message = t('fromPhotos.saved', { count: saved.count });
