@@ -96,7 +96,14 @@ function DayCard({ baby, day, onOpen, onChoose }: PhotoDayCardProps): ReactEleme
           gap="snug"
         >
           <Column opacity={skipped ? 0.4 : 1}>
-            <StoredPhoto id={photoIds[0]!} badge="none" width={side} height={side} borderRadius="small" />
+            <StoredPhoto
+              id={photoIds[0]!}
+              badge="none"
+              fit="contain"
+              width={side}
+              height={side}
+              borderRadius="small"
+            />
             {photoIds.length > 1 && <PhotoTag text={String(photoIds.length)} />}
           </Column>
           <Column flex={1}>

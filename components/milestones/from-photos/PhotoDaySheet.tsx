@@ -9,9 +9,11 @@ import { parseDateOrAge } from '@/domain/milestones/form';
 import type { PhotoDay } from '@/domain/milestones/from-photos/days';
 import type { Revision } from '@/domain/milestones/from-photos/revise';
 import type { Titled } from '@/domain/milestones/from-photos/roll';
+import { shapeOf } from '@/domain/photos';
 import type { Baby } from '@/lib/family/babies';
 import { useProblems } from '@/lib/kit/forms/field-problems';
 import { SIZE, SPACE } from '@/lib/kit/theme/tokens';
+import { usePhotoDimensions } from '@/lib/photos/stored';
 import { Button } from '../../kit/Button';
 import { Sheet } from '../../kit/Sheet';
 import { Row } from '../../kit/Stacks';
@@ -20,7 +22,7 @@ import { TitleField } from '../TitleField';
 import { WhenField } from '../WhenField';
 import { TitleTiles } from './PhotoDayCard';
 
-const PHOTO_SIDE = 1.5 * SIZE.thumbnail;
+const PHOTO_HEIGHT = 1.5 * SIZE.thumbnail;
 
 function PhotoStrip({
   photoIds,
@@ -32,6 +34,7 @@ function PhotoStrip({
   onCover(id: string): void;
 }): ReactElement {
   const { t } = useTranslation();
+  const dimensions = usePhotoDimensions(photoIds);
   return (
     <FlatList
       horizontal
@@ -43,8 +46,8 @@ function PhotoStrip({
       renderItem={({ item: id, index }) => (
         <RemovablePhoto
           id={id}
-          width={PHOTO_SIDE}
-          height={PHOTO_SIDE}
+          width={PHOTO_HEIGHT * shapeOf(dimensions[index])}
+          height={PHOTO_HEIGHT}
           label={t('photos.numbered', { number: index + 1 })}
           removeLabel={t('photos.removeNumbered', { number: index + 1 })}
           onRemove={() => onRemove(id)}
