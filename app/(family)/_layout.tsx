@@ -7,6 +7,7 @@ import { SCREEN_PRESENTATION } from '@/lib/core/device/stacking';
 import { withdrawOffer } from '@/lib/kit/feedback/snackbar';
 
 const FORM_ROUTE = /(^|\/)(new|edit)(\/|$)/;
+const VIEWER_ROUTE = /\/photo\//;
 /** The tabs gate their own screens, and a family without a baby still has memos and a ledger to export. */
 const UNGATED = ['(tabs)', 'export'];
 
@@ -25,6 +26,8 @@ export default function FamilyLayout(): ReactElement {
           headerShown: false,
           presentation: SCREEN_PRESENTATION,
           animation: FORM_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+          // From iOS 26 a swipe anywhere goes back, which in the viewer means the previous photo.
+          ...(VIEWER_ROUTE.test(route.name) && { fullScreenGestureEnabled: false }),
         })}
       />
     </FamilyGate>
