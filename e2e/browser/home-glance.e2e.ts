@@ -143,3 +143,24 @@ test('a tile gives under the finger, unless motion is reduced', async ({ openPho
   await expect(tile).toHaveCSS('opacity', '0.65');
   await expect(tile).toHaveCSS('transform', 'none');
 });
+
+test("a twin's dose never shows under the other's name, even while Home is being read", async ({
+  openPhone,
+  owner,
+}) => {
+  await owner.store([twinOf(owner), record(owner, 'medicine', at('08:10'), { name: 'Paracetamol' })]);
+  const page = await openPhone({ email: owner.email, time });
+  const dose = button(page, /^Last dose/);
+  const seen = await dose.evaluateHandle((shown) => {
+    const moments = { underLeo: 0 };
+    new MutationObserver(() => {
+      const isLeo = document.querySelector('[aria-label="Leo, switch baby"]');
+      if (isLeo && shown.checkVisibility({ opacityProperty: true })) moments.underLeo++;
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    return moments;
+  });
+  await button(page, 'Mia, switch baby').click();
+  await expect(dose).toBeHidden();
+  await expect(button(page, 'Start left side')).toBeVisible();
+  expect(await seen.jsonValue()).toEqual({ underLeo: 0 });
+});

@@ -23,6 +23,9 @@ import { useBaby } from '@/lib/family/babies';
 import { useNow, useToday } from '@/lib/kit/live/clock';
 import { useStored } from '@/lib/kit/live/queries';
 
+// After a switch, the other baby's facts only keep the tiles from moving until the new ones are read.
+const HOLDING_PLACE = { opacity: 0, pointerEvents: 'none', 'aria-hidden': true } as const;
+
 function DailyCare(): ReactElement {
   const { t } = useTranslation();
   const baby = useBaby();
@@ -37,14 +40,14 @@ function DailyCare(): ReactElement {
     <>
       <Column gap="snug">
         {glance && (
-          <>
+          <Column gap="snug" {...(glance.babyId !== baby.id && HOLDING_PLACE)}>
             <GlanceCard glance={glance} />
             {glance.fever && <FeverLine reading={glance.fever.reading} />}
             <Row gap="tight" alignItems="stretch">
               <MainButton glance={glance} />
               <OtherRecords />
             </Row>
-          </>
+          </Column>
         )}
         <RecordGrid label={t('home.tiles.add')} types={tiles} onPick={openRecordForm} />
         <HomeMilestones />
