@@ -106,8 +106,11 @@ export function totalsByDay(records: RecordPayload[], units: Units): Map<Calenda
   return days;
 }
 
-/** Whether anything of this total's kind was logged. A day of wet diapers has truly had no dirty one. */
+const MILKS: (keyof Totals)[] = ['formula', 'breastMilk', 'otherMilk'];
+
+/** Whether anything of its kind was logged. A day of wet diapers has truly had no dirty one, and one of formula no other milk. */
 export function isLogged(totals: Totals, name: keyof Totals): boolean {
+  if (MILKS.includes(name)) return MILKS.some((milk) => totals[milk] > 0);
   return totals[name === 'wetDiapers' || name === 'dirtyDiapers' ? 'diapers' : name] > 0;
 }
 

@@ -32,6 +32,7 @@ for (let run = 0; run < 2 * SHARDS; run++) {
       ledger: 30,
       memos: 4,
       photoShare: 1,
+      plan: true,
       seed: 1,
     };
     const { email } = await addSampleFamily(server.url, newEmail(), size);

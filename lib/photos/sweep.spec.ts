@@ -117,14 +117,16 @@ test.each([
   },
 );
 
-test("when two phones replace one photo, the loser's stays for as long as its notice", async () => {
+test('when two phones replace one photo, the milestone keeps both', async () => {
   const { ann, ben, id } = await family();
   const photoId = await ben.pick();
   await ben.edit('milestone', id, { photoId });
   await ann.sweepAfter(1);
-  await ann.edit('milestone', id, { photoId: await ann.pick() });
+  const hers = await ann.pick();
+  await ann.edit('milestone', id, { photoId: hers });
   await syncAll(ann, ben);
-  expect(await ben.notices()).toHaveLength(1);
+  for (const phone of [ann, ben])
+    expect(new Set((await phone.find('milestone', id)).photoIds)).toEqual(new Set([photoId, hers]));
 
   await sweepForAWeek(ben);
   expect(ben.files.has(`${photoId}.full.jpg`)).toBe(true);

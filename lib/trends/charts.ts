@@ -82,7 +82,9 @@ function averageText(days: TrendDay[], name: Barred, units: Units): string | und
 
 /** The last of `days` is today, which is unfinished and so in no average. */
 export function barChart(days: TrendDay[], units: Units, ...names: [Barred, ...Barred[]]): Chart | null {
-  const logged = names.filter((name) => days.some((day) => figureOf(day, name) !== null));
+  const logged = names.filter((name) =>
+    days.some((day) => (MILK_FIGURES.includes(name) ? figureOf(day, name) : figureOf(day, name) !== null)),
+  );
   if (logged.length === 0) return null;
   return {
     legend: logged.map((series) => ({
