@@ -163,7 +163,7 @@ export function* contentsOf(
 
   function take(row: Row, table: Table): keyof typeof rows | undefined {
     if (table.tracker.isProfile?.(row)) return 'profiles';
-    const child = table.tracker.childOf(row);
+    const child = table.tracker.childOf(row, table.zip);
     const babyId = child ? babyIds.get(child.key) : firstBabyId;
     if (babyId === null) return 'unplaced';
     const made = row.each(() => readRow(row, table, babyId, reading));

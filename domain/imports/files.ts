@@ -44,24 +44,34 @@ export async function unpack(files: ReadableFile[]): Promise<{ unpacked: Unpacke
   return { unpacked, leftOut };
 }
 
+/** Twins' files may have one name, and their children are told apart by it. */
+function numberingNamesakes(): (name: string) => string {
+  const counts = new Map<string, number>();
+  return (name) => {
+    const count = (counts.get(name) ?? 0) + 1;
+    counts.set(name, count);
+    return count > 1 ? `${name} (${count})` : name;
+  };
+}
+
 /** A file that cannot be read is listed. Only going over a limit, or lying about a size, refuses them all. */
 export async function readTables(
   unpacked: Unpacked[],
   pause?: () => Promise<void>,
 ): Promise<Parsed<{ tables: Table[]; leftOut: LeftOut[] }>> {
-  const parts = unpacked.flatMap((file) => file.parts);
+  const ownName = numberingNamesakes();
+  const parts = unpacked.flatMap((file) => {
+    const zip = file.zip && ownName(file.name);
+    return file.parts.map((part) => ({ ...part, zip }));
+  });
   const size = parts.reduce((sum, part) => sum + (MEDIA.test(part.name) ? 0 : part.size), 0);
   if (size > MOST_MEGABYTES * 2 ** 20) return { problem: problemOf('tooLarge', { most: MOST_MEGABYTES }) };
 
   const tables: Table[] = [];
   const leftOut: LeftOut[] = [];
-  const namesakes = new Map<string, number>();
   let room = MOST_ROWS;
   for (const part of parts) {
-    // Twins' files may have one name, and their children are told apart by it.
-    const count = (namesakes.get(part.name) ?? 0) + 1;
-    namesakes.set(part.name, count);
-    const file = count > 1 ? `${part.name} (${count})` : part.name;
+    const file = ownName(part.name);
     if (MEDIA.test(part.name)) {
       leftOut.push({ file, problem: problemOf('media') });
       continue;
@@ -75,7 +85,7 @@ export async function readTables(
     }
     const { value: table, problem } = readTable(file, new TextDecoder().decode(bytes), room);
     if (problem) leftOut.push({ file, problem });
-    else tables.push(table);
+    else tables.push({ ...table, zip: part.zip });
     room -= table?.lines.length ?? 0;
     if (room < 0) return { problem: problemOf('tooManyRows', { most: MOST_ROWS }) };
   }

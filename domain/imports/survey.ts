@@ -48,7 +48,7 @@ export function* surveyOf(tables: Table[], today: CalendarDate): Steps<Survey> {
   const values = new Map<Unstated, number[]>();
   let needsZone = false;
 
-  for (const { file, tracker, layout, header, lines } of tables) {
+  for (const { file, zip, tracker, layout, header, lines } of tables) {
     const { name: app, ownDates, zoneColumn } = tracker;
     for (const [index, { cells, problem }] of lines.entries()) {
       if (index % ROWS_PER_STEP === 0) yield;
@@ -63,7 +63,7 @@ export function* surveyOf(tables: Table[], today: CalendarDate): Steps<Survey> {
         dates.set(app + text, { app, text });
         if (ownDates?.spelling.test(cell)) ownOrders.set(text, ownDates.order);
       }
-      const child = tracker.childOf(row);
+      const child = tracker.childOf(row, zip);
       // An older file may give a number where a newer one has the name.
       if (child && (children.get(child.key)?.name ?? child.key) === child.key) children.set(child.key, child);
       needsZone ||= !zoneColumn || !row.peek(zoneColumn);

@@ -37,6 +37,8 @@ interface Format {
 
 export interface Table extends Format {
   file: string;
+  /** The ZIP that it came in. */
+  zip?: string;
   lines: Line[];
 }
 

@@ -41,7 +41,7 @@ export interface Tracker {
   /** Columns that say nothing of the baby: the app's own keys, and who logged the row. */
   bookkeeping: string[];
   /** Null for a row that is the whole family's, and may come again in a sibling's file. */
-  childOf(row: Row): Child | null;
+  childOf(row: Row, zip?: string): Child | null;
   /** Whether the row describes the child, and not something that happened. */
   isProfile?(row: Row): boolean;
   /** The row's lasting id, where the app has one. */

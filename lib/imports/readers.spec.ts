@@ -328,3 +328,16 @@ describe('limits', () => {
     expect(await refusal({ 'a.csv': half, 'b.csv': `${half}x` })).toContain('over 300,000 rows');
   });
 });
+
+test("two Glow ZIPs are asked about, since they may be twins' or one baby's", async () => {
+  const zip = zipSync(madeUpFiles('glow'));
+  const files = { 'a.zip': zip, 'b.zip': zip };
+  const { survey, entries } = await readExports(files);
+  expect(likelyBabies(survey.children, [{ id: MIA, name: 'Mia' }], MIA)).toEqual({});
+  expect(entries).toHaveLength(RIGHT_RESULTS.glow.mia.length);
+
+  const [first, second] = survey.children.map(({ key }) => key);
+  const twins = await readExports(files, { babyIds: { [first]: MIA, [second]: LEO } });
+  for (const babyId of [MIA, LEO])
+    expect(twins.entries.filter(({ payload }) => payload.babyId === babyId)).toHaveLength(entries.length);
+});

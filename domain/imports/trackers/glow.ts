@@ -12,7 +12,7 @@ import {
   type ReadingKind,
 } from '../kinds';
 import type { Row } from '../row';
-import { childNamed, type Tracker } from '../tracker';
+import type { Tracker } from '../tracker';
 
 const UNITS: Partial<Record<Measure, string[]>> = {
   volume: ['ml', 'oz'],
@@ -88,6 +88,7 @@ export const glow: Tracker = {
   ],
   noteOf: (row) => row.text('notes'),
   bookkeeping: [],
-  childOf: () => childNamed(''),
+  // No file names its child, so two ZIPs may be one baby's or twins'.
+  childOf: (_row, zip) => ({ key: zip ? `file:${zip}` : '', name: '', file: zip }),
   ownDates: { spelling: /^\d\d\/\d\d\/\d{4} \d\d?:\d\d:\d\d\s[AP]M$/, order: 'monthFirst' },
 };
