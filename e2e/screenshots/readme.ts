@@ -3,10 +3,10 @@ import { addSampleFamily, SAMPLE_YEAR } from '../../scripts/sample/family';
 import { expect, test, text } from '../support/browser';
 
 const SHOTS = [
-  { name: 'home', path: '/', shows: 'Last feed' },
+  { name: 'home', path: '/', shows: '1st birthday' },
   { name: 'milestones', path: '/milestones', shows: 'First steps' },
   { name: 'coming-days', path: '/milestones/upcoming', shows: '1st birthday' },
-  { name: 'timeline-dark', path: '/timeline', shows: 'Today', dark: true },
+  { name: 'trends-dark', path: '/trends', shows: 'The rhythm', dark: true },
 ];
 
 test("the README's screenshots", async ({ openPhone, server }) => {
