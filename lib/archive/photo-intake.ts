@@ -4,6 +4,7 @@ import type { LeftOut } from '@/domain/imports/incoming';
 import { startsLikeImage } from '@/domain/photos';
 import { MOST_PHOTO_BYTES } from '@/domain/protocol';
 import { findEntry } from '@/lib/core/db/entries';
+import { queueWithImported } from '@/lib/core/db/outbox';
 import type { PhotoFolder } from '@/lib/core/device/photo-files';
 import type { Session } from '@/lib/core/session/state';
 import { readAccount } from '@/lib/core/sync/account';
@@ -71,6 +72,7 @@ export async function takeIn(
     if ((await readAccount(tx))?.family?.id !== familyId) throw new Error('The family has left this phone.');
     if (await findEntry(tx, 'photo', id)) await notePhotoState(tx, id, { uploadState: 'pending' });
     else await saveWhole(tx, { entity: 'photo', id, payload });
+    await queueWithImported(tx, { entity: 'photo', id });
     // An entry that was pending already has not changed, but can now be uploaded.
     tx.announce('photo');
   });

@@ -4,7 +4,7 @@ import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { liveThrough, newFamily, opened } from '@/e2e/support/archive';
-import { syncAll } from '@/e2e/support/headless-phone';
+import { isPush, syncAll } from '@/e2e/support/headless-phone';
 import { startDurableServer, startServer } from '@/e2e/support/server';
 import { setBirthMeasure, settleBirthRecords } from '@/lib/family/birth-records';
 import { listBabies, removeBaby } from '@/lib/family/removal';
@@ -342,4 +342,21 @@ describe('a file that people have been at', () => {
     expect((await ann.importAll(later)).problems).toEqual(['laterKind']);
     expect(await ann.list('memo')).toMatchObject([{ about: { babies: [ann.babyId] } }]);
   });
+});
+
+test("the next feed goes out alone, ahead of the archive's entries and photos", async () => {
+  const ann = await newFamily(server.url);
+  const { babyId } = ann;
+  ann.network = () => Promise.reject(new Error('Offline'));
+  await ann.importAll(zip);
+  await ann.create('record', { babyId, type: 'formula', time: '2025-06-02T03:00:00Z', ml: 90 });
+  const pushes = [];
+  ann.network = (request, send) => {
+    if (request.url.startsWith('/photos')) return Promise.reject(new Error('Too slow'));
+    if (isPush(request)) pushes.push(request.data.changes.map(({ entity }) => entity));
+    return send(request);
+  };
+  await ann.sync();
+  expect(pushes[0].filter((entity) => entity !== 'baby')).toEqual(['record']);
+  expect(pushes[1]).toContain('photo');
 });

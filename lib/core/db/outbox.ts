@@ -25,10 +25,13 @@ interface LocalRow extends EntryKey {
 }
 
 const COLUMNS = 'entity, id, updated_at, deleted, payload, base, touched, resent';
+const WAITING = `SELECT ${COLUMNS}, position FROM outbox CROSS JOIN entries USING (entity, id)
+  WHERE (refusal IS NULL) = ? ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
 const IS_LISTED = '(entity, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))';
 
 /** An import's changes wait from this position on, and the user's own before it. */
 export const IMPORTS_FROM = 2 ** 40;
+const LAST_IMPORTED = `(SELECT max(coalesce(max(position), 0), ${IMPORTS_FROM}) FROM outbox)`;
 
 const listOf = (keys: EntryKey[]): string => JSON.stringify(keys.map(({ entity, id }) => [entity, id]));
 
@@ -92,9 +95,14 @@ export async function readWaiting(
   limit: number,
   { refused = false } = {},
 ): Promise<LocalEntry[]> {
-  const statement = `SELECT ${COLUMNS} FROM outbox CROSS JOIN entries USING (entity, id)
-    WHERE (refusal IS NULL) = ? ORDER BY outbox.entity <> 'baby', position LIMIT ?`;
-  return (await db.all<LocalRow>(statement, Number(!refused), limit)).map(localOf);
+  return (await db.all<LocalRow>(WAITING, Number(!refused), limit)).map(localOf);
+}
+
+/** The user's own changes travel without an import's, which would hold them up on a slow link. */
+export async function readNextBatch(db: Reader, limit: number): Promise<LocalEntry[]> {
+  const rows = await db.all<LocalRow & { position: number }>(WAITING, 1, limit);
+  const own = rows.findLastIndex(({ position }) => position < IMPORTS_FROM) + 1;
+  return (own > 0 ? rows.slice(0, own) : rows).map(localOf);
 }
 
 /** The server's reason for each change that it has refused, by the entry's id. */
@@ -120,6 +128,7 @@ export function countWaitingByEntity(db: Reader): Promise<{ entity: EntityName; 
   return db.all('SELECT entity, count(*) AS count FROM outbox GROUP BY entity');
 }
 
+/** An edit takes an imported entry ahead with the user's own. A photo's edits only tell how its upload went. */
 export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Promise<void> {
   if (items.length === 0) return;
   await tx.run(
@@ -128,7 +137,7 @@ export async function enqueue(tx: Transaction, items: (EntryKey & Queued)[]): Pr
        value ->> 'entity', value ->> 'id', value ->> 'base', value ->> 'touched', value ->> 'resent'
      FROM json_each(?) WHERE true
      ON CONFLICT DO UPDATE SET base = excluded.base, touched = excluded.touched, resent = excluded.resent, refusal = NULL,
-       position = iif(excluded.touched = '{}', position, min(position, excluded.position))`,
+       position = iif(excluded.touched = '{}' OR entity = 'photo', position, min(position, excluded.position))`,
     JSON.stringify(items),
   );
   tx.announce('outbox');
@@ -143,13 +152,17 @@ export async function enqueueImported(
   if (keys.length === 0) return;
   await tx.run(
     `INSERT OR REPLACE INTO outbox (position, entity, id, base, touched)
-     SELECT (SELECT max(coalesce(max(position), 0), ${IMPORTS_FROM}) FROM outbox) + 1 + key,
-       value ->> 0, value ->> 1, ?, '{}'
+     SELECT ${LAST_IMPORTED} + 1 + key, value ->> 0, value ->> 1, ?, '{}'
      FROM json_each(?)`,
     base && JSON.stringify(base),
     listOf(keys),
   );
   tx.announce('outbox');
+}
+
+/** Lets a change that was queued as the user's own wait among an import's. */
+export async function queueWithImported(tx: Transaction, { entity, id }: EntryKey): Promise<void> {
+  await tx.run(`UPDATE outbox SET position = ${LAST_IMPORTED} + 1 WHERE entity = ? AND id = ?`, entity, id);
 }
 
 export async function dequeue(tx: Transaction, keys: EntryKey[]): Promise<void> {

@@ -11,8 +11,7 @@ import {
   pushChanges,
 } from '@/lib/core/api/calls';
 import { errorCodeOf, type Api } from '@/lib/core/api/client';
-import { isImported } from '@/lib/core/db/imported';
-import { readWaiting, type LocalEntry } from '@/lib/core/db/outbox';
+import { readNextBatch, readWaiting, type LocalEntry } from '@/lib/core/db/outbox';
 import type { Reader, Store, Transaction } from '@/lib/core/db/store';
 import { attach, clearFamily, readAccount, readAttachedFamily, saveAccount, vacuumIfDue } from './account';
 import { deleteOrphans } from './orphans';
@@ -108,11 +107,9 @@ export class Exchange {
   /** Sends one batch. Returns whether there may be more to send. */
   async push(): Promise<boolean> {
     const [sent, waiting] = await this.store.read((db) =>
-      Promise.all([readPosition(db), readWaiting(db, this.batchSize)]),
+      Promise.all([readPosition(db), readNextBatch(db, this.batchSize)]),
     );
-    // The user's own changes travel without an import's, which would hold them up on a slow link.
-    const own = waiting.findLastIndex(({ version }) => !isImported(version)) + 1;
-    return this.send(sent, own > 0 ? waiting.slice(0, own) : waiting);
+    return this.send(sent, waiting);
   }
 
   /** Pulls to the end, then sends all that waits and has not been refused. */
