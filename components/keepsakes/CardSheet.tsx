@@ -14,15 +14,21 @@ import { Column } from '../kit/Stacks';
 import { Text } from '../kit/Text';
 import { CardPaper } from './CardPaper';
 
+/** Undefined until the photo has been looked for, and null for one that is not on this phone. */
+type CardPicture = Picture | null | undefined;
+
 /**
- * Null for a photo that is not on this phone. Only the first `large` ones are drawn bigger than a thumbnail, and
- * offline that may be all there is. Call it before the sheet opens, so that the card has its photos at once.
+ * Only the first `large` ones are drawn bigger than a thumbnail, and offline that may be all there is.
+ * Call it before the sheet opens, so that the card has its photos at once.
  */
-export function useCardPictures(ids: string[], large: number): (Picture | null)[] {
+export function useCardPictures(ids: string[], large: number): CardPicture[] {
   const dimensions = usePhotoDimensions(ids);
   const thumbnails = usePhotoUris(ids, 'thumb');
   const full = usePhotoUris(ids.slice(0, large), 'full');
-  return ids.map((_, index) => pictureOf(dimensions[index], full[index] ?? thumbnails[index]));
+  return ids.map((_, index) => {
+    const [size, uri] = [dimensions[index], full[index] ?? thumbnails[index]];
+    return size === undefined || uri === undefined ? undefined : pictureOf(size, uri);
+  });
 }
 
 // Leaves room for the sheet's title and buttons on a small phone.
@@ -33,7 +39,7 @@ interface CardSheetProps {
   description: string;
   fileTitle: string;
   /** Sharing waits until those that are here have been drawn. */
-  pictures: (Picture | null)[];
+  pictures: CardPicture[];
   /** A control that changes the card. */
   choice?: ReactNode;
   onClose(): void;
@@ -54,7 +60,7 @@ export function CardSheet({
   const screen = useWindowDimensions();
   const fullSize = useRef<View>(null);
   const [drawn, setDrawn] = useState<string[]>([]);
-  const missing = pictures.filter((picture) => !picture).length;
+  const missing = pictures.filter((picture) => picture === null).length;
   const previewScale = Math.min(
     (Math.min(screen.width, SIZE.column) - 2 * SPACE.roomy) / CARD.width,
     (screen.height * SHARE_OF_HEIGHT - (choice ? SIZE.target : 0)) / CARD.height,
@@ -100,7 +106,9 @@ export function CardSheet({
         icon="share-outline"
         label={t('keepsakes.card.send')}
         busy={busy}
-        disabled={pictures.some((picture) => picture && !drawn.includes(picture.uri))}
+        disabled={pictures.some((picture) =>
+          picture ? !drawn.includes(picture.uri) : picture === undefined,
+        )}
         onPress={share}
       />
       <Button kind="plain" label={t('common.close')} onPress={onClose} />

@@ -41,7 +41,7 @@ export function ShareCardButton({ milestone }: { milestone: Entry<'milestone'> }
           choice={all.length > 1 && <Segments options={choices} value={coverOnly} onChange={setCoverOnly} />}
           onClose={() => setOpen(false)}
         >
-          <ShareCard words={words} pictures={pictures.filter((picture) => picture !== null)} />
+          <ShareCard words={words} pictures={pictures.flatMap((picture) => picture ?? [])} />
         </CardSheet>
       )}
     </>

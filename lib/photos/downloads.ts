@@ -20,14 +20,18 @@ export class Downloads {
     private readonly folder: PhotoFolder,
   ) {}
 
-  /** Calls `show` once the photo is on the phone, however long that takes. Returns the function that lets go of it. */
-  watch(id: string, size: PhotoSize, show: (uri: string) => void): () => void {
+  /**
+   * Calls `show` once the photo is on the phone, however long that takes, and `onAbsent` if it has to be fetched first.
+   * Returns the function that lets go of it.
+   */
+  watch(id: string, size: PhotoSize, show: (uri: string) => void, onAbsent?: () => void): () => void {
     let wanted = true;
     let file: OpenedFile | null = null;
     const job: RetryingJob = new RetryingJob(async () => {
       const key = fileNameOf(id, size);
       file = await this.folder.open(key);
       if (!file) {
+        if (wanted) onAbsent?.();
         await this.fetch(id, size, () => wanted).catch(() => undefined);
         // A photo from an archive has no thumbnail until the server has made one.
         file = (await this.folder.open(key)) ?? (await this.folder.open(fileNameOf(id, 'full')));

@@ -7,16 +7,17 @@ import type { UnsentState } from './uploads';
 import { countUnsent } from './usage';
 import { photosOf } from './worker';
 
-/** In the order of `ids`. Each is undefined until the photo is on this phone. */
-export function usePhotoUris(ids: string[], size: PhotoSize): (string | undefined)[] {
+/** In the order of `ids`. Undefined until it has been looked for, and null while the photo is not on this phone. */
+export function usePhotoUris(ids: string[], size: PhotoSize): (string | null | undefined)[] {
   const { downloads } = photosOf(useSession());
-  const [shown, setShown] = useState<Record<string, string>>();
+  const [shown, setShown] = useState<Record<string, string | null>>();
   const listed = ids.join();
   useEffect(() => {
     if (!listed) return undefined;
-    const releases = listed
-      .split(',')
-      .map((id) => downloads.watch(id, size, (uri) => setShown((uris) => ({ ...uris, [id]: uri }))));
+    const releases = listed.split(',').map((id) => {
+      const show = (uri: string | null): void => setShown((uris) => ({ ...uris, [id]: uri }));
+      return downloads.watch(id, size, show, () => show(null));
+    });
     return () => {
       releases.forEach((release) => release());
       setShown(undefined);
@@ -26,7 +27,7 @@ export function usePhotoUris(ids: string[], size: PhotoSize): (string | undefine
 }
 
 export function usePhotoUri(id: string | null, size: PhotoSize): string | undefined {
-  return usePhotoUris(id ? [id] : [], size)[0];
+  return usePhotoUris(id ? [id] : [], size)[0] ?? undefined;
 }
 
 /** In the order of `ids`. Undefined until it has been looked up, and null for a photo whose entry has not arrived. */
