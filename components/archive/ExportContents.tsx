@@ -16,7 +16,8 @@ export function ExportContents(): ReactElement {
   const { t } = useTranslation();
   return (
     <Section title={t('archive.holds.label')}>
-      <Card>
+      {/* Nothing else here takes the focus, and a keyboard needs it to scroll. */}
+      <Card tabIndex={0}>
         {PARTS.map(([part, icon]) => (
           <Row key={part} accessible gap="snug">
             <Emblem name={icon} />
