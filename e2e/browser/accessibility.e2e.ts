@@ -85,3 +85,24 @@ test('the keyboard reaches no control of a screen that another covers', async ({
   expect(onTheForm).toContain('Back');
   for (const name of ['Timeline', 'Formula', 'Add a milestone']) expect(onTheForm).not.toContain(name);
 });
+
+test('dark mode is followed while a library keeps reading the setting', async ({ openPhone, owner }) => {
+  const page = await openPhone({ email: owner.email });
+  await page.addInitScript(() => {
+    const make = matchMedia;
+    window.matchMedia = (text) => {
+      const query = make(text);
+      if (!text.includes('dark')) return query;
+      // The first is the one that libraries share.
+      window.matchMedia = make;
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => port2.postMessage(query.matches);
+      port2.postMessage(null);
+      return query;
+    };
+  });
+  await page.reload();
+  await expect(tab(page, 'Home')).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.locator('body')).toHaveClass(/t_dark/);
+});

@@ -1,5 +1,6 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Appearance, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useIsDarkMode } from '@/lib/core/device/dark-mode';
 import { definePreference, usePreference } from '@/lib/kit/live/preferences';
 import { palettes, type Palette } from './palettes';
 import { LARGE_TEXT } from './tokens';
@@ -39,16 +40,9 @@ const LOOKS = {
 
 export const LookContext = createContext(LOOKS.light.regular);
 
-// The web build's `useColorScheme` can miss a change that comes while the app is drawing.
-function onSchemeChange(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
 /** Follows the phone's dark mode and the large-text switch. Only the root calls it. */
 export function useChosenLook(): Look {
-  const scheme =
-    useSyncExternalStore(onSchemeChange, Appearance.getColorScheme) === 'dark' ? 'dark' : 'light';
+  const scheme = useIsDarkMode() ? 'dark' : 'light';
   return LOOKS[scheme][usePreference(largeTextChoice) ? 'large' : 'regular'];
 }
 

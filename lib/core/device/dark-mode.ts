@@ -1,0 +1,5 @@
+import { useColorScheme } from 'react-native';
+
+export function useIsDarkMode(): boolean {
+  return useColorScheme() === 'dark';
+}
